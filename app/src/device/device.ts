@@ -1,0 +1,32 @@
+// A module with a `.web.ts` twin is imported without its extension, so Metro picks the platform's.
+import { randomUUID } from 'expo-crypto';
+import { getServerUrl } from './server-url';
+import { decryptText, encryptText } from './encryption';
+import { openDatabase } from './database.ts';
+import { getLanguageCodes, getTimeZone } from './locale.ts';
+import { getCoarseLocation, requestLocationPermission } from './location.ts';
+import { subscribeToNetwork } from './network';
+import { saveFile } from './save-file';
+import { shareLink } from './share-link';
+import { openSystemSettings } from './system-settings.ts';
+import { showToast } from './toast.ts';
+
+export const device = {
+  createUuid: (): string => randomUUID(),
+  decryptText,
+  encryptText,
+  fetch: (url: string, init: RequestInit): Promise<Response> => fetch(url, init),
+  getCoarseLocation,
+  getLanguageCodes,
+  getServerUrl,
+  getTimeZone,
+  openDatabase,
+  openSystemSettings,
+  requestLocationPermission,
+  saveFile,
+  shareLink,
+  showToast,
+  subscribeToNetwork,
+};
+
+export type Device = typeof device;

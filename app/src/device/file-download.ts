@@ -1,0 +1,6 @@
+export interface FileDownload {
+  url: string;
+  headers: Record<string, string>;
+  fileName: string;
+  mimeType: string;
+}
