@@ -1,0 +1,82 @@
+/** Every code of a response or of a field. The app translates each one. */
+export const ERROR_CODES = [
+  // Requests
+  'invalid_request',
+  'validation_failed',
+  'unauthorized',
+  'not_found',
+  'body_too_large',
+  'rate_limited',
+  'service_unavailable',
+  'internal_error',
+
+  // Fields
+  'required',
+  'invalid',
+  'too_short',
+  'too_long',
+  'too_small',
+  'too_large',
+  'too_many',
+  'not_a_number',
+  'not_an_integer',
+  'invalid_characters',
+  'invalid_date',
+  'invalid_time',
+  'date_in_future',
+
+  // Accounts
+  'invalid_email',
+  'email_taken',
+  'invalid_handle',
+  'handle_taken',
+  'invalid_credentials',
+  'wrong_password',
+  'invalid_code',
+  'account_suspended',
+
+  // Places
+  'place_name_taken',
+
+  // Media
+
+  // Dogs
+
+  // Pedigree
+
+  // Care
+
+  // Breeding
+
+  // Teams
+
+  // Outings
+
+  // Meets
+
+  // Social
+
+  // Transfer
+] as const;
+
+export type ErrorCode = (typeof ERROR_CODES)[number];
+
+export interface FieldError {
+  code: ErrorCode;
+  /** The bound that the value exceeded. */
+  limit?: number;
+}
+
+/** Keyed by dotted path, such as `dogs.0.score`. */
+export type FieldErrors = Record<string, FieldError>;
+
+export interface ErrorBody {
+  code: ErrorCode;
+  message: string;
+  fields?: FieldErrors;
+  limit?: number;
+}
+
+export function isErrorCode(text: string): text is ErrorCode {
+  return ERROR_CODES.some((code) => code === text);
+}

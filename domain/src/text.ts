@@ -1,0 +1,15 @@
+/** Lowercases, removes accents, expands ligatures and turns punctuation into single spaces. */
+export function normalizeSearchText(text: string): string {
+  return text
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .toLowerCase()
+    .replace(/œ/g, 'oe')
+    .replace(/æ/g, 'ae')
+    .replace(/[^\p{L}\p{N}]+/gu, ' ')
+    .trim();
+}
+
+export function matchesSearch(text: string, query: string): boolean {
+  return normalizeSearchText(text).includes(normalizeSearchText(query));
+}

@@ -1,0 +1,48 @@
+import { type ArkError, type ArkErrors, type Traversal, type } from 'arktype';
+import { type ErrorCode, type FieldError, type FieldErrors, isErrorCode } from './errors.ts';
+
+export type ValidationResult<Value> =
+  { ok: true; value: Value } | { ok: false; fields: FieldErrors };
+
+/** Fails a `narrow` with a translatable code. `relativePath` names the field of an object. */
+export function rejectWith(
+  context: Traversal,
+  code: ErrorCode,
+  relativePath: PropertyKey[] = [],
+): false {
+  return context.reject({ expected: code, relativePath });
+}
+
+function toFieldError(error: ArkError): FieldError {
+  if (error.hasCode('intersection') && error.errors[0]) return toFieldError(error.errors[0]);
+  if (error.hasCode('required') || (error.data ?? '') === '') return { code: 'required' };
+  if (isErrorCode(error.expected)) return { code: error.expected };
+  if (Number.isNaN(error.data)) return { code: 'not_a_number' };
+  if (error.hasCode('divisor')) return { code: 'not_an_integer' };
+  if (error.hasCode('min')) return { code: 'too_small', limit: error.rule };
+  if (error.hasCode('max')) return { code: 'too_large', limit: error.rule };
+  if (error.hasCode('minLength')) {
+    return error.rule === 1 ? { code: 'required' } : { code: 'too_short', limit: error.rule };
+  }
+  if (error.hasCode('maxLength')) {
+    return { code: Array.isArray(error.data) ? 'too_many' : 'too_long', limit: error.rule };
+  }
+  return { code: 'invalid' };
+}
+
+/** Keeps codes and limits only: arktype's own messages are English and quote the input. */
+export function toFieldErrors(errors: ArkErrors): FieldErrors {
+  const fields: FieldErrors = {};
+  for (const error of errors) fields[error.path.join('.')] ??= toFieldError(error);
+  return fields;
+}
+
+export function validateInput<Value>(
+  schema: (input: unknown) => Value | ArkErrors,
+  input: unknown,
+): ValidationResult<Value> {
+  const result = schema(input);
+  return result instanceof type.errors
+    ? { ok: false, fields: toFieldErrors(result) }
+    : { ok: true, value: result };
+}
