@@ -1,0 +1,3 @@
+import type { breeding as english } from '../en/breeding.ts';
+
+export const breeding: typeof english = {};

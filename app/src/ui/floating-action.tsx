@@ -1,0 +1,31 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { mdiPlus } from '@mdi/js';
+import { Button } from './button.tsx';
+import { spacing } from './theme.ts';
+
+/** Bottom padding that lets scrolling content clear a floating action. */
+export const FLOATING_ACTION_CLEARANCE = 88;
+
+interface Props {
+  label: string;
+  onPress: () => unknown;
+  icon?: string;
+}
+
+/** The main action of a list screen. Render it as the last child of `Screen`. */
+export function FloatingAction({ label, onPress, icon = mdiPlus }: Props): ReactNode {
+  return (
+    <Button variant="main" icon={icon} label={label} onPress={onPress} style={styles.action} />
+  );
+}
+
+const styles = StyleSheet.create({
+  action: {
+    position: 'absolute',
+    right: spacing.lg,
+    bottom: spacing.lg,
+    maxWidth: '90%',
+    boxShadow: '0 3px 10px rgba(0, 0, 0, 0.28)',
+  },
+});

@@ -1,0 +1,4 @@
+import { enGB, fr, registerTranslation } from 'react-native-paper-dates';
+
+registerTranslation('en-GB', enGB);
+registerTranslation('fr-FR', fr);

@@ -1,0 +1,73 @@
+import { FlashList, type FlashListProps, type ListRenderItemInfo } from '@shopify/flash-list';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { CardRow } from './card-row.tsx';
+import { FLOATING_ACTION_CLEARANCE } from './floating-action.tsx';
+import { spacing } from './theme.ts';
+import { useRefreshControl } from './use-refresh-control.tsx';
+
+export interface ListProps<Item> extends Pick<
+  FlashListProps<Item>,
+  'getItemType' | 'onEndReached'
+> {
+  items: readonly Item[];
+  getKey: (item: Item) => string;
+  renderItem: (item: Item, index: number) => ReactElement;
+  /** `rows` joins the items into one card, `cards` spaces them, `plain` adds nothing. */
+  variant?: 'rows' | 'cards' | 'plain';
+  /** Scrolls with the items. */
+  header?: ReactNode;
+  footer?: ReactNode;
+  empty?: ReactElement;
+  /** Enables pull to refresh; usually a query's `refetch`. */
+  onRefresh?: () => Promise<unknown>;
+}
+
+// By default FlashList anchors the first visible item, which hides an item inserted above it.
+const withoutScrollAnchor = { disabled: true };
+
+/** The virtualised body of a `Screen` or of a `BottomSheet`. */
+export function List<Item>(props: ListProps<Item>): ReactNode {
+  const { items, getKey, renderItem, variant = 'rows', header, footer, empty, onRefresh } = props;
+  const refreshControl = useRefreshControl(onRefresh);
+
+  function renderCell({ item, index }: ListRenderItemInfo<Item>): ReactElement {
+    const content = renderItem(item, index);
+    if (variant === 'plain') return content;
+    if (variant === 'cards') return <View style={styles.card}>{content}</View>;
+    return (
+      <CardRow isFirst={index === 0} isLast={index === items.length - 1}>
+        {content}
+      </CardRow>
+    );
+  }
+
+  return (
+    <FlashList
+      data={items}
+      keyExtractor={getKey}
+      renderItem={renderCell}
+      getItemType={props.getItemType}
+      onEndReached={props.onEndReached}
+      onEndReachedThreshold={1}
+      ListHeaderComponent={header ? <View style={styles.header}>{header}</View> : null}
+      ListFooterComponent={footer ? <View style={styles.footer}>{footer}</View> : null}
+      ListEmptyComponent={empty}
+      refreshControl={refreshControl}
+      maintainVisibleContentPosition={withoutScrollAnchor}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.sm,
+    paddingBottom: FLOATING_ACTION_CLEARANCE,
+  },
+  card: { paddingBottom: spacing.md },
+  header: { gap: spacing.md, paddingBottom: spacing.md },
+  footer: { gap: spacing.md, paddingTop: spacing.md },
+});

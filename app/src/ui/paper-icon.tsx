@@ -1,0 +1,36 @@
+import {
+  mdiCalendar,
+  mdiCalendarBlank,
+  mdiChevronLeft,
+  mdiChevronRight,
+  mdiClockOutline,
+  mdiClose,
+  mdiEyeOffOutline,
+  mdiEyeOutline,
+  mdiKeyboardOutline,
+  mdiMenuDown,
+  mdiMenuUp,
+  mdiPencilOutline,
+} from '@mdi/js';
+import type { ReactNode } from 'react';
+import { IconShape } from './icon.tsx';
+
+/** The icons that Paper's components and the date and time pickers request by name. */
+const pathsByName: Record<string, string> = {
+  calendar: mdiCalendar,
+  'calendar-blank': mdiCalendarBlank,
+  'chevron-left': mdiChevronLeft,
+  'chevron-right': mdiChevronRight,
+  'clock-outline': mdiClockOutline,
+  close: mdiClose,
+  'eye-off-outline': mdiEyeOffOutline,
+  'eye-outline': mdiEyeOutline,
+  'keyboard-outline': mdiKeyboardOutline,
+  'menu-down': mdiMenuDown,
+  'menu-up': mdiMenuUp,
+  'pencil-outline': mdiPencilOutline,
+};
+
+export function renderPaperIcon(icon: { name: string; size: number; color?: string }): ReactNode {
+  return <IconShape path={pathsByName[icon.name]} size={icon.size} fill={icon.color} />;
+}
