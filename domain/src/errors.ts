@@ -41,6 +41,11 @@ export const ERROR_CODES = [
   // Media
 
   // Dogs
+  'invalid_chip',
+  'chip_taken',
+  'too_many_dogs',
+  'too_many_groups',
+  'group_name_taken',
 
   // Pedigree
 

@@ -8,6 +8,7 @@ export const LIMITS = {
   commentLength: 1_000,
   dogsPerAccount: 2_000,
   dogsPerOuting: 200,
+  groupsPerAccount: 50,
   mediaPerOuting: 20,
   bagCount: 999,
   pdfBytes: 10 * MEGABYTE,

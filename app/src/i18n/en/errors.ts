@@ -44,6 +44,11 @@ export const errors: Record<ErrorCode | 'offline', string> = {
   // Media
 
   // Dogs
+  invalid_chip: 'A chip number has 15 digits.',
+  chip_taken: 'Another of your dogs has this chip number.',
+  too_many_dogs: 'An account holds at most {{limit, number}} dogs.',
+  too_many_groups: 'An account holds at most {{limit, number}} groups.',
+  group_name_taken: 'You already have a group with this name.',
 
   // Pedigree
 

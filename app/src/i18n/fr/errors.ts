@@ -43,6 +43,11 @@ export const errors: typeof english = {
   // Media
 
   // Dogs
+  invalid_chip: 'Un numéro de puce compte 15 chiffres.',
+  chip_taken: 'Un autre de vos chiens porte ce numéro de puce.',
+  too_many_dogs: 'Un compte contient au plus {{limit, number}} chiens.',
+  too_many_groups: 'Un compte contient au plus {{limit, number}} groupes.',
+  group_name_taken: 'Vous avez déjà un groupe de ce nom.',
 
   // Pedigree
 
