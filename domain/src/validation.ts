@@ -14,24 +14,23 @@ export function rejectWith(
 }
 
 function toFieldError(error: ArkError): FieldError {
-  if (error.hasCode('intersection') && error.errors[0]) return toFieldError(error.errors[0]);
-  if (error.hasCode('required') || (error.data ?? '') === '') return { code: 'required' };
+  if (error.code === 'required' || (error.data ?? '') === '') return { code: 'required' };
   if (isErrorCode(error.expected)) return { code: error.expected };
   if (Number.isNaN(error.data)) return { code: 'not_a_number' };
-  if (error.hasCode('divisor')) return { code: 'not_an_integer' };
-  if (error.hasCode('min')) return { code: 'too_small', limit: error.rule };
-  if (error.hasCode('max')) return { code: 'too_large', limit: error.rule };
-  if (error.hasCode('minLength')) {
+  if (error.code === 'divisor') return { code: 'not_an_integer' };
+  if (error.code === 'min') return { code: 'too_small', limit: error.rule };
+  if (error.code === 'max') return { code: 'too_large', limit: error.rule };
+  if (error.code === 'minLength') {
     return error.rule === 1 ? { code: 'required' } : { code: 'too_short', limit: error.rule };
   }
-  if (error.hasCode('maxLength')) {
+  if (error.code === 'maxLength') {
     return { code: Array.isArray(error.data) ? 'too_many' : 'too_long', limit: error.rule };
   }
   return { code: 'invalid' };
 }
 
 /** Keeps codes and limits only: arktype's own messages are English and quote the input. */
-export function toFieldErrors(errors: ArkErrors): FieldErrors {
+export function toFieldErrors(errors: Iterable<ArkError>): FieldErrors {
   const fields: FieldErrors = {};
   for (const error of errors) fields[error.path.join('.')] ??= toFieldError(error);
   return fields;
