@@ -1,0 +1,14 @@
+import { Hono } from 'hono';
+import { authRoutes } from './features/accounts/auth-routes.ts';
+import { accountRoutes } from './features/accounts/routes.ts';
+import type { ApiEnv } from './http/api-env.ts';
+import { requireSession } from './http/require-session.ts';
+
+export const api = new Hono<ApiEnv>()
+  .route('/', authRoutes)
+  // Every route mounted below needs a session.
+  .use(requireSession)
+  .route('/', accountRoutes);
+
+/** The only export that the app imports. */
+export type Api = typeof api;

@@ -1,0 +1,78 @@
+import type { RunnerOptions } from 'graphile-worker';
+import { Hono } from 'hono';
+import { openAPIRouteHandler } from 'hono-openapi';
+import { cors } from 'hono/cors';
+import { sql } from 'kysely';
+import type { Logger } from 'pino';
+import { api } from './api.ts';
+import type { DatabaseConnection } from './db/database.ts';
+import type { PublicEnv } from './http/api-env.ts';
+import { createNotFoundError } from './http/api-error.ts';
+import { handleError } from './http/handle-error.ts';
+import { createRateLimiter } from './http/rate-limiter.ts';
+import { createTokenSigner } from './http/token-signer.ts';
+import { limitJsonBody } from './http/validate.ts';
+import { createWebApp } from './http/web-app.ts';
+import { JOBS } from './job-list.ts';
+import { createWorkerOptions } from './jobs/worker-options.ts';
+import type { Ports } from './ports.ts';
+import type { Services, Settings } from './services.ts';
+
+interface ServerOptions {
+  connection: DatabaseConnection;
+  settings: Settings;
+  ports: Ports;
+  logger: Logger;
+}
+
+export interface Server {
+  app: Hono<PublicEnv>;
+  workerOptions: RunnerOptions;
+  services: Services;
+}
+
+export function createServer({
+  connection: { db, pool },
+  settings,
+  ports,
+  logger,
+}: ServerOptions): Server {
+  const services: Services = {
+    ...ports,
+    db,
+    settings,
+    logger,
+    rateLimiter: createRateLimiter(pool, settings.secret),
+    tokenSigner: createTokenSigner(settings.secret, ports.clock),
+  };
+
+  const app = new Hono<PublicEnv>();
+  app.use((c, next) => {
+    c.set('services', services);
+    return next();
+  });
+  app.onError(handleError);
+  app.notFound((c) => handleError(createNotFoundError(), c));
+
+  // Any origin may call: credentials are bearer tokens, which a browser never adds by itself.
+  app.use('/api/*', cors({ maxAge: 86_400, exposeHeaders: ['*'] }), limitJsonBody);
+  app.get('/api/health', async (c) => {
+    await sql`select`.execute(db);
+    return c.json({ status: 'ok' });
+  });
+  app.get(
+    '/api/openapi.json',
+    openAPIRouteHandler(app, {
+      documentation: {
+        info: { title: 'Hunting Dog Kennel Log', version: '1' },
+        components: { securitySchemes: { bearer: { type: 'http', scheme: 'bearer' } } },
+        security: [{ bearer: [] }],
+      },
+    }),
+  );
+  app.route('/api/v1', api);
+  app.all('/api/*', (c) => c.notFound());
+  if (settings.webDirectory) app.route('/', createWebApp(settings.webDirectory));
+
+  return { app, services, workerOptions: createWorkerOptions(services, pool, JOBS) };
+}

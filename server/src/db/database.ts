@@ -1,0 +1,56 @@
+import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
+import pg from 'pg';
+import type { Logger } from 'pino';
+import type { DB } from './schema.ts';
+
+/** The pool or a transaction. */
+export type Database = Kysely<DB>;
+
+export interface DatabaseConnection {
+  db: Database;
+  pool: pg.Pool;
+}
+
+export interface ConnectionOptions {
+  poolSize?: number;
+  queryTimeoutMs?: number;
+}
+
+// By default pg turns a date into an instant in the server's time zone.
+pg.types.setTypeParser(pg.types.builtins.DATE, (text) => text);
+
+export function connectDatabase(
+  databaseUrl: string,
+  logger: Logger,
+  { poolSize = 10, queryTimeoutMs = 10_000 }: ConnectionOptions = {},
+): DatabaseConnection {
+  const pool = new pg.Pool({
+    connectionString: databaseUrl,
+    max: poolSize,
+    statement_timeout: queryTimeoutMs,
+    connectionTimeoutMillis: 10_000,
+    keepAlive: true,
+    // JIT compilation of the access predicates takes longer than the queries themselves.
+    options: '-c jit=off',
+  });
+  // A dropped connection emits an error on the pool when idle and on the client when in use.
+  // Either would end the process if unhandled.
+  const logConnectionError = (err: Error): void => logger.warn({ err }, 'database connection lost');
+  pool.on('error', logConnectionError);
+  pool.on('connect', (client) => client.on('error', logConnectionError));
+
+  const db = new Kysely<DB>({
+    dialect: new PostgresDialect({ pool }),
+    plugins: [new CamelCasePlugin()],
+  });
+  return { db, pool };
+}
+
+/** Runs `work` with `context.db` replaced by a transaction, joining one that is already open. */
+export function runInTransaction<Context extends { db: Database }, Result>(
+  context: Context,
+  work: (context: Context) => Promise<Result>,
+): Promise<Result> {
+  if (context.db.isTransaction) return work(context);
+  return context.db.transaction().execute((db) => work({ ...context, db }));
+}

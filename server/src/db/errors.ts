@@ -1,0 +1,26 @@
+import pg from 'pg';
+
+const FOREIGN_KEY_VIOLATION = '23503';
+
+// SQLSTATE classes: connection exception, transaction rollback, insufficient resources, and
+// operator intervention, which includes the statement timeout.
+const TRANSIENT_SQLSTATE = /^(08|40|53|57)/;
+const NETWORK_ERROR_CODE = /^(ECONNREFUSED|ECONNRESET|EPIPE|ETIMEDOUT|EHOSTUNREACH|EAI_AGAIN)$/;
+// pg gives these errors no code.
+const CONNECTION_ERROR_MESSAGE =
+  /^(Connection terminated|timeout exceeded when trying to connect|Client has encountered a connection error)/;
+
+export function violatesConstraint(error: unknown, constraintName: string): boolean {
+  return error instanceof pg.DatabaseError && error.constraint === constraintName;
+}
+
+export function isForeignKeyViolation(error: unknown): boolean {
+  return error instanceof pg.DatabaseError && error.code === FOREIGN_KEY_VIOLATION;
+}
+
+/** True when the same request may succeed later. */
+export function isTransientError(error: Error): boolean {
+  const code = 'code' in error ? String(error.code) : '';
+  if (error instanceof pg.DatabaseError) return TRANSIENT_SQLSTATE.test(code);
+  return NETWORK_ERROR_CODE.test(code) || CONNECTION_ERROR_MESSAGE.test(error.message);
+}

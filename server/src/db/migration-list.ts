@@ -1,0 +1,16 @@
+import { accountsMigration } from './migrations/0001-accounts.ts';
+import { placesMigration } from './migrations/0002-places.ts';
+import { dogsMigration } from './migrations/0003-dogs.ts';
+import { teamsMigration } from './migrations/0004-teams.ts';
+import { outingsMigration } from './migrations/0005-outings.ts';
+import { socialMigration } from './migrations/0007-social.ts';
+
+/** Applied in name order. A released migration is never edited: add another. */
+export const MIGRATIONS: Record<string, string> = {
+  '0001-accounts': accountsMigration,
+  '0002-places': placesMigration,
+  '0003-dogs': dogsMigration,
+  '0004-teams': teamsMigration,
+  '0005-outings': outingsMigration,
+  '0007-social': socialMigration,
+};

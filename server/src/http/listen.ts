@@ -1,0 +1,25 @@
+import { once } from 'node:events';
+import { createServer, type Server } from 'node:http';
+import type { AddressInfo } from 'node:net';
+import { getRequestListener } from '@hono/node-server';
+import type { Hono } from 'hono';
+import type { PublicEnv } from './api-env.ts';
+
+// Node's default of five minutes would cut off a video upload on a weak signal.
+const REQUEST_TIMEOUT_MS = 60 * 60_000;
+const IDLE_SOCKET_TIMEOUT_MS = 2 * 60_000;
+
+/** With `port` 0 the system picks a free one. Without `host`, listens on every interface. */
+export async function startHttpServer(
+  app: Hono<PublicEnv>,
+  port: number,
+  host?: string,
+): Promise<{ httpServer: Server; port: number }> {
+  const httpServer = createServer(
+    { requestTimeout: REQUEST_TIMEOUT_MS },
+    getRequestListener(app.fetch),
+  );
+  httpServer.setTimeout(IDLE_SOCKET_TIMEOUT_MS);
+  await once(httpServer.listen(port, host), 'listening');
+  return { httpServer, port: (httpServer.address() as AddressInfo).port };
+}

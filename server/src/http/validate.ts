@@ -1,0 +1,56 @@
+import { LIMITS } from '@kennel/domain/limits';
+import { toFieldErrors } from '@kennel/domain/validation';
+import type { ArkError, Type } from 'arktype';
+import type { Context, Env, MiddlewareHandler } from 'hono';
+import { describeRoute, validator } from 'hono-openapi';
+import { bodyLimit } from 'hono/body-limit';
+import { ApiError, createValidationError } from './api-error.ts';
+
+type Target = 'json' | 'query' | 'param';
+
+type Validator<Key extends Target, Schema extends Type> = MiddlewareHandler<
+  Env,
+  string,
+  { in: Record<Key, Schema['inferIn']>; out: Record<Key, Schema['infer']> }
+>;
+
+const limitBodySize = bodyLimit({
+  maxSize: LIMITS.jsonBodyBytes,
+  onError() {
+    const limit = LIMITS.jsonBodyBytes;
+    throw new ApiError(
+      413,
+      'body_too_large',
+      `The JSON body exceeds the limit of 1 MB (${limit} bytes).`,
+      { limit },
+    );
+  },
+});
+
+function hasJsonBody(c: Context): boolean {
+  return /json/i.test(c.req.header('Content-Type') ?? '');
+}
+
+/** `bodyLimit` buffers chunked bodies, so file uploads count their own bytes instead. */
+export const limitJsonBody: MiddlewareHandler = (c, next) =>
+  hasJsonBody(c) ? limitBodySize(c, next) : next();
+
+/** Validates a part of the request and adds its schema to the OpenAPI document. */
+export function validate<Key extends Target, Schema extends Type>(
+  target: Key,
+  schema: Schema,
+): Validator<Key, Schema> {
+  return validator(target, schema, (result, c) => {
+    if (target === 'json' && !hasJsonBody(c)) {
+      throw new ApiError(415, 'invalid_request', 'Content-Type must be application/json.');
+    }
+    if (result.success) return;
+    // The validator's default response would echo the body, password included.
+    throw createValidationError(toFieldErrors(result.error as ArkError[]));
+  }) as MiddlewareHandler;
+}
+
+/** Gives a route its summary in the OpenAPI document. */
+export function describe(summary: string): MiddlewareHandler {
+  return describeRoute({ summary });
+}

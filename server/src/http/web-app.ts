@@ -1,0 +1,11 @@
+import { serveStatic } from '@hono/node-server/serve-static';
+import { Hono } from 'hono';
+
+/** Serves the exported single-page app: any path without an extension gets `index.html`. */
+export function createWebApp(webDirectory: string): Hono {
+  const serveIndex = serveStatic({ root: webDirectory, path: 'index.html' });
+  const app = new Hono();
+  app.get('*', serveStatic({ root: webDirectory, precompressed: true }));
+  app.get('*', (c, next) => (c.req.path.includes('.') ? next() : serveIndex(c, next)));
+  return app;
+}

@@ -1,0 +1,4 @@
+import { accountJobs } from './features/accounts/jobs.ts';
+import type { Job } from './jobs/job.ts';
+
+export const JOBS: Job[] = [...accountJobs];

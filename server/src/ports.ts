@@ -1,0 +1,39 @@
+import type { Coordinates, PlaceMatch } from '@kennel/domain/places/views';
+import type { Weather } from '@kennel/domain/weather';
+
+export interface Clock {
+  now(): Date;
+}
+
+export interface Mail {
+  to: string;
+  subject: string;
+  text: string;
+}
+
+export interface Mailer {
+  sendMail(mail: Mail): Promise<void>;
+}
+
+export interface PlaceIndex {
+  /** Returns the best matches first, favouring those close to `near`. */
+  searchPlaces(query: string, near: Coordinates | null): Promise<PlaceMatch[]>;
+}
+
+export interface WeatherQuery extends Coordinates {
+  from: Date;
+  to: Date;
+}
+
+export interface WeatherSource {
+  /** Rejects when no weather is available, so that the job is retried. */
+  getWeather(query: WeatherQuery): Promise<Weather>;
+}
+
+/** Everything outside the process except PostgreSQL. An entry point hands these in. */
+export interface Ports {
+  clock: Clock;
+  mailer: Mailer;
+  placeIndex: PlaceIndex;
+  weatherSource: WeatherSource;
+}
