@@ -26,7 +26,7 @@
       }
       @media (prefers-color-scheme: dark) {
         body {
-          background: #121512;
+          background: #121611;
         }
       }
     </style>

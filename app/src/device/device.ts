@@ -3,7 +3,7 @@ import { randomUUID } from 'expo-crypto';
 import { getServerUrl } from './server-url';
 import { decryptText, encryptText } from './encryption';
 import { openDatabase } from './database.ts';
-import { getLanguageCodes, getTimeZone } from './locale.ts';
+import { getLanguageCodes, getTimeZone, setContentLanguage } from './locale.ts';
 import { getCoarseLocation, requestLocationPermission } from './location.ts';
 import { subscribeToNetwork } from './network';
 import { saveFile } from './save-file';
@@ -24,6 +24,7 @@ export const device = {
   openSystemSettings,
   requestLocationPermission,
   saveFile,
+  setContentLanguage,
   shareLink,
   showToast,
   subscribeToNetwork,

@@ -1,19 +1,18 @@
+import type { ErrorBody, ErrorCode, FieldErrors } from '@kennel/domain/errors';
+
 /** The status of a request that got no HTTP response. */
 const NO_RESPONSE_STATUS = 0;
 
-export interface ApiErrorBody {
-  code: string;
-  message: string;
-  /** Field error codes by input path. */
-  fields?: Record<string, string>;
+export interface ApiErrorBody extends Omit<ErrorBody, 'code'> {
+  code: ErrorCode | 'offline';
   [detail: string]: unknown;
 }
 
 /** A failed API request. The app translates it by `code`; `message` is for developers. */
 export class ApiError extends Error {
   readonly status: number;
-  readonly code: string;
-  readonly fields: Record<string, string>;
+  readonly code: ApiErrorBody['code'];
+  readonly fields: FieldErrors;
   readonly body: ApiErrorBody;
 
   constructor(status: number, body: ApiErrorBody) {

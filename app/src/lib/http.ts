@@ -1,0 +1,31 @@
+import type { Device } from '@/device/device.ts';
+import { ApiError, createOfflineError, type ApiErrorBody } from './api-error.ts';
+
+// Longer than the server's 10 s query limit, so that its 503 arrives before the client gives up.
+const REQUEST_TIMEOUT_MS = 20_000;
+
+export type SendRequest = (url: string, init: RequestInit) => Promise<Response>;
+
+async function readApiError(response: Response): Promise<ApiError> {
+  const body = (await response.json().catch(() => null)) as Partial<ApiErrorBody> | null;
+  if (typeof body?.code === 'string') return new ApiError(response.status, body as ApiErrorBody);
+
+  // A proxy or a captive portal answered, so the status says nothing about the token or the record.
+  return new ApiError(503, {
+    code: 'service_unavailable',
+    message: `HTTP status ${response.status} without an API error body`,
+  });
+}
+
+/** Wraps `fetch` so that a request times out and every failure rejects with an `ApiError`. */
+export function createRequestSender(fetch: Device['fetch']): SendRequest {
+  return async (url, init) => {
+    const timeoutSignal = AbortSignal.timeout(REQUEST_TIMEOUT_MS);
+    const signal = init.signal ? AbortSignal.any([init.signal, timeoutSignal]) : timeoutSignal;
+    const response = await fetch(url, { ...init, signal }).catch(() => {
+      throw createOfflineError();
+    });
+    if (!response.ok) throw await readApiError(response);
+    return response;
+  };
+}

@@ -1,0 +1,64 @@
+import {
+  focusManager,
+  MutationCache,
+  onlineManager,
+  QueryCache,
+  QueryClient,
+} from '@tanstack/react-query';
+import { AppState } from 'react-native';
+import type { Device } from '@/device/device.ts';
+import { ApiError, isRetryableError } from './api-error.ts';
+
+declare module '@tanstack/react-query' {
+  interface Register {
+    /** `isTransient` keeps a query, such as a search, out of the offline cache. */
+    queryMeta: { isTransient?: boolean };
+    /** `showsOwnError` turns off the error toast, for a screen that shows every failure itself. */
+    mutationMeta: { showsOwnError?: boolean };
+  }
+}
+
+const STALE_TIME_MS = 5000;
+
+/** Makes queries refetch when the network returns and when the app comes to the foreground. */
+export function connectQueryManagers(device: Device): void {
+  onlineManager.setEventListener(device.subscribeToNetwork);
+  focusManager.setEventListener((setFocused) => {
+    const subscription = AppState.addEventListener('change', (state) =>
+      setFocused(state === 'active'),
+    );
+    return () => subscription.remove();
+  });
+}
+
+export function createQueryClient(showError: (error: Error) => void): QueryClient {
+  const queryClient: QueryClient = new QueryClient({
+    defaultOptions: {
+      // With `always`, no network and a poor signal take one path: the `offline` error.
+      queries: {
+        networkMode: 'always',
+        refetchOnReconnect: true,
+        staleTime: STALE_TIME_MS,
+        gcTime: Infinity,
+        retry: (failureCount, error) =>
+          failureCount === 0 && onlineManager.isOnline() && isRetryableError(error),
+        retryDelay: 300,
+      },
+      mutations: { networkMode: 'always', gcTime: 0 },
+    },
+    queryCache: new QueryCache({
+      // A record that was deleted or made private must not stay readable from the cache.
+      onError: (error, query) => {
+        if (error instanceof ApiError && error.status === 404) query.setState({ data: undefined });
+      },
+    }),
+    mutationCache: new MutationCache({
+      // Any write can change any list or total, so a screen opened after it fetches again.
+      onSuccess: () => void queryClient.invalidateQueries({ refetchType: 'none' }),
+      onError: (error, _variables, _result, mutation) => {
+        if (!mutation.meta?.showsOwnError) showError(error);
+      },
+    }),
+  });
+  return queryClient;
+}
