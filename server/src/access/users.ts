@@ -1,4 +1,7 @@
-import { type RawBuilder, sql } from 'kysely';
+import { type RawBuilder, type Selectable, sql } from 'kysely';
+import type { Database } from '../db/database.ts';
+import type { Users } from '../db/schema.ts';
+import { createNotFoundError } from '../http/api-error.ts';
 
 /** True when either of the two users has blocked the other. */
 export function isBlocked(viewerId: string, userIdColumn: string): RawBuilder<boolean> {
@@ -22,4 +25,33 @@ export function isSuspended(userIdColumn: string): RawBuilder<boolean> {
   return sql<boolean>`exists (
     select from users suspended
     where suspended.id = ${sql.ref(userIdColumn)} and suspended.suspended_at is not null)`;
+}
+
+/** Who sees the profile, likes and comments of the user in `userIdColumn`, which must not be null. */
+export function canSeeHunter(viewerId: string, userIdColumn: string): RawBuilder<boolean> {
+  return sql<boolean>`(not ${isBlocked(viewerId, userIdColumn)} and not ${isSuspended(userIdColumn)})`;
+}
+
+/** A user has no profile until onboarding sets the handle. */
+export function requireHunter(
+  db: Database,
+  viewerId: string,
+  hunterId: string,
+): Promise<Pick<Selectable<Users>, 'id' | 'handle' | 'displayName' | 'acceptsAllFollowers'>> {
+  return db
+    .selectFrom('users')
+    .select(['id', 'handle', 'displayName', 'acceptsAllFollowers'])
+    .where('id', '=', hunterId)
+    .where('handle', 'is not', null)
+    .where(canSeeHunter(viewerId, 'users.id'))
+    .executeTakeFirstOrThrow(createNotFoundError);
+}
+
+/**
+ * Serializes the transactions that link two users, so that none commits beside a concurrent block.
+ * Call it before checking for a block.
+ */
+export async function lockUserPair(db: Database, userId: string, otherId: string): Promise<void> {
+  const pairKey = [userId, otherId].sort().join();
+  await sql`select pg_advisory_xact_lock(hashtextextended(${pairKey}, 0))`.execute(db);
 }

@@ -1,0 +1,23 @@
+import { type RawBuilder, sql } from 'kysely';
+import { canSeeHunter } from './users.ts';
+
+// Both predicates are for a query that joins `outings` and has checked `canSeeOuting`.
+
+/**
+ * A block between the reacting user and the outing's author hides the reaction from everyone.
+ * Otherwise a comment could stay on an outing whose author can neither see nor delete it.
+ */
+function canSeeReaction(viewerId: string, userIdColumn: string): RawBuilder<boolean> {
+  const userId = sql.ref(userIdColumn);
+  return sql<boolean>`(${canSeeHunter(viewerId, userIdColumn)} and not exists (
+    select from blocks
+    where (blocker_id, blocked_id) in ((outings.author_id, ${userId}), (${userId}, outings.author_id))))`;
+}
+
+export function canSeeLike(viewerId: string): RawBuilder<boolean> {
+  return canSeeReaction(viewerId, 'likes.userId');
+}
+
+export function canSeeComment(viewerId: string): RawBuilder<boolean> {
+  return sql<boolean>`(comments.deleted_at is null and ${canSeeReaction(viewerId, 'comments.userId')})`;
+}
