@@ -5,12 +5,12 @@ import { Text } from './text.tsx';
 import { spacing } from './theme.ts';
 
 /** A label and its read-only value, as a row of a `RowGroup`. */
-export function DetailRow({ label, value }: { label: string; value: string }): ReactNode {
+export function DetailRow({ label, value }: { label: string; value: string | null }): ReactNode {
   return (
     <Row wrap style={styles.row}>
       <Text color="onSurfaceVariant">{label}</Text>
       <Text variant="strong" selectable style={styles.value}>
-        {value}
+        {value ?? '–'}
       </Text>
     </Row>
   );

@@ -1,0 +1,1 @@
+export { GroupsScreen as default } from '@/features/dogs/groups-screen.tsx';

@@ -1,0 +1,1 @@
+export { DogEditor as default } from '@/features/dogs/dog-editor.tsx';

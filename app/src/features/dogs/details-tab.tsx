@@ -1,0 +1,77 @@
+import type { DogView, OwnDogView } from '@kennel/domain/dogs/views';
+import { mdiBugle, mdiHomeHeart, mdiHomeExportOutline, mdiLockOutline, mdiPaw, mdiSleep } from '@mdi/js';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFormat } from '@/i18n/use-format.ts';
+import { Button } from '@/ui/button.tsx';
+import { DetailRow } from '@/ui/detail-row.tsx';
+import { IconDisc } from '@/ui/icon-disc.tsx';
+import { Icon } from '@/ui/icon.tsx';
+import { Column, Row } from '@/ui/layout.tsx';
+import { ListRow } from '@/ui/list-row.tsx';
+import { RowGroup } from '@/ui/row-group.tsx';
+import { ScrollBody } from '@/ui/scroll-body.tsx';
+import { SectionTitle } from '@/ui/section-title.tsx';
+import { Text } from '@/ui/text.tsx';
+import { useStatusLabel } from './dog-labels.ts';
+import { useDogGroupsQuery } from './queries.ts';
+import { StatusSheet } from './status-sheet.tsx';
+
+const statusIcons = { hunting: mdiBugle, resting: mdiSleep, retired: mdiHomeHeart, rehomed: mdiHomeExportOutline, dead: mdiPaw };
+
+/** Groups the digits in threes, to be read aloud. */
+function formatChip(chip: string): string {
+  return chip.replace(/\d{3}(?=\d)/g, '$& ');
+}
+
+export function DetailsTab({ dog }: { dog: DogView }): ReactNode {
+  const { t } = useTranslation();
+  const { formatDay } = useFormat();
+  const statusLabel = useStatusLabel(dog);
+  const groups = useDogGroupsQuery().data?.filter(({ dogIds }) => dogIds.includes(dog.id)) ?? [];
+  return (
+    <ScrollBody>
+      <RowGroup>
+        {dog.isOwn && <StatusRow dog={dog} label={statusLabel} />}
+        {!dog.isOwn && <DetailRow label={t('dogs.fields.owner')} value={dog.ownerName} />}
+        {!dog.isOwn && <DetailRow label={t('dogs.fields.status')} value={statusLabel} />}
+      </RowGroup>
+      <RowGroup>
+        <DetailRow label={t('dogs.fields.sex')} value={t(`dogs.sexes.${dog.sex}`)} />
+        <DetailRow label={t('dogs.fields.breed')} value={dog.breed} />
+        <DetailRow label={t('dogs.fields.birthDate')} value={dog.birthDate && formatDay(dog.birthDate, 'full')} />
+        <DetailRow label={t('dogs.fields.specialty')} value={dog.specialty} />
+        {groups.length > 0 && <DetailRow label={t('dogs.groups.title')} value={groups.map(({ name }) => name).join(', ')} />}
+      </RowGroup>
+      <SectionTitle title={t('dogs.identification')} />
+      <RowGroup>
+        <DetailRow label={t('dogs.fields.studbookNo')} value={dog.studbookNo} />
+        {dog.isOwn && <DetailRow label={t('dogs.fields.chip')} value={dog.chip && formatChip(dog.chip)} />}
+        {dog.isOwn && <DetailRow label={t('dogs.fields.tattoo')} value={dog.tattoo} />}
+      </RowGroup>
+      {dog.isOwn && (
+        <Row>
+          <Icon path={mdiLockOutline} size={16} color="onSurfaceVariant" />
+          <Column fill>
+            <Text variant="caption">{t('dogs.profile.privateNote')}</Text>
+          </Column>
+        </Row>
+      )}
+    </ScrollBody>
+  );
+}
+
+function StatusRow({ dog, label }: { dog: OwnDogView; label: string }): ReactNode {
+  const { t } = useTranslation();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  return (
+    <>
+      <ListRow
+        leading={<IconDisc icon={statusIcons[dog.status]} tone={dog.isAvailable ? 'primary' : 'neutral'} />}
+        title={label}
+        action={<Button label={t('dogs.profile.change')} aria-label={t('dogs.profile.changeStatus')} onPress={() => setIsSheetOpen(true)} />}
+      />
+      {isSheetOpen && <StatusSheet dog={dog} onClose={() => setIsSheetOpen(false)} />}
+    </>
+  );
+}

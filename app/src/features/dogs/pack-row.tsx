@@ -1,0 +1,30 @@
+import type { Day } from '@kennel/domain/calendar';
+import type { DogView } from '@kennel/domain/dogs/views';
+import { router } from 'expo-router';
+import { memo, type ReactNode } from 'react';
+import { useFormat } from '@/i18n/use-format.ts';
+import { ListRow } from '@/ui/list-row.tsx';
+import { DogAvatar } from './dog-avatar.tsx';
+import { SEX_SYMBOLS } from './dog-labels.ts';
+import { StatusBadge } from './status-badge.tsx';
+
+interface Props {
+  dog: DogView;
+  today: Day;
+}
+
+export const PackRow = memo(function PackRow({ dog, today }: Props): ReactNode {
+  const { formatAge } = useFormat();
+  const age = dog.birthDate && formatAge(dog.birthDate, today);
+  return (
+    <ListRow
+      leading={<DogAvatar dog={dog} />}
+      title={dog.name}
+      titleSuffix={[SEX_SYMBOLS[dog.sex], age].filter(Boolean).join(' ')}
+      subtitle={[dog.breed, !dog.isOwn && dog.ownerName].filter(Boolean).join(' · ')}
+      onPress={() => router.push(`/dogs/${dog.id}`)}
+    >
+      <StatusBadge dog={dog} />
+    </ListRow>
+  );
+});

@@ -1,0 +1,83 @@
+import { matchesSearch } from '@kennel/domain/text';
+import { mdiAccountGroup, mdiDog, mdiHomeHeart, mdiMagnify, mdiSleep, mdiTagMultipleOutline } from '@mdi/js';
+import { router } from 'expo-router';
+import { useDeferredValue, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useToday } from '@/lib/use-today.ts';
+import { Button } from '@/ui/button.tsx';
+import { ChipGroup } from '@/ui/chip-group.tsx';
+import { EmptyState } from '@/ui/empty-state.tsx';
+import { FloatingAction } from '@/ui/floating-action.tsx';
+import { Column, Row } from '@/ui/layout.tsx';
+import { List } from '@/ui/list.tsx';
+import { QueryView } from '@/ui/query-view.tsx';
+import { Screen } from '@/ui/screen.tsx';
+import { SearchField } from '@/ui/search-field.tsx';
+import { TabHeader } from '@/ui/tab-header.tsx';
+import { PACK_FILTERS, packPredicates, type PackFilter } from './pack-filters.ts';
+import { PackRow } from './pack-row.tsx';
+import { usePackQuery } from './queries.ts';
+
+const emptyIcons = { first: mdiDog, mine: mdiDog, team: mdiAccountGroup, resting: mdiSleep, retired: mdiHomeHeart, search: mdiMagnify };
+
+export function PackScreen(): ReactNode {
+  const { t } = useTranslation();
+  const today = useToday();
+  const packQuery = usePackQuery();
+  const [chosenFilter, setChosenFilter] = useState<PackFilter>();
+  const [searchText, setSearchText] = useState('');
+  const search = useDeferredValue(searchText.trim());
+
+  const pack = packQuery.data ?? [];
+  const hasOnlySharedDogs = pack.length > 0 && pack.every(packPredicates.team);
+  const filter = chosenFilter ?? (hasOnlySharedDogs ? 'team' : 'mine');
+  // A search covers every filter, so that a dog is found whatever its status.
+  const dogs = pack.filter(search ? (dog) => matchesSearch(dog.name, search) : packPredicates[filter]);
+  const listKind = search ? 'search' : filter;
+  const emptyKind = pack.length === 0 ? 'first' : listKind;
+
+  const ownDogs = pack.filter(packPredicates.mine);
+  const summary = [
+    t('dogs.dogCount', { count: ownDogs.length }),
+    t('dogs.pack.readyCount', { count: ownDogs.filter((dog) => dog.isAvailable).length }),
+  ].join(' · ');
+
+  const header = (
+    <TabHeader title={t('common.tabs.pack')} subtitle={ownDogs.length > 0 ? summary : undefined}>
+      {pack.length > 0 && (
+        <Row>
+          <Column fill>
+            <SearchField label={t('dogs.searchByName')} defaultValue={searchText} onChangeText={setSearchText} />
+          </Column>
+          <Button variant="tonal" icon={mdiTagMultipleOutline} label={t('dogs.groups.title')} onPress={() => router.push('/dog-groups')} />
+        </Row>
+      )}
+      {pack.length > 0 && !search && (
+        <ChipGroup
+          scroll
+          label={t('dogs.pack.filterLabel')}
+          options={PACK_FILTERS.map((value) => ({ value, label: t(`dogs.pack.filters.${value}`) }))}
+          value={filter}
+          onChange={setChosenFilter}
+        />
+      )}
+    </TabHeader>
+  );
+
+  return (
+    <Screen header={header}>
+      <QueryView query={packQuery}>
+        {() => (
+          <List
+            items={dogs}
+            getKey={(dog) => dog.id}
+            renderItem={(dog) => <PackRow dog={dog} today={today} />}
+            onRefresh={packQuery.refetch}
+            empty={<EmptyState icon={emptyIcons[emptyKind]} title={t(`dogs.empty.${emptyKind}.title`)} message={t(`dogs.empty.${emptyKind}.message`)} />}
+          />
+        )}
+      </QueryView>
+      <FloatingAction label={t('dogs.addDog')} onPress={() => router.push('/dogs/new')} />
+    </Screen>
+  );
+}

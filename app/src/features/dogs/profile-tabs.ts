@@ -1,0 +1,17 @@
+import type { DogView } from '@kennel/domain/dogs/views';
+import type { ComponentType } from 'react';
+import { AptitudesTab } from './aptitudes-tab.tsx';
+import { DetailsTab } from './details-tab.tsx';
+
+interface ProfileTab {
+  /** The value of `?tab=`, and the key of the label under `dogs.tabs`. */
+  name: 'details' | 'aptitudes' | 'pedigree' | 'results' | 'care' | 'breeding';
+  /** Renders its own `ScrollBody` or list, and its own `FloatingAction`. */
+  Content: ComponentType<{ dog: DogView }>;
+  isShown?: (dog: DogView) => boolean;
+}
+
+export const PROFILE_TABS: [ProfileTab, ...ProfileTab[]] = [
+  { name: 'details', Content: DetailsTab },
+  { name: 'aptitudes', Content: AptitudesTab },
+];

@@ -1,0 +1,106 @@
+import type { DogGroupInput, DogInput } from '@kennel/domain/dogs/schemas';
+import type { DogGroupView, DogView } from '@kennel/domain/dogs/views';
+import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import type { QueryClient, UseMutationResult, UseQueryResult } from '@tanstack/react-query';
+import { readJson } from '@/lib/api.ts';
+import { fetchAllPages } from '@/lib/paging.ts';
+import { useApi } from '@/lib/session-context.ts';
+
+const PACK_KEY = ['dogs', 'pack'];
+const GROUPS_KEY = ['dogs', 'groups'];
+
+// The database's collation may sort accented names last.
+const nameCollator = new Intl.Collator('fr', { numeric: true });
+
+function sortByName<Item extends { name: string }>(items: Item[]): Item[] {
+  return [...items].sort((first, second) => nameCollator.compare(first.name, second.name));
+}
+
+/** Replaces an item of a cached list, or removes it, so that the change shows with no refetch. */
+function setCachedItem<Item extends { id: string; name: string }>(
+  queryClient: QueryClient,
+  queryKey: string[],
+  id: string,
+  item: Item | null,
+): void {
+  queryClient.setQueryData<Item[]>(queryKey, (items) => {
+    const otherItems = items?.filter((other) => other.id !== id);
+    return otherItems && item ? sortByName([...otherItems, item]) : otherItems;
+  });
+  void queryClient.invalidateQueries({ queryKey });
+}
+
+/** The whole pack by name: the user's dogs, gone ones included, and those that teammates share. */
+export function usePackQuery(): UseQueryResult<DogView[]> {
+  const api = useApi();
+  return useQuery({
+    queryKey: PACK_KEY,
+    queryFn: async () =>
+      sortByName(await fetchAllPages<DogView>((cursor) => readJson(api.dogs.$get({ query: { cursor } })))),
+  });
+}
+
+export function useDogQuery(id: string): UseQueryResult<DogView> {
+  const api = useApi();
+  const queryClient = useQueryClient();
+  const queryKey = ['dogs', id];
+  // The pack's copy opens a profile at once, also offline. It seeds only a new query: react-query
+  // would otherwise restore it after a 404 has dropped the data.
+  const pack = queryClient.getQueryState(queryKey) ? undefined : queryClient.getQueryState<DogView[]>(PACK_KEY);
+  return useQuery({
+    queryKey,
+    queryFn: () => readJson(api.dogs[':id'].$get({ param: { id } })),
+    initialData: pack?.data?.find((dog) => dog.id === id),
+    initialDataUpdatedAt: pack?.dataUpdatedAt,
+  });
+}
+
+export function useSaveDogMutation(id: string): UseMutationResult<DogView, Error, DogInput> {
+  const api = useApi();
+  const queryClient = useQueryClient();
+  return useMutation({
+    meta: { showsOwnError: true },
+    mutationFn: (json) => readJson(api.dogs[':id'].$put({ param: { id }, json })),
+    onSuccess: (dog) => {
+      queryClient.setQueryData(['dogs', id], dog);
+      setCachedItem(queryClient, PACK_KEY, id, dog);
+    },
+  });
+}
+
+export function useDeleteDogMutation(id: string): UseMutationResult<unknown, Error, void> {
+  const api = useApi();
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: () => api.dogs[':id'].$delete({ param: { id } }),
+    onSuccess: () => setCachedItem(queryClient, PACK_KEY, id, null),
+  });
+}
+
+export function useDogGroupsQuery(): UseQueryResult<DogGroupView[]> {
+  const api = useApi();
+  return useQuery({
+    queryKey: GROUPS_KEY,
+    queryFn: async () => sortByName((await readJson(api['dog-groups'].$get())).items),
+  });
+}
+
+export function useSaveDogGroupMutation(id: string): UseMutationResult<DogGroupView, Error, DogGroupInput> {
+  const api = useApi();
+  const queryClient = useQueryClient();
+  return useMutation({
+    meta: { showsOwnError: true },
+    mutationFn: (json) => readJson(api['dog-groups'][':id'].$put({ param: { id }, json })),
+    onSuccess: (group) => setCachedItem(queryClient, GROUPS_KEY, id, group),
+  });
+}
+
+export function useDeleteDogGroupMutation(id: string): UseMutationResult<unknown, Error, void> {
+  const api = useApi();
+  const queryClient = useQueryClient();
+  return useMutation({
+    meta: { showsOwnError: true },
+    mutationFn: () => api['dog-groups'][':id'].$delete({ param: { id } }),
+    onSuccess: () => setCachedItem(queryClient, GROUPS_KEY, id, null),
+  });
+}
