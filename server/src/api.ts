@@ -1,6 +1,7 @@
 import { Hono } from 'hono';
 import { authRoutes } from './features/accounts/auth-routes.ts';
 import { accountRoutes } from './features/accounts/routes.ts';
+import { dogRoutes } from './features/dogs/routes.ts';
 import type { ApiEnv } from './http/api-env.ts';
 import { requireSession } from './http/require-session.ts';
 
@@ -8,7 +9,8 @@ export const api = new Hono<ApiEnv>()
   .route('/', authRoutes)
   // Every route mounted below needs a session.
   .use(requireSession)
-  .route('/', accountRoutes);
+  .route('/', accountRoutes)
+  .route('/', dogRoutes);
 
 /** The only export that the app imports. */
 export type Api = typeof api;

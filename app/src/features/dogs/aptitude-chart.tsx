@@ -25,20 +25,34 @@ function getPoint(axisIndex: number, rating: number): [x: number, y: number] {
 }
 
 function getOutline(ratings: (number | null)[]): string {
-  return ratings.flatMap((rating, index) => getPoint(index, rating ?? 0)).map((coordinate) => coordinate.toFixed(1)).join(' ');
+  return ratings
+    .flatMap((rating, index) => getPoint(index, rating ?? 0))
+    .map((coordinate) => coordinate.toFixed(1))
+    .join(' ');
 }
 
 /** A radar chart of one season's ratings, over those of another season as a dashed line. */
-export function AptitudeChart({ current, compared }: { current: Series; compared?: Series }): ReactNode {
+export function AptitudeChart({
+  current,
+  compared,
+}: {
+  current: Series;
+  compared?: Series;
+}): ReactNode {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
   const allSeries = [
     { ...current, line: { stroke: colors.primary, fill: colors.primary, fillOpacity: 0.18 } },
-    ...(compared ? [{ ...compared, line: { stroke: colors.accent, fill: 'none', strokeDasharray: '5 4' } }] : []),
+    ...(compared
+      ? [{ ...compared, line: { stroke: colors.accent, fill: 'none', strokeDasharray: '5 4' } }]
+      : []),
   ];
 
   function describeSeries({ label, ratings }: Series): string {
-    const parts = APTITUDES.map((aptitude) => `${t(`dogs.aptitudes.${aptitude}`)} ${ratings[aptitude] ?? t('dogs.ratings.unrated')}`);
+    const parts = APTITUDES.map(
+      (aptitude) =>
+        `${t(`dogs.aptitudes.${aptitude}`)} ${ratings[aptitude] ?? t('dogs.ratings.unrated')}`,
+    );
     return `${label}: ${parts.join(', ')}.`;
   }
 
@@ -46,21 +60,40 @@ export function AptitudeChart({ current, compared }: { current: Series; compared
     <Column gap="sm" accessible role="img" aria-label={allSeries.map(describeSeries).join(' ')}>
       <Row style={styles.plot}>
         <View style={styles.side}>
-          <Text variant="caption" style={styles.leftLabel}>{t('dogs.aptitudes.stamina')}</Text>
-          <Text variant="caption" style={styles.leftLabel}>{t('dogs.aptitudes.starter')}</Text>
+          <Text variant="caption" style={styles.leftLabel}>
+            {t('dogs.aptitudes.stamina')}
+          </Text>
+          <Text variant="caption" style={styles.leftLabel}>
+            {t('dogs.aptitudes.starter')}
+          </Text>
         </View>
         <View style={styles.centre}>
           <Text variant="caption">{t('dogs.aptitudes.speed')}</Text>
-          <Svg width={2 * HALF_WIDTH} height={2 * HALF_HEIGHT} viewBox={`${-HALF_WIDTH} ${-HALF_HEIGHT} ${2 * HALF_WIDTH} ${2 * HALF_HEIGHT}`}>
+          <Svg
+            width={2 * HALF_WIDTH}
+            height={2 * HALF_HEIGHT}
+            viewBox={`${-HALF_WIDTH} ${-HALF_HEIGHT} ${2 * HALF_WIDTH} ${2 * HALF_HEIGHT}`}
+          >
             {RINGS.map((rating) => (
-              <Polygon key={rating} points={getOutline(APTITUDES.map(() => rating))} fill="none" stroke={colors.outlineVariant} />
+              <Polygon
+                key={rating}
+                points={getOutline(APTITUDES.map(() => rating))}
+                fill="none"
+                stroke={colors.outlineVariant}
+              />
             ))}
             {APTITUDES.map((aptitude, index) => {
               const [x, y] = getPoint(index, MAX_RATING);
               return <Line key={aptitude} x2={x} y2={y} stroke={colors.outlineVariant} />;
             })}
             {allSeries.map(({ label, ratings, line }) => (
-              <Polygon key={label} {...line} points={getOutline(APTITUDES.map((aptitude) => ratings[aptitude]))} strokeWidth={2.5} strokeLinejoin="round" />
+              <Polygon
+                key={label}
+                {...line}
+                points={getOutline(APTITUDES.map((aptitude) => ratings[aptitude]))}
+                strokeWidth={2.5}
+                strokeLinejoin="round"
+              />
             ))}
           </Svg>
           <Text variant="caption">{t('dogs.aptitudes.trailing')}</Text>

@@ -27,7 +27,9 @@ export function useSaveRatingsMutation(id: string): UseMutationResult<void, Erro
     scope: { id: queryKey.join() },
     mutationFn: async ({ season, ratings }) => {
       const param = { id, season: String(season) };
-      const { items } = await readJson(api.dogs[':id'].aptitudes[':season'].$put({ param, json: ratings }));
+      const { items } = await readJson(
+        api.dogs[':id'].aptitudes[':season'].$put({ param, json: ratings }),
+      );
       await queryClient.cancelQueries({ queryKey });
       queryClient.setQueryData(queryKey, items);
     },

@@ -33,12 +33,23 @@ export function AptitudesTab({ dog }: { dog: DogView }): ReactNode {
 /** Newest first: every season of the dog's life for its owner, the rated ones for a teammate. */
 function listSeasons(dog: DogView, currentSeason: number, ratedSeasons: number[]): number[] {
   if (!dog.isOwn) return ratedSeasons;
-  const birthSeason = dog.birthDate ? getSeason(dog.birthDate) : currentSeason - DEFAULT_PAST_SEASON_COUNT;
+  const birthSeason = dog.birthDate
+    ? getSeason(dog.birthDate)
+    : currentSeason - DEFAULT_PAST_SEASON_COUNT;
   const firstSeason = Math.max(FIRST_RATED_SEASON, Math.min(birthSeason, ...ratedSeasons));
-  return Array.from({ length: currentSeason - firstSeason + 1 }, (_, index) => currentSeason - index);
+  return Array.from(
+    { length: currentSeason - firstSeason + 1 },
+    (_, index) => currentSeason - index,
+  );
 }
 
-function SeasonRatings({ dog, savedSeasons }: { dog: DogView; savedSeasons: SeasonRatingsView[] }): ReactNode {
+function SeasonRatings({
+  dog,
+  savedSeasons,
+}: {
+  dog: DogView;
+  savedSeasons: SeasonRatingsView[];
+}): ReactNode {
   const { t } = useTranslation();
   const { formatSeason } = useFormat();
   const confirm = useConfirm();
@@ -62,23 +73,49 @@ function SeasonRatings({ dog, savedSeasons }: { dog: DogView; savedSeasons: Seas
   return (
     <ScrollBody>
       {seasons.length > 1 && (
-        <ChipGroup scroll label={t('dogs.ratings.season')} options={seasons.map((value) => ({ value, label: formatSeason(value) }))} value={season} onChange={setSeason} />
+        <ChipGroup
+          scroll
+          label={t('dogs.ratings.season')}
+          options={seasons.map((value) => ({ value, label: formatSeason(value) }))}
+          value={season}
+          onChange={setSeason}
+        />
       )}
       <Card>
-        <AptitudeChart current={{ label: formatSeason(season), ratings }} compared={previous && { label: formatSeason(previous.season), ratings: previous }} />
+        <AptitudeChart
+          current={{ label: formatSeason(season), ratings }}
+          compared={previous && { label: formatSeason(previous.season), ratings: previous }}
+        />
       </Card>
       <RowGroup>
         {APTITUDES.map((aptitude) => {
           const label = t(`dogs.aptitudes.${aptitude}`);
           const value = ratings[aptitude];
           return dog.isOwn ? (
-            <ListRow key={aptitude} title={label} action={<Stepper label={label} value={value} max={MAX_RATING} onChange={(rating) => changeRatings({ season, ratings: { [aptitude]: rating } })} />} />
+            <ListRow
+              key={aptitude}
+              title={label}
+              action={
+                <Stepper
+                  label={label}
+                  value={value}
+                  max={MAX_RATING}
+                  onChange={(rating) => changeRatings({ season, ratings: { [aptitude]: rating } })}
+                />
+              }
+            />
           ) : (
-            <ListRow key={aptitude} title={label} trailing={<Text variant="heading">{value ?? '–'}</Text>} />
+            <ListRow
+              key={aptitude}
+              title={label}
+              trailing={<Text variant="heading">{value ?? '–'}</Text>}
+            />
           );
         })}
       </RowGroup>
-      {dog.isOwn && ratedSeasons.includes(season) && <Button variant="text" label={t('dogs.ratings.clear')} onPress={clearSeason} />}
+      {dog.isOwn && ratedSeasons.includes(season) && (
+        <Button variant="text" label={t('dogs.ratings.clear')} onPress={clearSeason} />
+      )}
     </ScrollBody>
   );
 }

@@ -1,5 +1,12 @@
 import type { DogView, OwnDogView } from '@kennel/domain/dogs/views';
-import { mdiBugle, mdiHomeHeart, mdiHomeExportOutline, mdiLockOutline, mdiPaw, mdiSleep } from '@mdi/js';
+import {
+  mdiBugle,
+  mdiHomeHeart,
+  mdiHomeExportOutline,
+  mdiLockOutline,
+  mdiPaw,
+  mdiSleep,
+} from '@mdi/js';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '@/i18n/use-format.ts';
@@ -17,7 +24,13 @@ import { useStatusLabel } from './dog-labels.ts';
 import { useDogGroupsQuery } from './queries.ts';
 import { StatusSheet } from './status-sheet.tsx';
 
-const statusIcons = { hunting: mdiBugle, resting: mdiSleep, retired: mdiHomeHeart, rehomed: mdiHomeExportOutline, dead: mdiPaw };
+const statusIcons = {
+  hunting: mdiBugle,
+  resting: mdiSleep,
+  retired: mdiHomeHeart,
+  rehomed: mdiHomeExportOutline,
+  dead: mdiPaw,
+};
 
 /** Groups the digits in threes, to be read aloud. */
 function formatChip(chip: string): string {
@@ -39,14 +52,24 @@ export function DetailsTab({ dog }: { dog: DogView }): ReactNode {
       <RowGroup>
         <DetailRow label={t('dogs.fields.sex')} value={t(`dogs.sexes.${dog.sex}`)} />
         <DetailRow label={t('dogs.fields.breed')} value={dog.breed} />
-        <DetailRow label={t('dogs.fields.birthDate')} value={dog.birthDate && formatDay(dog.birthDate, 'full')} />
+        <DetailRow
+          label={t('dogs.fields.birthDate')}
+          value={dog.birthDate && formatDay(dog.birthDate, 'full')}
+        />
         <DetailRow label={t('dogs.fields.specialty')} value={dog.specialty} />
-        {groups.length > 0 && <DetailRow label={t('dogs.groups.title')} value={groups.map(({ name }) => name).join(', ')} />}
+        {groups.length > 0 && (
+          <DetailRow
+            label={t('dogs.groups.title')}
+            value={groups.map(({ name }) => name).join(', ')}
+          />
+        )}
       </RowGroup>
       <SectionTitle title={t('dogs.identification')} />
       <RowGroup>
         <DetailRow label={t('dogs.fields.studbookNo')} value={dog.studbookNo} />
-        {dog.isOwn && <DetailRow label={t('dogs.fields.chip')} value={dog.chip && formatChip(dog.chip)} />}
+        {dog.isOwn && (
+          <DetailRow label={t('dogs.fields.chip')} value={dog.chip && formatChip(dog.chip)} />
+        )}
         {dog.isOwn && <DetailRow label={t('dogs.fields.tattoo')} value={dog.tattoo} />}
       </RowGroup>
       {dog.isOwn && (
@@ -67,9 +90,17 @@ function StatusRow({ dog, label }: { dog: OwnDogView; label: string }): ReactNod
   return (
     <>
       <ListRow
-        leading={<IconDisc icon={statusIcons[dog.status]} tone={dog.isAvailable ? 'primary' : 'neutral'} />}
+        leading={
+          <IconDisc icon={statusIcons[dog.status]} tone={dog.isAvailable ? 'primary' : 'neutral'} />
+        }
         title={label}
-        action={<Button label={t('dogs.profile.change')} aria-label={t('dogs.profile.changeStatus')} onPress={() => setIsSheetOpen(true)} />}
+        action={
+          <Button
+            label={t('dogs.profile.change')}
+            aria-label={t('dogs.profile.changeStatus')}
+            onPress={() => setIsSheetOpen(true)}
+          />
+        }
       />
       {isSheetOpen && <StatusSheet dog={dog} onClose={() => setIsSheetOpen(false)} />}
     </>

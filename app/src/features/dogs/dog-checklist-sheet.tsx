@@ -44,7 +44,12 @@ export function DogChecklistSheet({ dogs, value, onChange, onClose }: Props): Re
         getKey={(dog) => dog.id}
         empty={<EmptyState icon={mdiMagnify} title={t('dogs.empty.search.title')} />}
         renderItem={(dog) => (
-          <CheckRow leading={<DogAvatar dog={dog} size={36} />} title={dog.name} checked={value.includes(dog.id)} onPress={() => onChange(toggleDogs(value, [dog.id]))}>
+          <CheckRow
+            leading={<DogAvatar dog={dog} size={36} />}
+            title={dog.name}
+            checked={value.includes(dog.id)}
+            onPress={() => onChange(toggleDogs(value, [dog.id]))}
+          >
             <StatusBadge dog={dog} />
           </CheckRow>
         )}

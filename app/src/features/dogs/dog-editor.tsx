@@ -50,8 +50,24 @@ export function DogEditor({ dog }: { dog?: OwnDogView }): ReactNode {
   }
 
   return (
-    <FormScreen title={t(dog ? 'dogs.editor.editTitle' : 'dogs.editor.newTitle')} form={form} onSubmit={saveMutation.mutateAsync} onSaved={showProfile}>
-      <TextField control={control} name="name" label={t('dogs.fields.name')} hint={t('dogs.editor.initialHint', { year: birthYear, initial: getBirthInitial(birthYear) })} autoCapitalize="words" autoComplete="off" autoCorrect={false} />
+    <FormScreen
+      title={t(dog ? 'dogs.editor.editTitle' : 'dogs.editor.newTitle')}
+      form={form}
+      onSubmit={saveMutation.mutateAsync}
+      onSaved={showProfile}
+    >
+      <TextField
+        control={control}
+        name="name"
+        label={t('dogs.fields.name')}
+        hint={t('dogs.editor.initialHint', {
+          year: birthYear,
+          initial: getBirthInitial(birthYear),
+        })}
+        autoCapitalize="words"
+        autoComplete="off"
+        autoCorrect={false}
+      />
       <ChoiceField
         control={control}
         name="sex"
@@ -61,14 +77,57 @@ export function DogEditor({ dog }: { dog?: OwnDogView }): ReactNode {
           { value: 'f', label: t('dogs.sexes.f'), icon: mdiGenderFemale },
         ]}
       />
-      <SuggestionField control={control} name="breed" label={t('dogs.fields.breed')} suggestions={[...pack.flatMap(({ breed }) => breed ?? []), ...SUGGESTED_BREEDS, t('dogs.editor.crossbreed')]} />
-      <DateField clearable control={control} name="birthDate" label={t('dogs.fields.birthDate')} shortcuts={[]} maxDay={today} />
-      <SuggestionField control={control} name="specialty" label={t('dogs.fields.specialty')} suggestions={[...pack.flatMap(({ specialty }) => specialty ?? []), ...t('dogs.editor.specialties', { returnObjects: true })]} />
+      <SuggestionField
+        control={control}
+        name="breed"
+        label={t('dogs.fields.breed')}
+        suggestions={[
+          ...pack.flatMap(({ breed }) => breed ?? []),
+          ...SUGGESTED_BREEDS,
+          t('dogs.editor.crossbreed'),
+        ]}
+      />
+      <DateField
+        clearable
+        control={control}
+        name="birthDate"
+        label={t('dogs.fields.birthDate')}
+        shortcuts={[]}
+        maxDay={today}
+      />
+      <SuggestionField
+        control={control}
+        name="specialty"
+        label={t('dogs.fields.specialty')}
+        suggestions={[
+          ...pack.flatMap(({ specialty }) => specialty ?? []),
+          ...t('dogs.editor.specialties', { returnObjects: true }),
+        ]}
+      />
       <StatusFields control={control} />
       <SectionTitle title={t('dogs.identification')} />
-      <TextField control={control} name="studbookNo" label={t('dogs.fields.studbookNo')} autoCapitalize="characters" autoCorrect={false} />
-      <TextField control={control} name="chip" label={t('dogs.fields.chip')} hint={t('dogs.editor.chipHint')} inputMode="numeric" />
-      <TextField control={control} name="tattoo" label={t('dogs.fields.tattoo')} hint={t('dogs.editor.tattooHint')} autoCapitalize="characters" autoCorrect={false} />
+      <TextField
+        control={control}
+        name="studbookNo"
+        label={t('dogs.fields.studbookNo')}
+        autoCapitalize="characters"
+        autoCorrect={false}
+      />
+      <TextField
+        control={control}
+        name="chip"
+        label={t('dogs.fields.chip')}
+        hint={t('dogs.editor.chipHint')}
+        inputMode="numeric"
+      />
+      <TextField
+        control={control}
+        name="tattoo"
+        label={t('dogs.fields.tattoo')}
+        hint={t('dogs.editor.tattooHint')}
+        autoCapitalize="characters"
+        autoCorrect={false}
+      />
     </FormScreen>
   );
 }

@@ -10,6 +10,7 @@ export function useStatusLabel(dog: DogView): string {
   const { t } = useTranslation();
   const { formatDay } = useFormat();
   if (!dog.isOwn) return t(dog.isAvailable ? 'dogs.available' : 'dogs.unavailable');
-  if (dog.restingUntil) return t('dogs.restingUntil', { day: formatDay(dog.restingUntil, 'short') });
+  if (dog.restingUntil)
+    return t('dogs.restingUntil', { day: formatDay(dog.restingUntil, 'short') });
   return t(`dogs.statuses.${dog.sex}.${dog.status}`);
 }

@@ -36,13 +36,25 @@ export function DogPicker({ label, hint, error, filter, value, onChange }: Props
   return (
     <Field label={label} hint={hint} error={error}>
       <QueryView query={usePackQuery()}>
-        {(pack) => <DogChoices label={label} dogs={pack.filter(isOffered)} value={value} onChange={onChange} />}
+        {(pack) => (
+          <DogChoices
+            label={label}
+            dogs={pack.filter(isOffered)}
+            value={value}
+            onChange={onChange}
+          />
+        )}
       </QueryView>
     </Field>
   );
 }
 
-function DogChoices({ label, dogs, value, onChange }: DogSelection & { label: string; dogs: DogView[] }): ReactNode {
+function DogChoices({
+  label,
+  dogs,
+  value,
+  onChange,
+}: DogSelection & { label: string; dogs: DogView[] }): ReactNode {
   const { t } = useTranslation();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   if (dogs.length === 0) return <Text variant="caption">{t('dogs.picker.empty')}</Text>;
@@ -55,9 +67,21 @@ function DogChoices({ label, dogs, value, onChange }: DogSelection & { label: st
       <ChipRow role="group" aria-label={label}>
         <GroupChips dogs={dogs} value={value} onChange={onChange} />
         {isLargePack ? (
-          <Chip icon={mdiFormatListChecks} label={t('dogs.picker.choose')} onPress={() => setIsSheetOpen(true)} />
+          <Chip
+            icon={mdiFormatListChecks}
+            label={t('dogs.picker.choose')}
+            onPress={() => setIsSheetOpen(true)}
+          />
         ) : (
-          dogs.map(({ id, name }) => <Chip key={id} role="checkbox" label={name} selected={selectedIds.has(id)} onPress={() => onChange(toggleDogs(value, [id]))} />)
+          dogs.map(({ id, name }) => (
+            <Chip
+              key={id}
+              role="checkbox"
+              label={name}
+              selected={selectedIds.has(id)}
+              onPress={() => onChange(toggleDogs(value, [id]))}
+            />
+          ))
         )}
       </ChipRow>
       {isLargePack && selectedNames.length > 0 && (
@@ -66,7 +90,14 @@ function DogChoices({ label, dogs, value, onChange }: DogSelection & { label: st
           {` · ${selectedNames.join(', ')}`}
         </Text>
       )}
-      {isSheetOpen && <DogChecklistSheet dogs={dogs} value={value} onChange={onChange} onClose={() => setIsSheetOpen(false)} />}
+      {isSheetOpen && (
+        <DogChecklistSheet
+          dogs={dogs}
+          value={value}
+          onChange={onChange}
+          onClose={() => setIsSheetOpen(false)}
+        />
+      )}
     </>
   );
 }

@@ -48,10 +48,19 @@ function DogProfile({ dog, tabName }: { dog: DogView; tabName?: string }): React
   }
 
   const ownerActions: Action[] = [
-    { icon: mdiPencilOutline, label: t('common.edit'), onPress: () => router.push(`/dogs/${dog.id}/edit`) },
+    {
+      icon: mdiPencilOutline,
+      label: t('common.edit'),
+      onPress: () => router.push(`/dogs/${dog.id}/edit`),
+    },
   ];
   const ownerOverflowActions: Action[] = [
-    { icon: mdiTrashCanOutline, label: t('dogs.profile.delete'), onPress: deleteDog, destructive: true },
+    {
+      icon: mdiTrashCanOutline,
+      label: t('dogs.profile.delete'),
+      onPress: deleteDog,
+      destructive: true,
+    },
   ];
 
   return (

@@ -7,19 +7,39 @@ import { areAllSelected, toggleDogs, type DogSelection } from './dog-selection.t
 import { useDogGroupsQuery } from './queries.ts';
 
 /** Chips for a `ChipRow` that tick all of `dogs`, or those of a group, in one tap. */
-export function GroupChips({ dogs, value, onChange }: DogSelection & { dogs: DogView[] }): ReactNode {
+export function GroupChips({
+  dogs,
+  value,
+  onChange,
+}: DogSelection & { dogs: DogView[] }): ReactNode {
   const { t } = useTranslation();
   const groups = useDogGroupsQuery().data ?? [];
   if (dogs.length < 2) return null;
 
   const offeredIds = new Set(dogs.map((dog) => dog.id));
   const shortcuts = [
-    { id: 'all', name: t('dogs.picker.all', { count: dogs.length }), icon: mdiCheckAll, dogIds: [...offeredIds] },
-    ...groups.map((group) => ({ ...group, icon: mdiTagOutline, dogIds: group.dogIds.filter((id) => offeredIds.has(id)) })),
+    {
+      id: 'all',
+      name: t('dogs.picker.all', { count: dogs.length }),
+      icon: mdiCheckAll,
+      dogIds: [...offeredIds],
+    },
+    ...groups.map((group) => ({
+      ...group,
+      icon: mdiTagOutline,
+      dogIds: group.dogIds.filter((id) => offeredIds.has(id)),
+    })),
   ];
   return shortcuts
     .filter(({ dogIds }) => dogIds.length > 0)
     .map(({ id, name, icon, dogIds }) => (
-      <Chip key={id} role="checkbox" icon={icon} label={name} selected={areAllSelected(value, dogIds)} onPress={() => onChange(toggleDogs(value, dogIds))} />
+      <Chip
+        key={id}
+        role="checkbox"
+        icon={icon}
+        label={name}
+        selected={areAllSelected(value, dogIds)}
+        onPress={() => onChange(toggleDogs(value, dogIds))}
+      />
     ));
 }

@@ -10,7 +10,11 @@ import { TextField } from '@/ui/form/text-field.tsx';
 import { useSchemaForm } from '@/ui/form/use-schema-form.ts';
 import { QueryView } from '@/ui/query-view.tsx';
 import { DogPicker } from './dog-picker.tsx';
-import { useDeleteDogGroupMutation, useDogGroupsQuery, useSaveDogGroupMutation } from './queries.ts';
+import {
+  useDeleteDogGroupMutation,
+  useDogGroupsQuery,
+  useSaveDogGroupMutation,
+} from './queries.ts';
 
 /** Edits the group of the route's `id`, or creates one when no group has it (`/dog-groups/new`). */
 export function GroupScreen(): ReactNode {
@@ -29,7 +33,10 @@ function GroupEditor({ group }: { group?: DogGroupView }): ReactNode {
   const [groupId] = useState(() => group?.id ?? device.createUuid());
   const saveMutation = useSaveDogGroupMutation(groupId);
   const deleteMutation = useDeleteDogGroupMutation(groupId);
-  const form = useSchemaForm(dogGroupInputSchema, { name: group?.name ?? '', dogIds: group?.dogIds ?? [] });
+  const form = useSchemaForm(dogGroupInputSchema, {
+    name: group?.name ?? '',
+    dogIds: group?.dogIds ?? [],
+  });
   const deletion = group && {
     title: t('dogs.groups.deleteTitle', { name: group.name }),
     message: t('dogs.groups.deleteMessage'),
@@ -37,12 +44,28 @@ function GroupEditor({ group }: { group?: DogGroupView }): ReactNode {
   };
 
   return (
-    <FormScreen title={t(group ? 'dogs.groups.editTitle' : 'dogs.groups.newTitle')} form={form} onSubmit={saveMutation.mutateAsync} deletion={deletion}>
-      <TextField control={form.control} name="name" label={t('dogs.fields.name')} placeholder={t('dogs.groups.nameExample')} />
+    <FormScreen
+      title={t(group ? 'dogs.groups.editTitle' : 'dogs.groups.newTitle')}
+      form={form}
+      onSubmit={saveMutation.mutateAsync}
+      deletion={deletion}
+    >
+      <TextField
+        control={form.control}
+        name="name"
+        label={t('dogs.fields.name')}
+        placeholder={t('dogs.groups.nameExample')}
+      />
       <Controller
         control={form.control}
         name="dogIds"
-        render={({ field }) => <DogPicker label={t('dogs.groups.dogs')} value={field.value ?? []} onChange={field.onChange} />}
+        render={({ field }) => (
+          <DogPicker
+            label={t('dogs.groups.dogs')}
+            value={field.value ?? []}
+            onChange={field.onChange}
+          />
+        )}
       />
     </FormScreen>
   );

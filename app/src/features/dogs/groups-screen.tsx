@@ -26,12 +26,20 @@ export function GroupsScreen(): ReactNode {
             items={groups}
             getKey={(group) => group.id}
             onRefresh={groupsQuery.refetch}
-            empty={<EmptyState icon={mdiTagMultipleOutline} title={t('dogs.empty.groups.title')} message={t('dogs.empty.groups.message')} />}
+            empty={
+              <EmptyState
+                icon={mdiTagMultipleOutline}
+                title={t('dogs.empty.groups.title')}
+                message={t('dogs.empty.groups.message')}
+              />
+            }
             renderItem={({ id, name, dogIds }) => (
               <ListRow
                 leading={<IconDisc icon={mdiTagOutline} />}
                 title={name}
-                subtitle={t('dogs.dogCount', { count: dogIds.filter((dogId) => !goneIds.has(dogId)).length })}
+                subtitle={t('dogs.dogCount', {
+                  count: dogIds.filter((dogId) => !goneIds.has(dogId)).length,
+                })}
                 onPress={() => router.push(`/dog-groups/${id}`)}
               />
             )}

@@ -1,5 +1,12 @@
 import { matchesSearch } from '@kennel/domain/text';
-import { mdiAccountGroup, mdiDog, mdiHomeHeart, mdiMagnify, mdiSleep, mdiTagMultipleOutline } from '@mdi/js';
+import {
+  mdiAccountGroup,
+  mdiDog,
+  mdiHomeHeart,
+  mdiMagnify,
+  mdiSleep,
+  mdiTagMultipleOutline,
+} from '@mdi/js';
 import { router } from 'expo-router';
 import { useDeferredValue, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -18,7 +25,14 @@ import { PACK_FILTERS, packPredicates, type PackFilter } from './pack-filters.ts
 import { PackRow } from './pack-row.tsx';
 import { usePackQuery } from './queries.ts';
 
-const emptyIcons = { first: mdiDog, mine: mdiDog, team: mdiAccountGroup, resting: mdiSleep, retired: mdiHomeHeart, search: mdiMagnify };
+const emptyIcons = {
+  first: mdiDog,
+  mine: mdiDog,
+  team: mdiAccountGroup,
+  resting: mdiSleep,
+  retired: mdiHomeHeart,
+  search: mdiMagnify,
+};
 
 export function PackScreen(): ReactNode {
   const { t } = useTranslation();
@@ -32,7 +46,9 @@ export function PackScreen(): ReactNode {
   const hasOnlySharedDogs = pack.length > 0 && pack.every(packPredicates.team);
   const filter = chosenFilter ?? (hasOnlySharedDogs ? 'team' : 'mine');
   // A search covers every filter, so that a dog is found whatever its status.
-  const dogs = pack.filter(search ? (dog) => matchesSearch(dog.name, search) : packPredicates[filter]);
+  const dogs = pack.filter(
+    search ? (dog) => matchesSearch(dog.name, search) : packPredicates[filter],
+  );
   const listKind = search ? 'search' : filter;
   const emptyKind = pack.length === 0 ? 'first' : listKind;
 
@@ -47,9 +63,18 @@ export function PackScreen(): ReactNode {
       {pack.length > 0 && (
         <Row>
           <Column fill>
-            <SearchField label={t('dogs.searchByName')} defaultValue={searchText} onChangeText={setSearchText} />
+            <SearchField
+              label={t('dogs.searchByName')}
+              defaultValue={searchText}
+              onChangeText={setSearchText}
+            />
           </Column>
-          <Button variant="tonal" icon={mdiTagMultipleOutline} label={t('dogs.groups.title')} onPress={() => router.push('/dog-groups')} />
+          <Button
+            variant="tonal"
+            icon={mdiTagMultipleOutline}
+            label={t('dogs.groups.title')}
+            onPress={() => router.push('/dog-groups')}
+          />
         </Row>
       )}
       {pack.length > 0 && !search && (
@@ -73,7 +98,13 @@ export function PackScreen(): ReactNode {
             getKey={(dog) => dog.id}
             renderItem={(dog) => <PackRow dog={dog} today={today} />}
             onRefresh={packQuery.refetch}
-            empty={<EmptyState icon={emptyIcons[emptyKind]} title={t(`dogs.empty.${emptyKind}.title`)} message={t(`dogs.empty.${emptyKind}.message`)} />}
+            empty={
+              <EmptyState
+                icon={emptyIcons[emptyKind]}
+                title={t(`dogs.empty.${emptyKind}.title`)}
+                message={t(`dogs.empty.${emptyKind}.message`)}
+              />
+            }
           />
         )}
       </QueryView>

@@ -21,7 +21,10 @@ export function StatusFields({ control }: { control: DogFormControl }): ReactNod
         name="status"
         label={t('dogs.fields.status')}
         hint={GONE_STATUSES.includes(status) ? t('dogs.editor.goneHint') : undefined}
-        options={DOG_STATUSES.map((value) => ({ value, label: t(`dogs.statuses.${sex}.${value}`) }))}
+        options={DOG_STATUSES.map((value) => ({
+          value,
+          label: t(`dogs.statuses.${sex}.${value}`),
+        }))}
       />
       {status === 'resting' && (
         <DateField

@@ -3,7 +3,14 @@ import type { SeasonRatingsView } from '@kennel/domain/dogs/views';
 import { useState } from 'react';
 import { useSaveRatingsMutation, type RatingChange } from './aptitude-queries.ts';
 
-export const UNRATED: Ratings = { speed: null, closeWork: null, bay: null, trailing: null, starter: null, stamina: null };
+export const UNRATED: Ratings = {
+  speed: null,
+  closeWork: null,
+  bay: null,
+  trailing: null,
+  starter: null,
+  stamina: null,
+};
 
 interface EditableRatings {
   getRatings: (season: number) => Ratings;
@@ -11,7 +18,10 @@ interface EditableRatings {
 }
 
 /** Shows each change at once, over the saved ratings, until the last request has settled. */
-export function useEditableRatings(dogId: string, savedSeasons: SeasonRatingsView[]): EditableRatings {
+export function useEditableRatings(
+  dogId: string,
+  savedSeasons: SeasonRatingsView[],
+): EditableRatings {
   const { mutate } = useSaveRatingsMutation(dogId);
   const [pendingChanges, setPendingChanges] = useState<RatingChange[]>([]);
 

@@ -1,4 +1,10 @@
-const statuses = { hunting: 'Hunting', resting: 'Resting', retired: 'Retired', rehomed: 'Rehomed', dead: 'Dead' };
+const statuses = {
+  hunting: 'Hunting',
+  resting: 'Resting',
+  retired: 'Retired',
+  rehomed: 'Rehomed',
+  dead: 'Dead',
+};
 
 export const dogs = {
   dog: 'Dog',
@@ -13,11 +19,34 @@ export const dogs = {
   sexes: { m: 'Male', f: 'Female' },
   statuses: { m: statuses, f: statuses },
   fields: {
-    name: 'Name', sex: 'Sex', breed: 'Breed', birthDate: 'Birth date', specialty: 'Specialty', studbookNo: 'Studbook number',
-    chip: 'Chip', tattoo: 'Tattoo', status: 'Status', restingUntil: 'End of the rest', owner: 'Owner',
+    name: 'Name',
+    sex: 'Sex',
+    breed: 'Breed',
+    birthDate: 'Birth date',
+    specialty: 'Specialty',
+    studbookNo: 'Studbook number',
+    chip: 'Chip',
+    tattoo: 'Tattoo',
+    status: 'Status',
+    restingUntil: 'End of the rest',
+    owner: 'Owner',
   },
-  aptitudes: { speed: 'Speed', closeWork: 'Close work', bay: 'Bay holding', trailing: 'Trailing', starter: 'Starting game', stamina: 'Stamina' },
-  tabs: { details: 'Details', aptitudes: 'Aptitudes', pedigree: 'Pedigree', results: 'Results', care: 'Care', breeding: 'Breeding' },
+  aptitudes: {
+    speed: 'Speed',
+    closeWork: 'Close work',
+    bay: 'Bay holding',
+    trailing: 'Trailing',
+    starter: 'Starting game',
+    stamina: 'Stamina',
+  },
+  tabs: {
+    details: 'Details',
+    aptitudes: 'Aptitudes',
+    pedigree: 'Pedigree',
+    results: 'Results',
+    care: 'Care',
+    breeding: 'Breeding',
+  },
   pack: {
     readyCount_one: '{{count, number}} ready to hunt',
     readyCount_other: '{{count, number}} ready to hunt',
@@ -25,13 +54,26 @@ export const dogs = {
     filters: { mine: 'Mine', team: 'Team', resting: 'Resting', retired: 'Retired' },
   },
   empty: {
-    first: { title: 'Add your first dog', message: 'A name and a sex are enough to start. The rest can wait.' },
+    first: {
+      title: 'Add your first dog',
+      message: 'A name and a sex are enough to start. The rest can wait.',
+    },
     mine: { title: 'No dog in your pack', message: 'Add a dog, or look under Team or Retired.' },
     team: { title: 'No shared dog', message: 'The dogs that your teammates share appear here.' },
-    resting: { title: 'No dog is resting', message: 'To rest a dog, open its profile and change its status.' },
-    retired: { title: 'No retired dog', message: 'Dogs that are retired, rehomed or dead are kept here with their history.' },
+    resting: {
+      title: 'No dog is resting',
+      message: 'To rest a dog, open its profile and change its status.',
+    },
+    retired: {
+      title: 'No retired dog',
+      message: 'Dogs that are retired, rehomed or dead are kept here with their history.',
+    },
     search: { title: 'No dog by that name', message: 'Check the spelling, or type fewer letters.' },
-    groups: { title: 'Tick many dogs in one tap', message: 'Name the dogs that hunt together, then pick the group in an outing, a care entry or a meet.' },
+    groups: {
+      title: 'Tick many dogs in one tap',
+      message:
+        'Name the dogs that hunt together, then pick the group in an outing, a care entry or a meet.',
+    },
   },
   editor: {
     newTitle: 'New dog',
@@ -42,7 +84,17 @@ export const dogs = {
     restingHint: 'The dog is ready to hunt again the day after.',
     goneHint: 'The dog keeps its history, leaves the checklists and gets no more reminders.',
     crossbreed: 'Crossbreed',
-    specialties: ['Wild boar', 'Roe deer', 'Hare', 'Red deer', 'Fox', 'Rabbit', 'Cold trailer', 'Lead hound', 'Blood tracking'],
+    specialties: [
+      'Wild boar',
+      'Roe deer',
+      'Hare',
+      'Red deer',
+      'Fox',
+      'Rabbit',
+      'Cold trailer',
+      'Lead hound',
+      'Blood tracking',
+    ],
   },
   profile: {
     change: 'Change',
@@ -50,7 +102,8 @@ export const dogs = {
     privateNote: 'Only you can see the chip and the tattoo.',
     delete: 'Delete this dog',
     deleteTitle: 'Delete {{name}}?',
-    deleteMessage: 'Its ratings, results, care and breeding records are erased, and past outings show “deleted dog”. To keep the history of a dog that has left, change its status instead.',
+    deleteMessage:
+      'Its ratings, results, care and breeding records are erased, and past outings show “deleted dog”. To keep the history of a dog that has left, change its status instead.',
   },
   ratings: {
     season: 'Season',

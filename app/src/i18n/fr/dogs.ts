@@ -1,6 +1,10 @@
 import type { dogs as english } from '../en/dogs.ts';
 
-const ungenderedStatuses = { hunting: 'En activité', resting: 'Au repos', retired: 'À la retraite' };
+const ungenderedStatuses = {
+  hunting: 'En activité',
+  resting: 'Au repos',
+  retired: 'À la retraite',
+};
 
 export const dogs: typeof english = {
   dog: 'Chien',
@@ -18,11 +22,34 @@ export const dogs: typeof english = {
     f: { ...ungenderedStatuses, rehomed: 'Cédée', dead: 'Morte' },
   },
   fields: {
-    name: 'Nom', sex: 'Sexe', breed: 'Race', birthDate: 'Date de naissance', specialty: 'Spécialité', studbookNo: 'N° LOF',
-    chip: 'Puce', tattoo: 'Tatouage', status: 'Statut', restingUntil: 'Fin du repos', owner: 'Propriétaire',
+    name: 'Nom',
+    sex: 'Sexe',
+    breed: 'Race',
+    birthDate: 'Date de naissance',
+    specialty: 'Spécialité',
+    studbookNo: 'N° LOF',
+    chip: 'Puce',
+    tattoo: 'Tatouage',
+    status: 'Statut',
+    restingUntil: 'Fin du repos',
+    owner: 'Propriétaire',
   },
-  aptitudes: { speed: 'Vitesse', closeWork: 'Rapproché', bay: 'Tenue au ferme', trailing: 'Menée', starter: 'Lancer', stamina: 'Endurance' },
-  tabs: { details: 'Fiche', aptitudes: 'Aptitudes', pedigree: 'Pedigree', results: 'Résultats', care: 'Soins', breeding: 'Élevage' },
+  aptitudes: {
+    speed: 'Vitesse',
+    closeWork: 'Rapproché',
+    bay: 'Tenue au ferme',
+    trailing: 'Menée',
+    starter: 'Lancer',
+    stamina: 'Endurance',
+  },
+  tabs: {
+    details: 'Fiche',
+    aptitudes: 'Aptitudes',
+    pedigree: 'Pedigree',
+    results: 'Résultats',
+    care: 'Soins',
+    breeding: 'Élevage',
+  },
   pack: {
     readyCount_one: '{{count, number}} disponible',
     readyCount_other: '{{count, number}} disponibles',
@@ -30,13 +57,35 @@ export const dogs: typeof english = {
     filters: { mine: 'Les miens', team: 'Équipe', resting: 'Au repos', retired: 'Anciens' },
   },
   empty: {
-    first: { title: 'Ajoutez votre premier chien', message: 'Un nom et un sexe suffisent pour commencer. Le reste peut attendre.' },
-    mine: { title: 'Aucun chien dans votre meute', message: 'Ajoutez un chien, ou regardez sous Équipe ou Anciens.' },
-    team: { title: 'Aucun chien partagé', message: 'Les chiens que partagent vos équipiers apparaissent ici.' },
-    resting: { title: 'Aucun chien au repos', message: 'Pour mettre un chien au repos, ouvrez sa fiche et changez son statut.' },
-    retired: { title: 'Aucun ancien', message: 'Les chiens à la retraite, cédés ou morts restent ici avec leur historique.' },
-    search: { title: 'Aucun chien de ce nom', message: 'Vérifiez l’orthographe ou saisissez moins de lettres.' },
-    groups: { title: 'Cochez plusieurs chiens d’un geste', message: 'Réunissez les chiens qui chassent ensemble, puis choisissez ce groupe dans une sortie, un soin ou un rendez-vous.' },
+    first: {
+      title: 'Ajoutez votre premier chien',
+      message: 'Un nom et un sexe suffisent pour commencer. Le reste peut attendre.',
+    },
+    mine: {
+      title: 'Aucun chien dans votre meute',
+      message: 'Ajoutez un chien, ou regardez sous Équipe ou Anciens.',
+    },
+    team: {
+      title: 'Aucun chien partagé',
+      message: 'Les chiens que partagent vos équipiers apparaissent ici.',
+    },
+    resting: {
+      title: 'Aucun chien au repos',
+      message: 'Pour mettre un chien au repos, ouvrez sa fiche et changez son statut.',
+    },
+    retired: {
+      title: 'Aucun ancien',
+      message: 'Les chiens à la retraite, cédés ou morts restent ici avec leur historique.',
+    },
+    search: {
+      title: 'Aucun chien de ce nom',
+      message: 'Vérifiez l’orthographe ou saisissez moins de lettres.',
+    },
+    groups: {
+      title: 'Cochez plusieurs chiens d’un geste',
+      message:
+        'Réunissez les chiens qui chassent ensemble, puis choisissez ce groupe dans une sortie, un soin ou un rendez-vous.',
+    },
   },
   editor: {
     newTitle: 'Nouveau chien',
@@ -47,7 +96,17 @@ export const dogs: typeof english = {
     restingHint: 'Le chien redevient disponible le lendemain.',
     goneHint: 'Le chien garde son historique, quitte les listes à cocher et n’a plus de rappels.',
     crossbreed: 'Croisé',
-    specialties: ['Sanglier', 'Chevreuil', 'Lièvre', 'Cerf', 'Renard', 'Lapin', 'Rapprocheur', 'Chien de tête', 'Recherche au sang'],
+    specialties: [
+      'Sanglier',
+      'Chevreuil',
+      'Lièvre',
+      'Cerf',
+      'Renard',
+      'Lapin',
+      'Rapprocheur',
+      'Chien de tête',
+      'Recherche au sang',
+    ],
   },
   profile: {
     change: 'Changer',
@@ -55,7 +114,8 @@ export const dogs: typeof english = {
     privateNote: 'Personne d’autre ne voit la puce ni le tatouage.',
     delete: 'Supprimer ce chien',
     deleteTitle: 'Supprimer {{name}} ?',
-    deleteMessage: 'Ses aptitudes, résultats, soins et données d’élevage seront effacés, et les sorties passées afficheront « chien supprimé ». Pour garder l’historique d’un chien parti, changez plutôt son statut.',
+    deleteMessage:
+      'Ses aptitudes, résultats, soins et données d’élevage seront effacés, et les sorties passées afficheront « chien supprimé ». Pour garder l’historique d’un chien parti, changez plutôt son statut.',
   },
   ratings: {
     season: 'Saison',

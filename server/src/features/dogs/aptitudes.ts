@@ -1,0 +1,50 @@
+import { getToday } from '@kennel/domain/calendar';
+import { APTITUDES } from '@kennel/domain/dogs/aptitudes';
+import type { RatingsInput } from '@kennel/domain/dogs/schemas';
+import type { SeasonRatingsView } from '@kennel/domain/dogs/views';
+import type { Page } from '@kennel/domain/paging';
+import { getSeason } from '@kennel/domain/season';
+import { requireDog } from '../../access/dogs.ts';
+import { createValidationError } from '../../http/api-error.ts';
+import type { Caller } from '../../services.ts';
+import { toSeasonRatingsView } from './views.ts';
+
+/** Newest season first. The seasons that can be rated fit one page. */
+export async function listRatings(
+  { db, viewerId }: Caller,
+  dogId: string,
+): Promise<Page<SeasonRatingsView>> {
+  await requireDog(db, viewerId, dogId, 'see');
+  const rows = await db
+    .selectFrom('aptitudeRatings')
+    .selectAll()
+    .where('dogId', '=', dogId)
+    .orderBy('season', 'desc')
+    .execute();
+  return { items: rows.map(toSeasonRatingsView), next: null };
+}
+
+/** A season whose last rating is cleared leaves the history. */
+export async function saveRatings(
+  { db, viewerId, clock, timeZone }: Caller,
+  dogId: string,
+  season: number,
+  ratings: RatingsInput,
+): Promise<void> {
+  await requireDog(db, viewerId, dogId, 'own');
+  if (season > getSeason(getToday(clock.now(), timeZone))) {
+    throw createValidationError({ season: { code: 'date_in_future' } });
+  }
+  await db
+    .insertInto('aptitudeRatings')
+    .values({ ...ratings, dogId, season })
+    .onConflict((conflict) =>
+      conflict.columns(['dogId', 'season']).doUpdateSet({ ...ratings, season }),
+    )
+    .execute();
+  await db
+    .deleteFrom('aptitudeRatings')
+    .where('dogId', '=', dogId)
+    .where((eb) => eb.and(APTITUDES.map((aptitude) => eb(aptitude, 'is', null))))
+    .execute();
+}

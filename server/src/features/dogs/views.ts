@@ -1,0 +1,36 @@
+import type { Day } from '@kennel/domain/calendar';
+import { getCurrentStatus } from '@kennel/domain/dogs/status';
+import type { DogView, SeasonRatingsView } from '@kennel/domain/dogs/views';
+import type { Selectable } from 'kysely';
+import type { AptitudeRatings, Dogs } from '../../db/schema.ts';
+
+export interface DogRow extends Selectable<Dogs> {
+  ownerName: string | null;
+  teamIds: string[];
+  staminaBySeason: Record<string, number> | null;
+}
+
+export function toDogView(dog: DogRow, viewerId: string, today: Day): DogView {
+  const { status, restingUntil } = getCurrentStatus(dog, today);
+  const commonView = {
+    id: dog.id,
+    ownerId: dog.ownerId,
+    name: dog.name,
+    sex: dog.sex,
+    breed: dog.breed,
+    birthDate: dog.birthDate,
+    specialty: dog.specialty,
+    studbookNo: dog.studbookNo,
+    isAvailable: status === 'hunting',
+    teamIds: dog.teamIds,
+    staminaBySeason: dog.staminaBySeason ?? {},
+  };
+  return dog.ownerId === viewerId
+    ? { ...commonView, isOwn: true, chip: dog.chip, tattoo: dog.tattoo, status, restingUntil }
+    : { ...commonView, isOwn: false, ownerName: dog.ownerName ?? '' };
+}
+
+export function toSeasonRatingsView(row: Selectable<AptitudeRatings>): SeasonRatingsView {
+  const { season, speed, closeWork, bay, trailing, starter, stamina } = row;
+  return { season, speed, closeWork, bay, trailing, starter, stamina };
+}
