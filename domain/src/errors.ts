@@ -39,6 +39,21 @@ export const ERROR_CODES = [
   'place_name_taken',
 
   // Media
+  'photo_too_large',
+  'video_too_large',
+  'certificate_too_large',
+  'photo_unsupported',
+  'video_unsupported',
+  'certificate_unsupported',
+  'too_many_pixels',
+  'video_too_long',
+  'file_damaged',
+  'file_size_mismatch',
+  'too_many_media',
+  'media_quota_exceeded',
+  'already_uploaded',
+  'url_invalid',
+  'url_expired',
 
   // Dogs
   'invalid_chip',

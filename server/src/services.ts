@@ -13,6 +13,8 @@ export interface Settings {
   trustedProxyCount: number;
   /** Sign-ups, sign-ins and password resets allowed per IP address. */
   authRequestsPerHour: number;
+  /** The media that one account may store. Defaults to 5 GB. */
+  mediaQuotaBytes?: number;
   /** The exported browser app, served beside the API when set. */
   webDirectory?: string;
 }

@@ -1,4 +1,8 @@
 import { randomUUID } from 'node:crypto';
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { createDiskMediaStore } from '../../adapters/disk-media-store.ts';
 import { createGazetteer } from '../../adapters/gazetteer/search.ts';
 import { climateTable } from '../../dev/climate-table.ts';
 import { createServer } from '../../src/create-server.ts';
@@ -20,6 +24,7 @@ export interface TestServerOptions extends ConnectionOptions {
 export async function startTestServer(databaseUrl: string, options: TestServerOptions = {}) {
   const logger = options.logger ?? createLogger('error');
   const connection = connectDatabase(databaseUrl, logger, options);
+  const mediaDirectory = await mkdtemp(join(tmpdir(), 'kennel-media-'));
   const standIns = {
     clock: new TestClock(),
     mailer: new RecordingMailer(),
@@ -36,6 +41,7 @@ export async function startTestServer(databaseUrl: string, options: TestServerOp
     },
     ports: {
       ...standIns,
+      mediaStore: createDiskMediaStore(mediaDirectory),
       placeIndex: createGazetteer(connection.db),
       weatherSource: climateTable,
       ...options.ports,
@@ -47,6 +53,7 @@ export async function startTestServer(databaseUrl: string, options: TestServerOp
     httpServer.close();
     httpServer.closeAllConnections();
     await connection.pool.end();
+    await rm(mediaDirectory, { recursive: true, force: true });
   }
 
   return {
@@ -54,6 +61,7 @@ export async function startTestServer(databaseUrl: string, options: TestServerOp
     ...connection,
     ...standIns,
     databaseUrl,
+    mediaDirectory,
     origin: `http://127.0.0.1:${port}`,
     stop,
   };

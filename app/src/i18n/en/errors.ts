@@ -42,6 +42,21 @@ export const errors: Record<ErrorCode | 'offline', string> = {
   place_name_taken: 'You already have a place with this name.',
 
   // Media
+  photo_too_large: 'This photo is too big. The limit is {{limit}} MB.',
+  video_too_large: 'This video is too big. The limit is {{limit}} MB.',
+  certificate_too_large: 'This PDF is too big. The limit is {{limit}} MB.',
+  photo_unsupported: 'This file is not a JPEG, PNG, WebP or HEIC photo.',
+  video_unsupported: 'This video’s format is not accepted. Use an MP4 or MOV from a phone.',
+  certificate_unsupported: 'This file is not a PDF.',
+  too_many_pixels: 'This photo is too big. The limit is {{limit}} megapixels.',
+  video_too_long: 'This video is too long. Trim it to {{limit}} seconds.',
+  file_damaged: 'This file is damaged or incomplete.',
+  file_size_mismatch: 'The file did not arrive whole. Try again.',
+  too_many_media: 'An outing holds up to {{limit}} photos and videos.',
+  media_quota_exceeded: 'Your {{limit}} GB of storage is full. Remove some photos or videos.',
+  already_uploaded: 'This file has already been sent.',
+  url_invalid: 'This link is not valid.',
+  url_expired: 'This link has expired. Try again.',
 
   // Dogs
   invalid_chip: 'A chip number has 15 digits.',

@@ -41,6 +41,23 @@ export const errors: typeof english = {
   place_name_taken: 'Vous avez déjà un lieu de ce nom.',
 
   // Media
+  photo_too_large: 'Cette photo est trop lourde. La limite est de {{limit}} Mo.',
+  video_too_large: 'Cette vidéo est trop lourde. La limite est de {{limit}} Mo.',
+  certificate_too_large: 'Ce PDF est trop lourd. La limite est de {{limit}} Mo.',
+  photo_unsupported: 'Ce fichier n’est pas une photo JPEG, PNG, WebP ou HEIC.',
+  video_unsupported:
+    'Ce format de vidéo n’est pas accepté. Utilisez un MP4 ou un MOV de téléphone.',
+  certificate_unsupported: 'Ce fichier n’est pas un PDF.',
+  too_many_pixels: 'Cette photo est trop grande. La limite est de {{limit}} mégapixels.',
+  video_too_long: 'Cette vidéo est trop longue. Raccourcissez-la à {{limit}} secondes.',
+  file_damaged: 'Ce fichier est endommagé ou incomplet.',
+  file_size_mismatch: 'Le fichier n’est pas arrivé entier. Réessayez.',
+  too_many_media: 'Une sortie contient au plus {{limit}} photos et vidéos.',
+  media_quota_exceeded:
+    'Vos {{limit}} Go de stockage sont pleins. Supprimez des photos ou des vidéos.',
+  already_uploaded: 'Ce fichier a déjà été envoyé.',
+  url_invalid: 'Ce lien n’est pas valide.',
+  url_expired: 'Ce lien a expiré. Réessayez.',
 
   // Dogs
   invalid_chip: 'Un numéro de puce compte 15 chiffres.',
