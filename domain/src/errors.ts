@@ -69,10 +69,20 @@ export const ERROR_CODES = [
   // Breeding
 
   // Teams
+  'unknown_handle',
+  'already_member',
+  'admin_cannot_leave',
+  'too_many_teams',
+  'too_many_members',
 
   // Outings
 
   // Meets
+  'meet_in_past',
+  'meet_cancelled',
+  'meet_converted',
+  'meet_not_held',
+  'too_many_meet_dogs',
 
   // Social
 

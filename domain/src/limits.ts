@@ -9,6 +9,8 @@ export const LIMITS = {
   dogsPerAccount: 2_000,
   dogsPerOuting: 200,
   groupsPerAccount: 50,
+  teamsPerAccount: 20,
+  membersPerTeam: 200,
   mediaPerOuting: 20,
   bagCount: 999,
   pdfBytes: 10 * MEGABYTE,

@@ -2,6 +2,8 @@ import { Hono } from 'hono';
 import { authRoutes } from './features/accounts/auth-routes.ts';
 import { accountRoutes } from './features/accounts/routes.ts';
 import { dogRoutes } from './features/dogs/routes.ts';
+import { removalRoutes } from './features/removal/routes.ts';
+import { teamRoutes } from './features/teams/routes.ts';
 import type { ApiEnv } from './http/api-env.ts';
 import { requireSession } from './http/require-session.ts';
 
@@ -10,7 +12,9 @@ export const api = new Hono<ApiEnv>()
   // Every route mounted below needs a session.
   .use(requireSession)
   .route('/', accountRoutes)
-  .route('/', dogRoutes);
+  .route('/', dogRoutes)
+  .route('/', teamRoutes)
+  .route('/', removalRoutes);
 
 /** The only export that the app imports. */
 export type Api = typeof api;

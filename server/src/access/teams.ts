@@ -1,6 +1,8 @@
-import { type RawBuilder, sql } from 'kysely';
+import { type RawBuilder, type Selectable, sql } from 'kysely';
 import type { Database } from '../db/database.ts';
+import type { Teams } from '../db/schema.ts';
 import { createNotFoundError } from '../http/api-error.ts';
+import { isBlocked } from './users.ts';
 
 /** True when `viewerId` has accepted the invitation to the team in `teamIdColumn`. */
 export function isActiveMember(viewerId: string, teamIdColumn: string): RawBuilder<boolean> {
@@ -10,18 +12,48 @@ export function isActiveMember(viewerId: string, teamIdColumn: string): RawBuild
       and membership.user_id = ${viewerId} and membership.status = 'active')`;
 }
 
-export async function requireTeam(
+/** True for a row of `teams` that invites `viewerId`. A block with its admin voids the invitation. */
+export function isInvited(viewerId: string): RawBuilder<boolean> {
+  return sql<boolean>`(not ${isBlocked(viewerId, 'teams.adminId')} and exists (
+    select from team_members invitation
+    where invitation.team_id = teams.id
+      and invitation.user_id = ${viewerId} and invitation.status = 'invited'))`;
+}
+
+const TEAM_ROLES = {
+  invitedOrMember: (viewerId) =>
+    sql`(${isInvited(viewerId)} or ${isActiveMember(viewerId, 'teams.id')})`,
+  member: (viewerId) => isActiveMember(viewerId, 'teams.id'),
+  admin: (viewerId) => sql`teams.admin_id = ${viewerId}`,
+} satisfies Record<string, (viewerId: string) => RawBuilder<boolean>>;
+
+type TeamRole = keyof typeof TEAM_ROLES;
+
+export function requireTeam(
   db: Database,
   viewerId: string,
   teamId: string,
-  role: 'member' | 'admin',
-): Promise<void> {
-  await db
+  role: TeamRole,
+): Promise<Selectable<Teams>> {
+  return db
     .selectFrom('teams')
-    .select('id')
+    .selectAll()
     .where('id', '=', teamId)
-    .where((eb) =>
-      role === 'admin' ? eb('adminId', '=', viewerId) : isActiveMember(viewerId, 'teams.id'),
-    )
+    .where(TEAM_ROLES[role](viewerId))
     .executeTakeFirstOrThrow(createNotFoundError);
+}
+
+/**
+ * `requireTeam` for a transaction that changes the team, its members, its shares or its meets.
+ * The row lock serialises those changes, so the role still holds at commit.
+ */
+export async function lockTeam(
+  db: Database,
+  viewerId: string,
+  teamId: string,
+  role: TeamRole,
+): Promise<Selectable<Teams>> {
+  await db.selectFrom('teams').select('id').where('id', '=', teamId).forNoKeyUpdate().execute();
+  // A separate statement, so that it sees what the previous holder of the lock committed.
+  return requireTeam(db, viewerId, teamId, role);
 }

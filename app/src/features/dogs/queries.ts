@@ -76,7 +76,6 @@ export function useDeleteDogMutation(id: string): UseMutationResult<unknown, Err
   const api = useApi();
   const queryClient = useQueryClient();
   return useMutation({
-    // @ts-expect-error The removal feature adds this route; delete this line with it.
     mutationFn: () => api.dogs[':id'].$delete({ param: { id } }),
     onSuccess: () => setCachedItem(queryClient, PACK_KEY, id, null),
   });

@@ -72,10 +72,20 @@ export const errors: Record<ErrorCode | 'offline', string> = {
   // Breeding
 
   // Teams
+  unknown_handle: 'No hunter has this handle. Check the spelling.',
+  already_member: 'This hunter is already in the team.',
+  admin_cannot_leave: 'Make another member the admin before you leave.',
+  too_many_teams: 'You can be in at most {{limit, number}} teams.',
+  too_many_members: 'A team has at most {{limit, number}} members, invitations included.',
 
   // Outings
 
   // Meets
+  meet_in_past: 'Choose today or a later date.',
+  meet_cancelled: 'This meet has been cancelled.',
+  meet_converted: 'This meet has already become a report.',
+  meet_not_held: 'A meet can become a report on its day or later.',
+  too_many_meet_dogs: 'A meet takes at most {{limit, number}} dogs in all.',
 
   // Social
 

@@ -73,10 +73,20 @@ export const errors: typeof english = {
   // Breeding
 
   // Teams
+  unknown_handle: 'Aucun chasseur n’a ce pseudo. Vérifiez l’orthographe.',
+  already_member: 'Ce chasseur fait déjà partie de l’équipe.',
+  admin_cannot_leave: 'Nommez un autre responsable avant de quitter l’équipe.',
+  too_many_teams: 'Vous pouvez faire partie de {{limit, number}} équipes au plus.',
+  too_many_members: 'Une équipe compte au plus {{limit, number}} membres, invitations comprises.',
 
   // Outings
 
   // Meets
+  meet_in_past: 'Choisissez aujourd’hui ou une date à venir.',
+  meet_cancelled: 'Ce rendez-vous a été annulé.',
+  meet_converted: 'Ce rendez-vous a déjà son compte rendu.',
+  meet_not_held: 'Le compte rendu se rédige à partir du jour du rendez-vous.',
+  too_many_meet_dogs: 'Un rendez-vous réunit au plus {{limit, number}} chiens en tout.',
 
   // Social
 

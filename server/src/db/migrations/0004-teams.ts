@@ -14,7 +14,8 @@ create table team_members (
   user_id uuid not null references users on delete cascade,
   status member_status not null,
   joined_at timestamptz,
-  primary key (team_id, user_id)
+  primary key (team_id, user_id),
+  check (status = 'active' or joined_at is null)
 );
 create index on team_members (user_id);
 
@@ -27,4 +28,5 @@ create table team_dog_shares (
   foreign key (dog_id, owner_id) references dogs (id, owner_id) on delete cascade
 );
 create index on team_dog_shares (dog_id);
+create index on team_dog_shares (team_id, owner_id);
 `;

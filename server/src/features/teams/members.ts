@@ -1,0 +1,30 @@
+import { lockTeam, requireTeam } from '../../access/teams.ts';
+import { runInTransaction } from '../../db/database.ts';
+import { ApiError } from '../../http/api-error.ts';
+import type { Caller } from '../../services.ts';
+
+/**
+ * Ends a membership or an invitation: the caller's own, or anyone's if the caller is the admin.
+ * The member's dog shares and meet replies cascade.
+ */
+export function removeMember(caller: Caller, teamId: string, userId: string): Promise<void> {
+  return runInTransaction(caller, async ({ db, viewerId }) => {
+    const role = userId === viewerId ? 'invitedOrMember' : 'admin';
+    const team = await lockTeam(db, viewerId, teamId, role);
+    if (userId === team.adminId) {
+      throw new ApiError(409, 'admin_cannot_leave', 'The admin must hand the team over first.');
+    }
+    await db
+      .deleteFrom('teamMembers')
+      .where((eb) => eb.and({ teamId, userId }))
+      .execute();
+  });
+}
+
+export function handOverTeam(caller: Caller, teamId: string, userId: string): Promise<void> {
+  return runInTransaction(caller, async ({ db, viewerId }) => {
+    await lockTeam(db, viewerId, teamId, 'admin');
+    await requireTeam(db, userId, teamId, 'member');
+    await db.updateTable('teams').set({ adminId: userId }).where('id', '=', teamId).execute();
+  });
+}
