@@ -4,6 +4,7 @@ import { dogsMigration } from './migrations/0003-dogs.ts';
 import { teamsMigration } from './migrations/0004-teams.ts';
 import { outingsMigration } from './migrations/0005-outings.ts';
 import { mediaMigration } from './migrations/0006-media.ts';
+import { meetsMigration } from './migrations/0007-meets.ts';
 import { socialMigration } from './migrations/0007-social.ts';
 
 /** Applied in name order. A released migration is never edited: add another. */
@@ -14,5 +15,6 @@ export const MIGRATIONS: Record<string, string> = {
   '0004-teams': teamsMigration,
   '0005-outings': outingsMigration,
   '0006-media': mediaMigration,
+  '0007-meets': meetsMigration,
   '0007-social': socialMigration,
 };
