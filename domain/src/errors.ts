@@ -76,6 +76,12 @@ export const ERROR_CODES = [
   'too_many_members',
 
   // Outings
+  'invalid_score',
+  'end_before_start',
+  'duplicate_dog',
+  'dog_unavailable',
+  'team_unavailable',
+  'outing_conflict',
 
   // Meets
   'meet_in_past',

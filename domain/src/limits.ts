@@ -12,6 +12,7 @@ export const LIMITS = {
   teamsPerAccount: 20,
   membersPerTeam: 200,
   mediaPerOuting: 20,
+  bagRows: 50,
   bagCount: 999,
   pdfBytes: 10 * MEGABYTE,
   photoBytes: 15 * MEGABYTE,

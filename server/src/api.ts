@@ -4,6 +4,7 @@ import { accountRoutes } from './features/accounts/routes.ts';
 import { dogRoutes } from './features/dogs/routes.ts';
 import { removalRoutes } from './features/removal/routes.ts';
 import { teamRoutes } from './features/teams/routes.ts';
+import { outingRoutes } from './features/outings/routes.ts';
 import type { ApiEnv } from './http/api-env.ts';
 import { requireSession } from './http/require-session.ts';
 
@@ -14,7 +15,8 @@ export const api = new Hono<ApiEnv>()
   .route('/', accountRoutes)
   .route('/', dogRoutes)
   .route('/', teamRoutes)
-  .route('/', removalRoutes);
+  .route('/', removalRoutes)
+  .route('/', outingRoutes);
 
 /** The only export that the app imports. */
 export type Api = typeof api;

@@ -40,6 +40,14 @@ export function requireOuting(
     .executeTakeFirstOrThrow(createNotFoundError);
 }
 
+/** Who may add a row of `dogs` to an outing signed by `teamId`. */
+export function canTickDog(viewerId: string, teamId: string | null): RawBuilder<boolean> {
+  return sql<boolean>`(dogs.owner_id = ${viewerId} or exists (
+    select from team_dog_shares share
+    where share.team_id = ${teamId} and share.dog_id = dogs.id
+      and ${isActiveMember(viewerId, 'share.teamId')}))`;
+}
+
 /**
  * How a dog appears in an outing, for a query on `outings` that left-joins `dogs`.
  * Name, breed and photo may leave the server only when this is `named`.

@@ -79,6 +79,12 @@ export const errors: Record<ErrorCode | 'offline', string> = {
   too_many_members: 'A team has at most {{limit, number}} members, invitations included.',
 
   // Outings
+  invalid_score: 'Score must be 0–5',
+  end_before_start: 'End time must be after start time.',
+  duplicate_dog: 'A dog can be ticked only once.',
+  dog_unavailable: 'This dog was deleted or is no longer shared. Untick it.',
+  team_unavailable: 'You are no longer in this team.',
+  outing_conflict: 'This outing was changed on another device.',
 
   // Meets
   meet_in_past: 'Choose today or a later date.',

@@ -80,6 +80,12 @@ export const errors: typeof english = {
   too_many_members: 'Une équipe compte au plus {{limit, number}} membres, invitations comprises.',
 
   // Outings
+  invalid_score: 'La note doit être de 0 à 5',
+  end_before_start: 'L’heure de fin doit être après l’heure de début.',
+  duplicate_dog: 'Un chien ne peut être coché qu’une fois.',
+  dog_unavailable: 'Ce chien a été supprimé ou n’est plus partagé. Décochez-le.',
+  team_unavailable: 'Vous ne faites plus partie de cette équipe.',
+  outing_conflict: 'Cette sortie a été modifiée sur un autre appareil.',
 
   // Meets
   meet_in_past: 'Choisissez aujourd’hui ou une date à venir.',

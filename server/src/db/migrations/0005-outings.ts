@@ -9,6 +9,7 @@ create table outings (
   team_id uuid references teams on delete set null,
   status outing_status not null,
   revision integer not null default 1,
+  draft_id uuid,
   kind outing_kind not null default 'hunt',
   hunt_name text,
   date date not null,
@@ -57,4 +58,10 @@ create table bag_items (
   count smallint not null check (count between 0 and 999),
   primary key (outing_id, row_index)
 );
+
+create table outing_tombstones (
+  id uuid primary key,
+  author_id uuid not null references users on delete cascade
+);
+create index on outing_tombstones (author_id);
 `;

@@ -1,0 +1,82 @@
+import { type } from 'arktype';
+import {
+  createNullableTextSchema,
+  createTextSchema,
+  daySchema,
+  timeSchema,
+  uuidSchema,
+} from '../fields.ts';
+import { LIMITS } from '../limits.ts';
+import { pageQuerySchema } from '../paging.ts';
+import { rejectWith } from '../validation.ts';
+import { WEATHER_CONDITIONS } from '../weather.ts';
+import { isScore } from './score.ts';
+
+export const OUTING_KINDS = ['hunt', 'formal_hunt', 'training', 'followed_hunt'] as const;
+export type OutingKind = (typeof OUTING_KINDS)[number];
+
+export const VISIBILITIES = ['private', 'followers', 'public'] as const;
+export type Visibility = (typeof VISIBILITIES)[number];
+
+const nameSchema = createTextSchema(LIMITS.nameLength);
+const optionalNameSchema = createNullableTextSchema(LIMITS.nameLength);
+const animalCountSchema = type('number.integer').atLeast(0).atMost(LIMITS.bagCount);
+
+const scoreSchema = type('number | null').narrow(
+  (score, context) => score === null || isScore(score) || rejectWith(context, 'invalid_score'),
+);
+
+const scoredDogSchema = type({
+  '+': 'delete',
+  dogId: uuidSchema,
+  score: scoreSchema.default(null),
+});
+/** A null `score` is an unscored dog, which is not 0. */
+export type ScoredDog = typeof scoredDogSchema.infer;
+
+const bagItemSchema = type({ '+': 'delete', species: nameSchema, count: animalCountSchema });
+export type BagItem = typeof bagItemSchema.infer;
+
+/** A field left out is unchanged. `findContentErrors` holds the rules that span several fields. */
+export const outingInputSchema = type({
+  '+': 'delete',
+  'revision?': 'number.integer | null',
+  'draftId?': uuidSchema,
+  'date?': daySchema,
+  'start?': timeSchema.or('null'),
+  'end?': timeSchema.or('null'),
+  'kind?': type.enumerated(...OUTING_KINDS),
+  'huntName?': optionalNameSchema,
+  'placeName?': optionalNameSchema,
+  'commune?': optionalNameSchema,
+  'department?': optionalNameSchema,
+  'lat?': '-90 <= number <= 90 | null',
+  'lon?': '-180 <= number <= 180 | null',
+  'game?': optionalNameSchema,
+  'bag?': bagItemSchema.array().atMostLength(LIMITS.bagRows).or('null'),
+  'animalsStarted?': animalCountSchema.or('null'),
+  'dogs?': scoredDogSchema.array().atMostLength(LIMITS.dogsPerOuting).or('null'),
+  'story?': createNullableTextSchema(LIMITS.storyLength),
+  'privateNotes?': createNullableTextSchema(LIMITS.storyLength),
+  'teamId?': uuidSchema.or('null'),
+  'visibility?': type.enumerated(...VISIBILITIES),
+  'hidePlace?': 'boolean',
+  'hideBag?': 'boolean',
+});
+export type OutingInput = typeof outingInputSchema.infer;
+
+export const outingListQuerySchema = pageQuerySchema.merge({
+  '+': 'delete',
+  'dogId?': uuidSchema,
+  'game?': nameSchema,
+  'season?': type(/^(19|20)\d\d$/).pipe((text) => Number(text)),
+});
+export type OutingListQuery = typeof outingListQuerySchema.infer;
+
+export const weatherInputSchema = type({
+  '+': 'delete',
+  tempC: '-60 <= number <= 60',
+  condition: type.enumerated(...WEATHER_CONDITIONS),
+  windKph: '0 <= number <= 300',
+});
+export type WeatherInput = typeof weatherInputSchema.infer;

@@ -1,0 +1,99 @@
+import type { UserSummary } from '../accounts/views.ts';
+import type { Day } from '../calendar.ts';
+import type { ErrorBody } from '../errors.ts';
+import type { Daylight } from '../places/daylight.ts';
+import type { Place } from '../places/views.ts';
+import type { Weather } from '../weather.ts';
+import type { BagItem, OutingKind, Visibility } from './schemas.ts';
+
+export interface OutingDogView {
+  display: 'named' | 'teammate' | 'former' | 'deleted';
+  /** Null when the dog is not named, except for the author, whose edits keep the row. */
+  dogId: string | null;
+  name: string | null;
+  breed: string | null;
+  score: number | null;
+  isBest: boolean;
+}
+
+/** With `hidePlace`, these keys are absent for everyone but the author. */
+export interface WhereaboutsView {
+  placeName: string | null;
+  commune: string | null;
+  department: string | null;
+  lat: number | null;
+  lon: number | null;
+  weather: Weather | null;
+  daylight: Daylight | null;
+  /** The zone of `start` and `end`, in which `daylight` is displayed. */
+  timeZone: string;
+}
+
+/** With `hideBag`, these keys are absent for everyone but the author. */
+interface BagView {
+  bag: BagItem[];
+  animalsStarted: number | null;
+}
+
+export interface OutingSummary extends Partial<WhereaboutsView>, Partial<BagView> {
+  id: string;
+  authorId: string;
+  author: UserSummary;
+  isAuthor: boolean;
+  teamId: string | null;
+  teamName: string | null;
+  kind: OutingKind;
+  huntName: string | null;
+  date: Day;
+  start: string | null;
+  end: string | null;
+  game: string | null;
+  visibility: Visibility;
+  hidePlace: boolean;
+  hideBag: boolean;
+  publishedAt: string | null;
+  /** For the author only: `weatherPending` would reveal that a hidden place has coordinates. */
+  status?: 'draft' | 'saved' | 'weatherPending';
+}
+
+/** An outing in a list. */
+export interface OutingCardView extends OutingSummary {
+  storyExcerpt: string | null;
+  dogCount: number;
+  bestDog: OutingDogView | null;
+}
+
+/** These keys are absent for everyone but the author. */
+interface AuthorOnlyView {
+  revision: number;
+  /** The client draft that wrote this revision, by which a client recognises its own write. */
+  draftId: string | null;
+  privateNotes: string | null;
+  isTakenDown: boolean;
+}
+
+export interface OutingView extends OutingSummary, Partial<AuthorOnlyView> {
+  story: string | null;
+  /** In tick order. */
+  dogs: OutingDogView[];
+  bestDogId: string | null;
+}
+
+/** The body of the 409 response to an edit of an outdated copy. */
+export interface OutingConflictBody extends ErrorBody {
+  current: OutingView;
+}
+
+/** What the editor offers from the user's own outings, most recent first. */
+export interface OutingSuggestions {
+  lastOuting: OutingView | null;
+  places: Place[];
+  games: string[];
+  huntNames: string[];
+}
+
+/** The values that occur in the user's list of outings. */
+export interface OutingFilterOptions {
+  seasons: { season: number; outingCount: number }[];
+  games: string[];
+}

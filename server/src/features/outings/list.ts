@@ -1,0 +1,91 @@
+import { daySchema, uuidSchema } from '@kennel/domain/fields';
+import type { OutingListQuery } from '@kennel/domain/outings/schemas';
+import type { OutingCardView, OutingFilterOptions } from '@kennel/domain/outings/views';
+import type { Page } from '@kennel/domain/paging';
+import { getSeason, getSeasonRange } from '@kennel/domain/season';
+import { type } from 'arktype';
+import { type RawBuilder, sql } from 'kysely';
+import { canSeeOuting, getOutingDogDisplay } from '../../access/outings.ts';
+import {
+  createPage,
+  cursorInstantSchema,
+  decodeCursor,
+  PAGE_QUERY_LIMIT,
+} from '../../http/paging.ts';
+import type { Caller } from '../../services.ts';
+import { selectOutingCards } from './select.ts';
+import { toOutingCard } from './views.ts';
+
+const sortKeySchema = type([daySchema, cursorInstantSchema, uuidSchema]);
+const NEWEST_FIRST = sql`date desc, created_at desc, id desc`;
+
+/**
+ * The viewer's own outings and those of their teams. Each source is read from its own index and
+ * stops at `limit`, so the cost does not depend on the size of the table.
+ */
+function selectLogbook(
+  viewerId: string,
+  conditions: RawBuilder<unknown>[],
+  limit: number | null,
+): RawBuilder<{ date: string; game: string | null }> {
+  const selectNewest = (source: RawBuilder<unknown>): RawBuilder<unknown> => sql`(
+    select id, date, created_at, game from outings
+    where ${sql.join([source, canSeeOuting(viewerId), ...conditions], sql` and `)}
+    order by ${NEWEST_FIRST} limit ${limit})`;
+  return sql`
+    ${selectNewest(sql`outings.author_id = ${viewerId}`)}
+    union
+    select signed.* from team_members viewer_team,
+      lateral ${selectNewest(sql`outings.team_id = viewer_team.team_id`)} signed
+    where viewer_team.user_id = ${viewerId} and viewer_team.status = 'active'
+    order by ${NEWEST_FIRST} limit ${limit}`;
+}
+
+function buildConditions(viewerId: string, query: OutingListQuery): RawBuilder<unknown>[] {
+  const conditions: RawBuilder<unknown>[] = [];
+  const sortKey = decodeCursor(query.cursor, sortKeySchema);
+  if (sortKey) conditions.push(sql`(date, created_at, id) < (${sql.join(sortKey)})`);
+  if (query.game) conditions.push(sql`lower(game) = lower(${query.game})`);
+  if (query.season) {
+    const { from, to } = getSeasonRange(query.season);
+    conditions.push(sql`date between ${from} and ${to}`);
+  }
+  if (query.dogId) {
+    // Matching a dog that is not named would reveal which dog it is.
+    conditions.push(sql`exists (
+      select from outing_dogs join dogs on dogs.id = outing_dogs.dog_id
+      where outing_dogs.outing_id = outings.id and outing_dogs.dog_id = ${query.dogId}
+        and ${getOutingDogDisplay(viewerId)} = 'named')`);
+  }
+  return conditions;
+}
+
+export async function listOutings(
+  caller: Caller,
+  query: OutingListQuery,
+): Promise<Page<OutingCardView>> {
+  const { db, viewerId } = caller;
+  const page = selectLogbook(viewerId, buildConditions(viewerId, query), PAGE_QUERY_LIMIT);
+  const rows = await selectOutingCards(db, viewerId)
+    .where(sql<boolean>`outings.id = any(array(select id from (${page}) page))`)
+    .orderBy(NEWEST_FIRST)
+    .execute();
+  return createPage(
+    rows,
+    (row) => toOutingCard(caller, row),
+    (row) => [row.date, row.createdAt, row.id],
+  );
+}
+
+export async function getFilterOptions({ db, viewerId }: Caller): Promise<OutingFilterOptions> {
+  const { rows } = await selectLogbook(viewerId, [sql`status <> 'draft'`], null).execute(db);
+  const outingCounts = new Map<number, number>();
+  for (const { date } of rows) {
+    const season = getSeason(date);
+    outingCounts.set(season, (outingCounts.get(season) ?? 0) + 1);
+  }
+  return {
+    seasons: [...outingCounts].map(([season, outingCount]) => ({ season, outingCount })),
+    games: [...new Set(rows.flatMap(({ game }) => game ?? []))],
+  };
+}

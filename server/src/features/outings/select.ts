@@ -1,0 +1,83 @@
+import type { BagItem } from '@kennel/domain/outings/schemas';
+import type { OutingDogView } from '@kennel/domain/outings/views';
+import { type RawBuilder, type Selectable, type SelectQueryBuilder, sql } from 'kysely';
+import { canSeeOuting, getOutingDogDisplay } from '../../access/outings.ts';
+import type { Database } from '../../db/database.ts';
+import type { DB, Outings, Users } from '../../db/schema.ts';
+
+export interface OutingDogRow {
+  display: OutingDogView['display'];
+  dogId: string;
+  name: string | null;
+  breed: string | null;
+  score: number | null;
+}
+
+/** Holds hidden fields too: only the mappers of `views.ts` may turn it into a response. */
+export interface OutingRow extends Selectable<Outings> {
+  author: Pick<Selectable<Users>, 'id' | 'handle' | 'displayName'>;
+  teamName: string | null;
+  bag: BagItem[];
+}
+
+export interface OutingCardRow extends OutingRow {
+  dogCount: number;
+  bestDog: OutingDogRow | null;
+}
+
+export interface OutingDetailRow extends OutingRow {
+  dogs: OutingDogRow[];
+}
+
+type OutingQuery<Row> = SelectQueryBuilder<DB, 'outings', Row>;
+
+const FROM_OUTING_DOGS = sql`
+  from outing_dogs left join dogs on dogs.id = outing_dogs.dog_id
+  where outing_dogs.outing_id = outings.id`;
+
+function buildDogJson(viewerId: string): RawBuilder<OutingDogRow> {
+  return sql`json_build_object(
+    'display', ${getOutingDogDisplay(viewerId)}, 'dogId', outing_dogs.dog_id,
+    'name', dogs.name, 'breed', dogs.breed, 'score', outing_dogs.score)`;
+}
+
+function selectVisibleOutings(db: Database, viewerId: string): OutingQuery<OutingRow> {
+  return db
+    .selectFrom('outings')
+    .selectAll('outings')
+    .select([
+      sql<OutingRow['author']>`(
+        select json_build_object('id', id, 'handle', handle, 'displayName', display_name)
+        from users where id = outings.author_id)`.as('author'),
+      sql<string | null>`(select name from teams where id = outings.team_id)`.as('teamName'),
+      sql<BagItem[]>`to_json(array(
+        select json_build_object('species', species, 'count', count)
+        from bag_items where outing_id = outings.id order by row_index))`.as('bag'),
+    ])
+    .where(canSeeOuting(viewerId));
+}
+
+/** Selects the outings that `viewerId` may see, for `toOutingCard`. Add a filter and an order. */
+export function selectOutingCards(db: Database, viewerId: string): OutingQuery<OutingCardRow> {
+  return selectVisibleOutings(db, viewerId).select([
+    sql<number>`(select count(*)::int from outing_dogs where outing_id = outings.id)`.as(
+      'dogCount',
+    ),
+    sql<OutingDogRow | null>`(
+      select ${buildDogJson(viewerId)} ${FROM_OUTING_DOGS}
+      and outing_dogs.dog_id = outings.best_dog_id)`.as('bestDog'),
+  ]);
+}
+
+/** Selects the outings that `viewerId` may see, with their dogs as displayed to `audienceId`. */
+export function selectOutingDetails(
+  db: Database,
+  viewerId: string,
+  audienceId = viewerId,
+): OutingQuery<OutingDetailRow> {
+  return selectVisibleOutings(db, viewerId).select(
+    sql<OutingDogRow[]>`to_json(array(
+      select ${buildDogJson(audienceId)} ${FROM_OUTING_DOGS}
+      order by outing_dogs.tick_index))`.as('dogs'),
+  );
+}
