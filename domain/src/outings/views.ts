@@ -1,6 +1,7 @@
 import type { UserSummary } from '../accounts/views.ts';
 import type { Day } from '../calendar.ts';
 import type { ErrorBody } from '../errors.ts';
+import type { MediaView } from '../media/views.ts';
 import type { Daylight } from '../places/daylight.ts';
 import type { Place } from '../places/views.ts';
 import type { Weather } from '../weather.ts';
@@ -12,6 +13,7 @@ export interface OutingDogView {
   dogId: string | null;
   name: string | null;
   breed: string | null;
+  photoUrl: string | null;
   score: number | null;
   isBest: boolean;
 }
@@ -52,6 +54,7 @@ export interface OutingSummary extends Partial<WhereaboutsView>, Partial<BagView
   hidePlace: boolean;
   hideBag: boolean;
   publishedAt: string | null;
+  media: MediaView[];
   /** For the author only: `weatherPending` would reveal that a hidden place has coordinates. */
   status?: 'draft' | 'saved' | 'weatherPending';
 }

@@ -4,12 +4,14 @@ import { type RawBuilder, type Selectable, type SelectQueryBuilder, sql } from '
 import { canSeeOuting, getOutingDogDisplay } from '../../access/outings.ts';
 import type { Database } from '../../db/database.ts';
 import type { DB, Outings, Users } from '../../db/schema.ts';
+import { type OutingMediaRow, selectDogMediaId, selectOutingMedia } from '../media/views.ts';
 
 export interface OutingDogRow {
   display: OutingDogView['display'];
   dogId: string;
   name: string | null;
   breed: string | null;
+  photoId: string | null;
   score: number | null;
 }
 
@@ -18,6 +20,7 @@ export interface OutingRow extends Selectable<Outings> {
   author: Pick<Selectable<Users>, 'id' | 'handle' | 'displayName'>;
   teamName: string | null;
   bag: BagItem[];
+  media: OutingMediaRow[];
 }
 
 export interface OutingCardRow extends OutingRow {
@@ -38,7 +41,8 @@ const FROM_OUTING_DOGS = sql`
 function buildDogJson(viewerId: string): RawBuilder<OutingDogRow> {
   return sql`json_build_object(
     'display', ${getOutingDogDisplay(viewerId)}, 'dogId', outing_dogs.dog_id,
-    'name', dogs.name, 'breed', dogs.breed, 'score', outing_dogs.score)`;
+    'name', dogs.name, 'breed', dogs.breed, 'photoId', ${selectDogMediaId('photo')},
+    'score', outing_dogs.score)`;
 }
 
 function selectVisibleOutings(db: Database, viewerId: string): OutingQuery<OutingRow> {
@@ -53,6 +57,7 @@ function selectVisibleOutings(db: Database, viewerId: string): OutingQuery<Outin
       sql<BagItem[]>`to_json(array(
         select json_build_object('species', species, 'count', count)
         from bag_items where outing_id = outings.id order by row_index))`.as('bag'),
+      selectOutingMedia().as('media'),
     ])
     .where(canSeeOuting(viewerId));
 }

@@ -9,6 +9,7 @@ import { computeDaylight } from '@kennel/domain/places/daylight';
 import type { Weather } from '@kennel/domain/weather';
 import type { Caller } from '../../services.ts';
 import { toUserSummary } from '../accounts/views.ts';
+import { toMediaUrl, toMediaViews } from '../media/views.ts';
 import type { OutingCardRow, OutingDetailRow, OutingDogRow, OutingRow } from './select.ts';
 
 // Counts code points, so that the excerpt never ends in half of a surrogate pair.
@@ -28,19 +29,25 @@ function toWhereaboutsView(outing: OutingRow): WhereaboutsView {
   };
 }
 
-function toDogView(dog: OutingDogRow, outing: OutingRow, isAuthor: boolean): OutingDogView {
+function toDogView(
+  caller: Caller,
+  dog: OutingDogRow,
+  outing: OutingRow,
+  isAuthor: boolean,
+): OutingDogView {
   const isNamed = dog.display === 'named';
   return {
     display: dog.display,
     dogId: isNamed || isAuthor ? dog.dogId : null,
     name: isNamed ? dog.name : null,
     breed: isNamed ? dog.breed : null,
+    photoUrl: isNamed ? toMediaUrl(caller, dog.photoId) : null,
     score: dog.score,
     isBest: dog.dogId === outing.bestDogId,
   };
 }
 
-function toSummary(outing: OutingRow, isAuthor: boolean): OutingSummary {
+function toSummary(caller: Caller, outing: OutingRow, isAuthor: boolean): OutingSummary {
   const showsPlace = isAuthor || !outing.hidePlace;
   const showsBag = isAuthor || !outing.hideBag;
   return {
@@ -60,6 +67,7 @@ function toSummary(outing: OutingRow, isAuthor: boolean): OutingSummary {
     hidePlace: outing.hidePlace,
     hideBag: outing.hideBag,
     publishedAt: outing.publishedAt?.toISOString() ?? null,
+    media: toMediaViews(caller, outing.media),
     // Sun times and weather would give the place away, so they are hidden with it.
     ...(showsPlace && toWhereaboutsView(outing)),
     ...(showsBag && { bag: outing.bag, animalsStarted: outing.animalsStarted }),
@@ -70,10 +78,10 @@ function toSummary(outing: OutingRow, isAuthor: boolean): OutingSummary {
 export function toOutingCard(caller: Caller, outing: OutingCardRow): OutingCardView {
   const isAuthor = outing.authorId === caller.viewerId;
   return {
-    ...toSummary(outing, isAuthor),
+    ...toSummary(caller, outing, isAuthor),
     storyExcerpt: outing.story?.replace(STORY_OVERFLOW, '$1…') ?? null,
     dogCount: outing.dogCount,
-    bestDog: outing.bestDog && toDogView(outing.bestDog, outing, isAuthor),
+    bestDog: outing.bestDog && toDogView(caller, outing.bestDog, outing, isAuthor),
   };
 }
 
@@ -82,9 +90,9 @@ export function toOutingView(
   outing: OutingDetailRow,
   { isAuthor } = { isAuthor: outing.authorId === caller.viewerId },
 ): OutingView {
-  const dogs = outing.dogs.map((dog) => toDogView(dog, outing, isAuthor));
+  const dogs = outing.dogs.map((dog) => toDogView(caller, dog, outing, isAuthor));
   return {
-    ...toSummary(outing, isAuthor),
+    ...toSummary(caller, outing, isAuthor),
     story: outing.story,
     dogs,
     bestDogId: dogs.find((dog) => dog.isBest)?.dogId ?? null,
