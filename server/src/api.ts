@@ -2,6 +2,7 @@ import { Hono } from 'hono';
 import { authRoutes } from './features/accounts/auth-routes.ts';
 import { accountRoutes } from './features/accounts/routes.ts';
 import { dogRoutes } from './features/dogs/routes.ts';
+import { notificationRoutes } from './features/notifications/routes.ts';
 import { removalRoutes } from './features/removal/routes.ts';
 import { teamRoutes } from './features/teams/routes.ts';
 import { outingRoutes } from './features/outings/routes.ts';
@@ -13,6 +14,7 @@ export const api = new Hono<ApiEnv>()
   // Every route mounted below needs a session.
   .use(requireSession)
   .route('/', accountRoutes)
+  .route('/', notificationRoutes)
   .route('/', dogRoutes)
   .route('/', teamRoutes)
   .route('/', removalRoutes)

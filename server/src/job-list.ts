@@ -1,5 +1,6 @@
 import { accountJobs } from './features/accounts/jobs.ts';
+import { notificationJobs } from './features/notifications/jobs.ts';
 import { outingJobs } from './features/outings/jobs.ts';
 import type { Job } from './jobs/job.ts';
 
-export const JOBS: Job[] = [...accountJobs, ...outingJobs];
+export const JOBS: Job[] = [...accountJobs, ...notificationJobs, ...outingJobs];

@@ -1,6 +1,8 @@
 import type { Readable } from 'node:stream';
+import type { NotificationText } from '@kennel/domain/notifications/views';
 import type { Coordinates, PlaceMatch } from '@kennel/domain/places/views';
 import type { Weather } from '@kennel/domain/weather';
+import type { NotificationContent } from './notification-content.ts';
 
 export interface Clock {
   now(): Date;
@@ -14,6 +16,26 @@ export interface Mail {
 
 export interface Mailer {
   sendMail(mail: Mail): Promise<void>;
+}
+
+/** One notification for one device. */
+export type Push = NotificationContent &
+  NotificationText & { notificationId: string; userId: string; pushToken: string };
+
+export type PushOutcome =
+  | { status: 'delivered' }
+  /** Accepted by the push service, whose receipt gives the final outcome later. */
+  | { status: 'pending'; receiptId: string }
+  | { status: 'retryable' }
+  /** The token no longer reaches a device. */
+  | { status: 'unregistered' }
+  /** Only the operator can fix the cause. */
+  | { status: 'failed'; reason: string };
+
+/** Each method resolves to one outcome per item, in order, or rejects so that the job is retried. */
+export interface Notifier {
+  sendPushes(pushes: Push[]): Promise<PushOutcome[]>;
+  getReceipts(receiptIds: string[]): Promise<PushOutcome[]>;
 }
 
 export interface PlaceIndex {
@@ -52,6 +74,7 @@ export interface Ports {
   clock: Clock;
   mailer: Mailer;
   mediaStore: MediaStore;
+  notifier: Notifier;
   placeIndex: PlaceIndex;
   weatherSource: WeatherSource;
 }

@@ -2,7 +2,8 @@ import { countDaysBetween, toDay, toLocalDate, type Day } from '@kennel/domain/c
 import { differenceInMonths } from 'date-fns/differenceInMonths';
 import { lightFormat } from 'date-fns/lightFormat';
 import { useTranslation } from 'react-i18next';
-import { formatDay, formatDayRange, type DayStyle } from './format-day.ts';
+import type { DayStyle } from '@kennel/domain/day-styles';
+import { formatDay, formatDayRange } from './format-day.ts';
 import { i18n } from './i18n.ts';
 
 export interface Format {

@@ -3,10 +3,10 @@ import type { Database } from '../db/database.ts';
 import type { Outings } from '../db/schema.ts';
 import { createNotFoundError } from '../http/api-error.ts';
 import { isActiveMember } from './teams.ts';
-import { isApprovedFollower, isBlocked, isSuspended } from './users.ts';
+import { isApprovedFollower, isBlocked, isSuspended, type ViewerId } from './users.ts';
 
 /** Who sees a row of `outings`. Every query that returns an outing or a part of one uses it. */
-export function canSeeOuting(viewerId: string): RawBuilder<boolean> {
+export function canSeeOuting(viewerId: ViewerId): RawBuilder<boolean> {
   const isPublishedToViewer = sql`(outings.visibility = 'public'
     or (outings.visibility = 'followers' and ${isApprovedFollower(viewerId, 'outings.authorId')}))`;
   // A block does not hide an outing signed by a team that both users are in.

@@ -2,10 +2,11 @@ import { type RawBuilder, type Selectable, sql } from 'kysely';
 import type { Database } from '../db/database.ts';
 import type { Teams } from '../db/schema.ts';
 import { createNotFoundError } from '../http/api-error.ts';
+import type { ViewerId } from './users.ts';
 import { isBlocked } from './users.ts';
 
 /** True when `viewerId` has accepted the invitation to the team in `teamIdColumn`. */
-export function isActiveMember(viewerId: string, teamIdColumn: string): RawBuilder<boolean> {
+export function isActiveMember(viewerId: ViewerId, teamIdColumn: string): RawBuilder<boolean> {
   return sql<boolean>`exists (
     select from team_members membership
     where membership.team_id = ${sql.ref(teamIdColumn)}

@@ -3,8 +3,11 @@ import type { Database } from '../db/database.ts';
 import type { Users } from '../db/schema.ts';
 import { createNotFoundError } from '../http/api-error.ts';
 
+/** A user id, or the column that holds one when a query serves several users. */
+export type ViewerId = string | RawBuilder<string>;
+
 /** True when either of the two users has blocked the other. */
-export function isBlocked(viewerId: string, userIdColumn: string): RawBuilder<boolean> {
+export function isBlocked(viewerId: ViewerId, userIdColumn: string): RawBuilder<boolean> {
   return sql<boolean>`(${sql.ref(userIdColumn)} in (
     select blocked_id from blocks where blocker_id = ${viewerId}
     union all
@@ -12,7 +15,7 @@ export function isBlocked(viewerId: string, userIdColumn: string): RawBuilder<bo
 }
 
 export function isApprovedFollower(
-  viewerId: string,
+  viewerId: ViewerId,
   followeeIdColumn: string,
 ): RawBuilder<boolean> {
   return sql<boolean>`exists (
@@ -28,7 +31,7 @@ export function isSuspended(userIdColumn: string): RawBuilder<boolean> {
 }
 
 /** Who sees the profile, likes and comments of the user in `userIdColumn`, which must not be null. */
-export function canSeeHunter(viewerId: string, userIdColumn: string): RawBuilder<boolean> {
+export function canSeeHunter(viewerId: ViewerId, userIdColumn: string): RawBuilder<boolean> {
   return sql<boolean>`(not ${isBlocked(viewerId, userIdColumn)} and not ${isSuspended(userIdColumn)})`;
 }
 

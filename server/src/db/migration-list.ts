@@ -6,6 +6,8 @@ import { outingsMigration } from './migrations/0005-outings.ts';
 import { mediaMigration } from './migrations/0006-media.ts';
 import { meetsMigration } from './migrations/0007-meets.ts';
 import { socialMigration } from './migrations/0007-social.ts';
+import { notificationsMigration } from './migrations/0008-notifications.ts';
+import { careMigration } from './migrations/0011-care.ts';
 
 /** Applied in name order. A released migration is never edited: add another. */
 export const MIGRATIONS: Record<string, string> = {
@@ -17,4 +19,6 @@ export const MIGRATIONS: Record<string, string> = {
   '0006-media': mediaMigration,
   '0007-meets': meetsMigration,
   '0007-social': socialMigration,
+  '0008-notifications': notificationsMigration,
+  '0011-care': careMigration,
 };

@@ -31,3 +31,27 @@ export async function enqueueJob<Payload>(
       run_at => ${runAt ?? null}, max_attempts => ${job.maxAttempts ?? null}, job_key => ${jobKey ?? null}
     )`.execute(db);
 }
+
+// Lower values run first, and the default is 0.
+const BULK_PRIORITY = 1;
+
+/** Queues one job per payload in one query. They yield to single jobs, such as a sign-up code. */
+export async function enqueueJobs<Payload>(
+  db: Database,
+  job: Job<Payload>,
+  payloads: Payload[],
+  runAt: Date,
+): Promise<void> {
+  if (payloads.length === 0) return;
+  const specs = payloads.map((payload) => ({
+    identifier: job.name,
+    payload,
+    run_at: runAt,
+    max_attempts: job.maxAttempts,
+    priority: BULK_PRIORITY,
+  }));
+  await sql`
+    select from graphile_worker.add_jobs(array(
+      select json_populate_recordset(null::graphile_worker.job_spec, ${JSON.stringify(specs)}::json)
+    ))`.execute(db);
+}

@@ -12,6 +12,7 @@ import { createLogger } from '../../src/logger.ts';
 import type { Ports } from '../../src/ports.ts';
 import type { Services, Settings } from '../../src/services.ts';
 import { RecordingMailer } from './recording-mailer.ts';
+import { RecordingNotifier } from './recording-notifier.ts';
 import { TestClock } from './test-clock.ts';
 
 export interface TestServerOptions extends ConnectionOptions {
@@ -28,6 +29,7 @@ export async function startTestServer(databaseUrl: string, options: TestServerOp
   const standIns = {
     clock: new TestClock(),
     mailer: new RecordingMailer(),
+    notifier: new RecordingNotifier(),
   };
   const server = createServer({
     connection,

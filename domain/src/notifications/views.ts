@@ -1,0 +1,31 @@
+export type ReminderEvent = 'care-reminder' | 'breeding-alert';
+export type MeetEvent = 'meet-invite' | 'meet-changed' | 'meet-cancelled';
+export type FollowEvent = 'follow-request' | 'new-follower' | 'follow-approved';
+
+export type NotificationEvent =
+  ReminderEvent | MeetEvent | FollowEvent | 'team-invite' | 'like' | 'comment';
+
+/** In the language of the account. */
+export interface NotificationText {
+  title: string;
+  body: string;
+  /** The route of the app that the notification opens. */
+  path: string;
+}
+
+export interface NotificationView extends NotificationText {
+  id: string;
+  event: NotificationEvent;
+  sentAt: string;
+  isRead: boolean;
+}
+
+export interface UnreadCountView {
+  /** At most `MAX_UNREAD_COUNT`. */
+  count: number;
+}
+
+export const MAX_UNREAD_COUNT = 99;
+
+/** The Android channel that the app creates and that every push names. */
+export const PUSH_CHANNEL_ID = 'default';

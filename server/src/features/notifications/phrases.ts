@@ -1,0 +1,91 @@
+import type { Language } from '@kennel/domain/language';
+import type { FollowEvent, NotificationEvent } from '@kennel/domain/notifications/views';
+import type { BreedingAlertKind } from '../../db/schema.ts';
+
+export interface Phrases {
+  locale: string;
+  titles: Record<NotificationEvent, string>;
+  colon: string;
+  kennel: string;
+  breedingAlerts: Record<BreedingAlertKind, string>;
+  follows: Record<FollowEvent, (actorName: string) => string>;
+  countDogs(dogCount: number): string;
+  countOmitted(omittedCount: number): string;
+  describeTime(day: string, time: string): string;
+  describeTeamInvite(teamName: string): string;
+  describeLike(actorName: string, day: string): string;
+  mailFooter: string;
+}
+
+export const PHRASES: Record<Language, Phrases> = {
+  en: {
+    locale: 'en-GB',
+    titles: {
+      'care-reminder': 'Care due',
+      'breeding-alert': 'Breeding',
+      'meet-invite': 'New meet: are you coming?',
+      'meet-changed': 'Meet changed',
+      'meet-cancelled': 'Meet cancelled',
+      'team-invite': 'Team invitation',
+      'follow-request': 'Follow request',
+      'new-follower': 'New follower',
+      'follow-approved': 'Request accepted',
+      like: 'New like',
+      comment: 'New comment',
+    },
+    colon: ': ',
+    kennel: 'kennel',
+    breedingAlerts: {
+      mating: 'the favourable mating period has begun',
+      whelping: 'whelping is approaching',
+      heat: 'the next heat is approaching',
+    },
+    follows: {
+      'follow-request': (actorName) => `${actorName} asks to follow you.`,
+      'new-follower': (actorName) => `${actorName} now follows you.`,
+      'follow-approved': (actorName) => `You now follow ${actorName}.`,
+    },
+    countDogs: (dogCount) => `${dogCount} dogs`,
+    countOmitted: (omittedCount) => `and ${omittedCount} more`,
+    describeTime: (day, time) => `${day} at ${time}`,
+    describeTeamInvite: (teamName) => `You are invited to join ${teamName}.`,
+    describeLike: (actorName, day) => `${actorName} liked your outing of ${day}.`,
+    mailFooter:
+      'You get this reminder by e-mail because notifications are not turned on for your account on any phone.',
+  },
+  fr: {
+    locale: 'fr-FR',
+    titles: {
+      'care-reminder': 'Soins à faire',
+      'breeding-alert': 'Reproduction',
+      'meet-invite': 'Nouveau rendez-vous\u00a0: vous venez\u00a0?',
+      'meet-changed': 'Rendez-vous modifié',
+      'meet-cancelled': 'Rendez-vous annulé',
+      'team-invite': 'Invitation dans une équipe',
+      'follow-request': 'Demande d’abonnement',
+      'new-follower': 'Nouvel abonné',
+      'follow-approved': 'Demande acceptée',
+      like: 'Nouveau «\u00a0j’aime\u00a0»',
+      comment: 'Nouveau commentaire',
+    },
+    colon: '\u00a0: ',
+    kennel: 'chenil',
+    breedingAlerts: {
+      mating: 'la période favorable à la saillie a commencé',
+      whelping: 'la mise bas approche',
+      heat: 'les prochaines chaleurs approchent',
+    },
+    follows: {
+      'follow-request': (actorName) => `${actorName} demande à vous suivre.`,
+      'new-follower': (actorName) => `${actorName} vous suit désormais.`,
+      'follow-approved': (actorName) => `Vous suivez désormais ${actorName}.`,
+    },
+    countDogs: (dogCount) => `${dogCount} chiens`,
+    countOmitted: (omittedCount) => `et ${omittedCount} de plus`,
+    describeTime: (day, time) => `${day} à ${time}`,
+    describeTeamInvite: (teamName) => `L’équipe ${teamName} vous invite à la rejoindre.`,
+    describeLike: (actorName, day) => `${actorName} a aimé votre sortie du ${day}.`,
+    mailFooter:
+      'Vous recevez ce rappel par e-mail car les notifications de votre compte ne sont activées sur aucun téléphone.',
+  },
+};
