@@ -6,6 +6,7 @@ import { notificationRoutes } from './features/notifications/routes.ts';
 import { removalRoutes } from './features/removal/routes.ts';
 import { teamRoutes } from './features/teams/routes.ts';
 import { outingRoutes } from './features/outings/routes.ts';
+import { socialRoutes } from './features/social/routes.ts';
 import type { ApiEnv } from './http/api-env.ts';
 import { requireSession } from './http/require-session.ts';
 
@@ -18,7 +19,8 @@ export const api = new Hono<ApiEnv>()
   .route('/', dogRoutes)
   .route('/', teamRoutes)
   .route('/', removalRoutes)
-  .route('/', outingRoutes);
+  .route('/', outingRoutes)
+  .route('/', socialRoutes);
 
 /** The only export that the app imports. */
 export type Api = typeof api;

@@ -18,11 +18,14 @@ export function canSeeOuting(viewerId: ViewerId): RawBuilder<boolean> {
     or (outings.status <> 'draft' and ${isInAudience} and not ${isModerated}))`;
 }
 
+/** Who may like and comment on a row of `outings`. */
+export function canReactToOuting(viewerId: string): RawBuilder<boolean> {
+  return sql<boolean>`(${canSeeOuting(viewerId)} and not ${isBlocked(viewerId, 'outings.authorId')})`;
+}
+
 const OUTING_PERMISSIONS = {
   see: canSeeOuting,
-  /** Liking and commenting. */
-  react: (viewerId) =>
-    sql`${canSeeOuting(viewerId)} and not ${isBlocked(viewerId, 'outings.authorId')}`,
+  react: canReactToOuting,
   edit: (viewerId) => sql`outings.author_id = ${viewerId}`,
 } satisfies Record<string, (viewerId: string) => RawBuilder<boolean>>;
 
