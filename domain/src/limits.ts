@@ -8,6 +8,7 @@ export const LIMITS = {
   commentLength: 1_000,
   dogsPerAccount: 2_000,
   dogsPerOuting: 200,
+  savedPlacesPerAccount: 500,
   groupsPerAccount: 50,
   teamsPerAccount: 20,
   membersPerTeam: 200,

@@ -1,6 +1,7 @@
 import { Hono } from 'hono';
 import { authRoutes } from './features/accounts/auth-routes.ts';
 import { accountRoutes } from './features/accounts/routes.ts';
+import { placeRoutes } from './features/places/routes.ts';
 import { dogRoutes } from './features/dogs/routes.ts';
 import { notificationRoutes } from './features/notifications/routes.ts';
 import { removalRoutes } from './features/removal/routes.ts';
@@ -15,6 +16,7 @@ export const api = new Hono<ApiEnv>()
   // Every route mounted below needs a session.
   .use(requireSession)
   .route('/', accountRoutes)
+  .route('/', placeRoutes)
   .route('/', notificationRoutes)
   .route('/', dogRoutes)
   .route('/', teamRoutes)
