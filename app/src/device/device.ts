@@ -8,7 +8,8 @@ import { getCoarseLocation, requestLocationPermission } from './location.ts';
 import { subscribeToNetwork } from './network';
 import { saveFile } from './save-file';
 import { shareLink } from './share-link';
-import { openSystemSettings } from './system-settings.ts';
+import { openSystemSettings, openUrl } from './linking.ts';
+import { registerServiceWorker } from './service-worker';
 import { showToast } from './toast.ts';
 
 export const device = {
@@ -22,6 +23,8 @@ export const device = {
   getTimeZone,
   openDatabase,
   openSystemSettings,
+  openUrl,
+  registerServiceWorker,
   requestLocationPermission,
   saveFile,
   setContentLanguage,

@@ -19,6 +19,7 @@ export async function createAppServices(
   database: LocalDatabase,
   device: Device,
 ): Promise<AppServices> {
+  device.registerServiceWorker();
   connectQueryManagers(device);
   await migrateLocalDatabase(database);
   return {

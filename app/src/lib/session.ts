@@ -25,7 +25,7 @@ export interface SessionManager {
   store: StoreApi<{ session: Session | null }>;
   /** For the routes that take no token. */
   publicApi: ApiClient;
-  startSession(tokens: TokenPair): Promise<void>;
+  startSession: (tokens: TokenPair) => Promise<void>;
 }
 
 function isTokenRefusal(error: unknown): boolean {

@@ -1,45 +1,10 @@
-import { randomBytes } from 'node:crypto';
 import { afterAll, beforeAll, beforeEach, inject } from 'vitest';
 import { createTemporaryDatabase, dropDatabase } from '../../dev/local-database.ts';
-import { hashPassword } from '../../src/features/accounts/password-hash.ts';
-import { startSession } from '../../src/features/accounts/sessions.ts';
 import { createApiClient } from './api-client.ts';
 import { runDueJobs } from './run-jobs.ts';
 import { TEST_START_TIME } from './test-clock.ts';
 import { startTestServer, type TestServer, type TestServerOptions } from './test-server.ts';
-
-const password = randomBytes(12).toString('hex');
-// Hashed once, since argon2 would otherwise dominate the suite's run time.
-const passwordHash = await hashPassword(password);
-
-/** Creates an onboarded user whose client stays signed in wherever the test clock moves. */
-async function createUser({ db, services, origin }: TestServer, profile: object = {}) {
-  const handle = `hunter${randomBytes(5).toString('hex')}`;
-  const { id } = await db
-    .insertInto('users')
-    .values({
-      email: `${randomBytes(6).toString('hex')}@example.org`,
-      passwordHash,
-      language: 'en',
-    })
-    .returning('id')
-    .executeTakeFirstOrThrow();
-  const { refreshToken } = await startSession(services, id);
-  const claims = { userId: id, ...services.tokenSigner.verifyRefreshToken(refreshToken) };
-  const getAccessToken = async () => (await services.tokenSigner.signTokens(claims)).accessToken;
-
-  const client = createApiClient(() => origin, getAccessToken);
-  const account = await client.ok.patch('/me', { handle, displayName: 'Hunter', ...profile });
-  return {
-    ...client,
-    id,
-    email: String(account.email),
-    handle: String(account.handle),
-    password,
-    refreshToken,
-    getAccessToken,
-  };
-}
+import { createUser } from './test-user.ts';
 
 export type TestUser = Awaited<ReturnType<typeof createUser>>;
 

@@ -1,0 +1,1 @@
+export { EmailConfirmationScreen as default } from '@/features/accounts/email-confirmation-screen.tsx';

@@ -1,0 +1,1 @@
+export { EmailChangeScreen as default } from '@/features/accounts/email-change-screen.tsx';

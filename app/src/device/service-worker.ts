@@ -1,0 +1,3 @@
+export function registerServiceWorker(): void {
+  // A phone build contains its bundle, so it has nothing to cache.
+}

@@ -1,0 +1,70 @@
+import { passwordResetRequestSchema, passwordResetSchema } from '@kennel/domain/accounts/schemas';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { PasswordField } from '@/ui/form/password-field.tsx';
+import { SubmitButton } from '@/ui/form/submit-button.tsx';
+import { useSchemaForm } from '@/ui/form/use-schema-form.ts';
+import { Header } from '@/ui/header.tsx';
+import { Screen } from '@/ui/screen.tsx';
+import { ScrollBody } from '@/ui/scroll-body.tsx';
+import { Text } from '@/ui/text.tsx';
+import { CodeField, EmailField } from './account-fields.tsx';
+import { useRequestResetCodeMutation, useResetPasswordMutation } from './queries.ts';
+import { ResendCodeButton } from './resend-code-button.tsx';
+
+function EmailStep({ onCodeSent }: { onCodeSent: (email: string) => void }): ReactNode {
+  const { t } = useTranslation();
+  const form = useSchemaForm(passwordResetRequestSchema, { email: '' });
+  const requestCode = useRequestResetCodeMutation();
+
+  async function sendCode({ email }: { email: string }): Promise<void> {
+    await requestCode.mutateAsync({ email });
+    onCodeSent(email);
+  }
+
+  return (
+    <Screen
+      header={<Header title={t('accounts.reset.title')} />}
+      footer={<SubmitButton form={form} label={t('accounts.code.send')} onSubmit={sendCode} />}
+    >
+      <ScrollBody gap="lg">
+        <Text color="onSurfaceVariant">{t('accounts.reset.intro')}</Text>
+        <EmailField control={form.control} name="email" label={t('accounts.fields.email')} />
+      </ScrollBody>
+    </Screen>
+  );
+}
+
+function NewPasswordStep({ email, onBack }: { email: string; onBack: () => void }): ReactNode {
+  const { t } = useTranslation();
+  const form = useSchemaForm(passwordResetSchema, { email, code: '', newPassword: '' });
+  const requestCode = useRequestResetCodeMutation();
+  const { mutateAsync: resetPassword } = useResetPasswordMutation();
+  return (
+    <Screen
+      header={<Header title={t('accounts.reset.title')} onLeave={onBack} />}
+      footer={
+        <SubmitButton form={form} label={t('accounts.reset.submit')} onSubmit={resetPassword} />
+      }
+    >
+      <ScrollBody gap="lg">
+        <Text color="onSurfaceVariant">{t('accounts.reset.codeSent', { email })}</Text>
+        <CodeField control={form.control} name="code" label={t('accounts.fields.code')} />
+        <PasswordField
+          control={form.control}
+          name="newPassword"
+          label={t('accounts.fields.newPassword')}
+          hint={t('accounts.fields.newPasswordHint')}
+          autoComplete="new-password"
+        />
+        <ResendCodeButton sendCode={() => requestCode.mutateAsync({ email })} />
+      </ScrollBody>
+    </Screen>
+  );
+}
+
+export function PasswordResetScreen(): ReactNode {
+  const [email, setEmail] = useState<string | null>(null);
+  if (email === null) return <EmailStep onCodeSent={setEmail} />;
+  return <NewPasswordStep email={email} onBack={() => setEmail(null)} />;
+}

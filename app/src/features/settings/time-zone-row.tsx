@@ -1,0 +1,57 @@
+import { mdiCheck, mdiClockOutline } from '@mdi/js';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useDevice } from '@/device/device-context.ts';
+import { useMe, useUpdateMeMutation } from '@/lib/use-me.ts';
+import { BottomSheet } from '@/ui/bottom-sheet.tsx';
+import { Icon } from '@/ui/icon.tsx';
+import { ListRow } from '@/ui/list-row.tsx';
+import { RowGroup } from '@/ui/row-group.tsx';
+import { SettingsRow } from '@/ui/settings-row.tsx';
+import { Text } from '@/ui/text.tsx';
+import { getCityName, listTimeZones } from './time-zones.ts';
+
+export function TimeZoneRow(): ReactNode {
+  const { t } = useTranslation();
+  const me = useMe();
+  const deviceTimeZone = useDevice().getTimeZone();
+  const updateMe = useUpdateMeMutation();
+  const [isOpen, setIsOpen] = useState(false);
+  const selectedTimeZone = (updateMe.isPending && updateMe.variables.timeZone) || me.timeZone;
+
+  function selectTimeZone(timeZone: string): void {
+    setIsOpen(false);
+    updateMe.mutate({ timeZone });
+  }
+
+  return (
+    <>
+      <SettingsRow
+        icon={mdiClockOutline}
+        title={t('accounts.settings.timeZone')}
+        subtitle={getCityName(selectedTimeZone)}
+        onPress={() => setIsOpen(true)}
+      />
+      <BottomSheet
+        visible={isOpen}
+        title={t('accounts.settings.timeZone')}
+        onClose={() => setIsOpen(false)}
+      >
+        <Text variant="caption">{t('accounts.settings.timeZoneHint')}</Text>
+        <RowGroup>
+          {listTimeZones(me.timeZone, deviceTimeZone).map((timeZone) => (
+            <ListRow
+              key={timeZone}
+              role="radio"
+              aria-checked={timeZone === selectedTimeZone}
+              title={getCityName(timeZone)}
+              subtitle={timeZone === deviceTimeZone ? t('accounts.settings.deviceTimeZone') : null}
+              trailing={timeZone === selectedTimeZone && <Icon path={mdiCheck} color="primary" />}
+              onPress={() => selectTimeZone(timeZone)}
+            />
+          ))}
+        </RowGroup>
+      </BottomSheet>
+    </>
+  );
+}

@@ -1,0 +1,26 @@
+import { Redirect, Stack } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { AccountGate } from '@/features/accounts/account-gate.tsx';
+import { useOptionalSession } from '@/lib/session-context.ts';
+import { useCurrentPath } from './return-path.ts';
+import { SignedInProviders } from './signed-in-providers.tsx';
+
+function DeepLinkRedirect(): ReactNode {
+  const [next] = useState(useCurrentPath());
+  return <Redirect href={{ pathname: '/sign-in', params: next === '/' ? {} : { next } }} />;
+}
+
+export function SignedInLayout(): ReactNode {
+  const session = useOptionalSession();
+  const [wasSignedIn] = useState(session !== null);
+
+  // After a sign-out, the next user must not land on the previous user's screen.
+  if (!session) return wasSignedIn ? <Redirect href="/sign-in" /> : <DeepLinkRedirect />;
+  return (
+    <SignedInProviders session={session}>
+      <AccountGate>
+        <Stack screenOptions={{ headerShown: false }} />
+      </AccountGate>
+    </SignedInProviders>
+  );
+}
