@@ -28,8 +28,13 @@ async function renderIcon({ path, size, scale, cornerRadius }: IconFile): Promis
   const fill = cornerRadius === undefined ? 'none' : GREEN;
   const background = `<svg width="${size}" height="${size}">
     <rect width="100%" height="100%" rx="${size * (cornerRadius ?? 0)}" fill="${fill}"/></svg>`;
-  const hound = await sharp('assets/hound.svg').resize(Math.round(size * scale)).toBuffer();
-  await sharp(Buffer.from(background)).composite([{ input: hound }]).png({ palette: true }).toFile(path);
+  const hound = await sharp('assets/hound.svg')
+    .resize(Math.round(size * scale))
+    .toBuffer();
+  await sharp(Buffer.from(background))
+    .composite([{ input: hound }])
+    .png({ palette: true })
+    .toFile(path);
 }
 
 void Promise.all(ICON_FILES.map(renderIcon));

@@ -7,7 +7,13 @@ import { getCurrentStatus } from '../../src/dogs/status.ts';
 
 const TODAY = '2027-01-08';
 
-test.each([[2015, 'L'], [2020, 'R'], [2024, 'V'], [2025, 'A'], [2027, 'C']])('dogs born in %i take the initial %s', (year, initial) => {
+test.each([
+  [2015, 'L'],
+  [2020, 'R'],
+  [2024, 'V'],
+  [2025, 'A'],
+  [2027, 'C'],
+])('dogs born in %i take the initial %s', (year, initial) => {
   expect(getBirthInitial(year)).toBe(initial);
 });
 

@@ -20,7 +20,10 @@ test('each season keeps its own ratings, newest first', async () => {
   const { user, dogPath } = await setUpDog();
   await user.ok.put(`${dogPath}/aptitudes/2024`, { speed: 2 });
   const { items } = await user.ok.put(`${dogPath}/aptitudes/2026`, { speed: 4 });
-  expect(items).toMatchObject([{ season: 2026, speed: 4 }, { season: 2024, speed: 2 }]);
+  expect(items).toMatchObject([
+    { season: 2026, speed: 4 },
+    { season: 2024, speed: 2 },
+  ]);
 });
 
 test('the pack gives the stamina of each season that has one', async () => {

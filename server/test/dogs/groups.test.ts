@@ -22,7 +22,10 @@ test('saving a group replaces its dogs', async () => {
 
 test('renaming a group keeps its dogs', async () => {
   const { user, dog, groupPath } = await setUpGroup();
-  expect(await user.ok.put(groupPath, { name: 'Hare pack' })).toMatchObject({ name: 'Hare pack', dogIds: [dog.id] });
+  expect(await user.ok.put(groupPath, { name: 'Hare pack' })).toMatchObject({
+    name: 'Hare pack',
+    dogIds: [dog.id],
+  });
 });
 
 test('a group with the dog of another owner is refused whole', async () => {
@@ -40,7 +43,11 @@ test('two groups cannot have the same name, whatever its case', async () => {
 
 test('an account holds at most 50 groups', async () => {
   const user = await api.createUser();
-  const groups = Array.from({ length: 50 }, (_, index) => ({ id: randomUUID(), ownerId: user.id, name: `Group ${index}` }));
+  const groups = Array.from({ length: 50 }, (_, index) => ({
+    id: randomUUID(),
+    ownerId: user.id,
+    name: `Group ${index}`,
+  }));
   await api.db.insertInto('dogGroups').values(groups).execute();
   const response = await user.put(`/dog-groups/${randomUUID()}`, { name: 'One more' });
   expect(response).toMatchObject({ status: 409, body: { code: 'too_many_groups', limit: 50 } });

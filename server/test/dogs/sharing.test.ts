@@ -5,15 +5,33 @@ import { setUpTestApi, type TestUser } from '../support/test-api.ts';
 
 const api = setUpTestApi();
 
-async function shareWithNewTeam(dog: { id: string; ownerId: string }, member: TestUser, status: 'active' | 'invited' = 'active') {
+async function shareWithNewTeam(
+  dog: { id: string; ownerId: string },
+  member: TestUser,
+  status: 'active' | 'invited' = 'active',
+) {
   const teamId = randomUUID();
   await api.db.transaction().execute(async (db) => {
-    await db.insertInto('teams').values({ id: teamId, name: 'Rallye', adminId: dog.ownerId }).execute();
-    await db.insertInto('teamMembers').values([
-      { teamId, userId: dog.ownerId, status: 'active', joinedAt: api.clock.now() },
-      { teamId, userId: member.id, status, joinedAt: status === 'active' ? api.clock.now() : null },
-    ]).execute();
-    await db.insertInto('teamDogShares').values({ teamId, dogId: dog.id, ownerId: dog.ownerId }).execute();
+    await db
+      .insertInto('teams')
+      .values({ id: teamId, name: 'Rallye', adminId: dog.ownerId })
+      .execute();
+    await db
+      .insertInto('teamMembers')
+      .values([
+        { teamId, userId: dog.ownerId, status: 'active', joinedAt: api.clock.now() },
+        {
+          teamId,
+          userId: member.id,
+          status,
+          joinedAt: status === 'active' ? api.clock.now() : null,
+        },
+      ])
+      .execute();
+    await db
+      .insertInto('teamDogShares')
+      .values({ teamId, dogId: dog.id, ownerId: dog.ownerId })
+      .execute();
   });
   return teamId;
 }
@@ -27,12 +45,22 @@ async function setUpSharedDog(fields: object = {}) {
 
 test('a shared dog is in the pack of a teammate, with the name of its owner', async () => {
   const { teammate, dog, teamId } = await setUpSharedDog();
-  expect((await teammate.ok.get('/dogs')).items).toMatchObject([{ id: dog.id, isOwn: false, ownerName: 'Owner', teamIds: [teamId] }]);
+  expect((await teammate.ok.get('/dogs')).items).toMatchObject([
+    { id: dog.id, isOwn: false, ownerName: 'Owner', teamIds: [teamId] },
+  ]);
 });
 
 test('a teammate gets availability, but no chip, tattoo or status', async () => {
-  const { teammate, dog } = await setUpSharedDog({ chip: '250269801234567', tattoo: '2XYZ345', status: 'resting', restingUntil: '2027-01-20' });
-  const views = [await teammate.ok.get(`/dogs/${dog.id}`), ...(await teammate.ok.get('/dogs')).items];
+  const { teammate, dog } = await setUpSharedDog({
+    chip: '250269801234567',
+    tattoo: '2XYZ345',
+    status: 'resting',
+    restingUntil: '2027-01-20',
+  });
+  const views = [
+    await teammate.ok.get(`/dogs/${dog.id}`),
+    ...(await teammate.ok.get('/dogs')).items,
+  ];
 
   expect(views).toMatchObject([{ isAvailable: false }, { isAvailable: false }]);
   expect(JSON.stringify(views)).not.toMatch(/250269801234567|2XYZ345|resting|2027-01-20/);
@@ -64,7 +92,11 @@ test('a teammate reads the aptitudes of a shared dog', async () => {
 
 test.each(['', '/aptitudes/2026'])('a teammate cannot write /dogs/:id%s', async (suffix) => {
   const { teammate, dog } = await setUpSharedDog();
-  const response = await teammate.put(`/dogs/${dog.id}${suffix}`, { name: 'Other', sex: 'm', bay: 1 });
+  const response = await teammate.put(`/dogs/${dog.id}${suffix}`, {
+    name: 'Other',
+    sex: 'm',
+    bay: 1,
+  });
   expect(response.status).toBe(404);
 });
 
