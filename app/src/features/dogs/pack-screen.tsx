@@ -10,6 +10,8 @@ import {
 import { router } from 'expo-router';
 import { useDeferredValue, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { EmailNotice } from '@/features/accounts/email-notice.tsx';
+import { useMe } from '@/lib/use-me.ts';
 import { useToday } from '@/lib/use-today.ts';
 import { Button } from '@/ui/button.tsx';
 import { ChipGroup } from '@/ui/chip-group.tsx';
@@ -37,6 +39,7 @@ const emptyIcons = {
 export function PackScreen(): ReactNode {
   const { t } = useTranslation();
   const today = useToday();
+  const { emailConfirmed } = useMe();
   const packQuery = usePackQuery();
   const [chosenFilter, setChosenFilter] = useState<PackFilter>();
   const [searchText, setSearchText] = useState('');
@@ -98,6 +101,7 @@ export function PackScreen(): ReactNode {
             getKey={(dog) => dog.id}
             renderItem={(dog) => <PackRow dog={dog} today={today} />}
             onRefresh={packQuery.refetch}
+            header={!emailConfirmed && <EmailNotice />}
             empty={
               <EmptyState
                 icon={emptyIcons[emptyKind]}

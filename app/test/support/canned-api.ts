@@ -1,0 +1,50 @@
+import { Hono } from 'hono';
+
+export interface RecordedRequest {
+  /** Such as `PUT /dogs/:id`. */
+  route: string;
+  params: Record<string, string>;
+  query: Record<string, string>;
+  authorization?: string;
+  body: unknown;
+}
+
+/** By route: a JSON body, `null` for a 204, or a function that returns either or a `Response`. */
+export type CannedAnswers = Record<string, object | null | ((request: RecordedRequest) => unknown)>;
+
+export function createErrorResponse(status: number, code: string, details: object = {}) {
+  return Response.json({ code, message: code, ...details }, { status });
+}
+
+/** An API for the device's `fetch`. Tests can change `answers`; any other route gets a 404. */
+export function createCannedApi(answers: CannedAnswers) {
+  const requests: RecordedRequest[] = [];
+
+  async function fetch(url: string, { method, headers, body }: RequestInit) {
+    const app = new Hono().basePath('/api/v1');
+    for (const [route, answer] of Object.entries(answers)) {
+      const [routeMethod, path] = route.split(' ');
+      app.on(routeMethod, path, async (c) => {
+        const request = {
+          route,
+          params: c.req.param(),
+          query: c.req.query(),
+          authorization: c.req.header('Authorization'),
+          body: typeof body === 'string' ? JSON.parse(body) : body,
+        };
+        requests.push(request);
+        const result = typeof answer === 'function' ? await answer(request) : answer;
+        if (result instanceof Response) return result;
+        return result ? c.json(result) : c.body(null, 204);
+      });
+    }
+    app.all('*', () => createErrorResponse(404, 'not_found'));
+    return app.request(url, { method, headers });
+  }
+
+  return {
+    answers,
+    fetch,
+    getRequests: (route: string) => requests.filter((request) => request.route === route),
+  };
+}

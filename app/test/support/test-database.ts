@@ -1,0 +1,16 @@
+import initSqlJs from 'sql.js';
+import type { LocalDatabase } from '@/device/database.ts';
+
+/** Opens real SQLite in memory. */
+export async function openTestDatabase(): Promise<LocalDatabase> {
+  const database = new (await initSqlJs()).Database();
+  return {
+    execAsync: async (sql) => void database.exec(sql),
+    runAsync: async (sql, parameters) => database.run(sql, parameters),
+    async getAllAsync(sql, parameters) {
+      const rows = [];
+      database.each(sql, parameters, (row) => rows.push(row));
+      return rows;
+    },
+  };
+}

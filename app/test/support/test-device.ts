@@ -1,0 +1,45 @@
+import { randomUUID } from 'node:crypto';
+import type { Device } from '@/device/device.ts';
+import { createCannedApi, type CannedAnswers } from './canned-api.ts';
+import { openTestDatabase } from './test-database.ts';
+
+export async function createTestDevice(answers: CannedAnswers, overrides?: Partial<Device>) {
+  const api = createCannedApi(answers);
+  const database = await openTestDatabase();
+  const networkListeners = new Set<(isOnline: boolean) => void>();
+  let isOnline = true;
+
+  function setOnline(nextIsOnline: boolean) {
+    isOnline = nextIsOnline;
+    networkListeners.forEach((listener) => listener(isOnline));
+  }
+
+  const device: Device = {
+    createUuid: randomUUID,
+    decryptText: async (bytes) => Buffer.from(bytes).toString(),
+    encryptText: async (text) => Buffer.from(text),
+    fetch: (url, init) =>
+      isOnline ? api.fetch(url, init) : Promise.reject(new TypeError('Network request failed')),
+    getCoarseLocation: async () => null,
+    getLanguageCodes: () => ['en'],
+    getServerUrl: () => 'https://kennel.example',
+    getTimeZone: () => 'Europe/Paris',
+    openDatabase: async () => database,
+    openSystemSettings: jest.fn(async () => undefined),
+    openUrl: jest.fn(async () => undefined),
+    registerServiceWorker: jest.fn(),
+    requestLocationPermission: async () => false,
+    saveFile: jest.fn(async () => undefined),
+    setContentLanguage: jest.fn(),
+    shareLink: jest.fn(async () => 'shared'),
+    showToast: jest.fn(),
+    subscribeToNetwork(listener) {
+      networkListeners.add(listener);
+      listener(isOnline);
+      return () => networkListeners.delete(listener);
+    },
+    ...overrides,
+  };
+
+  return { api, database, device, setOnline };
+}
