@@ -1,7 +1,7 @@
 import { type RawBuilder, sql } from 'kysely';
 import { canSeeHunter } from './users.ts';
 
-// Both predicates are for a query that joins `outings` and has checked `canSeeOuting`.
+// These predicates are for a query that joins `outings`. They do not include `canSeeOuting`.
 
 /**
  * A block between the reacting user and the outing's author hides the reaction from everyone.
@@ -20,4 +20,9 @@ export function canSeeLike(viewerId: string): RawBuilder<boolean> {
 
 export function canSeeComment(viewerId: string): RawBuilder<boolean> {
   return sql<boolean>`(comments.deleted_at is null and ${canSeeReaction(viewerId, 'comments.userId')})`;
+}
+
+/** Writers can delete their comments even after losing access to the outing. */
+export function canDeleteComment(viewerId: string): RawBuilder<boolean> {
+  return sql<boolean>`(comments.user_id = ${viewerId} or outings.author_id = ${viewerId})`;
 }
