@@ -1,1 +1,24 @@
-export const places = {};
+export const places = {
+  title: 'Place',
+  search: 'Commune, postcode or place',
+  searchUnavailable:
+    'Communes cannot be searched right now. Type a name and pick its commune later.',
+  nearMe: 'Nearest first',
+  positionUnavailable: 'Your position is not available',
+  useAsTyped: 'Use “{{name}}” as typed',
+  useAsTypedHint: 'Without weather or sun times',
+  saveAs: 'Add “{{name}}” to my places',
+  saveAsHint: 'A wood or a valley, tied to a commune',
+  saved: 'My places',
+  add: 'Add a place',
+  edit: 'Edit the place',
+  name: 'Name',
+  commune: 'Commune',
+  communeHint: 'It gives your outings their weather and sun times.',
+  chooseCommune: 'Choose the commune',
+  delete: 'Delete {{name}}',
+  deleteTitle: 'Delete {{name}}?',
+  deleteMessage: 'Past outings keep this place.',
+  emptyTitle: 'Name your first place',
+  emptyMessage: 'Your woods and valleys come first in the search. Only you see this list.',
+};

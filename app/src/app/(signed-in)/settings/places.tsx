@@ -1,0 +1,1 @@
+export { SavedPlacesScreen as default } from '@/features/places/saved-places-screen.tsx';
