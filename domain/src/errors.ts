@@ -88,6 +88,7 @@ export const ERROR_CODES = [
   'meet_cancelled',
   'meet_converted',
   'meet_not_held',
+  'meet_not_cancelled',
   'too_many_meet_dogs',
 
   // Social

@@ -3,6 +3,7 @@ import { authRoutes } from './features/accounts/auth-routes.ts';
 import { accountRoutes } from './features/accounts/routes.ts';
 import { placeRoutes } from './features/places/routes.ts';
 import { dogRoutes } from './features/dogs/routes.ts';
+import { meetRoutes } from './features/meets/routes.ts';
 import { notificationRoutes } from './features/notifications/routes.ts';
 import { removalRoutes } from './features/removal/routes.ts';
 import { teamRoutes } from './features/teams/routes.ts';
@@ -20,6 +21,7 @@ export const api = new Hono<ApiEnv>()
   .route('/', notificationRoutes)
   .route('/', dogRoutes)
   .route('/', teamRoutes)
+  .route('/', meetRoutes)
   .route('/', removalRoutes)
   .route('/', outingRoutes)
   .route('/', socialRoutes);

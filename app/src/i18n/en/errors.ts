@@ -91,6 +91,7 @@ export const errors: Record<ErrorCode | 'offline', string> = {
   meet_cancelled: 'This meet has been cancelled.',
   meet_converted: 'This meet has already become a report.',
   meet_not_held: 'A meet can become a report on its day or later.',
+  meet_not_cancelled: 'Cancel the meet first, so that the team is told.',
   too_many_meet_dogs: 'A meet takes at most {{limit, number}} dogs in all.',
 
   // Social

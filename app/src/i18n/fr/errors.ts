@@ -92,6 +92,7 @@ export const errors: typeof english = {
   meet_cancelled: 'Ce rendez-vous a été annulé.',
   meet_converted: 'Ce rendez-vous a déjà son compte rendu.',
   meet_not_held: 'Le compte rendu se rédige à partir du jour du rendez-vous.',
+  meet_not_cancelled: 'Annulez d’abord le rendez-vous, pour que l’équipe soit prévenue.',
   too_many_meet_dogs: 'Un rendez-vous réunit au plus {{limit, number}} chiens en tout.',
 
   // Social

@@ -3,12 +3,13 @@ import { LIMITS } from '@kennel/domain/limits';
 import type { Page, PageQuery } from '@kennel/domain/paging';
 import type { InvitationView } from '@kennel/domain/teams/views';
 import { isInvited, lockTeam } from '../../access/teams.ts';
-import { isBlocked } from '../../access/users.ts';
+import { canSeeHunter } from '../../access/users.ts';
 import { type Database, runInTransaction } from '../../db/database.ts';
 import { ApiError, createFieldError } from '../../http/api-error.ts';
 import { createPage, decodeCursor, PAGE_QUERY_LIMIT } from '../../http/paging.ts';
 import type { RateLimit } from '../../http/rate-limiter.ts';
 import type { Caller } from '../../services.ts';
+import { notifyUsers } from '../notifications/notify.ts';
 import { enforceTeamLimit } from './team-limit.ts';
 import { toInvitationView } from './views.ts';
 
@@ -31,8 +32,7 @@ async function findInviteeId(db: Database, viewerId: string, handle: string): Pr
     .selectFrom('users')
     .select('id')
     .where('handle', '=', handle)
-    .where('suspendedAt', 'is', null)
-    .where((eb) => eb.not(isBlocked(viewerId, 'users.id')))
+    .where(canSeeHunter(viewerId, 'users.id'))
     .executeTakeFirstOrThrow(() =>
       createFieldError(404, 'handle', 'unknown_handle', 'handle matches no user.'),
     );
@@ -73,6 +73,7 @@ export async function inviteMember(caller: Caller, teamId: string, handle: strin
 
     await db.insertInto('teamMembers').values({ teamId, userId, status: 'invited' }).execute();
     await enforceMemberLimit(db, teamId);
+    await notifyUsers(transaction, [userId], { event: 'team-invite', teamId });
   });
 }
 

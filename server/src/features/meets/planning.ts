@@ -1,0 +1,94 @@
+import { type Day, getToday } from '@kennel/domain/calendar';
+import type { MeetInput } from '@kennel/domain/meets/schemas';
+import type { MeetEvent } from '@kennel/domain/notifications/views';
+import { isEqual } from 'es-toolkit';
+import { lockMeet } from '../../access/meets.ts';
+import { lockTeam } from '../../access/teams.ts';
+import { runInTransaction } from '../../db/database.ts';
+import { ApiError, createValidationError } from '../../http/api-error.ts';
+import type { Caller } from '../../services.ts';
+import { notifyUsers } from '../notifications/notify.ts';
+import { requirePlanned } from './require-planned.ts';
+
+async function notifyMembers(
+  caller: Caller,
+  meet: { id: string; teamId: string },
+  event: MeetEvent,
+): Promise<void> {
+  const members = await caller.db
+    .selectFrom('teamMembers')
+    .select('userId')
+    .where('teamId', '=', meet.teamId)
+    .where('status', '=', 'active')
+    .execute();
+  const memberIds = members.map((member) => member.userId);
+  await notifyUsers(caller, memberIds, { event, meetId: meet.id });
+}
+
+function isPastDay({ clock, timeZone }: Caller, date: Day): boolean {
+  return date < getToday(clock.now(), timeZone);
+}
+
+function requireUpcomingDate(caller: Caller, date: Day): void {
+  if (isPastDay(caller, date)) throw createValidationError({ date: { code: 'meet_in_past' } });
+}
+
+async function updateMeet(caller: Caller, meetId: string, input: MeetInput): Promise<void> {
+  const meet = await lockMeet(caller.db, caller.viewerId, meetId, 'manage');
+  if (input.teamId !== meet.teamId) throw createValidationError({ teamId: { code: 'invalid' } });
+  // A retried request must not notify the members again.
+  if (isEqual({ ...meet, ...input }, meet)) return;
+  requirePlanned(meet);
+  if (input.date !== meet.date) requireUpcomingDate(caller, input.date);
+
+  await caller.db
+    .updateTable('meets')
+    .set({ ...input, revision: meet.revision + 1 })
+    .where('id', '=', meetId)
+    .execute();
+  await notifyMembers(caller, meet, 'meet-changed');
+}
+
+/** Any member plans a meet. Its time is in that member's zone. */
+export function saveMeet(caller: Caller, meetId: string, input: MeetInput): Promise<void> {
+  return runInTransaction(caller, async (transaction) => {
+    const { db, viewerId, timeZone } = transaction;
+    await lockTeam(db, viewerId, input.teamId, 'member');
+    const createdMeet = await db
+      .insertInto('meets')
+      .values({ ...input, id: meetId, plannerId: viewerId, timeZone })
+      .onConflict((conflict) => conflict.doNothing())
+      .returning(['id', 'teamId'])
+      .executeTakeFirst();
+    if (!createdMeet) return updateMeet(transaction, meetId, input);
+
+    requireUpcomingDate(transaction, input.date);
+    await notifyMembers(transaction, createdMeet, 'meet-invite');
+  });
+}
+
+export function cancelMeet(caller: Caller, meetId: string): Promise<void> {
+  return runInTransaction(caller, async (transaction) => {
+    const meet = await lockMeet(transaction.db, caller.viewerId, meetId, 'manage');
+    if (meet.status === 'cancelled') return;
+    requirePlanned(meet);
+    await transaction.db
+      .updateTable('meets')
+      .set({ status: 'cancelled', revision: meet.revision + 1 })
+      .where('id', '=', meetId)
+      .execute();
+    await notifyMembers(transaction, meet, 'meet-cancelled');
+  });
+}
+
+/** The meet's outing, if it has one, stays with its author. */
+export function deleteMeet(caller: Caller, meetId: string): Promise<void> {
+  return runInTransaction(caller, async ({ db, viewerId }) => {
+    const meet = await lockMeet(db, viewerId, meetId, 'manage');
+    if (meet.status === 'planned' && !isPastDay(caller, meet.date)) {
+      const message = 'An upcoming meet must be cancelled first, so that members are notified.';
+      throw new ApiError(409, 'meet_not_cancelled', message);
+    }
+    await db.deleteFrom('meets').where('id', '=', meetId).execute();
+  });
+}
