@@ -63,10 +63,17 @@ export const ERROR_CODES = [
   'group_name_taken',
 
   // Pedigree
+  'pedigree_loop',
+  'wrong_sex',
+  'sex_in_use',
+  'changes_other_pedigrees',
+  'too_many_ancestors',
 
   // Care
 
   // Breeding
+  'not_a_female',
+  'too_many_breeding_events',
 
   // Teams
   'unknown_handle',

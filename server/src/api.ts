@@ -3,6 +3,9 @@ import { authRoutes } from './features/accounts/auth-routes.ts';
 import { accountRoutes } from './features/accounts/routes.ts';
 import { placeRoutes } from './features/places/routes.ts';
 import { dogRoutes } from './features/dogs/routes.ts';
+import { pedigreeRoutes } from './features/pedigree/routes.ts';
+import { resultRoutes } from './features/results/routes.ts';
+import { breedingRoutes } from './features/breeding/routes.ts';
 import { meetRoutes } from './features/meets/routes.ts';
 import { notificationRoutes } from './features/notifications/routes.ts';
 import { removalRoutes } from './features/removal/routes.ts';
@@ -20,6 +23,9 @@ export const api = new Hono<ApiEnv>()
   .route('/', placeRoutes)
   .route('/', notificationRoutes)
   .route('/', dogRoutes)
+  .route('/', pedigreeRoutes)
+  .route('/', resultRoutes)
+  .route('/', breedingRoutes)
   .route('/', teamRoutes)
   .route('/', meetRoutes)
   .route('/', removalRoutes)

@@ -66,10 +66,17 @@ export const errors: Record<ErrorCode | 'offline', string> = {
   group_name_taken: 'You already have a group with this name.',
 
   // Pedigree
+  pedigree_loop: 'A dog cannot be its own ancestor. Choose another.',
+  wrong_sex: 'A sire must be a male, and a dam a female.',
+  sex_in_use: 'This dog is a parent in a pedigree, or has breeding records. Remove those first.',
+  changes_other_pedigrees: 'This also changes the pedigrees of other dogs.',
+  too_many_ancestors: 'An account holds at most {{limit, number}} ancestors.',
 
   // Care
 
   // Breeding
+  not_a_female: 'Breeding is recorded on the female.',
+  too_many_breeding_events: 'A female has at most {{limit, number}} breeding records.',
 
   // Teams
   unknown_handle: 'No hunter has this handle. Check the spelling.',

@@ -67,10 +67,18 @@ export const errors: typeof english = {
   group_name_taken: 'Vous avez déjà un groupe de ce nom.',
 
   // Pedigree
+  pedigree_loop: 'Un chien ne peut pas être son propre ancêtre. Choisissez-en un autre.',
+  wrong_sex: 'Le père doit être un mâle, et la mère une femelle.',
+  sex_in_use:
+    'Ce chien est parent dans un pedigree ou figure dans un suivi de reproduction. Retirez-le d’abord.',
+  changes_other_pedigrees: 'Cela modifie aussi le pedigree d’autres chiens.',
+  too_many_ancestors: 'Un compte contient au plus {{limit, number}} ancêtres.',
 
   // Care
 
   // Breeding
+  not_a_female: 'La reproduction se note sur la fiche de la lice.',
+  too_many_breeding_events: 'Le suivi d’une lice compte au plus {{limit, number}} événements.',
 
   // Teams
   unknown_handle: 'Aucun chasseur n’a ce pseudo. Vérifiez l’orthographe.',

@@ -11,6 +11,7 @@ import {
   createValidationError,
 } from '../../http/api-error.ts';
 import type { Caller } from '../../services.ts';
+import { rethrowSexConflict } from './sex-conflict.ts';
 
 const NEW_DOG_STATUS: StatusFields = { status: 'hunting', restingUntil: null };
 
@@ -67,7 +68,7 @@ export async function saveDog(caller: Caller, dogId: string, input: DogInput): P
       await upsertDog(transaction, dogId, input);
     });
   } catch (error) {
-    if (!violatesConstraint(error, 'dogs_chip_key')) throw error;
+    if (!violatesConstraint(error, 'dogs_chip_key')) rethrowSexConflict(error);
     throw createFieldError(409, 'chip', 'chip_taken', 'chip belongs to another dog of this owner.');
   }
 }

@@ -1,0 +1,5 @@
+import type { ResultInput } from './schemas.ts';
+
+export interface ResultView extends Required<ResultInput> {
+  id: string;
+}

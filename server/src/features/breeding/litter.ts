@@ -1,0 +1,90 @@
+import type { Puppy } from '@kennel/domain/breeding/schemas';
+import type { BreedingEventView } from '@kennel/domain/breeding/views';
+import { type Day, getToday } from '@kennel/domain/calendar';
+import { LIMITS } from '@kennel/domain/limits';
+import { createNotFoundError, createValidationError } from '../../http/api-error.ts';
+import type { Caller } from '../../services.ts';
+import { requireDogCapacity } from '../dogs/save-dog.ts';
+import { linkParents } from '../pedigree/graph.ts';
+
+interface Litter {
+  eventId: string;
+  birthDate: Day;
+  damId: string;
+  sireId: string | null;
+}
+
+/** Returns the parents' breed, or null when they are known to differ. */
+async function findBreed({ db }: Caller, { damId, sireId }: Litter): Promise<string | null> {
+  const [first, second] = await db
+    .selectFrom('dogs')
+    .select('breed')
+    .distinct()
+    .where('id', 'in', sireId ? [damId, sireId] : [damId])
+    .where('breed', 'is not', null)
+    .execute();
+  return first && !second ? first.breed : null;
+}
+
+async function addPuppies(caller: Caller, litter: Litter, puppies: Puppy[]): Promise<void> {
+  const { db, viewerId } = caller;
+  const { eventId, birthDate, sireId, damId } = litter;
+  await requireDogCapacity(caller, puppies.length);
+  const breed = await findBreed(caller, litter);
+  const insertedDogs = await db
+    .insertInto('dogs')
+    .values(puppies.map((puppy) => ({ ...puppy, ownerId: viewerId, birthDate, breed })))
+    .onConflict((conflict) => conflict.doNothing())
+    .returning('id')
+    .execute();
+  // An id that is taken belongs to a dog outside this litter.
+  if (insertedDogs.length < puppies.length) throw createNotFoundError();
+
+  const memberships = puppies.map(({ id }) => ({ dogId: id, eventId }));
+  await db.insertInto('litterPuppies').values(memberships).execute();
+  const links = puppies.map(({ id }) => ({ id, sireId, damId }));
+  await linkParents(caller, links);
+}
+
+/** Passes a corrected date or sire on to the puppies that still have the previous one. */
+async function correctPuppies(
+  caller: Caller,
+  { birthDate, sireId }: Litter,
+  previous: BreedingEventView,
+): Promise<void> {
+  const puppyIds = previous.puppies.map(({ id }) => id);
+  await caller.db
+    .updateTable('dogs')
+    .set({ birthDate })
+    .where('id', 'in', puppyIds)
+    .where('birthDate', '=', previous.date)
+    .execute();
+  const puppies = await caller.db
+    .selectFrom('ancestors')
+    .select(['id', 'damId'])
+    .where('id', 'in', puppyIds)
+    .where('sireId', 'is not distinct from', previous.sireId)
+    .execute();
+  const links = puppies.map((puppy) => ({ ...puppy, sireId }));
+  await linkParents(caller, links);
+}
+
+/** Call it in the transaction that saved the whelping. `previous` is the event before that. */
+export async function saveLitter(
+  caller: Caller,
+  litter: Litter,
+  puppies: Puppy[],
+  previous: BreedingEventView | undefined,
+): Promise<void> {
+  const storedIds = new Set(previous?.puppies.map(({ id }) => id));
+  const newPuppies = puppies.filter(({ id }) => !storedIds.has(id));
+  const puppyCount = storedIds.size + newPuppies.length;
+  if (puppyCount > LIMITS.puppiesPerLitter) {
+    throw createValidationError({ puppies: { code: 'too_many', limit: LIMITS.puppiesPerLitter } });
+  }
+  if (puppyCount > 0 && litter.birthDate > getToday(caller.clock.now(), caller.timeZone)) {
+    throw createValidationError({ date: { code: 'date_in_future' } });
+  }
+  if (previous && storedIds.size > 0) await correctPuppies(caller, litter, previous);
+  if (newPuppies.length > 0) await addPuppies(caller, litter, newPuppies);
+}

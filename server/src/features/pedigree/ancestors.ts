@@ -1,0 +1,89 @@
+import { uuidSchema } from '@kennel/domain/fields';
+import type { Page, PageQuery } from '@kennel/domain/paging';
+import type { AncestorInput, EditScope } from '@kennel/domain/pedigree/schemas';
+import type { AncestorView } from '@kennel/domain/pedigree/views';
+import { type NotNull, type SelectQueryBuilder, sql } from 'kysely';
+import { runInTransaction } from '../../db/database.ts';
+import type { DB } from '../../db/schema.ts';
+import { createNotFoundError } from '../../http/api-error.ts';
+import { createPage, decodeCursor, PAGE_QUERY_LIMIT } from '../../http/paging.ts';
+import type { Caller } from '../../services.ts';
+import { lockPack } from '../dogs/save-dog.ts';
+import { rethrowSexConflict } from '../dogs/sex-conflict.ts';
+import { requireWithinScope } from './edit-scope.ts';
+import { insertAncestors, prunePlaceholders } from './graph.ts';
+
+function selectPlainAncestors(caller: Caller): SelectQueryBuilder<DB, 'ancestors', AncestorView> {
+  const childName = sql<string | null>`(
+    select min(child.name) from ancestors child
+    where child.sire_id = ancestors.id or child.dam_id = ancestors.id)`;
+  return caller.db
+    .selectFrom('ancestors')
+    .select(['id', 'name', 'sex', 'studbookNo', childName.as('childName')])
+    .where('ownerId', '=', caller.viewerId)
+    .where('dogId', 'is', null)
+    .where('name', 'is not', null)
+    .$narrowType<{ name: NotNull }>();
+}
+
+export async function listAncestors(
+  caller: Caller,
+  { cursor }: PageQuery,
+): Promise<Page<AncestorView>> {
+  const lastId = decodeCursor(cursor, uuidSchema);
+  const query = selectPlainAncestors(caller).orderBy('id').limit(PAGE_QUERY_LIMIT);
+  const rows = await (lastId ? query.where('id', '>', lastId) : query).execute();
+  return createPage(
+    rows,
+    (ancestor) => ancestor,
+    ({ id }) => id,
+  );
+}
+
+export function getAncestor(caller: Caller, ancestorId: string): Promise<AncestorView> {
+  return selectPlainAncestors(caller)
+    .where('id', '=', ancestorId)
+    .executeTakeFirstOrThrow(createNotFoundError);
+}
+
+/** Creates or changes a plain ancestor, or names a placeholder. */
+export function saveAncestor(
+  caller: Caller,
+  id: string,
+  input: AncestorInput,
+  scope: EditScope,
+): Promise<void> {
+  return runInTransaction(caller, async (transaction) => {
+    const { db, viewerId } = transaction;
+    await lockPack(transaction);
+    const stored = await db
+      .selectFrom('ancestors')
+      .selectAll()
+      .where('id', '=', id)
+      .executeTakeFirst();
+    if (!stored) return insertAncestors(transaction, [{ id, ...input }]);
+    if (stored.ownerId !== viewerId || stored.dogId) throw createNotFoundError();
+
+    const { name, studbookNo } = { ...stored, ...input };
+    if (name !== stored.name || studbookNo !== stored.studbookNo) {
+      await requireWithinScope(db, [id], scope);
+    }
+    await db
+      .updateTable('ancestors')
+      .set(input)
+      .where('id', '=', id)
+      .execute()
+      .catch(rethrowSexConflict);
+  });
+}
+
+/** Empties the slots that the ancestor fills. Its own ancestors stay known. */
+export function deleteAncestor(caller: Caller, id: string, scope: EditScope): Promise<void> {
+  return runInTransaction(caller, async (transaction) => {
+    await lockPack(transaction);
+    await getAncestor(transaction, id);
+    await requireWithinScope(transaction.db, [id], scope);
+    await transaction.db.deleteFrom('ancestors').where('id', '=', id).execute();
+    await prunePlaceholders(transaction);
+  });
+}
