@@ -1,0 +1,37 @@
+import { expect, type Page } from '@playwright/test';
+
+interface Credentials {
+  email: string;
+  password: string;
+}
+
+/** Fills in and submits the sign-in form that is on screen, in either language. */
+export async function submitSignInForm(page: Page, { email, password }: Credentials) {
+  await page.getByRole('textbox', { name: 'E-mail' }).fill(email);
+  await page.getByRole('textbox', { name: /^(Password|Mot de passe)$/ }).fill(password);
+  await page.getByRole('button', { name: /^(Sign in|Se connecter)$/ }).click();
+}
+
+/** Opens `path` as a link would, signs in, and waits until the app has returned to it. */
+export async function signIn(page: Page, user: Credentials, path = '/pack') {
+  await page.goto(path);
+  await Promise.all([page.waitForResponse('**/api/v1/me'), submitSignInForm(page, user)]);
+  await expect(page).not.toHaveURL(/\/sign-in/);
+}
+
+/** Waits until the app is cached, then cuts the network. Needs `serviceWorkers: 'allow'`. */
+export async function goOffline(page: Page) {
+  await page.waitForFunction(() => navigator.serviceWorker.controller !== null);
+  await page.context().setOffline(true);
+}
+
+/** Counts the taps and key presses that reach the page from now until it reloads. */
+export async function startInputCounter(page: Page) {
+  const counts = await page.evaluateHandle(() => {
+    const inputCounts = { tapCount: 0, keyboardInputCount: 0 };
+    addEventListener('pointerdown', () => inputCounts.tapCount++, { capture: true });
+    addEventListener('input', () => inputCounts.keyboardInputCount++, { capture: true });
+    return inputCounts;
+  });
+  return { getCounts: () => counts.jsonValue() };
+}
