@@ -16,7 +16,7 @@ export function useCoverScreens(): void {
 export function OverlayBackground({ children }: { children: ReactNode }): ReactNode {
   const isCovered = useOverlayCount((count) => count > 0);
   return (
-    <Column fill role="main" aria-hidden={isCovered} collapsable={false}>
+    <Column fill aria-hidden={isCovered} collapsable={false}>
       {children}
     </Column>
   );

@@ -7,10 +7,9 @@ import { I18nextProvider } from 'react-i18next';
 import { useColorScheme } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
 import { i18n } from '@/i18n/i18n.ts';
-import { OverlayBackground } from './overlay-background.tsx';
+import { Column } from './layout.tsx';
 import { renderPaperIcon } from './paper-icon.tsx';
 import { darkTheme, lightTheme, TITLE_FONT, type AppTheme } from './theme.ts';
-import { ConfirmProvider } from './use-confirm.tsx';
 
 const paperSettings = { icon: renderPaperIcon };
 
@@ -29,7 +28,6 @@ function createNavigationTheme({ dark, colors }: AppTheme): Theme {
   };
 }
 
-/** Mount it inside the data providers: sheets render here, and see only the contexts above. */
 export function UiProvider({ children }: { children: ReactNode }): ReactNode {
   const theme = useColorScheme() === 'dark' ? darkTheme : lightTheme;
   const navigationTheme = useMemo(() => createNavigationTheme(theme), [theme]);
@@ -41,9 +39,9 @@ export function UiProvider({ children }: { children: ReactNode }): ReactNode {
       <PaperProvider theme={theme} settings={paperSettings}>
         <ThemeProvider value={navigationTheme}>
           <StatusBar style="auto" />
-          <ConfirmProvider>
-            <OverlayBackground>{children}</OverlayBackground>
-          </ConfirmProvider>
+          <Column fill role="main">
+            {children}
+          </Column>
         </ThemeProvider>
       </PaperProvider>
     </I18nextProvider>
