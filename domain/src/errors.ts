@@ -70,6 +70,8 @@ export const ERROR_CODES = [
   'too_many_ancestors',
 
   // Care
+  'reminder_before_care',
+  'date_in_past',
 
   // Breeding
   'not_a_female',

@@ -2,6 +2,7 @@ import { Hono } from 'hono';
 import { authRoutes } from './features/accounts/auth-routes.ts';
 import { accountRoutes } from './features/accounts/routes.ts';
 import { placeRoutes } from './features/places/routes.ts';
+import { careRoutes } from './features/care/routes.ts';
 import { dogRoutes } from './features/dogs/routes.ts';
 import { pedigreeRoutes } from './features/pedigree/routes.ts';
 import { resultRoutes } from './features/results/routes.ts';
@@ -26,6 +27,7 @@ export const api = new Hono<ApiEnv>()
   .route('/', pedigreeRoutes)
   .route('/', resultRoutes)
   .route('/', breedingRoutes)
+  .route('/', careRoutes)
   .route('/', teamRoutes)
   .route('/', meetRoutes)
   .route('/', removalRoutes)

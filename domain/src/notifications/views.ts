@@ -29,3 +29,9 @@ export const MAX_UNREAD_COUNT = 99;
 
 /** The Android channel that the app creates and that every push names. */
 export const PUSH_CHANNEL_ID = 'default';
+
+/** What a push carries for the app, besides its text. */
+export interface PushData {
+  notificationId: string;
+  path: string;
+}

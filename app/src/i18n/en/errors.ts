@@ -73,6 +73,8 @@ export const errors: Record<ErrorCode | 'offline', string> = {
   too_many_ancestors: 'An account holds at most {{limit, number}} ancestors.',
 
   // Care
+  reminder_before_care: 'The reminder cannot come before the care. Choose a later date.',
+  date_in_past: 'Choose today or a later date.',
 
   // Breeding
   not_a_female: 'Breeding is recorded on the female.',

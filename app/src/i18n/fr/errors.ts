@@ -75,6 +75,8 @@ export const errors: typeof english = {
   too_many_ancestors: 'Un compte contient au plus {{limit, number}} ancêtres.',
 
   // Care
+  reminder_before_care: 'Le rappel ne peut pas précéder le soin. Choisissez une date ultérieure.',
+  date_in_past: 'Choisissez aujourd’hui ou une date à venir.',
 
   // Breeding
   not_a_female: 'La reproduction se note sur la fiche de la lice.',

@@ -6,6 +6,7 @@ create table care_entries (
   owner_id uuid not null references users on delete cascade,
   type care_type not null,
   series_key text,
+  repeated_entry_id uuid references care_entries on delete set null,
   done_on date not null,
   next_on date check (next_on >= done_on),
   -- Equal to next_on until the reminder is postponed, and null once it is dismissed.
@@ -20,9 +21,11 @@ create table care_entries (
   unique (id, owner_id)
 );
 create index care_entries_log_idx on care_entries (owner_id, done_on desc, created_at desc, id desc);
+create index on care_entries (repeated_entry_id) where repeated_entry_id is not null;
 
 -- One row per dog of an entry, or a single row with a null dog_id for the kennel.
 create table care_targets (
+  id bigint generated always as identity primary key,
   entry_id uuid not null,
   owner_id uuid not null references users on delete cascade,
   dog_id uuid,

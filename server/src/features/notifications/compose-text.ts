@@ -44,7 +44,7 @@ function composeMessage({ event, payload }: NotificationContent, language: Langu
     case 'team-invite':
       return { lines: [phrases.describeTeamInvite(payload.teamName)], path: '/team' };
     case 'follow-request':
-      return { lines: [phrases.follows[event](payload.actorName)], path: '/followers' };
+      return { lines: [phrases.follows[event](payload.actorName)], path: '/relations/requests' };
     case 'new-follower':
     case 'follow-approved':
       return {

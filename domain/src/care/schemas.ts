@@ -1,0 +1,30 @@
+import { type } from 'arktype';
+import { createNullableTextSchema, daySchema, uuidSchema } from '../fields.ts';
+import { LIMITS } from '../limits.ts';
+import { CARE_TYPES } from './care-types.ts';
+
+const MAX_AMOUNT = 1_000_000;
+
+const amountSchema = type.number.atLeast(0).atMost(MAX_AMOUNT).or('null');
+const optionalDaySchema = daySchema.or('null');
+const optionalNameSchema = createNullableTextSchema(LIMITS.nameLength);
+
+export const careInputSchema = type({
+  '+': 'delete',
+  type: type.enumerated(...CARE_TYPES),
+  doneOn: daySchema,
+  /** Null for the kennel. */
+  'dogIds?': uuidSchema.array().atLeastLength(1).atMostLength(LIMITS.dogsPerAccount).or('null'),
+  'nextOn?': optionalDaySchema,
+  'product?': optionalNameSchema,
+  'batch?': optionalNameSchema,
+  'cost?': amountSchema,
+  'quantityKg?': amountSchema,
+  'restingUntil?': optionalDaySchema,
+  'notes?': createNullableTextSchema(LIMITS.notesLength),
+  /** The entry whose reminder this one marks as done. */
+  'repeatedEntryId?': uuidSchema.or('null'),
+});
+export type CareInput = typeof careInputSchema.infer;
+
+export const reminderInputSchema = type({ '+': 'delete', dueOn: daySchema });

@@ -1,0 +1,94 @@
+import { getToday } from '@kennel/domain/calendar';
+import { getSeriesKey } from '@kennel/domain/care/replacement';
+import type { CareInput } from '@kennel/domain/care/schemas';
+import type { CareEntryView } from '@kennel/domain/care/views';
+import { runInTransaction } from '../../db/database.ts';
+import { createNotFoundError, createValidationError } from '../../http/api-error.ts';
+import type { Caller } from '../../services.ts';
+import { lockPack } from '../dogs/save-dog.ts';
+import { scheduleCareReminder } from '../notifications/schedule.ts';
+import { findEntry, getEntry } from './read-entries.ts';
+import { updateRest } from './rest.ts';
+import { refreshReplacements, setTargets } from './targets.ts';
+import { CENTS_PER_EURO } from './views.ts';
+
+function validateDates({ clock, timeZone }: Caller, { doneOn, nextOn }: CareInput): void {
+  if (doneOn > getToday(clock.now(), timeZone)) {
+    throw createValidationError({ doneOn: { code: 'date_in_future' } });
+  }
+  if (nextOn && nextOn < doneOn) {
+    throw createValidationError({ nextOn: { code: 'reminder_before_care' } });
+  }
+}
+
+function clearFieldsOfOtherTypes(entry: CareInput): CareInput {
+  return {
+    ...entry,
+    quantityKg: entry.type === 'food' ? entry.quantityKg : null,
+    restingUntil: entry.type === 'vet' && entry.dogIds ? entry.restingUntil : null,
+  };
+}
+
+async function upsertEntry(
+  caller: Caller,
+  entryId: string,
+  entry: CareInput,
+  previous: CareEntryView | undefined,
+): Promise<void> {
+  const { db, viewerId } = caller;
+  const values = {
+    type: entry.type,
+    seriesKey: getSeriesKey(entry),
+    doneOn: entry.doneOn,
+    nextOn: entry.nextOn,
+    // A postponed or dismissed reminder stays so until `nextOn` changes.
+    dueOn: entry.nextOn === previous?.nextOn ? undefined : entry.nextOn,
+    product: entry.product,
+    batch: entry.batch,
+    costCents: entry.cost && Math.round(entry.cost * CENTS_PER_EURO),
+    quantityKg: entry.quantityKg,
+    restingUntil: entry.restingUntil,
+    notes: entry.notes,
+  };
+  const repeatedEntryId = previous ? null : entry.repeatedEntryId;
+  const { dueOn } = await db
+    .insertInto('careEntries')
+    .values({ ...values, id: entryId, ownerId: viewerId, repeatedEntryId })
+    .onConflict((conflict) =>
+      conflict.column('id').doUpdateSet(values).where('careEntries.ownerId', '=', viewerId),
+    )
+    .returning('dueOn')
+    .executeTakeFirstOrThrow(createNotFoundError);
+  await scheduleCareReminder(caller, entryId, dueOn);
+}
+
+/** `repeatedEntryId` is read only when the entry is created. */
+export function saveEntry(
+  caller: Caller,
+  entryId: string,
+  input: CareInput,
+): Promise<CareEntryView> {
+  return runInTransaction(caller, async (transaction) => {
+    await lockPack(transaction);
+    const previous = await findEntry(transaction, entryId);
+    if (!previous && input.repeatedEntryId) await getEntry(transaction, input.repeatedEntryId);
+    const entry = clearFieldsOfOtherTypes({ ...previous, ...input });
+    validateDates(transaction, entry);
+
+    await upsertEntry(transaction, entryId, entry, previous);
+    await setTargets(transaction, entryId, entry.dogIds ?? null);
+    await refreshReplacements(transaction, previous ? [previous.type, entry.type] : [entry.type]);
+    await updateRest(transaction, previous ?? {}, entry);
+    return getEntry(transaction, entryId);
+  });
+}
+
+export function deleteEntry(caller: Caller, entryId: string): Promise<void> {
+  return runInTransaction(caller, async (transaction) => {
+    await lockPack(transaction);
+    const entry = await getEntry(transaction, entryId);
+    await transaction.db.deleteFrom('careEntries').where('id', '=', entryId).execute();
+    await refreshReplacements(transaction, [entry.type]);
+    await updateRest(transaction, entry, {});
+  });
+}
