@@ -1,6 +1,7 @@
 import { runInTransaction } from '../../src/db/database.ts';
 import { createDevServer } from '../dev-server.ts';
 import { createSampleContext } from './context.ts';
+import { addSampleDogs } from './dogs.ts';
 import { addSamplePlaces } from './places.ts';
 
 function exitWithError(message: string): never {
@@ -19,6 +20,7 @@ if (!user) exitWithError(`No account has the address ${email}. Sign up in the ap
 await runInTransaction(services, async (transaction) => {
   const context = await createSampleContext(transaction, user);
   await addSamplePlaces(context);
+  await addSampleDogs(context);
 });
 await db.destroy();
 console.log(`Filled ${email} with sample data. Reload the app.`);
