@@ -17,6 +17,8 @@ export default defineConfig({
         test: {
           name: 'server',
           include: ['server/test/**/*.test.ts'],
+          // Worker threads load their TypeScript outside Vitest.
+          execArgv: ['--require', 'tsx/cjs'],
           globalSetup: ['server/test/support/template-database.ts'],
         },
       },

@@ -1,6 +1,7 @@
 import { Hono } from 'hono';
 import { authRoutes } from './features/accounts/auth-routes.ts';
 import { accountRoutes } from './features/accounts/routes.ts';
+import { mediaFileRoutes, mediaRoutes } from './features/media/routes.ts';
 import { placeRoutes } from './features/places/routes.ts';
 import { careRoutes } from './features/care/routes.ts';
 import { dogRoutes } from './features/dogs/routes.ts';
@@ -18,11 +19,13 @@ import { requireSession } from './http/require-session.ts';
 
 export const api = new Hono<ApiEnv>()
   .route('/', authRoutes)
+  .route('/', mediaFileRoutes)
   // Every route mounted below needs a session.
   .use(requireSession)
   .route('/', accountRoutes)
   .route('/', placeRoutes)
   .route('/', notificationRoutes)
+  .route('/', mediaRoutes)
   .route('/', dogRoutes)
   .route('/', pedigreeRoutes)
   .route('/', resultRoutes)

@@ -12,6 +12,7 @@ interface CommonDogView {
   birthDate: Day | null;
   specialty: string | null;
   studbookNo: string | null;
+  photoUrl: string | null;
   /** Whether the dog can hunt today. */
   isAvailable: boolean;
   /** The viewer's teams that the dog is shared with. */
@@ -24,6 +25,7 @@ export interface OwnDogView extends CommonDogView, StatusFields {
   isOwn: true;
   chip: string | null;
   tattoo: string | null;
+  certificateUrl: string | null;
 }
 
 interface SharedDogView extends CommonDogView {

@@ -14,6 +14,7 @@ create table media (
   -- False from the reservation until the cleaned file is in the store.
   is_ready boolean not null default false,
   declared_bytes integer not null,
+  content_type text,
   stored_bytes integer,
   thumbnail_bytes integer,
   width integer,
@@ -25,7 +26,7 @@ create table media (
   check (num_nonnulls(outing_id, dog_id) = 1),
   check (kind <> 'video' or outing_id is not null),
   check (kind <> 'certificate' or dog_id is not null),
-  check (stored_bytes is not null or not is_ready)
+  check (not is_ready or (content_type, stored_bytes) is not null)
 );
 create index on media (owner_id);
 create index on media (outing_id, created_at) where outing_id is not null;

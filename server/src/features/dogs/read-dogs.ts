@@ -12,6 +12,7 @@ import type { DB } from '../../db/schema.ts';
 import { createNotFoundError } from '../../http/api-error.ts';
 import { createPage, decodeCursor, PAGE_QUERY_LIMIT } from '../../http/paging.ts';
 import type { Caller } from '../../services.ts';
+import { selectDogMediaId } from '../media/views.ts';
 import { type DogRow, toDogView } from './views.ts';
 
 const sortKeySchema = type([createRawTextSchema(LIMITS.nameLength), uuidSchema]);
@@ -26,6 +27,8 @@ function selectVisibleDogs({
     .selectAll('dogs')
     .select([
       'users.displayName as ownerName',
+      selectDogMediaId('photo').as('photoId'),
+      selectDogMediaId('certificate').as('certificateId'),
       sql<string[]>`array(
         select share.team_id from team_dog_shares share
         where share.dog_id = dogs.id and ${isActiveMember(viewerId, 'share.teamId')}
@@ -41,7 +44,7 @@ export async function getDog(caller: Caller, dogId: string): Promise<DogView> {
   const dog = await selectVisibleDogs(caller)
     .where('dogs.id', '=', dogId)
     .executeTakeFirstOrThrow(createNotFoundError);
-  return toDogView(dog, caller.viewerId, getToday(caller.clock.now(), caller.timeZone));
+  return toDogView(caller, dog, getToday(caller.clock.now(), caller.timeZone));
 }
 
 /** Lists, by name, the viewer's dogs and those that teammates share and still have. */
@@ -72,7 +75,7 @@ export async function listDogs(caller: Caller, { cursor }: PageQuery): Promise<P
   const today = getToday(clock.now(), timeZone);
   return createPage(
     dogs,
-    (dog) => toDogView(dog, viewerId, today),
+    (dog) => toDogView(caller, dog, today),
     (dog) => [dog.name, dog.id],
   );
 }

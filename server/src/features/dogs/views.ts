@@ -3,14 +3,18 @@ import { getCurrentStatus } from '@kennel/domain/dogs/status';
 import type { DogView, SeasonRatingsView } from '@kennel/domain/dogs/views';
 import type { Selectable } from 'kysely';
 import type { AptitudeRatings, Dogs } from '../../db/schema.ts';
+import type { Caller } from '../../services.ts';
+import { toMediaUrl } from '../media/views.ts';
 
 export interface DogRow extends Selectable<Dogs> {
   ownerName: string | null;
+  photoId: string | null;
+  certificateId: string | null;
   teamIds: string[];
   staminaBySeason: Record<string, number> | null;
 }
 
-export function toDogView(dog: DogRow, viewerId: string, today: Day): DogView {
+export function toDogView(caller: Caller, dog: DogRow, today: Day): DogView {
   const { status, restingUntil } = getCurrentStatus(dog, today);
   const commonView = {
     id: dog.id,
@@ -21,12 +25,21 @@ export function toDogView(dog: DogRow, viewerId: string, today: Day): DogView {
     birthDate: dog.birthDate,
     specialty: dog.specialty,
     studbookNo: dog.studbookNo,
+    photoUrl: toMediaUrl(caller, dog.photoId),
     isAvailable: status === 'hunting',
     teamIds: dog.teamIds,
     staminaBySeason: dog.staminaBySeason ?? {},
   };
-  return dog.ownerId === viewerId
-    ? { ...commonView, isOwn: true, chip: dog.chip, tattoo: dog.tattoo, status, restingUntil }
+  return dog.ownerId === caller.viewerId
+    ? {
+        ...commonView,
+        isOwn: true,
+        chip: dog.chip,
+        tattoo: dog.tattoo,
+        certificateUrl: toMediaUrl(caller, dog.certificateId),
+        status,
+        restingUntil,
+      }
     : { ...commonView, isOwn: false, ownerName: dog.ownerName ?? '' };
 }
 

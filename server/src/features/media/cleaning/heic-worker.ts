@@ -1,0 +1,16 @@
+import decode from 'heic-decode';
+
+export interface RgbaImage {
+  width: number;
+  height: number;
+  data: Uint8ClampedArray;
+}
+
+/** Returns the upright pixels, or null for a damaged file. Blocks its thread for seconds. */
+export default async function decodeHeic(buffer: Uint8Array): Promise<RgbaImage | null> {
+  try {
+    return await decode({ buffer });
+  } catch {
+    return null;
+  }
+}

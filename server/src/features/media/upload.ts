@@ -1,0 +1,84 @@
+import { type FileHandle, writeFile } from 'node:fs/promises';
+import type { Readable } from 'node:stream';
+import { buffer } from 'node:stream/consumers';
+import type { Selectable } from 'kysely';
+import type { Media } from '../../db/schema.ts';
+import { ApiError, createNotFoundError } from '../../http/api-error.ts';
+import type { Services } from '../../services.ts';
+import { checkCertificate } from './cleaning/certificate.ts';
+import { cleanPhoto } from './cleaning/photo.ts';
+import { cleanVideo } from './cleaning/video.ts';
+import { createAlreadyUploadedError, storeCleanedFile } from './store-cleaned-file.ts';
+import { withTemporaryFile } from './temporary-file.ts';
+
+// Sending the same file again cannot succeed after one of these.
+const REFUSAL_STATUSES = [413, 415, 422];
+
+async function* readExactly(body: Readable, expectedBytes: number): AsyncGenerator<Buffer> {
+  let receivedBytes = 0;
+  try {
+    // Destroying the request would close the socket before the error is sent.
+    for await (const chunk of body.iterator({ destroyOnReturn: false })) {
+      receivedBytes += chunk.length;
+      if (receivedBytes > expectedBytes) break;
+      yield chunk;
+    }
+  } catch {
+    // The connection was lost, which the count below reports.
+  }
+  if (receivedBytes !== expectedBytes) {
+    const status = receivedBytes > expectedBytes ? 413 : 400;
+    throw new ApiError(
+      status,
+      'file_size_mismatch',
+      `The body must have the declared size of ${expectedBytes} bytes.`,
+    );
+  }
+}
+
+async function cleanAndStore(
+  services: Services,
+  media: Selectable<Media>,
+  original: FileHandle,
+): Promise<void> {
+  const readOriginal = (): Promise<Buffer> => buffer(original.createReadStream({ start: 0 }));
+  switch (media.kind) {
+    case 'photo':
+      return storeCleanedFile(services, media, await cleanPhoto(readOriginal));
+    case 'certificate':
+      return storeCleanedFile(services, media, checkCertificate(await readOriginal()));
+    case 'video':
+      return withTemporaryFile(async (outputFile) =>
+        storeCleanedFile(services, media, await cleanVideo(original, outputFile)),
+      );
+  }
+}
+
+/** Streams `body` to a temporary file and stores a cleaned copy. The original is never kept. */
+export async function receiveUpload(
+  services: Services,
+  ownerId: string,
+  id: string,
+  body: Readable,
+): Promise<void> {
+  const { db } = services;
+  const media = await db
+    .selectFrom('media')
+    .selectAll()
+    .where('id', '=', id)
+    .where('ownerId', '=', ownerId)
+    .executeTakeFirstOrThrow(createNotFoundError);
+  if (media.isReady) throw createAlreadyUploadedError();
+
+  try {
+    await withTemporaryFile(async (original) => {
+      await writeFile(original, readExactly(body, media.declaredBytes));
+      await cleanAndStore(services, media, original);
+    });
+  } catch (error) {
+    if (error instanceof ApiError && REFUSAL_STATUSES.includes(error.status)) {
+      await db.deleteFrom('media').where('id', '=', id).where('isReady', '=', false).execute();
+    }
+    throw error;
+  }
+}
