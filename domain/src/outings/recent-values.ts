@@ -15,6 +15,11 @@ export function toPlace({ placeName, commune, department, lat, lon }: PlaceField
   return placeName === null ? null : { name: placeName, commune, department, lat, lon };
 }
 
+export function toPlaceFields(place: Place | null): PlaceFields {
+  const { name = null, commune = null, department = null, lat = null, lon = null } = place ?? {};
+  return { placeName: name, commune, department, lat, lon };
+}
+
 /** Distinguishes places that share a name. */
 export function getPlaceKey({ name, lat, lon }: Place): string {
   return `${lat},${lon},${name}`;

@@ -8,6 +8,7 @@ import {
 } from '../fields.ts';
 import { LIMITS } from '../limits.ts';
 import { pageQuerySchema } from '../paging.ts';
+import { locationFields } from '../places/schemas.ts';
 import { rejectWith } from '../validation.ts';
 import { WEATHER_CONDITIONS } from '../weather.ts';
 import { isScore } from './score.ts';
@@ -48,10 +49,7 @@ export const outingInputSchema = type({
   'kind?': type.enumerated(...OUTING_KINDS),
   'huntName?': optionalNameSchema,
   'placeName?': optionalNameSchema,
-  'commune?': optionalNameSchema,
-  'department?': optionalNameSchema,
-  'lat?': '-90 <= number <= 90 | null',
-  'lon?': '-180 <= number <= 180 | null',
+  ...locationFields,
   'game?': optionalNameSchema,
   'bag?': bagItemSchema.array().atMostLength(LIMITS.bagRows).or('null'),
   'animalsStarted?': animalCountSchema.or('null'),

@@ -1,6 +1,5 @@
 import type { UserSummary } from '../accounts/views.ts';
 import type { Day } from '../calendar.ts';
-import type { ErrorBody } from '../errors.ts';
 import type { MediaView } from '../media/views.ts';
 import type { Daylight } from '../places/daylight.ts';
 import type { Place } from '../places/views.ts';
@@ -80,11 +79,6 @@ export interface OutingView extends OutingSummary, Partial<AuthorOnlyView> {
   /** In tick order. */
   dogs: OutingDogView[];
   bestDogId: string | null;
-}
-
-/** The body of the 409 response to an edit of an outdated copy. */
-export interface OutingConflictBody extends ErrorBody {
-  current: OutingView;
 }
 
 /** What the editor offers from the user's own outings, most recent first. */

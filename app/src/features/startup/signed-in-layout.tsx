@@ -1,6 +1,7 @@
 import { Redirect, Stack } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { AccountGate } from '@/features/accounts/account-gate.tsx';
+import { EditorDataLoader } from '@/features/outings/editor/editor-data-loader.tsx';
 import { useOptionalSession } from '@/lib/session-context.ts';
 import { useCurrentPath } from './return-path.ts';
 import { SignedInProviders } from './signed-in-providers.tsx';
@@ -19,6 +20,7 @@ export function SignedInLayout(): ReactNode {
   return (
     <SignedInProviders session={session}>
       <AccountGate>
+        <EditorDataLoader />
         <Stack screenOptions={{ headerShown: false }} />
       </AccountGate>
     </SignedInProviders>

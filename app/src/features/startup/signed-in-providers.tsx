@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { OutboxProvider } from '@/features/outings/drafts/outbox-provider.tsx';
 import { SessionProvider } from '@/lib/session-provider.tsx';
 import type { Session } from '@/lib/session.ts';
 import { OverlayBackground } from '@/ui/overlay-background.tsx';
@@ -8,9 +9,11 @@ import { ConfirmProvider } from '@/ui/use-confirm.tsx';
 export function SignedInProviders(props: { session: Session; children: ReactNode }): ReactNode {
   return (
     <SessionProvider session={props.session}>
-      <ConfirmProvider>
-        <OverlayBackground>{props.children}</OverlayBackground>
-      </ConfirmProvider>
+      <OutboxProvider>
+        <ConfirmProvider>
+          <OverlayBackground>{props.children}</OverlayBackground>
+        </ConfirmProvider>
+      </OutboxProvider>
     </SessionProvider>
   );
 }

@@ -1,4 +1,4 @@
-import { mdiAccountCircleOutline, mdiDog } from '@mdi/js';
+import { mdiAccountCircleOutline, mdiBugle, mdiDog } from '@mdi/js';
 import { router } from 'expo-router';
 import { Tabs } from 'expo-router/js-tabs';
 import type { ReactNode } from 'react';
@@ -23,6 +23,10 @@ export default function TabLayout(): ReactNode {
     <TabHeaderActionsContext value={headerActions}>
       <Tabs tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
         <Tabs.Screen name="pack" options={createTabOptions(t('common.tabs.pack'), mdiDog)} />
+        <Tabs.Screen
+          name="outings"
+          options={createTabOptions(t('common.tabs.outings'), mdiBugle)}
+        />
       </Tabs>
     </TabHeaderActionsContext>
   );

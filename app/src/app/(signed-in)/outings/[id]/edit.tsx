@@ -1,0 +1,1 @@
+export { EditOutingScreen as default } from '@/features/outings/editor/edit-outing-screen.tsx';

@@ -1,0 +1,1 @@
+export { OutingDetailScreen as default } from '@/features/outings/detail/outing-detail-screen.tsx';

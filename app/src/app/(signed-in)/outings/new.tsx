@@ -1,0 +1,1 @@
+export { NewOutingScreen as default } from '@/features/outings/editor/new-outing-screen.tsx';

@@ -1,0 +1,59 @@
+import type { OutingView } from '@kennel/domain/outings/views';
+import { mdiLockOutline } from '@mdi/js';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Card } from '@/ui/card.tsx';
+import { DetailRow } from '@/ui/detail-row.tsx';
+import { Icon } from '@/ui/icon.tsx';
+import { Row } from '@/ui/layout.tsx';
+import { RowGroup } from '@/ui/row-group.tsx';
+import { Text } from '@/ui/text.tsx';
+import { BestDogCard } from './best-dog-card.tsx';
+import { ReportCard } from './report-card.tsx';
+import { ScoresCard } from './scores-card.tsx';
+import { WeatherCard } from './weather-card.tsx';
+
+interface Props {
+  outing: OutingView;
+  isPreview?: boolean;
+}
+
+function formatPlace({ placeName, commune, department }: OutingView): string {
+  const names = [placeName, commune].filter(Boolean).join(', ');
+  return department ? `${names} (${department})` : names;
+}
+
+export function OutingCards({ outing, isPreview = false }: Props): ReactNode {
+  const { t } = useTranslation();
+  const bestDog = outing.dogs.find((dog) => dog.isBest);
+  return (
+    <>
+      {bestDog && <BestDogCard dog={bestDog} />}
+      <WeatherCard outing={outing} />
+      <ReportCard outing={outing} />
+      {outing.dogs.length > 0 && <ScoresCard dogs={outing.dogs} hasLinks={!isPreview} />}
+      <RowGroup>
+        {outing.placeName ? (
+          <DetailRow label={t('outings.fields.place')} value={formatPlace(outing)} />
+        ) : null}
+        {outing.kind !== 'hunt' && (
+          <DetailRow label={t('outings.fields.kind')} value={t(`outings.kinds.${outing.kind}`)} />
+        )}
+        {outing.huntName ? (
+          <DetailRow label={t('outings.fields.huntName')} value={outing.huntName} />
+        ) : null}
+      </RowGroup>
+      {outing.privateNotes ? (
+        <Card tone="neutral">
+          <Row>
+            <Icon path={mdiLockOutline} size={18} color="onSurfaceVariant" />
+            <Text variant="label" color="onSurfaceVariant">
+              {t('outings.fields.privateNotes')}
+            </Text>
+          </Row>
+          <Text selectable>{outing.privateNotes}</Text>
+        </Card>
+      ) : null}
+    </>
+  );
+}

@@ -1,0 +1,57 @@
+import { focusManager, onlineManager, useQueryClient } from '@tanstack/react-query';
+import { useEffect, useState, type ReactNode } from 'react';
+import { useDevice } from '@/device/device-context.ts';
+import { i18n } from '@/i18n/i18n.ts';
+import { useApi, useLocalCollection } from '@/lib/session-context.ts';
+import { cacheDeletion, cacheOuting } from '../query-cache.ts';
+import { loadDraftStore } from './draft-store.ts';
+import type { StoredDraft } from './draft.ts';
+import { OutboxContext } from './outbox-context.ts';
+import { createOutbox, type Outbox } from './outbox.ts';
+
+function useLoadedOutbox(): Outbox | null {
+  const api = useApi();
+  const queryClient = useQueryClient();
+  const { showToast } = useDevice();
+  const draftCollection = useLocalCollection<StoredDraft>('outing-drafts');
+  const pendingDeletions = useLocalCollection<string>('outing-deletions');
+  const [outbox, setOutbox] = useState<Outbox | null>(null);
+
+  useEffect(() => {
+    const showWriteError = (): void => showToast(i18n.t('outings.drafts.writeFailed'), 'error');
+    const loading = loadDraftStore(draftCollection, showWriteError).then((drafts) =>
+      createOutbox({
+        api,
+        drafts,
+        pendingDeletions,
+        async onAccepted(outing) {
+          cacheOuting(queryClient, outing);
+          showToast(i18n.t('outings.drafts.sent'));
+        },
+        async onDiscarded() {},
+        onDeleted: (outingId) => cacheDeletion(queryClient, outingId),
+      }),
+    );
+    void loading.then(setOutbox);
+    return () => void loading.then(({ sender }) => sender.stop());
+  }, [api, queryClient, showToast, draftCollection, pendingDeletions]);
+
+  return outbox;
+}
+
+/** Sends the account's queued outings at start-up, on reconnection and on return to the app. */
+export function OutboxProvider({ children }: { children: ReactNode }): ReactNode {
+  const outbox = useLoadedOutbox();
+
+  useEffect(() => {
+    if (!outbox) return undefined;
+    const sendIf = (canSend: boolean): void => {
+      if (canSend) void outbox.sender.run();
+    };
+    void outbox.sender.run();
+    const unsubscribers = [onlineManager.subscribe(sendIf), focusManager.subscribe(sendIf)];
+    return () => unsubscribers.forEach((unsubscribe) => unsubscribe());
+  }, [outbox]);
+
+  return outbox && <OutboxContext value={outbox}>{children}</OutboxContext>;
+}

@@ -1,0 +1,52 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+const FIRST_RETRY_DELAY_MS = 2_000;
+const MAX_RETRY_DELAY_MS = 60_000;
+
+export interface RetryLoop {
+  /** `error` is that of the last run, or null if it succeeded. */
+  state: StoreApi<{ error: unknown }>;
+  /** Runs the task as soon as any run in progress has ended. Never rejects. */
+  run(): Promise<void>;
+  stop(): void;
+}
+
+/** Runs `task` on demand, one run at a time, and again with exponential backoff while it rejects. */
+export function createRetryLoop(task: () => Promise<void>): RetryLoop {
+  const state = createStore<{ error: unknown }>(() => ({ error: null }));
+  let lastRun = Promise.resolve();
+  let isRunWaiting = false;
+  let isStopped = false;
+  let retryDelayMs = FIRST_RETRY_DELAY_MS;
+  let retryTimer: ReturnType<typeof setTimeout> | undefined;
+
+  async function attemptTask(): Promise<void> {
+    isRunWaiting = false;
+    clearTimeout(retryTimer);
+    if (isStopped) return;
+    try {
+      await task();
+      state.setState({ error: null });
+      retryDelayMs = FIRST_RETRY_DELAY_MS;
+    } catch (error) {
+      state.setState({ error });
+      if (!isStopped) retryTimer = setTimeout(() => void scheduleRun(), retryDelayMs);
+      retryDelayMs = Math.min(retryDelayMs * 2, MAX_RETRY_DELAY_MS);
+    }
+  }
+
+  function scheduleRun(): Promise<void> {
+    if (!isRunWaiting) lastRun = lastRun.then(attemptTask);
+    isRunWaiting = true;
+    return lastRun;
+  }
+
+  return {
+    state,
+    run: scheduleRun,
+    stop() {
+      isStopped = true;
+      clearTimeout(retryTimer);
+    },
+  };
+}

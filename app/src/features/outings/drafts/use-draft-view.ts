@@ -1,0 +1,58 @@
+import type { OutingDogView, OutingView, WhereaboutsView } from '@kennel/domain/outings/views';
+import { invalidatesWeather } from '@kennel/domain/outings/weather-rules';
+import { computeDaylight } from '@kennel/domain/places/daylight';
+import { useTeamsQuery } from '@/features/teams/queries.ts';
+import { useMe } from '@/lib/use-me.ts';
+import { useOutingQuery } from '../queries.ts';
+import { predictBestDogId, useDogsById } from './draft-best-dog.ts';
+import { getDogIdentity, toContent, type Draft } from './draft.ts';
+
+/** Presents a draft as the server will return it, to its author or to others, with no request. */
+export function useDraftView(draft: Draft, viewer: 'author' | 'others'): OutingView {
+  const me = useMe();
+  const dogsById = useDogsById();
+  const teams = useTeamsQuery().data;
+  const savedOuting = useOutingQuery(draft.outingId, { enabled: false }).data;
+
+  const { content } = draft;
+  const { placeName, commune, department, lat, lon, ...unplacedContent } = content;
+  const { bag, animalsStarted, privateNotes, dogs, ...sharedFields } = unplacedContent;
+  const isAuthor = viewer === 'author';
+  const isOutsider = !isAuthor && content.visibility !== 'private';
+  const bestDogId = predictBestDogId(content, draft.base, dogsById);
+
+  const dogViews = dogs.map(({ dogId, score }): OutingDogView => {
+    const dog = dogsById.get(dogId);
+    const row = { dogId, score, isBest: dogId === bestDogId, breed: null, photoUrl: null };
+    if (isOutsider && dog?.isOwn === false) return { ...row, display: 'teammate', name: null };
+    return { ...row, ...getDogIdentity(draft, dogId), photoUrl: dog?.photoUrl ?? null };
+  });
+
+  const keepsWeather = savedOuting && !invalidatesWeather(toContent(savedOuting), content);
+  const whereabouts: WhereaboutsView = {
+    placeName,
+    commune,
+    department,
+    lat,
+    lon,
+    weather: keepsWeather ? (savedOuting.weather ?? null) : null,
+    daylight: lat === null || lon === null ? null : computeDaylight(content.date, { lat, lon }),
+    timeZone: savedOuting?.timeZone ?? me.timeZone,
+  };
+
+  return {
+    ...sharedFields,
+    id: draft.outingId,
+    authorId: me.id,
+    author: { id: me.id, handle: me.handle ?? '', displayName: me.displayName ?? '' },
+    isAuthor,
+    teamName: teams?.find((team) => team.id === content.teamId)?.name ?? null,
+    publishedAt: null,
+    media: savedOuting?.media ?? [],
+    dogs: dogViews,
+    bestDogId,
+    ...((isAuthor || !content.hidePlace) && whereabouts),
+    ...((isAuthor || !content.hideBag) && { bag, animalsStarted }),
+    ...(isAuthor && { privateNotes }),
+  };
+}

@@ -1,0 +1,106 @@
+import type { DogView } from '@kennel/domain/dogs/views';
+import type { ScoredDog } from '@kennel/domain/outings/schemas';
+import { isScore } from '@kennel/domain/outings/score';
+import { toggleDogs } from '@/features/dogs/dog-selection.ts';
+import { isGone } from '@/features/dogs/pack-filters.ts';
+import type { DogsById } from '../drafts/draft-best-dog.ts';
+import { getTickedDogIds, updateContent, withContent } from './editor-store.ts';
+import type { Editor, EditorState } from './editor-store.ts';
+
+/** Another owner's dog can be ticked only in an outing signed by a team that it is shared with. */
+export function isTickable(dog: DogView, teamId: string | null): boolean {
+  return dog.isOwn ? !isGone(dog) : teamId !== null && dog.teamIds.includes(teamId);
+}
+
+function omitDogs(texts: Record<string, string>, dogIds: string[]): Record<string, string> {
+  return Object.fromEntries(Object.entries(texts).filter(([dogId]) => !dogIds.includes(dogId)));
+}
+
+function setTickedDogs(editor: Editor, dogIds: string[], dogsById: DogsById): void {
+  const { draft, individuallyScoredIds, invalidScoreTexts } = editor.getState();
+  const scores = new Map(draft.content.dogs.map(({ dogId, score }) => [dogId, score]));
+  const dogs = dogIds.map((dogId) => ({ dogId, score: scores.get(dogId) ?? null }));
+  const untickedIds = [...scores.keys()].filter((dogId) => !dogIds.includes(dogId));
+
+  const dogIdentities = { ...draft.dogIdentities };
+  for (const dogId of dogIds) {
+    const dog = dogsById.get(dogId);
+    if (dog) dogIdentities[dogId] = { display: 'named', name: dog.name };
+  }
+  editor.setState({
+    draft: { ...withContent(draft, { dogs }), dogIdentities },
+    individuallyScoredIds: individuallyScoredIds.filter((dogId) => dogIds.includes(dogId)),
+    invalidScoreTexts: omitDogs(invalidScoreTexts, untickedIds),
+  });
+}
+
+export function toggleDog(editor: Editor, dogId: string, dogsById: DogsById): void {
+  const tickedIds = getTickedDogIds(editor.getState().draft.content);
+  setTickedDogs(editor, toggleDogs(tickedIds, [dogId]), dogsById);
+}
+
+/** Ticks exactly `dogIds`, in that order, and moves them to the top of the list. */
+export function selectDogs(editor: Editor, dogIds: string[], dogsById: DogsById): void {
+  setTickedDogs(editor, dogIds, dogsById);
+  editor.setState({ leadingDogIds: dogIds });
+}
+
+/** The ticked dogs of other owners that are not shared with `teamId`. */
+export function findDogsOutsideTeam(
+  editor: Editor,
+  teamId: string | null,
+  dogsById: DogsById,
+): string[] {
+  return getTickedDogIds(editor.getState().draft.content).filter((dogId) => {
+    const dog = dogsById.get(dogId);
+    return dog && !dog.isOwn && !isTickable(dog, teamId);
+  });
+}
+
+export function signAsTeam(editor: Editor, teamId: string | null, dogsById: DogsById): void {
+  const tickedIds = getTickedDogIds(editor.getState().draft.content);
+  const outsideIds = findDogsOutsideTeam(editor, teamId, dogsById);
+  const keptIds = tickedIds.filter((dogId) => !outsideIds.includes(dogId));
+  setTickedDogs(editor, keptIds, dogsById);
+  updateContent(editor, { teamId });
+}
+
+function setScores(editor: Editor, dogIds: string[], score: number | null): void {
+  const { draft, invalidScoreTexts } = editor.getState();
+  const dogs = draft.content.dogs.map((dog) =>
+    dogIds.includes(dog.dogId) ? { ...dog, score } : dog,
+  );
+  editor.setState({
+    draft: withContent(draft, { dogs }),
+    invalidScoreTexts: omitDogs(invalidScoreTexts, dogIds),
+  });
+}
+
+export function scoreDog(editor: Editor, dogId: string, score: number | null): void {
+  setScores(editor, [dogId], score);
+  const otherIds = editor.getState().individuallyScoredIds.filter((id) => id !== dogId);
+  editor.setState({ individuallyScoredIds: score === null ? otherIds : [...otherIds, dogId] });
+}
+
+export function typeScore(editor: Editor, dogId: string, text: string): void {
+  const score = /^\d$/.test(text) && isScore(Number(text)) ? Number(text) : null;
+  scoreDog(editor, dogId, score);
+  if (score !== null || text === '') return;
+  editor.setState((state) => ({
+    invalidScoreTexts: { ...state.invalidScoreTexts, [dogId]: text },
+  }));
+}
+
+/** The dogs that were not scored one by one, or all of them if none is left. */
+export function getBulkScoreTargets({ draft, individuallyScoredIds }: EditorState): ScoredDog[] {
+  const otherDogs = draft.content.dogs.filter((dog) => !individuallyScoredIds.includes(dog.dogId));
+  return otherDogs.length > 0 ? otherDogs : draft.content.dogs;
+}
+
+export function scoreInBulk(editor: Editor, score: number | null): void {
+  const dogIds = getBulkScoreTargets(editor.getState()).map((dog) => dog.dogId);
+  setScores(editor, dogIds, score);
+  editor.setState(({ individuallyScoredIds }) => ({
+    individuallyScoredIds: individuallyScoredIds.filter((dogId) => !dogIds.includes(dogId)),
+  }));
+}

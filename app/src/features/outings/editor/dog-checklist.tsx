@@ -1,0 +1,69 @@
+import { useMemo, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { List } from '@/ui/list.tsx';
+import { Text } from '@/ui/text.tsx';
+import { spacing } from '@/ui/theme.ts';
+import { useDogsById } from '../drafts/draft-best-dog.ts';
+import { ChecklistHeader } from './checklist-header.tsx';
+import { buildChecklistItems, type ChecklistItem } from './checklist-items.ts';
+import { isTickable } from './dog-actions.ts';
+import { DogRow } from './dog-row.tsx';
+import { getTickedDogIds, useContentField, useEditorState } from './editor-store.ts';
+import type { EditorProps } from './editor-store.ts';
+
+const HEADER_ITEM = { type: 'header', key: 'header' } as const;
+
+interface Props extends EditorProps {
+  /** The rest of the form, which scrolls with the virtualised rows. */
+  fieldsAbove: ReactNode;
+  fieldsBelow: ReactNode;
+}
+
+export function DogChecklist({ editor, fieldsAbove, fieldsBelow }: Props): ReactNode {
+  const { t } = useTranslation();
+  const dogsById = useDogsById();
+  const teamId = useContentField(editor, 'teamId');
+  const leadingDogIds = useEditorState(editor, (state) => state.leadingDogIds);
+  const unlistedDogIds = useEditorState(editor, ({ draft: { content } }) =>
+    getTickedDogIds(content).filter((dogId) => {
+      const dog = dogsById.get(dogId);
+      return !dog || !isTickable(dog, content.teamId);
+    }),
+  );
+
+  const dogs = useMemo(
+    () => [...dogsById.values()].filter((dog) => isTickable(dog, teamId)),
+    [dogsById, teamId],
+  );
+  const items = useMemo(
+    () => [HEADER_ITEM, ...buildChecklistItems(dogs, leadingDogIds, unlistedDogIds)],
+    [dogs, leadingDogIds, unlistedDogIds],
+  );
+
+  function renderItem(item: ChecklistItem | typeof HEADER_ITEM): ReactElement {
+    if (item.type === 'header') return <ChecklistHeader editor={editor} dogs={dogs} />;
+    if (item.type === 'dog')
+      return <DogRow editor={editor} dogId={item.dogId} dogsById={dogsById} />;
+    return (
+      <Text variant="label" color="primary" role="heading" aria-level={3} style={styles.owner}>
+        {item.ownerName ?? t('outings.editor.myDogs')}
+      </Text>
+    );
+  }
+
+  return (
+    <List
+      items={items}
+      getKey={(item) => item.key}
+      getItemType={(item) => item.type}
+      renderItem={renderItem}
+      header={fieldsAbove}
+      footer={fieldsBelow}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  owner: { paddingHorizontal: spacing.md, paddingTop: spacing.lg, paddingBottom: spacing.sm },
+});

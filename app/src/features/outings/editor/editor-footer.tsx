@@ -1,0 +1,50 @@
+import type { FieldError } from '@kennel/domain/errors';
+import { router } from 'expo-router';
+import { useEffect, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, StyleSheet } from 'react-native';
+import { getFieldErrorMessage } from '@/i18n/error-message.ts';
+import { Banner } from '@/ui/banner.tsx';
+import { Button } from '@/ui/button.tsx';
+import { Row } from '@/ui/layout.tsx';
+import { useOutbox } from '../drafts/outbox-context.ts';
+import type { EditorProps } from './editor-store.ts';
+import { validateDraft } from './validate-draft.ts';
+import { VisibilityChip } from './visibility-chip.tsx';
+
+export function EditorFooter({ editor }: EditorProps): ReactNode {
+  const { t } = useTranslation();
+  const outbox = useOutbox();
+  const [error, setError] = useState<FieldError | null>(null);
+  const [isSaving, setIsSaving] = useState(false);
+
+  useEffect(() => editor.subscribe(() => setError(null)), [editor]);
+
+  async function saveOuting(): Promise<void> {
+    const result = validateDraft(editor.getState());
+    if ('error' in result) return setError(result.error);
+    Keyboard.dismiss();
+    setIsSaving(true);
+    await outbox.submitDraft(result.draft);
+    // Returns to the outing if the editor was opened from it, and otherwise replaces the editor.
+    router.dismissTo(`/outings/${result.draft.outingId}`);
+  }
+
+  return (
+    <>
+      {error && <Banner tone="danger" message={getFieldErrorMessage(error)} />}
+      <Row wrap>
+        <VisibilityChip editor={editor} />
+        <Button
+          variant="main"
+          label={t('common.save')}
+          loading={isSaving}
+          onPress={saveOuting}
+          style={styles.save}
+        />
+      </Row>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ save: { flexGrow: 1 } });

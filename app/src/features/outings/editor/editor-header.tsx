@@ -1,0 +1,33 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { goBack } from '@/ui/go-back.ts';
+import { Header } from '@/ui/header.tsx';
+import { IconButton } from '@/ui/icon-button.tsx';
+import { useDraft } from '../drafts/outbox-context.ts';
+import { getDiscardTarget, useDiscardAction } from '../drafts/use-discard-action.ts';
+import type { EditorProps } from './editor-store.ts';
+
+export function EditorHeader({ editor }: EditorProps): ReactNode {
+  const { t } = useTranslation();
+  const initialDraft = editor.getInitialState().draft;
+  const { outingId } = initialDraft;
+  const isKept = useDraft(outingId, (draft) => draft !== undefined);
+  const target = useDraft(outingId, (draft) => getDiscardTarget(draft ?? initialDraft));
+  // The previous screen may show the draft that is being discarded.
+  const leaveScreen = target === 'draft' ? (): void => router.dismissTo('/outings') : goBack;
+  const { icon, label, onPress } = useDiscardAction(outingId, target, leaveScreen);
+
+  return (
+    <Header
+      leading="close"
+      title={t(`outings.editor.titles.${target}`)}
+      subtitle={isKept ? t('outings.editor.draftKept') : undefined}
+      actions={
+        (isKept || target === 'report') && (
+          <IconButton icon={icon} label={label} onPress={onPress} />
+        )
+      }
+    />
+  );
+}

@@ -1,0 +1,58 @@
+import type { OutingContent } from '@kennel/domain/outings/content';
+import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { Draft } from '../drafts/draft.ts';
+
+export interface EditorState {
+  draft: Draft;
+  /** Listed first. Ticking one dog leaves it unchanged, so that no row moves under the thumb. */
+  leadingDogIds: readonly string[];
+  /** "Score them all" leaves these dogs alone. */
+  individuallyScoredIds: readonly string[];
+  /** Typed text that is not a score, by dog id. Any entry blocks saving. */
+  invalidScoreTexts: Record<string, string>;
+}
+
+/** Each control subscribes to its own part of this store, so a tap renders only what it changes. */
+export type Editor = StoreApi<EditorState>;
+
+export interface EditorProps {
+  editor: Editor;
+}
+
+export function getTickedDogIds(content: OutingContent): string[] {
+  return content.dogs.map((dog) => dog.dogId);
+}
+
+export function createEditor(draft: Draft): Editor {
+  return createStore<EditorState>(() => ({
+    draft,
+    leadingDogIds: getTickedDogIds(draft.content),
+    individuallyScoredIds: [],
+    invalidScoreTexts: {},
+  }));
+}
+
+export function withContent(draft: Draft, changes: Partial<OutingContent>): Draft {
+  return { ...draft, content: { ...draft.content, ...changes } };
+}
+
+export function updateContent(editor: Editor, changes: Partial<OutingContent>): void {
+  editor.setState(({ draft }) => ({ draft: withContent(draft, changes) }));
+}
+
+/** Compares the selection shallowly, so `select` may build an object or an array. */
+export function useEditorState<Selection>(
+  editor: Editor,
+  select: (state: EditorState) => Selection,
+): Selection {
+  return useStore(editor, useShallow(select));
+}
+
+export function useContentField<Field extends keyof OutingContent>(
+  editor: Editor,
+  field: Field,
+): OutingContent[Field] {
+  return useStore(editor, ({ draft }) => draft.content[field]);
+}

@@ -1,0 +1,26 @@
+import { LIMITS } from '@kennel/domain/limits';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { TextBox } from '@/ui/form/text-box.tsx';
+import { updateContent, useContentField, type EditorProps } from './editor-store.ts';
+
+interface Props extends EditorProps {
+  field: 'story' | 'privateNotes';
+}
+
+export function NotesField({ editor, field }: Props): ReactNode {
+  const { t } = useTranslation();
+  const text = useContentField(editor, field) ?? '';
+  // An error, not `maxLength`, which would cut pasted text without a word.
+  const isTooLong = text.length > LIMITS.storyLength;
+  return (
+    <TextBox
+      multiline
+      label={t(`outings.fields.${field}`)}
+      hint={t(`outings.editor.hints.${field}`)}
+      error={isTooLong ? t('errors.too_long', { limit: LIMITS.storyLength }) : undefined}
+      value={text}
+      onChangeText={(nextText) => updateContent(editor, { [field]: nextText })}
+    />
+  );
+}

@@ -1,0 +1,20 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { audienceIcons, getAudience } from '../audience.ts';
+import { useEditorState, type EditorProps } from './editor-store.ts';
+import { SheetChip } from './sheet-chip.tsx';
+import { VisibilityPanel } from './visibility-panel.tsx';
+
+export function VisibilityChip({ editor }: EditorProps): ReactNode {
+  const { t } = useTranslation();
+  const audience = useEditorState(editor, ({ draft }) => getAudience(draft.content));
+  return (
+    <SheetChip
+      title={t('outings.visibility.title')}
+      value={t(`outings.audiences.${audience}`)}
+      icon={audienceIcons[audience]}
+    >
+      <VisibilityPanel editor={editor} />
+    </SheetChip>
+  );
+}

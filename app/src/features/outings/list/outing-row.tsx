@@ -1,0 +1,60 @@
+import type { OutingCardView } from '@kennel/domain/outings/views';
+import { mdiAccountGroup, mdiPencilOutline, mdiTrophy } from '@mdi/js';
+import { router } from 'expo-router';
+import { memo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Badge } from '@/ui/badge.tsx';
+import { Icon } from '@/ui/icon.tsx';
+import { Row } from '@/ui/layout.tsx';
+import { ListRow } from '@/ui/list-row.tsx';
+import { audienceIcons, getAudience } from '../audience.ts';
+import { useOutingText } from '../use-outing-text.ts';
+import { DateTile } from './date-tile.tsx';
+
+export const OutingRow = memo(function OutingRow({
+  outing,
+}: {
+  outing: OutingCardView;
+}): ReactNode {
+  const { t } = useTranslation();
+  const { getTitle, getDogLabel, formatBag } = useOutingText();
+  const audience = getAudience(outing);
+  const isMeetReport = outing.status === 'draft';
+  const details = [
+    !outing.isAuthor && t('outings.list.byAuthor', { name: outing.author.displayName }),
+    outing.kind !== 'hunt' && outing.game && t(`outings.kinds.${outing.kind}`),
+    outing.dogCount > 0 && t('dogs.dogCount', { count: outing.dogCount }),
+    formatBag(outing.bag ?? []),
+  ];
+
+  return (
+    <ListRow
+      leading={<DateTile day={outing.date} />}
+      title={getTitle(outing)}
+      subtitle={details.filter(Boolean).join(' · ')}
+      trailing={
+        <Icon
+          path={audienceIcons[audience]}
+          size={18}
+          color="onSurfaceVariant"
+          label={t(`outings.audiences.${audience}`)}
+        />
+      }
+      onPress={() => router.push(`/outings/${outing.id}${isMeetReport ? '/edit' : ''}`)}
+    >
+      <Row wrap gap="xs">
+        {isMeetReport && (
+          <Badge
+            tone="info"
+            icon={mdiPencilOutline}
+            label={t('outings.detail.unfinishedReport.action')}
+          />
+        )}
+        {outing.bestDog && (
+          <Badge tone="gold" icon={mdiTrophy} label={getDogLabel(outing.bestDog)} />
+        )}
+        {outing.teamName !== null && <Badge icon={mdiAccountGroup} label={outing.teamName} />}
+      </Row>
+    </ListRow>
+  );
+});
