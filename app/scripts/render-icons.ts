@@ -16,6 +16,8 @@ const ICON_FILES: IconFile[] = [
   { path: 'assets/icon.png', size: 1024, scale: 0.8, cornerRadius: 0 },
   // Android guarantees only the central 66 of 108 dp of an adaptive icon.
   { path: 'assets/adaptive-icon.png', size: 1024, scale: 0.52 },
+  // Android draws only the silhouette of a notification's icon.
+  { path: 'assets/notification-icon.png', size: 96, scale: 1 },
   { path: 'assets/splash-icon.png', size: 512, scale: 0.7, cornerRadius: 0.5 },
   { path: 'assets/favicon.png', size: 48, scale: 0.92, cornerRadius: 0.2 },
   { path: 'public/apple-touch-icon.png', size: 180, scale: 0.8, cornerRadius: 0 },

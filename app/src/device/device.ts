@@ -3,6 +3,7 @@ import { randomUUID } from 'expo-crypto';
 import { getServerUrl } from './server-url';
 import { decryptText, encryptText } from './encryption';
 import { openDatabase } from './database.ts';
+import { clearImageCache } from './image-cache.ts';
 import { getLanguageCodes, getTimeZone, setContentLanguage } from './locale.ts';
 import { getCoarseLocation, requestLocationPermission } from './location.ts';
 import { subscribeToNetwork } from './network';
@@ -13,6 +14,7 @@ import { registerServiceWorker } from './service-worker';
 import { showToast } from './toast.ts';
 
 export const device = {
+  clearImageCache,
   createUuid: (): string => randomUUID(),
   decryptText,
   encryptText,

@@ -15,7 +15,7 @@ export interface Session {
   api: ApiClient;
   /** Returns a new access token, for a transfer that does not go through `api`. */
   refreshAccessToken(): Promise<string>;
-  /** Removes the tokens and the cached queries from this device. Drafts stay. */
+  /** Removes the tokens and the caches from this device. Drafts stay. */
   end(): Promise<void>;
   /** Revokes the session on the server, which also stops its pushes, then calls `end`. */
   signOut(): Promise<void>;
@@ -60,6 +60,7 @@ export async function createSessionManager(
       await tokenStore.clear();
       store.setState({ session: null });
       await clearPersistedQueries(database, accountId);
+      await device.clearImageCache();
     }
 
     async function rotateTokens(): Promise<string> {

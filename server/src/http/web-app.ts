@@ -5,6 +5,11 @@ import { Hono } from 'hono';
 export function createWebApp(webDirectory: string): Hono {
   const serveIndex = serveStatic({ root: webDirectory, path: 'index.html' });
   const app = new Hono();
+  // Apple requires this file to have no extension, and still to be served as JSON.
+  app.get('/.well-known/apple-app-site-association', async (c, next) => {
+    await next();
+    c.header('Content-Type', 'application/json');
+  });
   app.get('*', serveStatic({ root: webDirectory, precompressed: true }));
   app.get('*', (c, next) => (c.req.path.includes('.') ? next() : serveIndex(c, next)));
   return app;

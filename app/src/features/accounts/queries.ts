@@ -4,6 +4,7 @@ import type {
   PasswordResetInput,
 } from '@kennel/domain/accounts/schemas';
 import type { AccountView, OperatorView } from '@kennel/domain/accounts/views';
+import { isTimeZone } from '@kennel/domain/calendar';
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import type { UseMutationResult, UseQueryResult } from '@tanstack/react-query';
 import { useDevice } from '@/device/device-context.ts';
@@ -37,7 +38,10 @@ export function useSignUpMutation(): Mutation<Credentials> {
     meta: FORM_META,
     mutationFn: (credentials) => {
       const { language } = languageStore.getState();
-      const json = { ...credentials, language, timeZone: getTimeZone() ?? undefined };
+      // Android can report an offset such as `GMT+01:00`, which must not block the sign-up.
+      const deviceTimeZone = getTimeZone();
+      const timeZone = deviceTimeZone && isTimeZone(deviceTimeZone) ? deviceTimeZone : undefined;
+      const json = { ...credentials, language, timeZone };
       return readJson(publicApi.auth['sign-up'].$post({ json })).then(startSession);
     },
   });

@@ -1,4 +1,5 @@
 import {
+  mdiAccountRemoveOutline,
   mdiEmailOutline,
   mdiInformationOutline,
   mdiKeyOutline,
@@ -72,6 +73,12 @@ export function SettingsScreen(): ReactNode {
 
         <RowGroup>
           <SignOutRow />
+          <SettingsRow
+            icon={mdiAccountRemoveOutline}
+            title={t('accounts.deletion.title')}
+            titleColor="error"
+            onPress={() => router.push('/settings/delete-account')}
+          />
         </RowGroup>
       </ScrollBody>
     </Screen>
