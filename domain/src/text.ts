@@ -13,3 +13,7 @@ export function normalizeSearchText(text: string): string {
 export function matchesSearch(text: string, query: string): boolean {
   return normalizeSearchText(text).includes(normalizeSearchText(query));
 }
+
+export function capitalizeFirstLetter(text: string): string {
+  return text.charAt(0).toUpperCase() + text.slice(1);
+}

@@ -1,5 +1,6 @@
 // A module with a `.web.ts` twin is imported without its extension, so Metro picks the platform's.
 import { randomUUID } from 'expo-crypto';
+import { openCalendarForm } from './calendar';
 import { getServerUrl } from './server-url';
 import { decryptText, encryptText } from './encryption';
 import { openDatabase } from './database.ts';
@@ -23,6 +24,7 @@ export const device = {
   getLanguageCodes,
   getServerUrl,
   getTimeZone,
+  openCalendarForm,
   openDatabase,
   openSystemSettings,
   openUrl,

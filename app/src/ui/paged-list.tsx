@@ -5,7 +5,7 @@ import { List, type ListProps } from './list.tsx';
 import { LoadingState } from './loading-state.tsx';
 import { QueryFallback } from './query-view.tsx';
 
-interface Props<Item> extends Omit<ListProps<Item>, 'items' | 'onEndReached' | 'onRefresh'> {
+interface Props<Item> extends Omit<ListProps<Item>, 'items' | 'onEndReached'> {
   /** The result of `usePagedQuery`. */
   query: UseInfiniteQueryResult<Item[]>;
   empty: ReactElement;
@@ -31,7 +31,7 @@ export function PagedList<Item>({ query, empty, footer, ...listProps }: Props<It
       empty={query.data ? empty : <QueryFallback query={query} />}
       footer={renderFooter()}
       onEndReached={loadNextPage}
-      onRefresh={query.refetch}
+      onRefresh={listProps.onRefresh ?? query.refetch}
     />
   );
 }

@@ -25,6 +25,7 @@ export async function createTestDevice(answers: CannedAnswers, overrides?: Parti
     getLanguageCodes: () => ['en'],
     getServerUrl: () => 'https://kennel.example',
     getTimeZone: () => 'Europe/Paris',
+    openCalendarForm: jest.fn(async () => true),
     openDatabase: async () => database,
     openSystemSettings: jest.fn(async () => undefined),
     openUrl: jest.fn(async () => undefined),

@@ -8,6 +8,7 @@ import {
 } from '../fields.ts';
 import { LIMITS } from '../limits.ts';
 import { pageQuerySchema } from '../paging.ts';
+import { hasPairedCoordinates, locationFields } from '../places/schemas.ts';
 import { rejectWith } from '../validation.ts';
 
 export const MEET_ANSWERS = ['yes', 'maybe', 'no'] as const;
@@ -22,14 +23,10 @@ export const meetSchema = type({
   date: daySchema,
   'time?': timeSchema.or('null'),
   placeName: createTextSchema(LIMITS.nameLength),
-  'commune?': createNullableTextSchema(LIMITS.nameLength),
-  'department?': createNullableTextSchema(LIMITS.nameLength),
-  'lat?': '-90 <= number <= 90 | null',
-  'lon?': '-180 <= number <= 180 | null',
+  ...locationFields,
   'note?': createNullableTextSchema(LIMITS.notesLength),
 }).narrow(
-  // The two coordinates are set, cleared or left out together.
-  ({ lat, lon }, context) => typeof lat === typeof lon || rejectWith(context, 'invalid', ['lat']),
+  (meet, context) => hasPairedCoordinates(meet) || rejectWith(context, 'required', ['lon']),
 );
 export type MeetInput = typeof meetSchema.infer;
 

@@ -79,7 +79,7 @@ test('an update keeps a field left out and clears a null one', async () => {
 test.each([
   ['a past date', { date: addDays(TEST_DAY, -1) }, { date: { code: 'meet_in_past' } }],
   ['a blank place', { placeName: ' ' }, { placeName: { code: 'required' } }],
-  ['one coordinate', { lon: null }, { lat: { code: 'invalid' } }],
+  ['one coordinate', { lon: null }, { lon: { code: 'required' } }],
 ])('a meet with %s is refused and not stored', async (_case, fields, expectedErrors) => {
   const { admin, teamId } = await createTeamWithMember(api);
   const path = `/meets/${randomUUID()}`;

@@ -9,6 +9,7 @@ import {
 } from '@mdi/js';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { DogSharing } from '@/features/teams/dog-sharing.tsx';
 import { useFormat } from '@/i18n/use-format.ts';
 import { Button } from '@/ui/button.tsx';
 import { DetailRow } from '@/ui/detail-row.tsx';
@@ -80,6 +81,7 @@ export function DetailsTab({ dog }: { dog: DogView }): ReactNode {
           </Column>
         </Row>
       )}
+      {dog.isOwn && <DogSharing dog={dog} />}
     </ScrollBody>
   );
 }

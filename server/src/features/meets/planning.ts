@@ -1,5 +1,6 @@
 import { type Day, getToday } from '@kennel/domain/calendar';
 import type { MeetInput } from '@kennel/domain/meets/schemas';
+import { isUpcoming } from '@kennel/domain/meets/state';
 import type { MeetEvent } from '@kennel/domain/notifications/views';
 import { isEqual } from 'es-toolkit';
 import { lockMeet } from '../../access/meets.ts';
@@ -25,12 +26,10 @@ async function notifyMembers(
   await notifyUsers(caller, memberIds, { event, meetId: meet.id });
 }
 
-function isPastDay({ clock, timeZone }: Caller, date: Day): boolean {
-  return date < getToday(clock.now(), timeZone);
-}
-
-function requireUpcomingDate(caller: Caller, date: Day): void {
-  if (isPastDay(caller, date)) throw createValidationError({ date: { code: 'meet_in_past' } });
+function requireUpcomingDate({ clock, timeZone }: Caller, date: Day): void {
+  if (date < getToday(clock.now(), timeZone)) {
+    throw createValidationError({ date: { code: 'meet_in_past' } });
+  }
 }
 
 async function updateMeet(caller: Caller, meetId: string, input: MeetInput): Promise<void> {
@@ -83,9 +82,9 @@ export function cancelMeet(caller: Caller, meetId: string): Promise<void> {
 
 /** The meet's outing, if it has one, stays with its author. */
 export function deleteMeet(caller: Caller, meetId: string): Promise<void> {
-  return runInTransaction(caller, async ({ db, viewerId }) => {
+  return runInTransaction(caller, async ({ db, viewerId, clock, timeZone }) => {
     const meet = await lockMeet(db, viewerId, meetId, 'manage');
-    if (meet.status === 'planned' && !isPastDay(caller, meet.date)) {
+    if (isUpcoming(meet, getToday(clock.now(), timeZone))) {
       const message = 'An upcoming meet must be cancelled first, so that members are notified.';
       throw new ApiError(409, 'meet_not_cancelled', message);
     }

@@ -1,4 +1,4 @@
-import { mdiAccountCircleOutline, mdiBugle, mdiDog } from '@mdi/js';
+import { mdiAccountCircleOutline, mdiAccountGroup, mdiBugle, mdiDog } from '@mdi/js';
 import { router } from 'expo-router';
 import { Tabs } from 'expo-router/js-tabs';
 import type { ReactNode } from 'react';
@@ -26,6 +26,10 @@ export default function TabLayout(): ReactNode {
         <Tabs.Screen
           name="outings"
           options={createTabOptions(t('common.tabs.outings'), mdiBugle)}
+        />
+        <Tabs.Screen
+          name="team"
+          options={createTabOptions(t('common.tabs.team'), mdiAccountGroup)}
         />
       </Tabs>
     </TabHeaderActionsContext>

@@ -1,0 +1,1 @@
+export { TeamTabScreen as default } from '@/features/teams/team-tab-screen.tsx';

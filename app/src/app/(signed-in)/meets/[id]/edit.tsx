@@ -1,0 +1,1 @@
+export { EditMeetScreen as default } from '@/features/meets/meet-editor.tsx';

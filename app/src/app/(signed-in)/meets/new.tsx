@@ -1,0 +1,1 @@
+export { NewMeetScreen as default } from '@/features/meets/meet-editor.tsx';

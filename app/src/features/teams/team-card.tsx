@@ -1,0 +1,51 @@
+import type { TeamSummary } from '@kennel/domain/teams/views';
+import { mdiChevronRight } from '@mdi/js';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Avatar } from '@/ui/avatar.tsx';
+import { Card } from '@/ui/card.tsx';
+import { Icon } from '@/ui/icon.tsx';
+import { Column, Row } from '@/ui/layout.tsx';
+import { Text } from '@/ui/text.tsx';
+import { spacing, useAppTheme } from '@/ui/theme.ts';
+import { useTeamQuery } from './queries.ts';
+import { getActiveMembers, useTeamSummary } from './team-summary.ts';
+
+const MAX_AVATAR_COUNT = 8;
+const AVATAR_SIZE = 36;
+
+export function TeamCard({ team }: { team: TeamSummary }): ReactNode {
+  const { colors } = useAppTheme();
+  const details = useTeamQuery(team.id).data;
+  const summary = useTeamSummary(details);
+  const pictured = getActiveMembers(details).slice(0, MAX_AVATAR_COUNT);
+  return (
+    <Card
+      onPress={() => router.push(`/teams/${team.id}`)}
+      style={{ backgroundColor: colors.hero, borderColor: colors.hero }}
+    >
+      <Row>
+        <Column fill>
+          <Text variant="title" color="onHero">
+            {team.name}
+          </Text>
+          <Text color="onHeroVariant">{summary}</Text>
+          <View style={styles.avatars}>
+            {pictured.map((member) => (
+              <View key={member.id} style={styles.avatar}>
+                <Avatar name={member.displayName} size={AVATAR_SIZE} ringed />
+              </View>
+            ))}
+          </View>
+        </Column>
+        <Icon path={mdiChevronRight} color="onHeroVariant" />
+      </Row>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  avatars: { flexDirection: 'row', height: AVATAR_SIZE, marginTop: spacing.md },
+  avatar: { marginRight: -6 },
+});
