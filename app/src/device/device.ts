@@ -8,6 +8,7 @@ import { clearImageCache } from './image-cache.ts';
 import { getLanguageCodes, getTimeZone, setContentLanguage } from './locale.ts';
 import { getCoarseLocation, requestLocationPermission } from './location.ts';
 import { subscribeToNetwork } from './network';
+import { push } from './push';
 import { saveFile } from './save-file';
 import { shareLink } from './share-link';
 import { openSystemSettings, openUrl } from './linking.ts';
@@ -28,6 +29,7 @@ export const device = {
   openDatabase,
   openSystemSettings,
   openUrl,
+  push,
   registerServiceWorker,
   requestLocationPermission,
   saveFile,

@@ -29,6 +29,7 @@ export async function createTestDevice(answers: CannedAnswers, overrides?: Parti
     openDatabase: async () => database,
     openSystemSettings: jest.fn(async () => undefined),
     openUrl: jest.fn(async () => undefined),
+    push: null,
     registerServiceWorker: jest.fn(),
     requestLocationPermission: async () => false,
     saveFile: jest.fn(async () => undefined),

@@ -1,5 +1,6 @@
 import { runInTransaction } from '../../src/db/database.ts';
 import { createDevServer } from '../dev-server.ts';
+import { addSampleCare } from './care.ts';
 import { createSampleContext } from './context.ts';
 import { addSampleDogs } from './dogs.ts';
 import { addSamplePlaces } from './places.ts';
@@ -21,6 +22,7 @@ await runInTransaction(services, async (transaction) => {
   const context = await createSampleContext(transaction, user);
   await addSamplePlaces(context);
   await addSampleDogs(context);
+  await addSampleCare(context);
 });
 await db.destroy();
 console.log(`Filled ${email} with sample data. Reload the app.`);

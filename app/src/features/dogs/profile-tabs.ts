@@ -1,5 +1,6 @@
 import type { DogView } from '@kennel/domain/dogs/views';
 import type { ComponentType } from 'react';
+import { DogCareTab } from '@/features/care/dog-care-tab.tsx';
 import { AptitudesTab } from './aptitudes-tab.tsx';
 import { DetailsTab } from './details-tab.tsx';
 
@@ -14,4 +15,5 @@ interface ProfileTab {
 export const PROFILE_TABS: [ProfileTab, ...ProfileTab[]] = [
   { name: 'details', Content: DetailsTab },
   { name: 'aptitudes', Content: AptitudesTab },
+  { name: 'care', Content: DogCareTab, isShown: (dog) => dog.isOwn },
 ];

@@ -1,5 +1,6 @@
 import {
   mdiAccountRemoveOutline,
+  mdiBellOutline,
   mdiEmailOutline,
   mdiInformationOutline,
   mdiKeyOutline,
@@ -54,6 +55,11 @@ export function SettingsScreen(): ReactNode {
         <RowGroup>
           <LanguageRow />
           <TimeZoneRow />
+          <SettingsRow
+            icon={mdiBellOutline}
+            title={t('notifications.title')}
+            onPress={() => router.push('/settings/notifications')}
+          />
         </RowGroup>
 
         <SectionTitle title={t('accounts.settings.about')} />

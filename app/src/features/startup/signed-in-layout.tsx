@@ -1,6 +1,7 @@
 import { Redirect, Stack } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { AccountGate } from '@/features/accounts/account-gate.tsx';
+import { PushConnection } from '@/features/notifications/push-connection.tsx';
 import { EditorDataLoader } from '@/features/outings/editor/editor-data-loader.tsx';
 import { useOptionalSession } from '@/lib/session-context.ts';
 import { useCurrentPath } from './return-path.ts';
@@ -22,6 +23,7 @@ export function SignedInLayout(): ReactNode {
       <AccountGate>
         <EditorDataLoader />
         <Stack screenOptions={{ headerShown: false }} />
+        <PushConnection />
       </AccountGate>
     </SignedInProviders>
   );

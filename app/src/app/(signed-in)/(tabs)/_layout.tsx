@@ -1,8 +1,9 @@
-import { mdiAccountCircleOutline, mdiAccountGroup, mdiBugle, mdiDog } from '@mdi/js';
+import { mdiAccountCircleOutline, mdiAccountGroup, mdiBugle, mdiDog, mdiMedicalBag } from '@mdi/js';
 import { router } from 'expo-router';
 import { Tabs } from 'expo-router/js-tabs';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { InboxBell } from '@/features/notifications/inbox-bell.tsx';
 import { IconButton } from '@/ui/icon-button.tsx';
 import { createTabOptions, TabBar } from '@/ui/tab-bar.tsx';
 import { TabHeaderActionsContext } from '@/ui/tab-header.tsx';
@@ -11,6 +12,7 @@ export default function TabLayout(): ReactNode {
   const { t } = useTranslation();
   const headerActions = (
     <>
+      <InboxBell />
       <IconButton
         icon={mdiAccountCircleOutline}
         label={t('common.settings')}
@@ -27,6 +29,7 @@ export default function TabLayout(): ReactNode {
           name="outings"
           options={createTabOptions(t('common.tabs.outings'), mdiBugle)}
         />
+        <Tabs.Screen name="care" options={createTabOptions(t('common.tabs.care'), mdiMedicalBag)} />
         <Tabs.Screen
           name="team"
           options={createTabOptions(t('common.tabs.team'), mdiAccountGroup)}

@@ -1,0 +1,1 @@
+export { EditCareScreen as default } from '@/features/care/editor-screens.tsx';

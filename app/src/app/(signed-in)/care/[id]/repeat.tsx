@@ -1,0 +1,1 @@
+export { RepeatCareScreen as default } from '@/features/care/editor-screens.tsx';

@@ -1,0 +1,59 @@
+import { careInputSchema, type CareInput } from '@kennel/domain/care/schemas';
+import type { CareEntryView } from '@kennel/domain/care/views';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useDevice } from '@/device/device-context.ts';
+import { usePushPermission } from '@/features/notifications/use-push-permission.ts';
+import { FormScreen } from '@/ui/form/form-screen.tsx';
+import { useSchemaForm } from '@/ui/form/use-schema-form.ts';
+import { goBack } from '@/ui/go-back.ts';
+import { DateFields } from './date-fields.tsx';
+import { DetailFields } from './detail-fields.tsx';
+import { useDeleteCareMutation, useSaveCareMutation } from './queries.ts';
+import { ReplacementNotice } from './replacement-notice.tsx';
+import { SubjectFields } from './subject-fields.tsx';
+
+interface Props {
+  /** The entry to edit; without it, the form creates one. */
+  savedId?: string;
+  initialValues: CareInput;
+}
+
+export function CareEditor({ savedId, initialValues }: Props): ReactNode {
+  const { t } = useTranslation();
+  const device = useDevice();
+  const { requestPermission } = usePushPermission();
+  const [entryId] = useState(() => savedId ?? device.createUuid());
+  const saveMutation = useSaveCareMutation(entryId);
+  const deleteMutation = useDeleteCareMutation(entryId);
+  const form = useSchemaForm(careInputSchema, initialValues);
+  const dogCount = initialValues.dogIds?.length ?? 0;
+
+  function closeEditor(entry: CareEntryView): void {
+    device.showToast(t('common.saved'));
+    goBack();
+    if (entry.reminder) void requestPermission();
+  }
+
+  const deletion = {
+    title:
+      dogCount > 1 ? t('care.editor.deleteJointTitle', { dogCount }) : t('care.editor.deleteTitle'),
+    message: t('care.editor.deleteMessage'),
+    onDelete: deleteMutation.mutateAsync,
+  };
+
+  return (
+    <FormScreen
+      title={t(savedId ? 'care.editor.editTitle' : 'care.logCare')}
+      form={form}
+      onSubmit={saveMutation.mutateAsync}
+      onSaved={closeEditor}
+      deletion={savedId ? deletion : undefined}
+    >
+      <SubjectFields form={form} />
+      <DateFields form={form} />
+      <ReplacementNotice form={form} entryId={entryId} />
+      <DetailFields form={form} />
+    </FormScreen>
+  );
+}

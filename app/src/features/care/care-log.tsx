@@ -1,0 +1,65 @@
+import type { CareEntryView } from '@kennel/domain/care/views';
+import { mdiHomeOutline, mdiMedicalBag } from '@mdi/js';
+import { memo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFormat } from '@/i18n/use-format.ts';
+import { EmptyState } from '@/ui/empty-state.tsx';
+import { IconDisc } from '@/ui/icon-disc.tsx';
+import { ListRow } from '@/ui/list-row.tsx';
+import { PagedList } from '@/ui/paged-list.tsx';
+import { Text } from '@/ui/text.tsx';
+import { CARE_ICONS } from './care-icons.ts';
+import { useCareLogQuery } from './queries.ts';
+import { useCareText } from './use-care-text.ts';
+import { useEntryNavigation } from './use-entry-navigation.ts';
+
+const EntryRow = memo(function EntryRow({ entry }: { entry: CareEntryView }): ReactNode {
+  const { t } = useTranslation();
+  const { formatDay, formatMoney } = useFormat();
+  const { getTitle } = useCareText();
+  const { editEntry } = useEntryNavigation(entry);
+  const { batch, cost, restingUntil, notes } = entry;
+  const dogCount = entry.dogIds?.length ?? 0;
+  const details = [
+    formatDay(entry.doneOn),
+    dogCount > 1 && t('dogs.dogCount', { count: dogCount }),
+    cost !== null && formatMoney(cost),
+    batch && t('care.log.batch', { batch }),
+    restingUntil && t('care.log.rest', { day: formatDay(restingUntil) }),
+  ];
+  return (
+    <ListRow
+      leading={<IconDisc icon={CARE_ICONS[entry.type]} tone="neutral" />}
+      title={getTitle(entry)}
+      subtitle={details.filter(Boolean).join('\u00a0· ')}
+      onPress={editEntry}
+    >
+      {notes ? (
+        <Text variant="caption" color="onSurface" numberOfLines={3}>
+          {notes}
+        </Text>
+      ) : null}
+    </ListRow>
+  );
+});
+
+/** The log of a dog, or of the kennel without `dogId`. */
+export function CareLog({ dogId, header }: { dogId?: string; header?: ReactNode }): ReactNode {
+  const { t } = useTranslation();
+  const logKind = dogId ? 'dog' : 'kennel';
+  return (
+    <PagedList
+      query={useCareLogQuery(dogId)}
+      getKey={({ id }) => id}
+      renderItem={(entry) => <EntryRow entry={entry} />}
+      header={header}
+      empty={
+        <EmptyState
+          icon={dogId ? mdiMedicalBag : mdiHomeOutline}
+          title={t(`care.empty.${logKind}.title`)}
+          message={t(`care.empty.${logKind}.message`)}
+        />
+      }
+    />
+  );
+}

@@ -1,0 +1,52 @@
+import { mdiBellCheckOutline, mdiClockOutline } from '@mdi/js';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useDevice } from '@/device/device-context.ts';
+import { useMe, useUpdateMeMutation } from '@/lib/use-me.ts';
+import { Header } from '@/ui/header.tsx';
+import { RowGroup } from '@/ui/row-group.tsx';
+import { Screen } from '@/ui/screen.tsx';
+import { ScrollBody } from '@/ui/scroll-body.tsx';
+import { SettingsRow } from '@/ui/settings-row.tsx';
+import { SwitchRow } from '@/ui/switch-row.tsx';
+import { BrowserReminderBanner, PushOffBanner } from './push-banners.tsx';
+import { usePushPermission } from './use-push-permission.ts';
+
+export function NotificationSettingsScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { openSystemSettings } = useDevice();
+  const me = useMe();
+  const updateMutation = useUpdateMeMutation();
+  const { permission } = usePushPermission();
+  const pendingUpdate = updateMutation.isPending ? updateMutation.variables : undefined;
+
+  return (
+    <Screen header={<Header title={t('notifications.title')} />}>
+      <ScrollBody>
+        {permission && permission !== 'granted' && <PushOffBanner />}
+        <BrowserReminderBanner />
+        <RowGroup>
+          {permission === 'granted' && (
+            <SettingsRow
+              icon={mdiBellCheckOutline}
+              title={t('notifications.settings.on')}
+              subtitle={t('notifications.settings.onHint')}
+              onPress={openSystemSettings ?? undefined}
+            />
+          )}
+          <SettingsRow
+            icon={mdiClockOutline}
+            title={t('notifications.settings.reminders')}
+            subtitle={t('notifications.settings.remindersHint', { timeZone: me.timeZone })}
+          />
+          <SwitchRow
+            label={t('notifications.settings.social')}
+            hint={t('notifications.settings.socialHint')}
+            value={pendingUpdate?.allowsSocialPush ?? me.allowsSocialPush}
+            onChange={(allowsSocialPush) => updateMutation.mutate({ allowsSocialPush })}
+          />
+        </RowGroup>
+      </ScrollBody>
+    </Screen>
+  );
+}

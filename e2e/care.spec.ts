@@ -1,0 +1,54 @@
+import { addMonths, getToday } from '@kennel/domain/calendar';
+import { announceRemindersJob } from '../server/src/features/notifications/announce-reminders.ts';
+import { createCareEntry, listReminders } from '../server/test/support/care.ts';
+import { createDog } from '../server/test/support/dogs.ts';
+import { signIn, startInputCounter } from './support/actions.ts';
+import { expect, test } from './support/fixtures.ts';
+
+// It is about noon in this zone: past the morning run, and far from a change of day.
+const hoursBehindUtc = new Date().getUTCHours() - 12;
+const timeZone = `Etc/GMT${hoursBehindUtc < 0 ? '' : '+'}${hoursBehindUtc}`;
+const today = getToday(new Date(), timeZone);
+
+test.use({ timezoneId: timeZone });
+
+test('worming 70 hounds takes at most 8 taps', async ({ page, createUser }) => {
+  const user = await createUser({ timeZone });
+  await Promise.all(Array.from({ length: 70 }, () => createDog(user)));
+  await signIn(page, user);
+  const counter = await startInputCounter(page);
+
+  await page.getByRole('tab', { name: 'Care' }).click();
+  await page.getByRole('button', { name: 'Log care' }).click();
+  await page.getByRole('checkbox', { name: /^All/ }).click();
+  await page.getByRole('radio', { name: '+3 months' }).click();
+  await page.getByRole('button', { name: 'Save' }).click();
+
+  await expect(page.getByRole('button', { name: /Dewormer All 70 dogs/ })).toBeVisible();
+  expect(await counter.getCounts()).toEqual({ tapCount: 5, keyboardInputCount: 0 });
+});
+
+test('a reminder leads from the inbox to Care, where two taps log it again', async ({
+  page,
+  createUser,
+  server,
+}) => {
+  const user = await createUser({ timeZone });
+  const doneOn = addMonths(today, -2);
+  const { id } = await createCareEntry(user, {
+    type: 'food',
+    doneOn,
+    nextOn: addMonths(doneOn, 1),
+  });
+  await user.ok.put(`/care/${id}/reminder`, { dueOn: today });
+  await announceRemindersJob.run(server.services, {});
+  await signIn(page, user);
+  await page.getByRole('button', { name: 'Notifications, 1 unread' }).click();
+  await page.getByRole('button', { name: /Food: kennel/ }).click();
+
+  await page.getByRole('button', { name: 'Done: Food' }).click();
+  await page.getByRole('button', { name: 'Save' }).click();
+
+  await expect(page.getByRole('heading', { name: 'Later' })).toBeVisible();
+  expect(await listReminders(user)).toMatchObject([{ doneOn: today, nextOn: addMonths(today, 1) }]);
+});
