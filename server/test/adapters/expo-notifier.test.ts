@@ -48,7 +48,10 @@ const getAcceptedTokens = () => expo.acceptedMessages.map(({ to }) => to);
 const listDevices = () => api.db.selectFrom('devices').selectAll().execute();
 
 async function addDevices(pushTokens: string[]) {
-  const device = await api.db.selectFrom('devices').selectAll().executeTakeFirstOrThrow();
+  const device = await api.db
+    .selectFrom('devices')
+    .select(['sessionId', 'userId'])
+    .executeTakeFirstOrThrow();
   const devices = pushTokens.map((token) => ({ ...device, pushToken: token }));
   await api.db.insertInto('devices').values(devices).execute();
 }

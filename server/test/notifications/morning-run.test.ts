@@ -267,6 +267,16 @@ describe('devices', () => {
     expect(await getReachedTokens(owner)).toEqual([newToken]);
   });
 
+  test('opening the app between 07:55 and 08:00 keeps the queued push', async () => {
+    await createCareEntry(owner, { nextOn: TOMORROW });
+    await runReminderJob(api, TOMORROW_AT_0755);
+    await registerDevice(owner, pushToken);
+
+    await runReminderJob(api, TOMORROW_AT_0800);
+
+    expect(getPushes()).toHaveLength(1);
+  });
+
   test('each phone of a user gets the push', async () => {
     const { email, password } = owner;
     const { accessToken } = await api.anonymous.ok.post('/auth/sign-in', { email, password });

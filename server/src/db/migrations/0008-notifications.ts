@@ -1,6 +1,7 @@
 export const notificationsMigration = `
 create table devices (
-  push_token text primary key,
+  id uuid primary key default gen_random_uuid(),
+  push_token text not null unique,
   session_id uuid not null references sessions on delete cascade,
   user_id uuid not null references users on delete cascade
 );

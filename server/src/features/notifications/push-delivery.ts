@@ -22,17 +22,17 @@ interface Batch<Item> {
 type DeliveryResult = Delivery & PushOutcome;
 
 function pairOutcomes(deliveries: Delivery[], outcomes: PushOutcome[]): DeliveryResult[] {
-  return deliveries.flatMap(({ notificationId, pushToken }, index) => {
+  return deliveries.flatMap(({ notificationId, deviceId }, index) => {
     const outcome = outcomes[index];
-    return outcome ? [{ notificationId, pushToken, ...outcome }] : [];
+    return outcome ? [{ notificationId, deviceId, ...outcome }] : [];
   });
 }
 
 /** A reminder that lost its last device goes by mail. */
 async function dropDeadTokens({ db, clock }: Services, deliveries: Delivery[]): Promise<void> {
   if (deliveries.length === 0) return;
-  const pushTokens = deliveries.map((delivery) => delivery.pushToken);
-  await db.deleteFrom('devices').where('pushToken', 'in', pushTokens).execute();
+  const deviceIds = deliveries.map((delivery) => delivery.deviceId);
+  await db.deleteFrom('devices').where('id', 'in', deviceIds).execute();
   await queueMails(db, getNotificationIds(deliveries), clock.now());
 }
 
@@ -103,7 +103,7 @@ export async function queuePushes(
   const deliveries = await db
     .selectFrom('notifications')
     .innerJoin('devices', 'devices.userId', 'notifications.userId')
-    .select(['notifications.id as notificationId', 'devices.pushToken'])
+    .select(['notifications.id as notificationId', 'devices.id as deviceId'])
     .where('notifications.id', 'in', notificationIds)
     .execute();
   const batches = chunk(deliveries, PUSHES_PER_JOB).map((batch) => ({
