@@ -1,0 +1,229 @@
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { DogEditor } from '@/features/dogs/dog-editor.tsx';
+import { DogScreen } from '@/features/dogs/dog-screen.tsx';
+import { EditDogScreen } from '@/features/dogs/edit-dog-screen.tsx';
+import { GroupScreen } from '@/features/dogs/group-screen.tsx';
+import { GroupsScreen } from '@/features/dogs/groups-screen.tsx';
+import { PackScreen } from '@/features/dogs/pack-screen.tsx';
+import { createErrorResponse, type CannedAnswers } from '../support/canned-api.ts';
+import { createDogView } from '../support/dog-views.ts';
+import { renderScreen } from '../support/render-screen.tsx';
+
+const tambour = createDogView({ birthDate: '2022-04-03', chip: '250269801234567' });
+const ulysse = createDogView({
+  name: 'Ulysse',
+  status: 'resting',
+  restingUntil: '2027-01-20',
+  isAvailable: false,
+});
+const venus = createDogView({ name: 'Vénus', status: 'rehomed', isAvailable: false });
+const sultan = createDogView({ name: 'Sultan', isOwn: false, ownerName: 'Rallye du Tanargue' });
+const ratings = {
+  season: 2026,
+  speed: 1,
+  closeWork: 3,
+  bay: 5,
+  trailing: 4,
+  starter: 3,
+  stamina: null,
+};
+
+const toPage = (items: object[]) => ({ items, next: null });
+const packApi = {
+  'GET /dogs': toPage([tambour, ulysse, venus, sultan]),
+  'GET /dog-groups': toPage([]),
+};
+
+async function press(role: string, name: string | RegExp) {
+  fireEvent.press(await screen.findByRole(role, { name }));
+}
+
+function renderProfile(dog: { id: string }, tab: string, api: CannedAnswers = {}) {
+  return renderScreen(<DogScreen />, {
+    params: { id: dog.id, tab },
+    api: { ...packApi, 'GET /dogs/:id': dog, 'GET /dogs/:id/aptitudes': toPage([ratings]), ...api },
+  });
+}
+
+describe('Pack', () => {
+  test('counts neither shared dogs nor those that are gone', async () => {
+    await renderScreen(<PackScreen />, { api: packApi });
+    expect(await screen.findByText('2 dogs · 1 ready to hunt')).toBeOnTheScreen();
+  });
+
+  test.each([
+    ['Team', /Rallye du Tanargue/],
+    ['Resting', /Resting until 20 Jan/],
+    ['Retired', /Rehomed/],
+  ])('the %s chip lists only its dogs', async (chip, expectedText) => {
+    await renderScreen(<PackScreen />, { api: packApi });
+    await press('radio', chip);
+    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+    expect(screen.queryByText(/Tambour/)).toBeNull();
+  });
+
+  test('a search ignores accents and the selected chip', async () => {
+    await renderScreen(<PackScreen />, { api: packApi });
+    fireEvent.changeText(await screen.findByLabelText('Search by name'), 'VENUS');
+    expect(await screen.findByText(/Vénus/)).toBeOnTheScreen();
+  });
+});
+
+describe('dog editor', () => {
+  test('saves a suggested breed and opens the profile', async () => {
+    const { api, getPath } = await renderScreen(<DogEditor />, {
+      api: { ...packApi, 'PUT /dogs/:id': tambour },
+    });
+    fireEvent.changeText(await screen.findByLabelText('Name'), 'Sonate');
+    await press('radio', 'Female');
+    fireEvent.changeText(screen.getByLabelText('Breed'), 'arieg');
+    await press('button', 'Ariégeois');
+    await press('button', 'Save');
+
+    await waitFor(() => expect(getPath()).toMatch(/^\/dogs\//));
+    expect(api.getRequests('PUT /dogs/:id')[0].body).toMatchObject({
+      name: 'Sonate',
+      sex: 'f',
+      breed: 'Ariégeois',
+      chip: null,
+    });
+  });
+
+  test('gives the initial of the birth year', async () => {
+    await renderScreen(<EditDogScreen />, {
+      params: { id: tambour.id },
+      api: { ...packApi, 'GET /dogs/:id': tambour },
+    });
+    expect(await screen.findByText(/born in 2022 take the initial T/)).toBeOnTheScreen();
+  });
+});
+
+describe('dog profile', () => {
+  test('rests a dog for two weeks', async () => {
+    await renderProfile(tambour, 'details', {
+      'PUT /dogs/:id': ({ body }) => ({ ...tambour, ...(body as object) }),
+    });
+    await press('button', 'Change the status');
+    await press('radio', 'Resting');
+    await press('radio', '2 weeks');
+    await press('button', 'Save');
+    expect(await screen.findByText('Resting until 22 Jan')).toBeOnTheScreen();
+  });
+
+  test('deletes a dog only after confirmation', async () => {
+    const { api } = await renderProfile(tambour, 'details', { 'DELETE /dogs/:id': null });
+    await press('button', 'More actions');
+    await press('button', 'Delete this dog');
+    await screen.findByText('Delete Tambour?');
+    expect(api.getRequests('DELETE /dogs/:id')).toHaveLength(0);
+
+    await press('button', 'Delete');
+    await waitFor(() => expect(api.getRequests('DELETE /dogs/:id')).toHaveLength(1));
+  });
+
+  test('offers no edit of the dog of a teammate', async () => {
+    await renderProfile(sultan, 'aptitudes');
+    await screen.findByRole('img', { name: /Speed 1/ });
+    expect(screen.queryByRole('button', { name: /Edit|Increase/ })).toBeNull();
+  });
+});
+
+describe('aptitudes', () => {
+  const RATING_ROUTE = 'PUT /dogs/:id/aptitudes/:season';
+  const getSpeed = () => within(screen.getByLabelText('Speed')).getByText(/\d/);
+
+  test('the chart describes both seasons in words', async () => {
+    await renderProfile(tambour, 'aptitudes', {
+      'GET /dogs/:id/aptitudes': toPage([ratings, { ...ratings, season: 2025, speed: 0 }]),
+    });
+    expect(
+      await screen.findByRole('img', {
+        name: /2026–27: Speed 1.*Stamina not rated. 2025–26: Speed 0/,
+      }),
+    ).toBeOnTheScreen();
+  });
+
+  test('quick taps show at once and are sent in order', async () => {
+    const responders: (() => void)[] = [];
+    const { api } = await renderProfile(tambour, 'aptitudes', {
+      [RATING_ROUTE]: ({ body }) =>
+        new Promise((resolve) =>
+          responders.push(() => resolve(toPage([{ ...ratings, ...(body as object) }]))),
+        ),
+    });
+    for (let tapCount = 0; tapCount < 3; tapCount++) await press('button', 'Increase Speed');
+
+    for (let requestCount = 1; requestCount <= 3; requestCount++) {
+      await waitFor(() => expect(responders).toHaveLength(requestCount));
+      expect(getSpeed()).toHaveTextContent('4');
+      await act(async () => responders[requestCount - 1]());
+    }
+    expect(api.getRequests(RATING_ROUTE).map(({ body }) => body)).toEqual([
+      { speed: 2 },
+      { speed: 3 },
+      { speed: 4 },
+    ]);
+  });
+
+  test('a rating that was not saved returns to the saved value', async () => {
+    const { device } = await renderProfile(tambour, 'aptitudes', {
+      [RATING_ROUTE]: () => createErrorResponse(503, 'service_unavailable'),
+    });
+    await press('button', 'Increase Speed');
+    await waitFor(() => expect(device.showToast).toHaveBeenCalledWith(expect.any(String), 'error'));
+    await waitFor(() => expect(getSpeed()).toHaveTextContent('1'));
+  });
+
+  test('a past season can be rated', async () => {
+    const { api } = await renderProfile(tambour, 'aptitudes', { [RATING_ROUTE]: toPage([]) });
+    await press('radio', '2024–25');
+    await press('button', 'Increase Stamina');
+    await waitFor(() =>
+      expect(api.getRequests(RATING_ROUTE)).toMatchObject([
+        { params: { season: '2024' }, body: { stamina: 1 } },
+      ]),
+    );
+  });
+});
+
+describe('groups', () => {
+  async function saveGroup(api: Awaited<ReturnType<typeof renderScreen>>['api']) {
+    fireEvent.changeText(await screen.findByLabelText('Name'), 'Boar pack');
+    await press('button', 'Save');
+    await waitFor(() => expect(api.getRequests('PUT /dog-groups/:id')).toHaveLength(1));
+    return api.getRequests('PUT /dog-groups/:id')[0].body;
+  }
+  const group = { id: 'group', name: 'Boar pack', dogIds: [tambour.id, venus.id] };
+  const groupApi = { ...packApi, 'PUT /dog-groups/:id': group };
+
+  test('a group does not count a dog that is gone', async () => {
+    await renderScreen(<GroupsScreen />, {
+      api: { ...packApi, 'GET /dog-groups': toPage([group]) },
+    });
+    expect(await screen.findByText('1 dog')).toBeOnTheScreen();
+  });
+
+  test('"all" ticks the own dogs that are not gone', async () => {
+    const { api } = await renderScreen(<GroupScreen />, { api: groupApi });
+    await press('checkbox', 'All 2 dogs');
+    expect(await saveGroup(api)).toMatchObject({ dogIds: [tambour.id, ulysse.id] });
+  });
+
+  test('the picker finds a dog beyond the first page', async () => {
+    const hounds = Array.from({ length: 70 }, (_, index) =>
+      createDogView({ name: `Hound ${index}` }),
+    );
+    const { api } = await renderScreen(<GroupScreen />, {
+      api: {
+        ...groupApi,
+        'GET /dogs': ({ query }) =>
+          query.cursor ? toPage(hounds.slice(50)) : { items: hounds.slice(0, 50), next: 'second' },
+      },
+    });
+    await press('button', 'Choose dogs');
+    fireEvent.changeText(await screen.findByLabelText('Search by name'), '69');
+    await press('checkbox', 'Hound 69');
+    await press('button', 'Done');
+    expect(await saveGroup(api)).toMatchObject({ dogIds: [hounds[69].id] });
+  });
+});

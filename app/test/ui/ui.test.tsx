@@ -1,0 +1,131 @@
+import { createTextSchema, daySchema } from '@kennel/domain/fields';
+import { act, fireEvent, renderHook, screen, waitFor } from '@testing-library/react-native';
+import { type } from 'arktype';
+import { i18n } from '@/i18n/i18n.ts';
+import { useFormat, type Format } from '@/i18n/use-format.ts';
+import { ApiError, createOfflineError } from '@/lib/api-error.ts';
+import { DateField } from '@/ui/form/date-field.tsx';
+import { DecimalField } from '@/ui/form/decimal-field.tsx';
+import { FormScreen } from '@/ui/form/form-screen.tsx';
+import { TextField } from '@/ui/form/text-field.tsx';
+import { useSchemaForm } from '@/ui/form/use-schema-form.ts';
+import { QueryView } from '@/ui/query-view.tsx';
+import { Text } from '@/ui/text.tsx';
+import { renderScreen } from '../support/render-screen.tsx';
+
+const schema = type({
+  name: createTextSchema(20),
+  'weight?': 'number > 0 | null',
+  'day?': daySchema,
+});
+
+function ExampleForm({ onSubmit }: { onSubmit: (values: object) => Promise<void> }) {
+  const form = useSchemaForm(schema, { name: '' });
+  return (
+    <FormScreen title="Example" form={form} onSubmit={onSubmit}>
+      <TextField control={form.control} name="name" label="Name" />
+      <DecimalField control={form.control} name="weight" label="Weight" />
+      <DateField control={form.control} name="day" label="Day" />
+    </FormScreen>
+  );
+}
+
+async function renderFilledForm(onSubmit = jest.fn()) {
+  const { getPath } = await renderScreen(<ExampleForm onSubmit={onSubmit} />);
+  fireEvent.changeText(await screen.findByLabelText('Name'), 'Tambour');
+  return { getPath, onSubmit };
+}
+
+async function pressButton(name: string) {
+  fireEvent.press(await screen.findByRole('button', { name }));
+}
+
+describe('form', () => {
+  test('is not submitted while a field is invalid', async () => {
+    const { onSubmit } = await renderFilledForm();
+    fireEvent.changeText(screen.getByLabelText('Weight'), 'heavy');
+    await pressButton('Save');
+    expect(await screen.findByText('Enter a number, such as 12.')).toBeOnTheScreen();
+    expect(onSubmit).not.toHaveBeenCalled();
+  });
+
+  test('reads 12,5 as 12.5', async () => {
+    const { onSubmit } = await renderFilledForm();
+    fireEvent.changeText(screen.getByLabelText('Weight'), '12,5');
+    await pressButton('Save');
+    await waitFor(() => expect(onSubmit).toHaveBeenCalledWith({ name: 'Tambour', weight: 12.5 }));
+  });
+
+  test('offers yesterday as a chip', async () => {
+    const { onSubmit } = await renderFilledForm();
+    fireEvent.press(screen.getByRole('radio', { name: 'Yesterday' }));
+    await pressButton('Save');
+    await waitFor(() =>
+      expect(onSubmit).toHaveBeenCalledWith({ name: 'Tambour', day: '2027-01-07' }),
+    );
+  });
+
+  test('shows a field error of the server with its limit', async () => {
+    const fields = { name: { code: 'too_long' as const, limit: 5 } };
+    await renderFilledForm(
+      jest
+        .fn()
+        .mockRejectedValue(new ApiError(400, { code: 'validation_failed', message: '', fields })),
+    );
+    await pressButton('Save');
+    expect(await screen.findByText('Use at most 5 characters.')).toBeOnTheScreen();
+  });
+
+  test('can be submitted again after a failure', async () => {
+    const { getPath } = await renderFilledForm(
+      jest.fn().mockRejectedValueOnce(createOfflineError()),
+    );
+    await pressButton('Save');
+    await screen.findByText(/needs a connection/);
+    await pressButton('Save');
+    await waitFor(() => expect(getPath()).toBe('/'));
+  });
+
+  test('keeps typed text when the user declines to discard it', async () => {
+    await renderFilledForm();
+    await pressButton('Close');
+    await pressButton('Keep editing');
+    expect(await screen.findByDisplayValue('Tambour')).toBeOnTheScreen();
+  });
+
+  test('closes when the user agrees to discard typed text', async () => {
+    const { getPath } = await renderFilledForm();
+    await pressButton('Close');
+    await pressButton('Discard');
+    await waitFor(() => expect(getPath()).toBe('/'));
+  });
+});
+
+test.each([
+  ['Not available', undefined, new ApiError(404, { code: 'not_found', message: '' })],
+  ['No connection', undefined, createOfflineError()],
+  ['Could not load', undefined, new Error('unexpected')],
+  ['Cached data', 'Cached data', createOfflineError()],
+])('a failed query shows "%s"', async (expectedText, data, error) => {
+  const query = { data, error, isFetching: false, refetch: jest.fn() };
+  await renderScreen(<QueryView query={query}>{(text) => <Text>{text}</Text>}</QueryView>);
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+});
+
+test.each<[string, string, (format: Format) => string]>([
+  ['en', '3 April 2021', (format) => format.formatDay('2021-04-03')],
+  ['fr', '1er mars', (format) => format.formatDay('2027-03-01')],
+  ['fr', '21 mars', (format) => format.formatDay('2027-03-21')],
+  ['en', '11 – 15 March', (format) => format.formatDayRange('2027-03-11', '2027-03-15')],
+  ['en', '29 May – 8 June', (format) => format.formatDayRange('2027-05-29', '2027-06-08')],
+  ['en', '4 h 05', (format) => format.formatDuration(245)],
+  ['en', '23 months', (format) => format.formatAge('2025-01-09', '2027-01-08')],
+  ['fr', '2 ans', (format) => format.formatAge('2025-01-08', '2027-01-08')],
+  ['fr', '4,0', (format) => format.formatNumber(4, 1)],
+  ['en', '6.25%', (format) => format.formatPercent(0.0625)],
+  ['en', '1999–00', (format) => format.formatSeason(1999)],
+])('language %s writes "%s"', async (language, expectedText, formatValue) => {
+  jest.useFakeTimers({ now: new Date('2027-01-08T12:00:00Z') });
+  await act(() => i18n.changeLanguage(language));
+  expect(formatValue(renderHook(useFormat).result.current)).toBe(expectedText);
+});

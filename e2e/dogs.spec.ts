@@ -1,0 +1,49 @@
+import { createDog } from '../server/test/support/dogs.ts';
+import { signIn } from './support/actions.ts';
+import { expect, test } from './support/fixtures.ts';
+
+test('acceptance 1: a new dog appears in Pack, and its chip on its profile', async ({
+  page,
+  user,
+}) => {
+  await signIn(page, user);
+  await expect(page.getByText('Add your first dog')).toBeVisible();
+
+  await page.getByRole('button', { name: 'Add a dog' }).click();
+  await page.getByRole('textbox', { name: 'Name' }).fill('Tambour');
+  await page.getByRole('radio', { name: 'Male', exact: true }).click();
+  await page.getByRole('textbox', { name: 'Chip' }).fill('250269801234567');
+  await page.getByRole('button', { name: 'Save' }).click();
+  await expect(page.getByText('250 269 801 234 567')).toBeVisible();
+
+  await page.getByRole('button', { name: 'Back' }).click();
+  await expect(page.getByRole('button', { name: /Tambour/ })).toBeVisible();
+});
+
+test('a birth date typed in Martinique is saved and shown as that day', async ({
+  createUser,
+  openPageAs,
+}) => {
+  const user = await createUser({ timeZone: 'America/Martinique' });
+  const dog = await createDog(user);
+  const page = await openPageAs(user, `/dogs/${dog.id}`, { timezoneId: 'America/Martinique' });
+
+  await page.getByRole('button', { name: 'Edit', exact: true }).click();
+  await page.getByRole('button', { name: 'Birth date' }).click();
+  await page.getByRole('textbox', { name: 'Type the date' }).pressSequentially('03042021');
+  await page.getByRole('button', { name: 'Save' }).click();
+
+  await expect(page.getByRole('tab', { name: 'Details' })).toBeVisible();
+  await expect(page.getByText('3 April 2021')).toBeVisible();
+  expect((await user.ok.get(`/dogs/${dog.id}`)).birthDate).toBe('2021-04-03');
+});
+
+test('a sheet takes the keyboard focus, and Escape gives it back', async ({ page, user }) => {
+  await signIn(page, user, `/dogs/${(await createDog(user)).id}`);
+  const menuButton = page.getByRole('button', { name: 'More actions' });
+
+  await menuButton.press('Enter');
+  await expect(page.getByRole('dialog')).toBeFocused();
+  await page.keyboard.press('Escape');
+  await expect(menuButton).toBeFocused();
+});
