@@ -12,6 +12,8 @@ interface Props {
   onChangeText: (text: string) => void;
   defaultValue?: string;
   autoFocus?: boolean;
+  /** `words` where the text can become the name of a new record. */
+  autoCapitalize?: 'none' | 'words';
 }
 
 /** Holds its own text: a value passed through a sheet's portal lags a render and moves the caret. */
@@ -20,6 +22,7 @@ export function SearchField({
   onChangeText,
   defaultValue = '',
   autoFocus,
+  autoCapitalize = 'none',
 }: Props): ReactNode {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
@@ -40,7 +43,7 @@ export function SearchField({
         value={text}
         onChangeText={changeText}
         autoFocus={autoFocus}
-        autoCapitalize="none"
+        autoCapitalize={autoCapitalize}
         autoCorrect={false}
         enterKeyHint="search"
         style={[styles.input, { color: colors.onSurface, backgroundColor: colors.surfaceVariant }]}

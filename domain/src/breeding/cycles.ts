@@ -1,5 +1,5 @@
 import { countDaysBetween, type Day } from '../calendar.ts';
-import { type BreedingEvent, EVENT_KINDS, MAX_DAYS_TO_WHELPING } from './events.ts';
+import { type BreedingEvent, EVENT_KINDS, type EventKind, MAX_DAYS_TO_WHELPING } from './events.ts';
 import { getHeatStarts } from './heats.ts';
 import { computePeriods, type Period } from './periods.ts';
 
@@ -48,4 +48,11 @@ export function findAwaitedPeriod({ events, periods }: Cycle, today: Day): Perio
     openPeriods.find(({ kind }) => kind === 'mating') ??
     periods.find(({ kind }) => kind === 'next_heat')
   );
+}
+
+/** Returns the kind of event that the owner is most likely to record next. */
+export function suggestEventKind(cycle: Cycle, today: Day): EventKind {
+  const alert = findAwaitedPeriod(cycle, today)?.alert;
+  if (alert?.kind === 'whelping' && today < alert.date) return 'mating';
+  return alert?.kind ?? 'heat';
 }

@@ -19,15 +19,13 @@ export const breedingEventInputSchema = type({
   '+': 'delete',
   kind: type.enumerated(...EVENT_KINDS),
   date: daySchema,
-  /** One of the owner's dogs or ancestors. A new whelping defaults to the sire of its matings. */
+  /** An own dog or an ancestor. A heat ignores it; a new whelping defaults to that of its matings. */
   'sireId?': uuidSchema.or('null'),
-  /** Dogs to add to the litter of a whelping. One that is already in it is left unchanged. */
+  /** Dogs to add to a whelping's litter, unless they are in it. Other kinds ignore them. */
   'puppies?': puppySchema.array().atMostLength(LIMITS.puppiesPerLitter),
-}).narrow(({ kind, sireId, puppies = [] }, context) => {
-  if (kind === 'heat' && sireId) return rejectWith(context, 'invalid', ['sireId']);
+}).narrow(({ puppies = [] }, context) => {
   const hasDistinctIds = new Set(puppies.map(({ id }) => id)).size === puppies.length;
-  const isLitterValid = kind === 'whelping' ? hasDistinctIds : puppies.length === 0;
-  return isLitterValid || rejectWith(context, 'invalid', ['puppies']);
+  return hasDistinctIds || rejectWith(context, 'invalid', ['puppies']);
 });
 export type BreedingEventInput = typeof breedingEventInputSchema.infer;
 

@@ -46,6 +46,22 @@ const NEIGHBOUR_PACKS: SampleDog[][] = [
 
 const RATED_SEASON_COUNT = 3;
 
+export function createStudbookNumber(): string {
+  return `${randomInt(10_000, 40_000)}/${randomInt(1_000, 6_000)}`;
+}
+
+/** Prefers the newest dog of that name, since the account may already have a namesake. */
+export async function findSampleDogId({ db, viewerId }: Caller, name: string): Promise<string> {
+  const { id } = await db
+    .selectFrom('dogs')
+    .select('id')
+    .where('ownerId', '=', viewerId)
+    .where('name', '=', name)
+    .orderBy('createdAt', 'desc')
+    .executeTakeFirstOrThrow();
+  return id;
+}
+
 async function addDog(
   owner: Caller,
   today: Day,
@@ -58,7 +74,7 @@ async function addDog(
     sex,
     breed,
     birthDate: addMonths(today, -ageInMonths),
-    studbookNo: `${randomInt(10_000, 40_000)}/${randomInt(1_000, 6_000)}`,
+    studbookNo: createStudbookNumber(),
     // 999 is the ISO 11784 code of test transponders, so this is no real dog's chip.
     chip: `999${randomInt(1e11, 1e12)}`,
     ...fields,

@@ -1,9 +1,12 @@
 import { runInTransaction } from '../../src/db/database.ts';
 import { createDevServer } from '../dev-server.ts';
+import { addSampleBreeding } from './breeding.ts';
 import { addSampleCare } from './care.ts';
 import { createSampleContext } from './context.ts';
 import { addSampleDogs } from './dogs.ts';
+import { addSamplePedigrees } from './pedigree.ts';
 import { addSamplePlaces } from './places.ts';
+import { addSampleResults } from './results.ts';
 
 function exitWithError(message: string): never {
   console.error(message);
@@ -22,6 +25,9 @@ await runInTransaction(services, async (transaction) => {
   const context = await createSampleContext(transaction, user);
   await addSamplePlaces(context);
   await addSampleDogs(context);
+  await addSamplePedigrees(context);
+  await addSampleResults(context);
+  await addSampleBreeding(context);
   await addSampleCare(context);
 });
 await db.destroy();

@@ -1,12 +1,5 @@
 import type { DogView, OwnDogView } from '@kennel/domain/dogs/views';
-import {
-  mdiBugle,
-  mdiHomeHeart,
-  mdiHomeExportOutline,
-  mdiLockOutline,
-  mdiPaw,
-  mdiSleep,
-} from '@mdi/js';
+import { mdiBugle, mdiHomeHeart, mdiHomeExportOutline, mdiPaw, mdiSleep } from '@mdi/js';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DogSharing } from '@/features/teams/dog-sharing.tsx';
@@ -14,13 +7,11 @@ import { useFormat } from '@/i18n/use-format.ts';
 import { Button } from '@/ui/button.tsx';
 import { DetailRow } from '@/ui/detail-row.tsx';
 import { IconDisc } from '@/ui/icon-disc.tsx';
-import { Icon } from '@/ui/icon.tsx';
-import { Column, Row } from '@/ui/layout.tsx';
 import { ListRow } from '@/ui/list-row.tsx';
+import { PrivateNote } from '@/ui/private-note.tsx';
 import { RowGroup } from '@/ui/row-group.tsx';
 import { ScrollBody } from '@/ui/scroll-body.tsx';
 import { SectionTitle } from '@/ui/section-title.tsx';
-import { Text } from '@/ui/text.tsx';
 import { useStatusLabel } from './dog-labels.ts';
 import { useDogGroupsQuery } from './queries.ts';
 import { StatusSheet } from './status-sheet.tsx';
@@ -73,14 +64,7 @@ export function DetailsTab({ dog }: { dog: DogView }): ReactNode {
         )}
         {dog.isOwn && <DetailRow label={t('dogs.fields.tattoo')} value={dog.tattoo} />}
       </RowGroup>
-      {dog.isOwn && (
-        <Row>
-          <Icon path={mdiLockOutline} size={16} color="onSurfaceVariant" />
-          <Column fill>
-            <Text variant="caption">{t('dogs.profile.privateNote')}</Text>
-          </Column>
-        </Row>
-      )}
+      {dog.isOwn && <PrivateNote message={t('dogs.profile.privateNote')} />}
       {dog.isOwn && <DogSharing dog={dog} />}
     </ScrollBody>
   );

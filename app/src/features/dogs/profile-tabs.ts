@@ -1,6 +1,9 @@
 import type { DogView } from '@kennel/domain/dogs/views';
 import type { ComponentType } from 'react';
 import { DogCareTab } from '@/features/care/dog-care-tab.tsx';
+import { BreedingTab } from '@/features/breeding/breeding-tab.tsx';
+import { PedigreeTab } from '@/features/pedigree/pedigree-tab.tsx';
+import { ResultsTab } from '@/features/results/results-tab.tsx';
 import { AptitudesTab } from './aptitudes-tab.tsx';
 import { DetailsTab } from './details-tab.tsx';
 
@@ -15,5 +18,8 @@ interface ProfileTab {
 export const PROFILE_TABS: [ProfileTab, ...ProfileTab[]] = [
   { name: 'details', Content: DetailsTab },
   { name: 'aptitudes', Content: AptitudesTab },
+  { name: 'pedigree', Content: PedigreeTab },
+  { name: 'results', Content: ResultsTab, isShown: (dog) => dog.isOwn },
   { name: 'care', Content: DogCareTab, isShown: (dog) => dog.isOwn },
+  { name: 'breeding', Content: BreedingTab, isShown: (dog) => dog.isOwn && dog.sex === 'f' },
 ];

@@ -12,7 +12,7 @@ const GROUPS_KEY = ['dogs', 'groups'];
 // The database's collation may sort accented names last.
 const nameCollator = new Intl.Collator('fr', { numeric: true });
 
-function sortByName<Item extends { name: string }>(items: Item[]): Item[] {
+export function sortByName<Item extends { name: string }>(items: Item[]): Item[] {
   return [...items].sort((first, second) => nameCollator.compare(first.name, second.name));
 }
 

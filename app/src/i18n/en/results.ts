@@ -1,1 +1,29 @@
-export const results = {};
+export const results = {
+  add: 'Add a result',
+  newTitle: 'New result',
+  editTitle: 'Edit the result',
+  deleteTitle: 'Delete this result?',
+  privateNote: 'Results are always private: only you see them.',
+  emptyTitle: 'No result yet',
+  emptyMessage: 'Keep the points, placings and judges’ notes of each trial and competition.',
+  kinds: {
+    hunt_trial: 'Hunting trial',
+    conformation: 'Conformation trial',
+    competition: 'Competition',
+  },
+  fields: {
+    kind: 'Kind',
+    date: 'Date',
+    event: 'Event name',
+    points: 'Points',
+    placing: 'Placing',
+    grade: 'Grade',
+    judgeNotes: 'Judge’s notes',
+  },
+  points_one: '{{count, number}} point',
+  points_other: '{{count, number}} points',
+  placing_ordinal_one: '{{count}}st place',
+  placing_ordinal_two: '{{count}}nd place',
+  placing_ordinal_few: '{{count}}rd place',
+  placing_ordinal_other: '{{count}}th place',
+};

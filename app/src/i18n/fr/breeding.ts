@@ -1,3 +1,91 @@
 import type { breeding as english } from '../en/breeding.ts';
 
-export const breeding: typeof english = {};
+export const breeding: typeof english = {
+  record: 'Noter',
+  privateNote: 'Privé : personne d’autre ne le voit',
+  emptyTitle: 'Notez ses dernières chaleurs',
+  emptyMessage:
+    'Vous aurez sa période favorable, sa mise bas et ses prochaines chaleurs. Personne d’autre ne les voit.',
+  goneNote: 'Elle a quitté la meute : plus aucune alerte n’est envoyée.',
+  pastCycles: 'Cycles précédents',
+  cycleOf: 'Cycle du {{day}}',
+  todayMark: 'Auj.',
+  aboutDay: 'Vers le {{day}}',
+  bySire: 'par {{name}}',
+  dayOfPregnancy: 'Jour {{count}}',
+  litterInbreeding: 'consanguinité {{percent}}',
+  puppyNames_one: '{{count}} chiot : {{names}}',
+  puppyNames_other: '{{count}} chiots : {{names}}',
+  alerts: 'Alertes',
+  alertsHint: 'Période favorable, mise bas et prochaines chaleurs, à 8 h',
+  alertOn: 'Alerte le {{day}}',
+  mutedAlertOn: 'Alerte du {{day}} désactivée',
+  kinds: { heat: 'Chaleurs', mating: 'Saillie', whelping: 'Mise bas' },
+  bands: {
+    heat: 'Chaleurs',
+    mating: 'Période favorable',
+    whelping: 'Mise bas prévue',
+    next_heat: 'Prochaines chaleurs',
+  },
+  lastEvent: {
+    heat: 'Chaleurs le {{day}}',
+    mating: 'Saillie le {{day}}, aucune mise bas notée',
+    whelping: 'Mise bas le {{day}}',
+  },
+  headline: {
+    none: 'En attente des prochaines chaleurs',
+    whelpingIn: 'Mise bas dans {{min}} à {{max}} jours',
+    whelpingNow: 'Mise bas imminente',
+    favourableIn_one: 'Période favorable dès demain',
+    favourableIn_other: 'Période favorable dans {{count}} jours',
+    favourableUntil: 'Favorable jusqu’au {{day}}',
+    heatIn_one: 'Chaleurs imminentes',
+    heatIn_other: 'Chaleurs dans environ {{count}} jours',
+    heatDue: 'Chaleurs attendues depuis le {{day}}',
+  },
+  missedHeat: {
+    title: 'Des chaleurs oubliées ?',
+    message:
+      '{{dayCount}} jours séparent les chaleurs du {{from}} et du {{to}}, bien plus que d’habitude. Un oubli repousse la prochaine estimation.',
+    yes: 'Oui, les ajouter',
+    no: 'Non',
+  },
+  form: {
+    newTitle: 'Nouvel événement',
+    kind: 'Événement',
+    dates: {
+      heat: 'Premier jour des chaleurs',
+      mating: 'Date de la saillie',
+      whelping: 'Date de la mise bas',
+    },
+    sire: 'Étalon',
+    chooseSire: 'Choisir l’étalon',
+    deleteTitles: {
+      heat: 'Supprimer ces chaleurs ?',
+      mating: 'Supprimer cette saillie ?',
+      whelping: 'Supprimer cette mise bas ?',
+    },
+    deleteKeepsPuppies: 'Les chiots restent dans votre meute, avec leur pedigree.',
+  },
+  litter: {
+    title: 'Portée',
+    hint: 'Chaque chiot rejoint votre meute avec son pedigree, et pourra être renommé. {{year}} est l’année des {{initial}}.',
+    storedPuppies: 'Un changement de date ou d’étalon vaut aussi pour : {{names}}.',
+    add: { m: 'Ajouter un mâle', f: 'Ajouter une femelle' },
+    puppy: { m: 'Chiot {{number}} · mâle', f: 'Chiot {{number}} · femelle' },
+    remove: 'Retirer le chiot {{number}}',
+  },
+  plan: {
+    title: 'Prévoir une saillie',
+    summary: 'Voir d’abord la consanguinité de la portée',
+    introduction:
+      'Choisissez un de vos mâles ou un étalon extérieur. Plus les deux pedigrees sont complets, plus le taux est fiable.',
+    inbreeding: 'Consanguinité de la portée',
+    openPedigree: 'Compléter son pedigree',
+    comparison: 'Pour comparer',
+    firstCousins: 'Cousins germains',
+    halfSiblings: 'Demi-frère et demi-sœur',
+    fullSiblings: 'Frère et sœur',
+    record: 'Noter cette saillie',
+  },
+};

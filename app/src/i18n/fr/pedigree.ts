@@ -1,3 +1,65 @@
 import type { pedigree as english } from '../en/pedigree.ts';
 
-export const pedigree: typeof english = {};
+export const pedigree: typeof english = {
+  add: 'Ajouter un ancêtre',
+  unknown: 'non renseigné',
+  repeated: 'ancêtre répété',
+  emptyHint:
+    'Touchez la case de votre choix. Un chien ou un ancêtre déjà saisi apporte toutes ses origines.',
+  sharedEmptyTitle: 'Pas encore de pedigree',
+  sharedEmptyMessage: 'Il apparaîtra ici quand son propriétaire l’aura saisi.',
+  inbreeding: 'Consanguinité',
+  generationsKnown_one: '{{count}} génération connue',
+  generationsKnown_other: '{{count}} générations connues',
+  generationsComplete_zero: 'aucune complète',
+  generationsComplete_one: '{{count}}\u00a0complète',
+  generationsComplete_other: '{{count}}\u00a0complètes',
+  commonAncestors: 'Des deux côtés :',
+  slots: {
+    slot1: 'Père',
+    slot2: 'Mère',
+    slot3: 'Grand-père paternel',
+    slot4: 'Grand-mère paternelle',
+    slot5: 'Grand-père maternel',
+    slot6: 'Grand-mère maternelle',
+    slot7: 'Père du grand-père paternel',
+    slot8: 'Mère du grand-père paternel',
+    slot9: 'Père de la grand-mère paternelle',
+    slot10: 'Mère de la grand-mère paternelle',
+    slot11: 'Père du grand-père maternel',
+    slot12: 'Mère du grand-père maternel',
+    slot13: 'Père de la grand-mère maternelle',
+    slot14: 'Mère de la grand-mère maternelle',
+  },
+  actions: {
+    openDog: 'Ouvrir sa fiche',
+    openPedigree: 'Ouvrir son pedigree',
+    edit: 'Corriger le nom ou le n° LOF',
+    replace: 'Remplacer par un autre chien',
+    remove: 'Retirer de cette case',
+    removeTitle: 'Retirer {{name}} de cette case ?',
+    removeMessage: 'Ce chien et ses origines sont conservés : vous pourrez le choisir à nouveau.',
+  },
+  picker: {
+    search: 'Nom ou n° LOF',
+    newName: 'Nouveau nom',
+    addName: 'Ajouter « {{name}} »',
+    ownDog: 'Ma meute',
+    parentOf: { m: 'A produit {{name}}', f: 'A produit {{name}}' },
+    noneKnown: { m: 'Aucun mâle à proposer', f: 'Aucune femelle à proposer' },
+    noMatch: 'Pas encore saisi',
+    emptyMessage: 'Ajoutez son nom ci-dessous. Il sera ensuite proposé dans tous les pedigrees.',
+  },
+  others: {
+    title_one: 'Modifier aussi {{count}} autre pedigree ?',
+    title_other: 'Modifier aussi {{count, number}} autres pedigrees ?',
+    message: 'Ces origines sont communes, la modification vaut donc aussi pour : {{names}}.',
+    confirm: 'Tout modifier',
+  },
+  ancestor: {
+    delete: 'Supprimer {{name}}',
+    deleteTitle: 'Supprimer {{name}} ?',
+    deleteMessage:
+      'Ce chien sera retiré de tous les pedigrees et de toutes les saillies où il figure.',
+  },
+};

@@ -1,3 +1,31 @@
 import type { results as english } from '../en/results.ts';
 
-export const results: typeof english = {};
+export const results: typeof english = {
+  add: 'Ajouter un résultat',
+  newTitle: 'Nouveau résultat',
+  editTitle: 'Modifier le résultat',
+  deleteTitle: 'Supprimer ce résultat ?',
+  privateNote: 'Les résultats restent privés : personne d’autre ne les voit.',
+  emptyTitle: 'Pas encore de résultat',
+  emptyMessage: 'Gardez les points, le classement et l’avis du juge de chaque épreuve.',
+  kinds: {
+    hunt_trial: 'Brevet de chasse',
+    conformation: 'Exposition',
+    competition: 'Concours',
+  },
+  fields: {
+    kind: 'Type',
+    date: 'Date',
+    event: 'Nom de l’épreuve',
+    points: 'Points',
+    placing: 'Classement',
+    grade: 'Qualificatif',
+    judgeNotes: 'Appréciation du juge',
+  },
+  points_one: '{{count, number}} point',
+  points_other: '{{count, number}} points',
+  placing_ordinal_one: '{{count}}re place',
+  placing_ordinal_two: '{{count}}e place',
+  placing_ordinal_few: '{{count}}e place',
+  placing_ordinal_other: '{{count}}e place',
+};

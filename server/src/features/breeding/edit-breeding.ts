@@ -22,7 +22,8 @@ function editBreeding(
     await requireOwnFemale(transaction, dogId);
     await edit(transaction);
     const breeding = await getBreeding(transaction, dogId);
-    await scheduleBreedingAlerts(transaction, dogId, breeding.isMuted ? [] : breeding.alerts);
+    // Scheduled even when muted: the morning run skips them, and unmuting then repeats none.
+    await scheduleBreedingAlerts(transaction, dogId, breeding.alerts);
     return breeding;
   });
 }

@@ -10,9 +10,11 @@ import { queuePushes } from './push-delivery.ts';
 
 const OWNERS_PER_TRANSACTION = 1_000;
 
+const IS_DOG_MUTED = sql`exists (select from breeding_settings where dog_id = dogs.id and is_muted)`;
+
 const IS_OUTSTANDING = sql`case when reminders.dog_id is null
   then (select exists (select ${FROM_OPEN_TARGETS}) from care_entries where care_entries.id = reminders.care_entry_id)
-  else (select ${IS_DOG_IN_PACK} from dogs where dogs.id = reminders.dog_id) end`;
+  else (select ${IS_DOG_IN_PACK} and not ${IS_DOG_MUTED} from dogs where dogs.id = reminders.dog_id) end`;
 
 /** Groups the owners of pending reminders by time zone and by their earliest due date. */
 async function findOwnerGroups(

@@ -1,0 +1,1 @@
+export { AncestorScreen as default } from '@/features/pedigree/ancestor-screen.tsx';

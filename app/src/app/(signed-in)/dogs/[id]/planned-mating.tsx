@@ -1,0 +1,1 @@
+export { PlannedMatingScreen as default } from '@/features/breeding/planned-mating-screen.tsx';

@@ -1,0 +1,1 @@
+export { EditResultScreen as default } from '@/features/results/result-screens.tsx';

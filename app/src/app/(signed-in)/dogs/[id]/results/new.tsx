@@ -1,0 +1,1 @@
+export { NewResultScreen as default } from '@/features/results/result-screens.tsx';

@@ -1,0 +1,71 @@
+import type { BreedingEventInput, BreedingSettingsInput } from '@kennel/domain/breeding/schemas';
+import type { BreedingView } from '@kennel/domain/breeding/views';
+import type { InbreedingView } from '@kennel/domain/pedigree/views';
+import { skipToken, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import type { UseMutationResult, UseQueryResult } from '@tanstack/react-query';
+import { PEDIGREE_KEY } from '@/features/pedigree/queries.ts';
+import { readJson } from '@/lib/api.ts';
+import { useApi } from '@/lib/session-context.ts';
+
+/** `id` is the female's. */
+export type EventParams = Record<'id' | 'eventId', string>;
+
+type BreedingMutation<Input> = UseMutationResult<BreedingView, Error, Input>;
+
+/** Every write answers with the female's whole record, which replaces the cached one. */
+function useCacheBreeding(id: string): (breeding: BreedingView) => void {
+  const queryClient = useQueryClient();
+  return (breeding) => void queryClient.setQueryData(['breeding', id], breeding);
+}
+
+export function useBreedingQuery(id: string): UseQueryResult<BreedingView> {
+  const { breeding } = useApi().dogs[':id'];
+  return useQuery({
+    queryKey: ['breeding', id],
+    queryFn: () => readJson(breeding.$get({ param: { id } })),
+  });
+}
+
+export function usePlannedMatingQuery(
+  id: string,
+  sireId: string | null | undefined,
+): UseQueryResult<InbreedingView> {
+  const route = useApi().dogs[':id']['planned-matings'][':sireId'];
+  return useQuery({
+    queryKey: [...PEDIGREE_KEY, 'planned-mating', id, sireId],
+    queryFn: sireId ? () => readJson(route.$get({ param: { id, sireId } })) : skipToken,
+  });
+}
+
+export function useSaveEventMutation(param: EventParams): BreedingMutation<BreedingEventInput> {
+  const route = useApi().dogs[':id'].breeding[':eventId'];
+  const queryClient = useQueryClient();
+  const cacheBreeding = useCacheBreeding(param.id);
+  return useMutation({
+    meta: { showsOwnError: true },
+    mutationFn: (json) => readJson(route.$put({ param, json })),
+    onSuccess: (breeding, { kind }) => {
+      cacheBreeding(breeding);
+      if (kind === 'whelping') void queryClient.invalidateQueries({ queryKey: ['dogs'] });
+    },
+  });
+}
+
+export function useDeleteEventMutation(param: EventParams): BreedingMutation<void> {
+  const route = useApi().dogs[':id'].breeding[':eventId'];
+  return useMutation({
+    meta: { showsOwnError: true },
+    mutationFn: () => readJson(route.$delete({ param })),
+    onSuccess: useCacheBreeding(param.id),
+  });
+}
+
+export function useBreedingSettingsMutation(id: string): BreedingMutation<BreedingSettingsInput> {
+  const { breeding } = useApi().dogs[':id'];
+  return useMutation({
+    // Sends quick toggles in order.
+    scope: { id: `breeding-settings-${id}` },
+    mutationFn: (json) => readJson(breeding.$patch({ param: { id }, json })),
+    onSuccess: useCacheBreeding(id),
+  });
+}
