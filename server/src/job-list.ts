@@ -3,6 +3,7 @@ import { mediaJobs } from './features/media/jobs.ts';
 import { notificationJobs } from './features/notifications/jobs.ts';
 import { outingJobs } from './features/outings/jobs.ts';
 import { socialJobs } from './features/social/jobs.ts';
+import { deleteExhaustedJobsJob } from './features/removal/jobs.ts';
 import type { Job } from './jobs/job.ts';
 
 export const JOBS: Job[] = [
@@ -11,4 +12,5 @@ export const JOBS: Job[] = [
   ...mediaJobs,
   ...outingJobs,
   ...socialJobs,
+  deleteExhaustedJobsJob,
 ];

@@ -7,6 +7,7 @@ import { addSampleDogs } from './dogs.ts';
 import { addSamplePedigrees } from './pedigree.ts';
 import { addSamplePlaces } from './places.ts';
 import { addSampleResults } from './results.ts';
+import { addSampleTeam } from './teams.ts';
 
 function exitWithError(message: string): never {
   console.error(message);
@@ -29,6 +30,7 @@ await runInTransaction(services, async (transaction) => {
   await addSampleResults(context);
   await addSampleBreeding(context);
   await addSampleCare(context);
+  await addSampleTeam(context);
 });
 await db.destroy();
 console.log(`Filled ${email} with sample data. Reload the app.`);
