@@ -5,6 +5,7 @@ import { addSampleCare } from './care.ts';
 import { createSampleContext } from './context.ts';
 import { addSampleDogs } from './dogs.ts';
 import { addSamplePedigrees } from './pedigree.ts';
+import { addSampleOutings } from './outings.ts';
 import { addSamplePlaces } from './places.ts';
 import { addSampleResults } from './results.ts';
 import { addSampleTeam } from './teams.ts';
@@ -31,6 +32,7 @@ await runInTransaction(services, async (transaction) => {
   await addSampleBreeding(context);
   await addSampleCare(context);
   await addSampleTeam(context);
+  await addSampleOutings(context);
 });
 await db.destroy();
 console.log(`Filled ${email} with sample data. Reload the app.`);
