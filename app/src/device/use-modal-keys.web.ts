@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent, useState, type RefObject } from 'react';
 import type { View } from 'react-native';
 
-/** Moves the keyboard focus into a sheet or dialog and back afterwards; Escape closes it. */
+/** Keeps the keyboard focus in a sheet or dialog, and restores it afterwards; Escape closes it. */
 export function useModalKeys(panelRef: RefObject<View | null>, onClose: () => void): void {
   const close = useEffectEvent(onClose);
   const [opener] = useState(() => document.activeElement);
@@ -12,9 +12,14 @@ export function useModalKeys(panelRef: RefObject<View | null>, onClose: () => vo
     const handleKeyDown = (event: KeyboardEvent): void => {
       if (event.key === 'Escape') close();
     };
+    const containFocus = (): void => {
+      if (!document.activeElement?.closest('[aria-modal]')) panel.focus({ preventScroll: true });
+    };
+    document.addEventListener('focusin', containFocus);
     panel.addEventListener('keydown', handleKeyDown);
     if (!panel.contains(document.activeElement)) panel.focus({ preventScroll: true });
     return () => {
+      document.removeEventListener('focusin', containFocus);
       panel.removeEventListener('keydown', handleKeyDown);
       if (opener instanceof HTMLElement) opener.focus({ preventScroll: true });
     };

@@ -1,4 +1,5 @@
 import { mdiClose } from '@mdi/js';
+import { useIsFocused } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
@@ -27,7 +28,9 @@ export function BottomSheet(props: Props): ReactNode {
   const { visible, title, onClose, layout = 'content', controls, footer, children } = props;
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
-  if (!visible) return null;
+  // A portal outlives the focus of its screen, so it would cover one that a notification opens.
+  const isScreenFocused = useIsFocused();
+  if (!visible || !isScreenFocused) return null;
   return (
     <Overlay
       role="dialog"

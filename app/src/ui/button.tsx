@@ -12,7 +12,7 @@ const variantColors: Record<Variant, VariantColors> = {
   main: { foreground: 'onAction', background: 'action' },
   primary: { foreground: 'onPrimary', background: 'primary' },
   tonal: { foreground: 'onPrimaryContainer', background: 'primaryContainer' },
-  outlined: { foreground: 'onSurface', background: 'surface', border: 'outline' },
+  outlined: { foreground: 'onSurface', background: 'surface', border: 'outlineSoft' },
   text: { foreground: 'primary' },
   danger: { foreground: 'onErrorContainer', background: 'errorContainer' },
 };

@@ -27,7 +27,7 @@ export function Chip({
   const foreground = selected ? 'onPrimary' : 'onSurface';
   const chipColors = selected
     ? { backgroundColor: colors.primary, borderColor: colors.primary }
-    : { backgroundColor: colors.surface, borderColor: colors.outline };
+    : { backgroundColor: colors.surface, borderColor: colors.outlineSoft };
   return (
     <Touchable
       {...props}

@@ -13,6 +13,10 @@ import { OverflowMenu } from './overflow-menu.tsx';
 import { Text } from './text.tsx';
 import { readableColumn, spacing, useAppTheme } from './theme.ts';
 
+// The header does not scroll, so a long title or large text must leave room for the body.
+const LONG_TITLE_LENGTH = 28;
+const MAX_FONT_SCALE = 1.3;
+
 interface Props {
   title: string;
   subtitle?: string;
@@ -55,10 +59,20 @@ export function HeroHeader(props: Props): ReactNode {
           <Row gap="md">
             {avatar}
             <Column fill>
-              <Text variant="display" color="onHero" role="heading" numberOfLines={3}>
+              <Text
+                variant={title.length > LONG_TITLE_LENGTH ? 'title' : 'display'}
+                maxFontSizeMultiplier={MAX_FONT_SCALE}
+                color="onHero"
+                role="heading"
+                numberOfLines={3}
+              >
                 {title}
               </Text>
-              {subtitle ? <Text color="onHeroVariant">{subtitle}</Text> : null}
+              {subtitle ? (
+                <Text color="onHeroVariant" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+                  {subtitle}
+                </Text>
+              ) : null}
             </Column>
           </Row>
           {badges ? <Row wrap>{badges}</Row> : null}

@@ -74,7 +74,11 @@ function OverlayContent({ role, label, position, onClose, style, children }: Pro
           onAccessibilityEscape={onClose}
           style={[
             styles.panel,
-            { backgroundColor: colors.background, transform: [{ translateY }] },
+            {
+              backgroundColor: colors.background,
+              boxShadow: `0 0 0 1px ${colors.outlineVariant}`,
+              transform: [{ translateY }],
+            },
             style,
           ]}
         >

@@ -46,7 +46,11 @@ export function SearchField({
         autoCapitalize={autoCapitalize}
         autoCorrect={false}
         enterKeyHint="search"
-        style={[styles.input, { color: colors.onSurface, backgroundColor: colors.surfaceVariant }]}
+        style={[
+          styles.input,
+          text !== '' && styles.clearableInput,
+          { color: colors.onSurface, backgroundColor: colors.surfaceVariant },
+        ]}
       />
       <View style={styles.icon}>
         <Icon path={mdiMagnify} size={22} />
@@ -65,9 +69,11 @@ const styles = StyleSheet.create({
   input: {
     minHeight: TOUCH_TARGET,
     borderRadius: radius.xl,
-    paddingHorizontal: TOUCH_TARGET,
+    paddingLeft: 44,
+    paddingRight: spacing.sm,
     fontSize: 16,
   },
-  icon: { position: 'absolute', left: spacing.lg, pointerEvents: 'none' },
+  clearableInput: { paddingRight: TOUCH_TARGET },
+  icon: { position: 'absolute', left: 14, pointerEvents: 'none' },
   clear: { position: 'absolute', right: 0 },
 });

@@ -15,6 +15,7 @@ const lightPalette = {
   onSurface: '#1B1F1A',
   onSurfaceVariant: '#555A50',
   outline: '#8C8877',
+  outlineSoft: '#B8B29F',
   outlineVariant: '#E2DDCD',
   primary: '#1F4D36',
   onPrimary: '#FFFFFF',
@@ -40,7 +41,6 @@ const lightPalette = {
   heroContainer: '#456B57',
   heroIndicator: '#F2B93B',
   backdrop: 'rgba(16, 20, 15, 0.5)',
-  ripple: 'rgba(27, 31, 26, 0.12)',
 };
 
 type Palette = typeof lightPalette;
@@ -52,6 +52,7 @@ const darkPalette: Palette = {
   onSurface: '#ECEBE2',
   onSurfaceVariant: '#B4B9AC',
   outline: '#767E70',
+  outlineSoft: '#535C4E',
   outlineVariant: '#333B31',
   primary: '#9CD3B0',
   onPrimary: '#0C2918',
@@ -77,7 +78,6 @@ const darkPalette: Palette = {
   heroContainer: '#365846',
   heroIndicator: '#F2B93B',
   backdrop: 'rgba(0, 0, 0, 0.65)',
-  ripple: 'rgba(236, 235, 226, 0.14)',
 };
 
 /** Each keeps a contrast of 4.5 with a white initial, in both themes. */
@@ -102,6 +102,8 @@ function createTheme(base: MD3Theme, palette: Palette): AppTheme {
   const { surface } = palette;
   return {
     ...base,
+    // The calendar sets its days in `bodySmall`, which is too small at Paper's 12.
+    fonts: { ...base.fonts, bodySmall: base.fonts.bodyLarge },
     colors: {
       ...base.colors,
       ...palette,

@@ -1,6 +1,7 @@
 import { createTextSchema, daySchema } from '@kennel/domain/fields';
 import { act, fireEvent, renderHook, screen, waitFor } from '@testing-library/react-native';
 import { type } from 'arktype';
+import { router } from 'expo-router';
 import { i18n } from '@/i18n/i18n.ts';
 import { useFormat, type Format } from '@/i18n/use-format.ts';
 import { ApiError, createOfflineError } from '@/lib/api-error.ts';
@@ -37,7 +38,8 @@ async function renderFilledForm(onSubmit = jest.fn()) {
 }
 
 async function pressButton(name: string) {
-  fireEvent.press(await screen.findByRole('button', { name }));
+  const button = await screen.findByRole('button', { name });
+  await act(async () => fireEvent.press(button));
 }
 
 describe('form', () => {
@@ -63,6 +65,32 @@ describe('form', () => {
     await waitFor(() =>
       expect(onSubmit).toHaveBeenCalledWith({ name: 'Tambour', day: '2027-01-07' }),
     );
+  });
+
+  test.each(['03042021', '3/4/2021'])('reads the typed date %s', async (text) => {
+    await renderFilledForm();
+    await pressButton('Day: Other date');
+    fireEvent.changeText(await screen.findByLabelText('Type the date'), text);
+    expect(await screen.findByText('3 April 2021')).toBeOnTheScreen();
+  });
+
+  test('refuses a typed date that does not exist', async () => {
+    await renderFilledForm();
+    await pressButton('Day: Other date');
+    fireEvent.changeText(await screen.findByLabelText('Type the date'), '31022021');
+    expect(await screen.findByText('Choose a valid date.')).toBeOnTheScreen();
+  });
+
+  test('does not navigate when it is saved after the user has left', async () => {
+    let finishSave = () => {};
+    const promise = new Promise<void>((resolve) => (finishSave = resolve));
+    const { getPath } = await renderFilledForm(jest.fn(() => promise));
+    await pressButton('Save');
+    await pressButton('Close');
+    await pressButton('Discard');
+    await act(async () => router.push('/elsewhere'));
+    await act(async () => finishSave());
+    expect(getPath()).toBe('/elsewhere');
   });
 
   test('shows a field error of the server with its limit', async () => {

@@ -104,7 +104,7 @@ export function DogEditor({ dog }: { dog?: OwnDogView }): ReactNode {
           ...t('dogs.editor.specialties', { returnObjects: true }),
         ]}
       />
-      <StatusFields control={control} />
+      {dog && <StatusFields control={control} />}
       <SectionTitle title={t('dogs.identification')} />
       <TextField
         control={control}

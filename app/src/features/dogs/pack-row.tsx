@@ -20,7 +20,7 @@ export const PackRow = memo(function PackRow({ dog, today }: Props): ReactNode {
     <ListRow
       leading={<DogAvatar dog={dog} />}
       title={dog.name}
-      titleSuffix={[SEX_SYMBOLS[dog.sex], age].filter(Boolean).join(' ')}
+      titleSuffix={[SEX_SYMBOLS[dog.sex], age].filter(Boolean).join('\u00A0')}
       subtitle={[dog.breed, !dog.isOwn && dog.ownerName].filter(Boolean).join(' · ')}
       onPress={() => router.push(`/dogs/${dog.id}`)}
     >

@@ -12,6 +12,7 @@ import { useDeferredValue, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmailNotice } from '@/features/accounts/email-notice.tsx';
 import { useMe } from '@/lib/use-me.ts';
+import { useRefetchOnFocus } from '@/lib/use-refetch-on-focus.ts';
 import { useToday } from '@/lib/use-today.ts';
 import { Button } from '@/ui/button.tsx';
 import { ChipGroup } from '@/ui/chip-group.tsx';
@@ -25,7 +26,7 @@ import { SearchField } from '@/ui/search-field.tsx';
 import { TabHeader } from '@/ui/tab-header.tsx';
 import { PACK_FILTERS, packPredicates, type PackFilter } from './pack-filters.ts';
 import { PackRow } from './pack-row.tsx';
-import { usePackQuery } from './queries.ts';
+import { PACK_KEY, usePackQuery } from './queries.ts';
 
 const emptyIcons = {
   first: mdiDog,
@@ -41,6 +42,7 @@ export function PackScreen(): ReactNode {
   const today = useToday();
   const { emailConfirmed } = useMe();
   const packQuery = usePackQuery();
+  useRefetchOnFocus(PACK_KEY);
   const [chosenFilter, setChosenFilter] = useState<PackFilter>();
   const [searchText, setSearchText] = useState('');
   const search = useDeferredValue(searchText.trim());
@@ -97,6 +99,7 @@ export function PackScreen(): ReactNode {
       <QueryView query={packQuery}>
         {() => (
           <List
+            key={listKind}
             items={dogs}
             getKey={(dog) => dog.id}
             renderItem={(dog) => <PackRow dog={dog} today={today} />}

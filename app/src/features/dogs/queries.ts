@@ -6,7 +6,7 @@ import { readJson } from '@/lib/api.ts';
 import { fetchAllPages } from '@/lib/paging.ts';
 import { useApi } from '@/lib/session-context.ts';
 
-const PACK_KEY = ['dogs', 'pack'];
+export const PACK_KEY = ['dogs', 'pack'];
 const GROUPS_KEY = ['dogs', 'groups'];
 
 // The database's collation may sort accented names last.
@@ -77,7 +77,10 @@ export function useDeleteDogMutation(id: string): UseMutationResult<unknown, Err
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn: () => api.dogs[':id'].$delete({ param: { id } }),
-    onSuccess: () => setCachedItem(queryClient, PACK_KEY, id, null),
+    onSuccess: () => {
+      setCachedItem(queryClient, PACK_KEY, id, null);
+      void queryClient.invalidateQueries({ queryKey: GROUPS_KEY });
+    },
   });
 }
 

@@ -8,7 +8,8 @@ import type { Option } from '../chip-group.tsx';
 import { ChipRow } from '../chip-row.tsx';
 import { Chip } from '../chip.tsx';
 import { IconButton } from '../icon-button.tsx';
-import { CalendarSheet, type DayBounds } from './calendar-sheet.tsx';
+import { CalendarSheet } from './calendar-sheet.tsx';
+import type { DayBounds } from './typed-day-box.tsx';
 
 export interface DateChoices extends DayBounds {
   /** Days offered as chips before the calendar; Today and Yesterday by default. */

@@ -1,4 +1,5 @@
 import { mdiTrashCanOutline } from '@mdi/js';
+import { useNavigation } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useFormState, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -48,6 +49,7 @@ export function FormScreen<Input extends FieldValues, Output, Result>(
     children,
   } = props;
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const confirm = useConfirm();
   const { isDirty } = useFormState({ control: form.control });
   const { allowLeaving } = useDiscardGuard(isDirty);
@@ -55,7 +57,8 @@ export function FormScreen<Input extends FieldValues, Output, Result>(
   async function saveAndLeave(values: Output): Promise<void> {
     const result = await onSubmit(values);
     allowLeaving();
-    onSaved(result);
+    // On a poor signal, the user may have left before the answer came.
+    if (navigation.isFocused()) onSaved(result);
   }
 
   async function deleteAndLeave({ onDelete, ...question }: Deletion): Promise<void> {
@@ -64,7 +67,7 @@ export function FormScreen<Input extends FieldValues, Output, Result>(
     try {
       await onDelete();
       allowLeaving();
-      goBack();
+      if (navigation.isFocused()) goBack();
     } catch (error) {
       form.setError('root', { message: getErrorMessage(error) });
     }

@@ -2,6 +2,7 @@ import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useUnloadWarning } from '@/device/use-unload-warning';
 import { useConfirm } from '../use-confirm.tsx';
 
 export function useConfirmDiscard(): () => Promise<boolean> {
@@ -23,6 +24,7 @@ export function useDiscardGuard(isDirty: boolean): { allowLeaving: () => void } 
   const confirmDiscard = useConfirmDiscard();
   const isLeavingAllowed = useRef(false);
 
+  useUnloadWarning(isDirty);
   usePreventRemove(isDirty, ({ data: { action } }) => {
     if (isLeavingAllowed.current) return navigation.dispatch(action);
     void confirmDiscard().then((isConfirmed) => {
