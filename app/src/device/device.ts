@@ -9,34 +9,50 @@ import { getLanguageCodes, getTimeZone, setContentLanguage } from './locale.ts';
 import { getCoarseLocation, requestLocationPermission } from './location.ts';
 import { subscribeToNetwork } from './network';
 import { push } from './push';
+import { clearPhotoCache, downloadPhoto, getCachedPhotoUri, trimPhotoCache } from './photo-cache';
+import { pickCertificate } from './pick-certificate.ts';
+import { pickMedia } from './pick-media';
 import { saveFile } from './save-file';
 import { shareLink } from './share-link';
 import { openSystemSettings, openUrl } from './linking.ts';
 import { registerServiceWorker } from './service-worker';
 import { showToast } from './toast.ts';
+import { deleteUploadFile, getUploadFileUri, keepUploadFile, sendUploadFile } from './upload-files';
+import { VideoPlayer } from './video-player';
 
 export const device = {
   clearImageCache,
+  clearPhotoCache,
   createUuid: (): string => randomUUID(),
   decryptText,
+  deleteUploadFile,
+  downloadPhoto,
   encryptText,
   fetch: (url: string, init: RequestInit): Promise<Response> => fetch(url, init),
+  getCachedPhotoUri,
   getCoarseLocation,
   getLanguageCodes,
   getServerUrl,
   getTimeZone,
+  getUploadFileUri,
+  keepUploadFile,
   openCalendarForm,
   openDatabase,
   openSystemSettings,
   openUrl,
+  pickCertificate,
+  pickMedia,
   push,
   registerServiceWorker,
   requestLocationPermission,
   saveFile,
+  sendUploadFile,
   setContentLanguage,
   shareLink,
   showToast,
   subscribeToNetwork,
+  trimPhotoCache,
+  VideoPlayer,
 };
 
 export type Device = typeof device;

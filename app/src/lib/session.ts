@@ -60,6 +60,7 @@ export async function createSessionManager(
       await tokenStore.clear();
       store.setState({ session: null });
       await clearPersistedQueries(database, accountId);
+      await device.clearPhotoCache();
       await device.clearImageCache();
     }
 

@@ -41,6 +41,8 @@ const lightPalette = {
   heroContainer: '#456B57',
   heroIndicator: '#F2B93B',
   backdrop: 'rgba(16, 20, 15, 0.5)',
+  photoBackground: '#000000',
+  photoScrim: 'rgba(0, 0, 0, 0.65)',
 };
 
 type Palette = typeof lightPalette;
@@ -78,6 +80,8 @@ const darkPalette: Palette = {
   heroContainer: '#365846',
   heroIndicator: '#F2B93B',
   backdrop: 'rgba(0, 0, 0, 0.65)',
+  photoBackground: '#000000',
+  photoScrim: 'rgba(0, 0, 0, 0.65)',
 };
 
 /** Each keeps a contrast of 4.5 with a white initial, in both themes. */

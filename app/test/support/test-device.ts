@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { Device } from '@/device/device.ts';
 import { createCannedApi, type CannedAnswers } from './canned-api.ts';
 import { openTestDatabase } from './test-database.ts';
+import { createTestMediaDevice } from './test-media-device.tsx';
 
 export async function createTestDevice(answers: CannedAnswers, overrides?: Partial<Device>) {
   const api = createCannedApi(answers);
@@ -41,6 +42,7 @@ export async function createTestDevice(answers: CannedAnswers, overrides?: Parti
       listener(isOnline);
       return () => networkListeners.delete(listener);
     },
+    ...createTestMediaDevice(),
     ...overrides,
   };
 

@@ -18,6 +18,3 @@ export const mediaInputSchema = type({
 export type MediaInput = typeof mediaInputSchema.infer;
 
 export type MediaKind = MediaInput['kind'];
-
-export const photoSizeSchema = type("'display' | 'thumbnail'");
-export type PhotoSize = typeof photoSizeSchema.infer;

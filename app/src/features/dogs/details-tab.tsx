@@ -2,6 +2,7 @@ import type { DogView, OwnDogView } from '@kennel/domain/dogs/views';
 import { mdiBugle, mdiHomeHeart, mdiHomeExportOutline, mdiPaw, mdiSleep } from '@mdi/js';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { UploadList } from '@/features/media/upload-list.tsx';
 import { DogSharing } from '@/features/teams/dog-sharing.tsx';
 import { useFormat } from '@/i18n/use-format.ts';
 import { Button } from '@/ui/button.tsx';
@@ -36,6 +37,7 @@ export function DetailsTab({ dog }: { dog: DogView }): ReactNode {
   const groups = useDogGroupsQuery().data?.filter(({ dogIds }) => dogIds.includes(dog.id)) ?? [];
   return (
     <ScrollBody>
+      <UploadList parentId={dog.id} kind="photo" />
       <RowGroup>
         {dog.isOwn && <StatusRow dog={dog} label={statusLabel} />}
         {!dog.isOwn && <DetailRow label={t('dogs.fields.owner')} value={dog.ownerName} />}

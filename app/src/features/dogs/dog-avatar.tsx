@@ -1,12 +1,14 @@
 import type { ReactNode } from 'react';
+import { usePhotoQuery } from '@/features/media/use-photo.ts';
 import { Avatar } from '@/ui/avatar.tsx';
 
 interface Props {
-  dog: { name: string };
+  dog: { name: string; photoUrl?: string | null };
   size?: number;
   ringed?: boolean;
 }
 
 export function DogAvatar({ dog, size, ringed }: Props): ReactNode {
-  return <Avatar name={dog.name} size={size} ringed={ringed} />;
+  const uri = usePhotoQuery(dog.photoUrl, 'thumbnail').data;
+  return <Avatar name={dog.name} image={uri ? { uri } : null} size={size} ringed={ringed} />;
 }

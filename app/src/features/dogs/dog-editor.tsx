@@ -1,5 +1,5 @@
 import { getBirthInitial } from '@kennel/domain/dogs/birth-initial';
-import { dogInputSchema } from '@kennel/domain/dogs/schemas';
+import { dogInputSchema, type DogInput } from '@kennel/domain/dogs/schemas';
 import type { OwnDogView } from '@kennel/domain/dogs/views';
 import { mdiGenderFemale, mdiGenderMale } from '@mdi/js';
 import { router } from 'expo-router';
@@ -7,6 +7,8 @@ import { useState, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useDevice } from '@/device/device-context.ts';
+import { DogPhotoField } from '@/features/media/dog-photo-field.tsx';
+import { useDogPhotoEdit } from '@/features/media/use-dog-photo-edit.ts';
 import { useToday } from '@/lib/use-today.ts';
 import { ChoiceField } from '@/ui/form/choice-field.tsx';
 import { DateField } from '@/ui/form/date-field.tsx';
@@ -28,6 +30,7 @@ export function DogEditor({ dog }: { dog?: OwnDogView }): ReactNode {
   const pack = usePackQuery().data ?? [];
   const [dogId] = useState(() => dog?.id ?? device.createUuid());
   const saveMutation = useSaveDogMutation(dogId);
+  const photoEdit = useDogPhotoEdit(dogId, dog?.photoUrl);
   const form = useSchemaForm(dogInputSchema, {
     name: dog?.name ?? '',
     sex: dog?.sex,
@@ -43,6 +46,11 @@ export function DogEditor({ dog }: { dog?: OwnDogView }): ReactNode {
   const { control } = form;
   const birthYear = Number((useWatch({ control, name: 'birthDate' }) ?? today).slice(0, 4));
 
+  async function saveDog(input: DogInput): Promise<void> {
+    await saveMutation.mutateAsync(input);
+    await photoEdit.applyChange();
+  }
+
   function showProfile(): void {
     device.showToast(t('common.saved'));
     if (dog) goBack();
@@ -53,7 +61,8 @@ export function DogEditor({ dog }: { dog?: OwnDogView }): ReactNode {
     <FormScreen
       title={t(dog ? 'dogs.editor.editTitle' : 'dogs.editor.newTitle')}
       form={form}
-      onSubmit={saveMutation.mutateAsync}
+      hasOtherChanges={photoEdit.isDirty}
+      onSubmit={saveDog}
       onSaved={showProfile}
     >
       <TextField
@@ -77,6 +86,7 @@ export function DogEditor({ dog }: { dog?: OwnDogView }): ReactNode {
           { value: 'f', label: t('dogs.sexes.f'), icon: mdiGenderFemale },
         ]}
       />
+      <DogPhotoField edit={photoEdit} />
       <SuggestionField
         control={control}
         name="breed"

@@ -11,6 +11,7 @@ import { router } from 'expo-router';
 import { useDeferredValue, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmailNotice } from '@/features/accounts/email-notice.tsx';
+import { usePrefetchDogPhotos } from '@/features/media/use-photo.ts';
 import { useMe } from '@/lib/use-me.ts';
 import { useRefetchOnFocus } from '@/lib/use-refetch-on-focus.ts';
 import { useToday } from '@/lib/use-today.ts';
@@ -43,6 +44,7 @@ export function PackScreen(): ReactNode {
   const { emailConfirmed } = useMe();
   const packQuery = usePackQuery();
   useRefetchOnFocus(PACK_KEY);
+  usePrefetchDogPhotos(packQuery.data);
   const [chosenFilter, setChosenFilter] = useState<PackFilter>();
   const [searchText, setSearchText] = useState('');
   const search = useDeferredValue(searchText.trim());

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { MediaProvider } from '@/features/media/media-provider.tsx';
 import { OutboxProvider } from '@/features/outings/drafts/outbox-provider.tsx';
 import { SessionProvider } from '@/lib/session-provider.tsx';
 import type { Session } from '@/lib/session.ts';
@@ -9,11 +10,13 @@ import { ConfirmProvider } from '@/ui/use-confirm.tsx';
 export function SignedInProviders(props: { session: Session; children: ReactNode }): ReactNode {
   return (
     <SessionProvider session={props.session}>
-      <OutboxProvider>
-        <ConfirmProvider>
-          <OverlayBackground>{props.children}</OverlayBackground>
-        </ConfirmProvider>
-      </OutboxProvider>
+      <MediaProvider>
+        <OutboxProvider>
+          <ConfirmProvider>
+            <OverlayBackground>{props.children}</OverlayBackground>
+          </ConfirmProvider>
+        </OutboxProvider>
+      </MediaProvider>
     </SessionProvider>
   );
 }

@@ -32,6 +32,8 @@ interface Props<Input extends FieldValues, Output, Result> {
   onSaved?: (result: Result) => void;
   /** Adds a delete button to the header, which asks first and then goes back. */
   deletion?: Deletion;
+  /** Unsaved input kept outside `form`, which must not be discarded without asking either. */
+  hasOtherChanges?: boolean;
   children: ReactNode;
 }
 
@@ -46,13 +48,14 @@ export function FormScreen<Input extends FieldValues, Output, Result>(
     onSubmit,
     onSaved = goBack,
     deletion,
+    hasOtherChanges = false,
     children,
   } = props;
   const { t } = useTranslation();
   const navigation = useNavigation();
   const confirm = useConfirm();
   const { isDirty } = useFormState({ control: form.control });
-  const { allowLeaving } = useDiscardGuard(isDirty);
+  const { allowLeaving } = useDiscardGuard(isDirty || hasOtherChanges);
 
   async function saveAndLeave(values: Output): Promise<void> {
     const result = await onSubmit(values);

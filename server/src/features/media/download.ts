@@ -1,4 +1,4 @@
-import type { PhotoSize } from '@kennel/domain/media/schemas';
+import type { PhotoSize } from '@kennel/domain/media/photo-sizes';
 import type { NotNull } from 'kysely';
 import { canSeeMedia } from '../../access/media.ts';
 import type { Database } from '../../db/database.ts';

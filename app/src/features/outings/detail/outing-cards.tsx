@@ -2,6 +2,9 @@ import type { OutingView } from '@kennel/domain/outings/views';
 import { mdiLockOutline } from '@mdi/js';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AddMediaButton } from '@/features/media/add-media-button.tsx';
+import { MediaGallery } from '@/features/media/media-gallery.tsx';
+import { UploadList } from '@/features/media/upload-list.tsx';
 import { Card } from '@/ui/card.tsx';
 import { DetailRow } from '@/ui/detail-row.tsx';
 import { Icon } from '@/ui/icon.tsx';
@@ -26,12 +29,19 @@ function formatPlace({ placeName, commune, department }: OutingView): string {
 export function OutingCards({ outing, isPreview = false }: Props): ReactNode {
   const { t } = useTranslation();
   const bestDog = outing.dogs.find((dog) => dog.isBest);
+  // Only the author's copy from the server has a revision.
+  const canAddMedia = !isPreview && outing.revision !== undefined;
   return (
     <>
+      <MediaGallery media={outing.media} canDelete={outing.isAuthor && !isPreview} />
       {bestDog && <BestDogCard dog={bestDog} />}
+      {!isPreview && <UploadList parentId={outing.id} />}
       <WeatherCard outing={outing} />
       <ReportCard outing={outing} />
       {outing.dogs.length > 0 && <ScoresCard dogs={outing.dogs} hasLinks={!isPreview} />}
+      {canAddMedia && (
+        <AddMediaButton placement="detail" outingId={outing.id} media={outing.media} />
+      )}
       <RowGroup>
         {outing.placeName ? (
           <DetailRow label={t('outings.fields.place')} value={formatPlace(outing)} />

@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDevice } from '@/device/device-context.ts';
+import { useUploadQueue } from '@/features/media/uploads/use-upload-queue.ts';
 import { Banner } from '@/ui/banner.tsx';
 import type { StoredDraft } from '../drafts/draft.ts';
 import { useOutbox } from '../drafts/outbox-context.ts';
@@ -20,6 +21,7 @@ export function RefusalBanner({ draft, localCopy }: Props): ReactNode {
   const { t } = useTranslation();
   const { createUuid } = useDevice();
   const outbox = useOutbox();
+  const uploadQueue = useUploadQueue();
   const getRefusalMessage = useRefusalMessage();
   const [isComparing, setIsComparing] = useState(false);
   const message = getRefusalMessage(draft);
@@ -28,6 +30,7 @@ export function RefusalBanner({ draft, localCopy }: Props): ReactNode {
 
   async function saveAsNewOuting(): Promise<void> {
     const outingId = createUuid();
+    await uploadQueue.moveUploads(draft.outingId, { type: 'outing', id: outingId });
     await outbox.resubmitDraft({ ...draft, outingId, base: null });
     router.replace(`/outings/${outingId}`);
     await outbox.discardDraft(draft.outingId);

@@ -1,6 +1,7 @@
 import { focusManager, onlineManager, useQueryClient } from '@tanstack/react-query';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useDevice } from '@/device/device-context.ts';
+import { useUploadQueue } from '@/features/media/uploads/use-upload-queue.ts';
 import { i18n } from '@/i18n/i18n.ts';
 import { useApi, useLocalCollection } from '@/lib/session-context.ts';
 import { cacheDeletion, cacheOuting } from '../query-cache.ts';
@@ -12,6 +13,7 @@ import { createOutbox, type Outbox } from './outbox.ts';
 function useLoadedOutbox(): Outbox | null {
   const api = useApi();
   const queryClient = useQueryClient();
+  const uploadQueue = useUploadQueue();
   const { showToast } = useDevice();
   const draftCollection = useLocalCollection<StoredDraft>('outing-drafts');
   const pendingDeletions = useLocalCollection<string>('outing-deletions');
@@ -24,17 +26,19 @@ function useLoadedOutbox(): Outbox | null {
         api,
         drafts,
         pendingDeletions,
-        async onAccepted(outing) {
+        async onAccepted(outing, isSuperseded) {
+          // A later submission may narrow who sees the outing, so the files wait for that one.
+          if (!isSuperseded) await uploadQueue.releaseUploads(outing.id);
           cacheOuting(queryClient, outing);
           showToast(i18n.t('outings.drafts.sent'));
         },
-        async onDiscarded() {},
+        onDiscarded: uploadQueue.discardUploads,
         onDeleted: (outingId) => cacheDeletion(queryClient, outingId),
       }),
     );
     void loading.then(setOutbox);
     return () => void loading.then(({ sender }) => sender.stop());
-  }, [api, queryClient, showToast, draftCollection, pendingDeletions]);
+  }, [api, queryClient, uploadQueue, showToast, draftCollection, pendingDeletions]);
 
   return outbox;
 }

@@ -13,7 +13,7 @@ interface OutboxOptions {
   /** Ids of discarded outings that the server may hold, because a response can be lost. */
   pendingDeletions: LocalCollection<string>;
   /** Runs before the draft is removed, so it runs again if the app is killed in between. */
-  onAccepted(outing: OutingView): Promise<void>;
+  onAccepted(outing: OutingView, isSuperseded: boolean): Promise<void>;
   onDiscarded(outingId: string): Promise<void>;
   onDeleted(outingId: string): void;
 }
@@ -48,7 +48,7 @@ export function createOutbox(options: OutboxOptions): Outbox {
   }
 
   async function recordAcceptance(submission: OutingContent, outing: OutingView): Promise<void> {
-    await options.onAccepted(outing);
+    await options.onAccepted(outing, drafts.get(outing.id)?.submission !== submission);
     const draft = drafts.get(outing.id);
     if (!draft) return;
     const base = toDraftBase(outing);

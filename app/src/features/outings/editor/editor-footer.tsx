@@ -3,11 +3,13 @@ import { router } from 'expo-router';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet } from 'react-native';
+import { useUploadQueue } from '@/features/media/uploads/use-upload-queue.ts';
 import { getFieldErrorMessage } from '@/i18n/error-message.ts';
 import { Banner } from '@/ui/banner.tsx';
 import { Button } from '@/ui/button.tsx';
 import { Row } from '@/ui/layout.tsx';
 import { useOutbox } from '../drafts/outbox-context.ts';
+import { EditorMediaButton } from './editor-media.tsx';
 import type { EditorProps } from './editor-store.ts';
 import { validateDraft } from './validate-draft.ts';
 import { VisibilityChip } from './visibility-chip.tsx';
@@ -15,6 +17,7 @@ import { VisibilityChip } from './visibility-chip.tsx';
 export function EditorFooter({ editor }: EditorProps): ReactNode {
   const { t } = useTranslation();
   const outbox = useOutbox();
+  const uploadQueue = useUploadQueue();
   const [error, setError] = useState<FieldError | null>(null);
   const [isSaving, setIsSaving] = useState(false);
 
@@ -25,6 +28,7 @@ export function EditorFooter({ editor }: EditorProps): ReactNode {
     if ('error' in result) return setError(result.error);
     Keyboard.dismiss();
     setIsSaving(true);
+    await uploadQueue.submitUploads(result.draft.outingId);
     await outbox.submitDraft(result.draft);
     // Returns to the outing if the editor was opened from it, and otherwise replaces the editor.
     router.dismissTo(`/outings/${result.draft.outingId}`);
@@ -35,6 +39,7 @@ export function EditorFooter({ editor }: EditorProps): ReactNode {
       {error && <Banner tone="danger" message={getFieldErrorMessage(error)} />}
       <Row wrap>
         <VisibilityChip editor={editor} />
+        <EditorMediaButton editor={editor} />
         <Button
           variant="main"
           label={t('common.save')}

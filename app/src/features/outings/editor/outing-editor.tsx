@@ -8,6 +8,7 @@ import { DayChips } from './day-chips.tsx';
 import { DogChecklist } from './dog-checklist.tsx';
 import { EditorFooter } from './editor-footer.tsx';
 import { EditorHeader } from './editor-header.tsx';
+import { EditorMedia } from './editor-media.tsx';
 import { EditorNotices } from './editor-notices.tsx';
 import { createEditor } from './editor-store.ts';
 import { GameChips } from './game-chips.tsx';
@@ -50,6 +51,7 @@ export function OutingEditor({ getInitialDraft, notice }: Props): ReactNode {
   );
   const fieldsBelow = (
     <>
+      <EditorMedia outingId={outingId} />
       <NotesField editor={editor} field="story" />
       <NotesField editor={editor} field="privateNotes" />
     </>

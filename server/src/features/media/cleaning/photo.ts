@@ -1,4 +1,5 @@
 import { LIMITS } from '@kennel/domain/limits';
+import { PHOTO_EDGE_PIXELS } from '@kennel/domain/media/photo-sizes';
 import pLimit from 'p-limit';
 import sharp, { type OutputInfo, type Sharp } from 'sharp';
 import { ApiError } from '../../../http/api-error.ts';
@@ -7,8 +8,6 @@ import type { RgbaImage } from './heic-worker.ts';
 import { isTruncated } from './iso-boxes.ts';
 import { createWorkerTask } from './worker-task.ts';
 
-const DISPLAY_EDGE_PIXELS = 2048;
-const THUMBNAIL_EDGE_PIXELS = 480;
 const HEIC_BRANDS = ['heic', 'heix', 'hevc', 'hevx', 'mif1', 'msf1'];
 
 const decodeHeic = createWorkerTask<Uint8Array, RgbaImage | null>('heic-worker');
@@ -78,8 +77,8 @@ function encodeJpeg(
 export function cleanPhoto(readOriginal: () => Promise<Buffer>): Promise<CleanedFile> {
   return runExclusively(async () => {
     const image = await openImage(await readOriginal());
-    const display = await encodeJpeg(image, DISPLAY_EDGE_PIXELS).catch(rejectAsDamaged);
-    const thumbnail = await encodeJpeg(sharp(display.data), THUMBNAIL_EDGE_PIXELS);
+    const display = await encodeJpeg(image, PHOTO_EDGE_PIXELS.display).catch(rejectAsDamaged);
+    const thumbnail = await encodeJpeg(sharp(display.data), PHOTO_EDGE_PIXELS.thumbnail);
     return {
       contentType: 'image/jpeg',
       content: toFileContent(display.data),
