@@ -1,5 +1,5 @@
 import { type RawBuilder, sql } from 'kysely';
-import { canSeeHunter } from './users.ts';
+import { canSeeHunter, isBlocked } from './users.ts';
 
 // These predicates are for a query that joins `outings`. They do not include `canSeeOuting`.
 
@@ -8,10 +8,8 @@ import { canSeeHunter } from './users.ts';
  * Otherwise a comment could stay on an outing whose author can neither see nor delete it.
  */
 function canSeeReaction(viewerId: string, userIdColumn: string): RawBuilder<boolean> {
-  const userId = sql.ref(userIdColumn);
-  return sql<boolean>`(${canSeeHunter(viewerId, userIdColumn)} and not exists (
-    select from blocks
-    where (blocker_id, blocked_id) in ((outings.author_id, ${userId}), (${userId}, outings.author_id))))`;
+  const isBlockedWithAuthor = isBlocked(sql.ref('outings.authorId'), userIdColumn);
+  return sql<boolean>`(${canSeeHunter(viewerId, userIdColumn)} and not ${isBlockedWithAuthor})`;
 }
 
 export function canSeeLike(viewerId: string): RawBuilder<boolean> {
