@@ -1,7 +1,7 @@
 // A module with a `.web.ts` twin is imported without its extension, so Metro picks the platform's.
 import { randomUUID } from 'expo-crypto';
 import { openCalendarForm } from './calendar';
-import { getServerUrl } from './server-url';
+import { getServerUrl, getWebAppUrl } from './server-url';
 import { decryptText, encryptText } from './encryption';
 import { openDatabase } from './database.ts';
 import { clearImageCache } from './image-cache.ts';
@@ -34,6 +34,7 @@ export const device = {
   getLanguageCodes,
   getServerUrl,
   getTimeZone,
+  getWebAppUrl,
   getUploadFileUri,
   keepUploadFile,
   openCalendarForm,

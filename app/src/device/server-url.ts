@@ -10,3 +10,8 @@ export function getServerUrl(): string {
   if (!port || !hostUri) throw new Error('EXPO_PUBLIC_API_URL was not set at build time');
   return `http://${new URL(`http://${hostUri}`).hostname}:${port}`;
 }
+
+/** The origin of shared links: the production server also serves the browser app. */
+export function getWebAppUrl(): string {
+  return getServerUrl();
+}

@@ -6,3 +6,7 @@ export function getServerUrl(): string {
   const port = process.env.EXPO_PUBLIC_API_PORT;
   return port ? `${location.protocol}//${location.hostname}:${port}` : location.origin;
 }
+
+export function getWebAppUrl(): string {
+  return location.origin;
+}

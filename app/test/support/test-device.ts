@@ -25,6 +25,7 @@ export async function createTestDevice(answers: CannedAnswers, overrides?: Parti
     getCoarseLocation: async () => null,
     getLanguageCodes: () => ['en'],
     getServerUrl: () => 'https://kennel.example',
+    getWebAppUrl: () => 'https://kennel.example',
     getTimeZone: () => 'Europe/Paris',
     openCalendarForm: jest.fn(async () => true),
     openDatabase: async () => database,

@@ -27,6 +27,7 @@ export const relationParamSchema = type({ kind: type.enumerated(...RELATION_KIND
 export const commentParamSchema = type({ id: uuidSchema, commentId: uuidSchema });
 
 export const commentSchema = type({ '+': 'delete', text: createTextSchema(LIMITS.commentLength) });
+export type CommentInput = typeof commentSchema.infer;
 
 export const REPORT_REASONS = [
   'harassment',

@@ -8,6 +8,7 @@ import { addSamplePedigrees } from './pedigree.ts';
 import { addSampleOutings } from './outings.ts';
 import { addSamplePlaces } from './places.ts';
 import { addSampleResults } from './results.ts';
+import { addSampleSocial } from './social.ts';
 import { addSampleTeam } from './teams.ts';
 
 function exitWithError(message: string): never {
@@ -33,6 +34,7 @@ await runInTransaction(services, async (transaction) => {
   await addSampleCare(context);
   await addSampleTeam(context);
   await addSampleOutings(context);
+  await addSampleSocial(context);
 });
 await db.destroy();
 console.log(`Filled ${email} with sample data. Reload the app.`);

@@ -11,6 +11,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ContactRow } from '@/features/accounts/contact-row.tsx';
 import { EmailNotice } from '@/features/accounts/email-notice.tsx';
+import { CommunitySettings } from '@/features/social/community-settings.tsx';
 import { useMe } from '@/lib/use-me.ts';
 import { Avatar } from '@/ui/avatar.tsx';
 import { Header } from '@/ui/header.tsx';
@@ -61,6 +62,8 @@ export function SettingsScreen(): ReactNode {
             onPress={() => router.push('/settings/notifications')}
           />
         </RowGroup>
+
+        <CommunitySettings />
 
         <SectionTitle title={t('accounts.settings.about')} />
         <RowGroup>

@@ -15,8 +15,6 @@ export const social = {
     requests_one: '{{count}} hunter asks to follow you',
     requests_other: '{{count}} hunters ask to follow you',
     answerRequests: 'Answer',
-    dogCount_one: '{{count}} dog',
-    dogCount_other: '{{count}} dogs',
   },
   search: {
     title: 'Find hunters',
@@ -28,7 +26,6 @@ export const social = {
   },
   hunter: {
     title: 'Hunter',
-    openProfile: 'Profile of {{name}}',
     you: 'You',
     followsYou: 'Follows you',
     asksToFollow: '{{name}} asks to follow you.',
@@ -119,7 +116,11 @@ export const social = {
     deleteTitle: 'Delete this comment?',
     unavailable: 'You cannot like or comment on this outing.',
   },
-  share: { action: 'Share the link', copied: 'Link copied' },
+  share: {
+    action: 'Share the link',
+    copied: 'Link copied',
+    failed: 'The link could not be shared.',
+  },
   report: {
     action: 'Report',
     titles: {

@@ -17,8 +17,6 @@ export const social: typeof english = {
     requests_one: '{{count}} chasseur demande à vous suivre',
     requests_other: '{{count}} chasseurs demandent à vous suivre',
     answerRequests: 'Répondre',
-    dogCount_one: '{{count}} chien',
-    dogCount_other: '{{count}} chiens',
   },
   search: {
     title: 'Trouver des chasseurs',
@@ -30,7 +28,6 @@ export const social: typeof english = {
   },
   hunter: {
     title: 'Chasseur',
-    openProfile: 'Profil de {{name}}',
     you: 'Vous',
     followsYou: 'Vous suit',
     asksToFollow: '{{name}} demande à vous suivre.',
@@ -122,7 +119,11 @@ export const social: typeof english = {
     deleteTitle: 'Supprimer ce commentaire ?',
     unavailable: 'Vous ne pouvez ni aimer ni commenter cette sortie.',
   },
-  share: { action: 'Partager le lien', copied: 'Lien copié' },
+  share: {
+    action: 'Partager le lien',
+    copied: 'Lien copié',
+    failed: 'Le lien n’a pas pu être partagé.',
+  },
   report: {
     action: 'Signaler',
     titles: {

@@ -1,4 +1,11 @@
-import { mdiAccountCircleOutline, mdiAccountGroup, mdiBugle, mdiDog, mdiMedicalBag } from '@mdi/js';
+import {
+  mdiAccountCircleOutline,
+  mdiAccountGroup,
+  mdiBugle,
+  mdiDog,
+  mdiMedicalBag,
+  mdiNewspaperVariantOutline,
+} from '@mdi/js';
 import { router } from 'expo-router';
 import { Tabs } from 'expo-router/js-tabs';
 import type { ReactNode } from 'react';
@@ -30,6 +37,10 @@ export default function TabLayout(): ReactNode {
           options={createTabOptions(t('common.tabs.outings'), mdiBugle)}
         />
         <Tabs.Screen name="care" options={createTabOptions(t('common.tabs.care'), mdiMedicalBag)} />
+        <Tabs.Screen
+          name="feed"
+          options={createTabOptions(t('common.tabs.feed'), mdiNewspaperVariantOutline)}
+        />
         <Tabs.Screen
           name="team"
           options={createTabOptions(t('common.tabs.team'), mdiAccountGroup)}

@@ -1,8 +1,9 @@
 import type { OutingView } from '@kennel/domain/outings/views';
 import { mdiEyeOutline, mdiThermometer } from '@mdi/js';
 import { useQueryClient } from '@tanstack/react-query';
-import { useState, type ReactNode } from 'react';
+import { useState, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { ScrollView } from 'react-native';
 import type { Action } from '@/ui/action-sheet.tsx';
 import { Screen } from '@/ui/screen.tsx';
 import { ScrollBody } from '@/ui/scroll-body.tsx';
@@ -16,13 +17,18 @@ import { WeatherSheet } from './weather-sheet.tsx';
 
 /** What features that depend on outings add to the screen. */
 export interface OutingSlots {
+  scrollRef?: Ref<ScrollView>;
   getExtraActions?: (outing: OutingView) => Action[];
   renderStart?: (outing: OutingView) => ReactNode;
   renderEnd?: (outing: OutingView) => ReactNode;
   renderFooter?: (outing: OutingView) => ReactNode;
 }
 
-export function SavedOuting({ outing, ...slots }: OutingSlots & { outing: OutingView }): ReactNode {
+export function SavedOuting({
+  outing,
+  scrollRef,
+  ...slots
+}: OutingSlots & { outing: OutingView }): ReactNode {
   const { t } = useTranslation();
   const queryClient = useQueryClient();
   const [openSheet, setOpenSheet] = useState<'weather' | 'preview' | null>(null);
@@ -52,7 +58,7 @@ export function SavedOuting({ outing, ...slots }: OutingSlots & { outing: Outing
       header={<OutingHeader outing={outing} overflowActions={actions} />}
       footer={slots.renderFooter?.(outing)}
     >
-      <ScrollBody onRefresh={() => queryClient.refetchQueries({ type: 'active' })}>
+      <ScrollBody ref={scrollRef} onRefresh={() => queryClient.refetchQueries({ type: 'active' })}>
         {outing.isAuthor && <AuthorNotice outing={outing} />}
         {slots.renderStart?.(outing)}
         <OutingCards outing={outing} />

@@ -1,1 +1,1 @@
-export { OutingDetailScreen as default } from '@/features/outings/detail/outing-detail-screen.tsx';
+export { SocialOutingScreen as default } from '@/features/social/social-outing-screen.tsx';

@@ -1,0 +1,1 @@
+export { HunterScreen as default } from '@/features/social/hunter-screen.tsx';

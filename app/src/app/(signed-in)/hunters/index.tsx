@@ -1,0 +1,1 @@
+export { HunterSearchScreen as default } from '@/features/social/hunter-search-screen.tsx';

@@ -1,0 +1,1 @@
+export { RelationsScreen as default } from '@/features/social/relations-screen.tsx';

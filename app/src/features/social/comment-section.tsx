@@ -1,0 +1,58 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useErrorMessage } from '@/i18n/error-message.ts';
+import { useRefetchOnFocus } from '@/lib/use-refetch-on-focus.ts';
+import { Banner } from '@/ui/banner.tsx';
+import { Button } from '@/ui/button.tsx';
+import { QueryView } from '@/ui/query-view.tsx';
+import { RowGroup } from '@/ui/row-group.tsx';
+import { SectionTitle } from '@/ui/section-title.tsx';
+import { Text } from '@/ui/text.tsx';
+import { CommentRow } from './comment-row.tsx';
+import { REACTIONS_KEY, useCommentsQuery, useReactionsQuery } from './reaction-queries.ts';
+
+/** The latest page of comments in reading order, with earlier pages loaded on request. */
+export function CommentSection({ outingId }: { outingId: string }): ReactNode {
+  const { t } = useTranslation();
+  const getErrorMessage = useErrorMessage();
+  const query = useCommentsQuery(outingId);
+  const likeCount = useReactionsQuery(outingId).data?.likeCount ?? 0;
+  useRefetchOnFocus(REACTIONS_KEY);
+
+  const likesButton = likeCount > 0 && (
+    <Button
+      variant="text"
+      label={t('social.likes.count', { count: likeCount })}
+      onPress={() => router.push(`/outings/${outingId}/likes`)}
+    />
+  );
+
+  return (
+    <>
+      <SectionTitle title={t('social.comments.title')} action={likesButton} />
+      {query.isFetchNextPageError && (
+        <Banner tone="danger" message={getErrorMessage(query.error)} />
+      )}
+      {query.hasNextPage && (
+        <Button
+          label={t('social.comments.showEarlier')}
+          loading={query.isFetchingNextPage}
+          onPress={query.fetchNextPage}
+        />
+      )}
+      {query.data?.length === 0 && (
+        <Text color="onSurfaceVariant">{t('social.comments.empty')}</Text>
+      )}
+      <QueryView query={query}>
+        {(comments) => (
+          <RowGroup>
+            {[...comments].reverse().map((comment) => (
+              <CommentRow key={comment.id} outingId={outingId} comment={comment} />
+            ))}
+          </RowGroup>
+        )}
+      </QueryView>
+    </>
+  );
+}

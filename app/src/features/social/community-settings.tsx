@@ -1,0 +1,57 @@
+import { RELATION_KINDS } from '@kennel/domain/social/schemas';
+import { mdiNewspaperVariantOutline, mdiScaleBalance } from '@mdi/js';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFormat } from '@/i18n/use-format.ts';
+import { useMe, useUpdateMeMutation } from '@/lib/use-me.ts';
+import { useRefetchOnFocus } from '@/lib/use-refetch-on-focus.ts';
+import { RowGroup } from '@/ui/row-group.tsx';
+import { SectionTitle } from '@/ui/section-title.tsx';
+import { SettingsRow } from '@/ui/settings-row.tsx';
+import { SwitchRow } from '@/ui/switch-row.tsx';
+import { HUNTERS_KEY, useRelationCountsQuery } from './hunter-queries.ts';
+import { RELATION_ICONS } from './relation-icons.ts';
+
+export function CommunitySettings(): ReactNode {
+  const { t } = useTranslation();
+  const { formatNumber } = useFormat();
+  const me = useMe();
+  const updateMutation = useUpdateMeMutation();
+  const { data: counts } = useRelationCountsQuery();
+  useRefetchOnFocus(HUNTERS_KEY);
+  const pendingUpdate = updateMutation.isPending ? updateMutation.variables : {};
+
+  return (
+    <>
+      <SectionTitle title={t('social.settings.title')} />
+      <RowGroup>
+        {RELATION_KINDS.map((kind) => (
+          <SettingsRow
+            key={kind}
+            icon={RELATION_ICONS[kind]}
+            title={t(`social.relations.${kind}.title`)}
+            titleSuffix={counts?.[kind] ? formatNumber(counts[kind]) : undefined}
+            onPress={() => router.push(`/relations/${kind}`)}
+          />
+        ))}
+        <SwitchRow
+          label={t('social.settings.acceptAll')}
+          hint={t('social.settings.acceptAllHint')}
+          value={pendingUpdate.acceptsAllFollowers ?? me.acceptsAllFollowers}
+          onChange={(acceptsAllFollowers) => updateMutation.mutate({ acceptsAllFollowers })}
+        />
+        <SettingsRow
+          icon={mdiNewspaperVariantOutline}
+          title={t('social.settings.profile')}
+          onPress={() => router.push(`/hunters/${me.id}`)}
+        />
+        <SettingsRow
+          icon={mdiScaleBalance}
+          title={t('social.rules.title')}
+          onPress={() => router.push('/rules')}
+        />
+      </RowGroup>
+    </>
+  );
+}

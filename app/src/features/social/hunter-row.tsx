@@ -1,0 +1,25 @@
+import type { UserSummary } from '@kennel/domain/accounts/views';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { Avatar } from '@/ui/avatar.tsx';
+import { ListRow } from '@/ui/list-row.tsx';
+
+interface Props {
+  hunter: UserSummary;
+  action?: ReactNode;
+  opensProfile?: boolean;
+}
+
+export function HunterRow({ hunter, action, opensProfile = true }: Props): ReactNode {
+  return (
+    <ListRow
+      // A recycled row must not inherit the pending state of another hunter's action.
+      key={hunter.id}
+      title={hunter.displayName}
+      subtitle={`@${hunter.handle}`}
+      leading={<Avatar name={hunter.displayName} size={40} />}
+      action={action}
+      onPress={opensProfile ? () => router.push(`/hunters/${hunter.id}`) : undefined}
+    />
+  );
+}
