@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { convertMeet, createMeet } from '../support/meets.ts';
 import { registerDevice } from '../support/notifications.ts';
-import { updateOuting } from '../support/outings.ts';
+import { TEST_DAY, updateOuting } from '../support/outings.ts';
 import { setUpTestApi, type TestUser } from '../support/test-api.ts';
 import { createTeamWithMember } from '../teams/team-fixture.ts';
 
@@ -36,7 +36,7 @@ async function reportWithHiddenPlace() {
     return Object.values(PLACE).filter((value) => received.includes(String(value)));
   }
 
-  return { admin, member, outingId, findDisclosedValues };
+  return { admin, member, teamId, meetId, outingId, findDisclosedValues };
 }
 
 test('a converted meet hides its place and note from members if its outing does', async () => {
@@ -65,4 +65,17 @@ test('the place of the meet stays hidden after the outing is deleted', async () 
   await admin.ok.delete(`/outings/${outingId}`);
 
   expect(await findDisclosedValues(member)).toEqual([]);
+});
+
+test('an edit by a new admin gets the same answer whether or not it names the hidden place', async () => {
+  const { admin, member, teamId, meetId } = await reportWithHiddenPlace();
+  await admin.ok.put(`/teams/${teamId}/admin`, { userId: member.id });
+
+  const responses = await Promise.all(
+    [PLACE.placeName, 'Les Vans'].map((placeName) =>
+      member.put(`/meets/${meetId}`, { teamId, date: TEST_DAY, placeName }),
+    ),
+  );
+
+  expect(responses.map(({ body }) => body.code)).toEqual(['meet_converted', 'meet_converted']);
 });

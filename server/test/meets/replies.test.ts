@@ -5,6 +5,7 @@ import { expect, test } from 'vitest';
 import { createDog } from '../support/dogs.ts';
 import { answerMeet, createMeet } from '../support/meets.ts';
 import { createOuting, TEST_DAY } from '../support/outings.ts';
+import { blockHunter } from '../support/social.ts';
 import { addMember, removeMember, shareDog, unshareDog } from '../support/teams.ts';
 import { setUpTestApi } from '../support/test-api.ts';
 import { createTeamWithMember } from '../teams/team-fixture.ts';
@@ -32,6 +33,14 @@ test('the roll says who comes with which dogs and who has not answered', async (
       { user: { id: member.id }, answer: 'yes', dogs: [{ id: dog.id, name: 'Tambour' }] },
     ],
   });
+});
+
+test('a block between teammates hides nothing of the roll', async () => {
+  const { admin, member, getMemberEntry } = await announceDog();
+
+  await blockHunter(member, admin);
+
+  expect(await getMemberEntry()).toMatchObject({ answer: 'yes', dogs: [{ name: 'Tambour' }] });
 });
 
 test('announcing a dog shares it with the team', async () => {

@@ -17,7 +17,7 @@ import { TimeField } from '@/ui/form/time-field.tsx';
 import { useSchemaForm } from '@/ui/form/use-schema-form.ts';
 import { QueryView } from '@/ui/query-view.tsx';
 import { MeetPlaceField } from './meet-place-field.tsx';
-import { useMeetQuery, useSaveMeetMutation } from './queries.ts';
+import { useMeetQuery, useRecentMeets, useSaveMeetMutation } from './queries.ts';
 
 export function NewMeetScreen(): ReactNode {
   const { t } = useTranslation();
@@ -52,9 +52,11 @@ function MeetEditor({ teamId, teamName, meet }: Props): ReactNode {
   const today = useToday();
   const [meetId] = useState(() => meet?.id ?? createUuid());
   const saveMutation = useSaveMeetMutation(meetId);
+  const usualTime = useRecentMeets(teamId)[0]?.time;
   // The schema drops the fields of `meet` that are not inputs.
   const form = useSchemaForm(meetSchema, {
     teamId,
+    time: usualTime,
     ...meet,
     placeName: meet?.placeName ?? '',
     note: meet?.note ?? '',

@@ -12,17 +12,16 @@ import { SectionTitle } from '@/ui/section-title.tsx';
 import { MeetCard } from './meet-card.tsx';
 import { useMeetsQuery } from './queries.ts';
 
-/** For this long after a meet, its missing report is shown above the list. */
+/** For this long after a meet, its admin sees it above the upcoming ones until it is reported. */
 const REPORT_PROMPT_DAYS = 6;
 
 interface Props {
   teamId: string;
   header: ReactNode;
-  footer: ReactNode;
   onRefresh: () => Promise<unknown>;
 }
 
-export function MeetList({ teamId, header, footer, onRefresh }: Props): ReactNode {
+export function MeetList({ teamId, header, onRefresh }: Props): ReactNode {
   const { t } = useTranslation();
   const today = useToday();
   const [period, setPeriod] = useState<MeetPeriod>('upcoming');
@@ -54,13 +53,11 @@ export function MeetList({ teamId, header, footer, onRefresh }: Props): ReactNod
       header={
         <>
           {header}
-          {unreportedMeets.map((meet) => (
-            <MeetCard key={meet.id} meet={meet} />
-          ))}
           <SectionTitle title={t('meets.title')} action={periodChips} />
+          {period === 'upcoming' &&
+            unreportedMeets.map((meet) => <MeetCard key={meet.id} meet={meet} />)}
         </>
       }
-      footer={footer}
       empty={
         <EmptyState
           icon={mdiCalendarBlankOutline}

@@ -9,7 +9,7 @@ import { ChipRow } from '@/ui/chip-row.tsx';
 import { Chip } from '@/ui/chip.tsx';
 import { Field } from '@/ui/form/field.tsx';
 import type { SchemaForm } from '@/ui/form/use-schema-form.ts';
-import { useMeetsQuery } from './queries.ts';
+import { useRecentMeets } from './queries.ts';
 
 const MAX_RECENT_PLACE_COUNT = 4;
 
@@ -19,13 +19,9 @@ interface Props {
 }
 
 function useRecentPlaces(teamId: string): Place[] {
-  const pastMeets = useMeetsQuery(teamId, 'past').data ?? [];
-  const upcomingMeets = useMeetsQuery(teamId, 'upcoming').data ?? [];
+  const meets = useRecentMeets(teamId);
   const placesByName = new Map<string, Place>();
-  for (const { placeName: name, commune, department, lat, lon } of [
-    ...upcomingMeets,
-    ...pastMeets,
-  ]) {
+  for (const { placeName: name, commune, department, lat, lon } of meets) {
     if (name && !placesByName.has(name))
       placesByName.set(name, { name, commune, department, lat, lon });
   }

@@ -20,6 +20,13 @@ export function useMeetsQuery(teamId: string, period: MeetPeriod): PagedQuery<Me
   });
 }
 
+/** The team's loaded meets, upcoming ones first, for the editor's suggestions. */
+export function useRecentMeets(teamId: string): MeetSummary[] {
+  const upcomingMeets = useMeetsQuery(teamId, 'upcoming').data ?? [];
+  const pastMeets = useMeetsQuery(teamId, 'past').data ?? [];
+  return [...upcomingMeets, ...pastMeets];
+}
+
 export function useMeetQuery(id: string): UseQueryResult<MeetView> {
   const api = useApi();
   return useQuery({

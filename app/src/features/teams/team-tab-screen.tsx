@@ -5,12 +5,13 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MeetList } from '@/features/meets/meet-list.tsx';
 import { MEETS_KEY } from '@/features/meets/queries.ts';
+import { usePushPermission } from '@/features/notifications/use-push-permission.ts';
 import { useMe } from '@/lib/use-me.ts';
 import { useRefetchOnFocus } from '@/lib/use-refetch-on-focus.ts';
-import { Button } from '@/ui/button.tsx';
 import { ChipGroup } from '@/ui/chip-group.tsx';
 import { EmptyState } from '@/ui/empty-state.tsx';
 import { FloatingAction } from '@/ui/floating-action.tsx';
+import { IconButton } from '@/ui/icon-button.tsx';
 import { QueryView } from '@/ui/query-view.tsx';
 import { Screen } from '@/ui/screen.tsx';
 import { ScrollBody } from '@/ui/scroll-body.tsx';
@@ -25,6 +26,7 @@ export function TeamTabScreen(): ReactNode {
   const { t } = useTranslation();
   const me = useMe();
   const queryClient = useQueryClient();
+  const { requestPermission } = usePushPermission();
   const teamsQuery = useTeamsQuery();
   const invitations = useInvitationsQuery().data ?? [];
   const [selectedTeamId, setSelectedTeamId] = useState<string>();
@@ -34,7 +36,13 @@ export function TeamTabScreen(): ReactNode {
   useRefetchOnFocus(TEAMS_KEY);
   useRefetchOnFocus(MEETS_KEY);
 
-  function refresh(): Promise<unknown> {
+  function handleJoined(teamId: string): void {
+    setSelectedTeamId(teamId);
+    // Meets are announced by push.
+    void requestPermission();
+  }
+
+  function refetchTab(): Promise<unknown> {
     return Promise.all(
       [TEAMS_KEY, MEETS_KEY, ['dogs']].map((queryKey) =>
         queryClient.invalidateQueries({ queryKey }),
@@ -43,7 +51,18 @@ export function TeamTabScreen(): ReactNode {
   }
 
   const header = (
-    <TabHeader title={t('common.tabs.team')}>
+    <TabHeader
+      title={t('common.tabs.team')}
+      actions={
+        team && (
+          <IconButton
+            icon={mdiPlus}
+            label={t('teams.createAnother')}
+            onPress={() => setIsCreating(true)}
+          />
+        )
+      }
+    >
       {teams.length > 1 && (
         <ChipGroup
           scroll
@@ -56,11 +75,7 @@ export function TeamTabScreen(): ReactNode {
     </TabHeader>
   );
   const invitationCards = invitations.map((invitation) => (
-    <InvitationCard
-      key={invitation.teamId}
-      invitation={invitation}
-      onAccepted={setSelectedTeamId}
-    />
+    <InvitationCard key={invitation.teamId} invitation={invitation} onAccepted={handleJoined} />
   ));
 
   return (
@@ -70,21 +85,13 @@ export function TeamTabScreen(): ReactNode {
           <MeetList
             key={team.id}
             teamId={team.id}
-            onRefresh={refresh}
+            onRefresh={refetchTab}
             header={
               <>
                 {invitationCards}
                 <TeamCard team={team} />
                 <TeamShortcuts team={team} />
               </>
-            }
-            footer={
-              <Button
-                variant="text"
-                icon={mdiPlus}
-                label={t('teams.createAnother')}
-                onPress={() => setIsCreating(true)}
-              />
             }
           />
           <FloatingAction
@@ -96,7 +103,7 @@ export function TeamTabScreen(): ReactNode {
         <QueryView query={teamsQuery}>
           {() => (
             <>
-              <ScrollBody onRefresh={refresh}>
+              <ScrollBody onRefresh={refetchTab}>
                 {invitationCards}
                 <EmptyState
                   icon={mdiAccountGroup}
@@ -109,9 +116,7 @@ export function TeamTabScreen(): ReactNode {
           )}
         </QueryView>
       )}
-      {isCreating && (
-        <TeamNameSheet onSaved={setSelectedTeamId} onClose={() => setIsCreating(false)} />
-      )}
+      {isCreating && <TeamNameSheet onSaved={handleJoined} onClose={() => setIsCreating(false)} />}
     </Screen>
   );
 }

@@ -35,9 +35,10 @@ function requireUpcomingDate({ clock, timeZone }: Caller, date: Day): void {
 async function updateMeet(caller: Caller, meetId: string, input: MeetInput): Promise<void> {
   const meet = await lockMeet(caller.db, caller.viewerId, meetId, 'manage');
   if (input.teamId !== meet.teamId) throw createValidationError({ teamId: { code: 'invalid' } });
+  // Before the comparison, which would otherwise confirm a guess at a hidden place.
+  requirePlanned(meet);
   // A retried request must not notify the members again.
   if (isEqual({ ...meet, ...input }, meet)) return;
-  requirePlanned(meet);
   if (input.date !== meet.date) requireUpcomingDate(caller, input.date);
 
   await caller.db
