@@ -6,7 +6,7 @@ const GREEN = '#1F4D36';
 const PAPER = '#F7F4EC';
 const DARK_PAPER = '#121611';
 
-// The stores refuse the default, so a release cannot go out under it by mistake.
+// A store build sets APP_ID to a reversed domain name that its publisher owns.
 const appId = process.env.APP_ID ?? 'com.example.kennellog';
 const apiUrl = process.env.EXPO_PUBLIC_API_URL;
 // The server also hosts the browser app, so a shared link to it opens the phone app if installed.
@@ -16,6 +16,7 @@ const linkHosts = apiUrl?.startsWith('https:') ? [new URL(apiUrl).hostname] : []
 // and the photo picker are system activities on Android, and need no permission.
 const UNUSED_ANDROID_PERMISSIONS = [
   'ACCESS_FINE_LOCATION',
+  'ACCESS_WIFI_STATE',
   'READ_CALENDAR',
   'READ_EXTERNAL_STORAGE',
   'SYSTEM_ALERT_WINDOW',

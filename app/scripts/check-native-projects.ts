@@ -12,7 +12,6 @@ const PROJECT_FILES = ['app.config.ts', 'assets', 'link-paths.json', 'locales', 
 const EXPECTED_ANDROID_PERMISSIONS = [
   'ACCESS_COARSE_LOCATION',
   'ACCESS_NETWORK_STATE',
-  'ACCESS_WIFI_STATE',
   'INTERNET',
   'POST_NOTIFICATIONS',
   'RECEIVE_BOOT_COMPLETED',

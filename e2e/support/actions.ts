@@ -1,4 +1,5 @@
 import { expect, type Page } from '@playwright/test';
+import { waitForLocalWrites } from './local-writes.ts';
 
 interface Credentials {
   email: string;
@@ -23,6 +24,7 @@ export async function signIn(page: Page, user: Credentials, path = '/pack') {
 export async function goOffline(page: Page) {
   await page.waitForFunction(() => navigator.serviceWorker.controller !== null);
   await page.context().setOffline(true);
+  await waitForLocalWrites(page);
 }
 
 /** Counts the taps and key presses that reach the page from now until it reloads. */

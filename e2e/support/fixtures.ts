@@ -4,6 +4,7 @@ import type { TestUser } from '../../server/test/support/test-api.ts';
 import type { TestServer } from '../../server/test/support/test-server.ts';
 import { createUser } from '../../server/test/support/test-user.ts';
 import { signIn } from './actions.ts';
+import { trackLocalWrites } from './local-writes.ts';
 import { startAppServer } from './server.ts';
 
 interface TestFixtures {
@@ -43,6 +44,7 @@ export const test = base.extend<TestFixtures, { server: TestServer }>({
 
   context: async ({ context, pageErrors }, provide) => {
     recordPageErrors(context, pageErrors);
+    await trackLocalWrites(context);
     await provide(context);
   },
 
@@ -65,6 +67,7 @@ export const test = base.extend<TestFixtures, { server: TestServer }>({
       const context = await browser.newContext(options);
       contexts.push(context);
       recordPageErrors(context, pageErrors);
+      await trackLocalWrites(context);
       const page = await context.newPage();
       await signIn(page, user, path);
       return page;

@@ -41,9 +41,9 @@ export async function createLanguageStore(
   return createStore((setState) => ({
     preference: storedPreference,
     language: applyLanguagePreference(storedPreference, device),
-    setPreference: (preference) => {
+    setPreference: async (preference) => {
+      await preferences.set('language', preference);
       setState({ preference, language: applyLanguagePreference(preference, device) });
-      return preferences.set('language', preference);
     },
   }));
 }

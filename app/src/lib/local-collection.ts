@@ -39,3 +39,10 @@ export function createLocalCollection<Value>(
     clear: () => runStatement(`DELETE ${SCOPE}`),
   };
 }
+
+export async function deleteLocalCollections(
+  database: LocalDatabase,
+  ownerId: string,
+): Promise<void> {
+  await database.runAsync('DELETE FROM entries WHERE owner_id = ?', [ownerId]);
+}

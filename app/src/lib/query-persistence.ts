@@ -4,6 +4,7 @@ import {
   type DehydratedState,
   type InfiniteData,
   type Query,
+  type QueryCacheNotifyEvent,
   type QueryClient,
 } from '@tanstack/react-query';
 import type { LocalDatabase } from '@/device/database.ts';
@@ -34,6 +35,11 @@ function toPersistedQuery(query: Query): PersistedQuery {
   return { ...row, state: { ...row.state, status: 'success', error: null, isInvalidated: true } };
 }
 
+function isDataChange(event: QueryCacheNotifyEvent): boolean {
+  if (event.type !== 'updated') return event.type === 'removed';
+  return event.action.type === 'success' || event.action.type === 'setState';
+}
+
 export async function restoreQueries(
   queryClient: QueryClient,
   database: LocalDatabase,
@@ -41,7 +47,7 @@ export async function restoreQueries(
 ): Promise<void> {
   const collection = getCollection(database, accountId);
   const queries = await collection.getAll();
-  hydrate(queryClient, { queries });
+  hydrate(queryClient, { queries: queries.slice(-MAX_PERSISTED_QUERIES) });
   for (const { queryHash } of queries.slice(0, -MAX_PERSISTED_QUERIES)) {
     void collection.delete(queryHash);
   }
@@ -54,18 +60,34 @@ export function persistQueries(
   accountId: string,
 ): () => void {
   const collection = getCollection(database, accountId);
-  return queryClient.getQueryCache().subscribe((event) => {
-    const query = event.query as Query;
-    if (query.meta?.isTransient) return;
+  const queryCache = queryClient.getQueryCache();
+  const changedHashes = new Set<string>();
+  let isWriting = false;
 
-    const isDataChange =
-      event.type === 'updated' && ['success', 'setState'].includes(event.action.type);
-    if (event.type === 'removed' || (isDataChange && query.state.data === undefined)) {
-      void collection.delete(query.queryHash);
-    } else if (isDataChange) {
-      void collection.set(query.queryHash, toPersistedQuery(query));
+  // One write at a time, so that saving a draft never queues behind a burst of cache writes.
+  async function writeChangedQueries(): Promise<void> {
+    isWriting = true;
+    try {
+      for (const queryHash of changedHashes) {
+        changedHashes.delete(queryHash);
+        const query = queryCache.get(queryHash);
+        if (query?.state.data === undefined) await collection.delete(queryHash);
+        else await collection.set(queryHash, toPersistedQuery(query));
+      }
+    } finally {
+      isWriting = false;
     }
+  }
+
+  const unsubscribe = queryCache.subscribe((event) => {
+    if (!isDataChange(event) || event.query.meta?.isTransient) return;
+    changedHashes.add(event.query.queryHash);
+    if (!isWriting) void writeChangedQueries();
   });
+  return () => {
+    unsubscribe();
+    changedHashes.clear();
+  };
 }
 
 export function clearPersistedQueries(database: LocalDatabase, accountId: string): Promise<void> {

@@ -14,15 +14,21 @@ interface Props {
 
 function OfflineCacheGate({ children }: Props): ReactNode {
   const queryClient = useQueryClient();
-  const { database } = useAppServices();
+  const { database, sessionManager } = useAppServices();
   const { accountId } = useSession();
   const [isRestored, setIsRestored] = useState(false);
 
   useEffect(() => {
     // An unreadable cache must not lock the user out: the queries then load from the API.
     void restoreQueries(queryClient, database, accountId).finally(() => setIsRestored(true));
-    return persistQueries(queryClient, database, accountId);
-  }, [queryClient, database, accountId]);
+    const stopPersisting = persistQueries(queryClient, database, accountId);
+    // Sign-out clears the stored queries before React unmounts this, so writing must stop at once.
+    const unsubscribeFromSession = sessionManager.store.subscribe(stopPersisting);
+    return () => {
+      unsubscribeFromSession();
+      stopPersisting();
+    };
+  }, [queryClient, database, sessionManager, accountId]);
 
   return isRestored ? children : null;
 }

@@ -9,7 +9,10 @@ export interface RecordedRequest {
   body: unknown;
 }
 
-/** By route: a JSON body, `null` for a 204, or a function that returns either or a `Response`. */
+/**
+ * By route: a JSON body, `null` for a 204, or a function that returns either or a `Response`.
+ * A function that throws is a lost reply.
+ */
 export type CannedAnswers = Record<string, object | null | ((request: RecordedRequest) => unknown)>;
 
 export function createErrorResponse(status: number, code: string, details: object = {}) {
@@ -39,6 +42,7 @@ export function createCannedApi(answers: CannedAnswers) {
       });
     }
     app.all('*', () => createErrorResponse(404, 'not_found'));
+    app.onError((error) => Promise.reject(error));
     return app.request(url, { method, headers });
   }
 

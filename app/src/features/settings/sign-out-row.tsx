@@ -2,6 +2,7 @@ import { mdiLogout } from '@mdi/js';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSignOutMutation } from '@/features/accounts/queries.ts';
+import { useDrafts } from '@/features/outings/drafts/outbox-context.ts';
 import { SettingsRow } from '@/ui/settings-row.tsx';
 import { useConfirm } from '@/ui/use-confirm.tsx';
 
@@ -9,11 +10,16 @@ export function SignOutRow(): ReactNode {
   const { t } = useTranslation();
   const confirm = useConfirm();
   const signOut = useSignOutMutation();
+  const draftCount = useDrafts().length;
 
   async function confirmSignOut(): Promise<void> {
     const isConfirmed = await confirm({
       title: t('accounts.signOut.question'),
-      message: t('accounts.signOut.message'),
+      message:
+        draftCount > 0
+          ? t('accounts.signOut.drafts', { count: draftCount })
+          : t('accounts.signOut.message'),
+      destructive: draftCount > 0,
       confirmLabel: t('accounts.signOut.action'),
     });
     if (isConfirmed) signOut.mutate();

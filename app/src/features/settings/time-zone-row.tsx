@@ -9,7 +9,6 @@ import { ListRow } from '@/ui/list-row.tsx';
 import { RowGroup } from '@/ui/row-group.tsx';
 import { SettingsRow } from '@/ui/settings-row.tsx';
 import { Text } from '@/ui/text.tsx';
-import { getCityName, listTimeZones } from './time-zones.ts';
 
 export function TimeZoneRow(): ReactNode {
   const { t } = useTranslation();
@@ -18,6 +17,9 @@ export function TimeZoneRow(): ReactNode {
   const updateMe = useUpdateMeMutation();
   const [isOpen, setIsOpen] = useState(false);
   const selectedTimeZone = (updateMe.isPending && updateMe.variables.timeZone) || me.timeZone;
+  const names: Record<string, string> = t('accounts.timeZones', { returnObjects: true });
+  const getName = (timeZone: string): string => names[timeZone] ?? timeZone;
+  const timeZones = new Set([deviceTimeZone ?? me.timeZone, me.timeZone, ...Object.keys(names)]);
 
   function selectTimeZone(timeZone: string): void {
     setIsOpen(false);
@@ -29,7 +31,7 @@ export function TimeZoneRow(): ReactNode {
       <SettingsRow
         icon={mdiClockOutline}
         title={t('accounts.settings.timeZone')}
-        subtitle={getCityName(selectedTimeZone)}
+        subtitle={getName(selectedTimeZone)}
         onPress={() => setIsOpen(true)}
       />
       <BottomSheet
@@ -39,12 +41,12 @@ export function TimeZoneRow(): ReactNode {
       >
         <Text variant="caption">{t('accounts.settings.timeZoneHint')}</Text>
         <RowGroup>
-          {listTimeZones(me.timeZone, deviceTimeZone).map((timeZone) => (
+          {[...timeZones].map((timeZone) => (
             <ListRow
               key={timeZone}
               role="radio"
               aria-checked={timeZone === selectedTimeZone}
-              title={getCityName(timeZone)}
+              title={getName(timeZone)}
               subtitle={timeZone === deviceTimeZone ? t('accounts.settings.deviceTimeZone') : null}
               trailing={timeZone === selectedTimeZone && <Icon path={mdiCheck} color="primary" />}
               onPress={() => selectTimeZone(timeZone)}

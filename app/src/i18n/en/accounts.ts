@@ -1,8 +1,9 @@
 import { privacy } from './privacy.ts';
+import { timeZones } from './time-zones.ts';
 
 export const accounts = {
   appName: 'Kennel Log',
-  tagline: 'Your hounds and your days out, with or without a signal.',
+  tagline: 'Your hounds and your days out,\nwith or without a signal.',
   fields: {
     email: 'E-mail',
     newEmail: 'New e-mail',
@@ -93,6 +94,7 @@ export const accounts = {
   contact: 'Write to us',
   noMailApp: 'No mail app is set up',
   privacy,
+  timeZones,
   credits: {
     title: 'Credits',
     weather: 'Weather data, CC BY 4.0',

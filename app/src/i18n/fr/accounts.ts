@@ -1,9 +1,10 @@
 import type { accounts as english } from '../en/accounts.ts';
 import { privacy } from './privacy.ts';
+import { timeZones } from './time-zones.ts';
 
 export const accounts: typeof english = {
   appName: 'Carnet de meute',
-  tagline: 'Vos chiens et vos sorties, avec ou sans réseau.',
+  tagline: 'Vos chiens et vos sorties,\navec ou sans réseau.',
   fields: {
     email: 'E-mail',
     newEmail: 'Nouvel e-mail',
@@ -101,6 +102,7 @@ export const accounts: typeof english = {
   contact: 'Nous écrire',
   noMailApp: 'Aucune messagerie configurée',
   privacy,
+  timeZones,
   credits: {
     title: 'Crédits',
     weather: 'Données météo, CC BY 4.0',

@@ -1,0 +1,28 @@
+import type { timeZones as english } from '../en/time-zones.ts';
+
+export const timeZones: typeof english = {
+  'Europe/Paris': 'Paris',
+  'Europe/Brussels': 'Bruxelles',
+  'Europe/Zurich': 'Zurich',
+  'Europe/Madrid': 'Madrid',
+  'Europe/Rome': 'Rome',
+  'Europe/Lisbon': 'Lisbonne',
+  'Europe/London': 'Londres',
+  'Europe/Dublin': 'Dublin',
+  'Europe/Helsinki': 'Helsinki',
+  'America/Martinique': 'Martinique',
+  'America/Guadeloupe': 'Guadeloupe',
+  'America/Cayenne': 'Guyane',
+  'America/Miquelon': 'Saint-Pierre-et-Miquelon',
+  'Indian/Reunion': 'La Réunion',
+  'Indian/Mayotte': 'Mayotte',
+  'Pacific/Noumea': 'Nouvelle-Calédonie',
+  'Pacific/Tahiti': 'Tahiti',
+  'America/Toronto': 'Montréal, Toronto',
+  'America/New_York': 'New York',
+  'America/Chicago': 'Chicago',
+  'America/Denver': 'Denver',
+  'America/Los_Angeles': 'Los Angeles',
+  'Australia/Sydney': 'Sydney',
+  'Pacific/Auckland': 'Auckland',
+};

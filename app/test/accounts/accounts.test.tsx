@@ -1,0 +1,300 @@
+import { readFileSync } from 'node:fs';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { CreditsScreen } from '@/features/accounts/credits-screen.tsx';
+import { EmailChangeScreen } from '@/features/accounts/email-change-screen.tsx';
+import { EmailConfirmationScreen } from '@/features/accounts/email-confirmation-screen.tsx';
+import { OnboardingScreen } from '@/features/accounts/onboarding-screen.tsx';
+import { PasswordChangeScreen } from '@/features/accounts/password-change-screen.tsx';
+import { PasswordResetScreen } from '@/features/accounts/password-reset-screen.tsx';
+import { PrivacyScreen } from '@/features/accounts/privacy-screen.tsx';
+import { ProfileScreen } from '@/features/accounts/profile-screen.tsx';
+import { SignInScreen } from '@/features/accounts/sign-in-screen.tsx';
+import { SignUpScreen } from '@/features/accounts/sign-up-screen.tsx';
+import { AccountDeletionScreen } from '@/features/settings/account-deletion-screen.tsx';
+import { SettingsScreen } from '@/features/settings/settings-screen.tsx';
+import { NotFoundScreen } from '@/features/startup/not-found-screen.tsx';
+import { toReturnPath } from '@/features/startup/return-path.ts';
+import { createTokenStore } from '@/lib/token-store.ts';
+import { createErrorResponse } from '../support/canned-api.ts';
+import { renderScreen } from '../support/render-screen.tsx';
+import { createTokens, TEST_ACCOUNT } from '../support/test-account.ts';
+import { openTestDatabase } from '../support/test-database.ts';
+
+const CREDENTIALS = { email: 'hunter@example.org', password: 'chestnut wood at dawn' };
+
+async function fillField(label: string, text: string) {
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+}
+
+async function pressButton(name: string | RegExp) {
+  const button = await screen.findByRole('button', { name });
+  await act(async () => fireEvent.press(button));
+}
+
+async function submitCredentials(buttonName: string) {
+  await fillField('E-mail', CREDENTIALS.email);
+  await fillField('Password', CREDENTIALS.password);
+  await pressButton(buttonName);
+}
+
+function rejectField(status: number, field: string, code: string) {
+  return () => createErrorResponse(status, code, { fields: { [field]: { code } } });
+}
+
+describe('signing in', () => {
+  test('an unreachable API shows "Sign-in unavailable", and is retried until it answers', async () => {
+    const tokens = createTokens();
+    const { database, device, setOnline } = await renderScreen(<SignInScreen />, {
+      me: null,
+      api: { 'POST /auth/sign-in': tokens },
+    });
+    await setOnline(false);
+    await submitCredentials('Sign in');
+    expect(await screen.findByText('Sign-in unavailable')).toBeOnTheScreen();
+
+    await setOnline(true);
+
+    await waitFor(async () =>
+      expect(await createTokenStore(database, device).read()).toEqual(tokens),
+    );
+  });
+
+  test('editing a field stops the retries, so a half-typed password is never sent', async () => {
+    const { api } = await renderScreen(<SignInScreen />, {
+      me: null,
+      api: { 'POST /auth/sign-in': () => createErrorResponse(503, 'service_unavailable') },
+    });
+    await submitCredentials('Sign in');
+    await screen.findByText('Sign-in unavailable');
+
+    await fillField('Password', 'chest');
+    await act(() => jest.advanceTimersByTimeAsync(30_000));
+
+    expect(api.getRequests('POST /auth/sign-in')).toHaveLength(1);
+  });
+
+  test('a wrong password is reported, and the address is kept', async () => {
+    await renderScreen(<SignInScreen />, {
+      me: null,
+      api: { 'POST /auth/sign-in': () => createErrorResponse(401, 'invalid_credentials') },
+    });
+
+    await submitCredentials('Sign in');
+
+    expect(await screen.findByText('Wrong e-mail or password.')).toBeOnTheScreen();
+    expect(screen.getByLabelText('E-mail')).toHaveDisplayValue(CREDENTIALS.email);
+  });
+
+  test("sign-up sends the phone's first supported language and its time zone", async () => {
+    const { api } = await renderScreen(<SignUpScreen />, {
+      me: null,
+      api: { 'POST /auth/sign-up': createTokens() },
+      device: {
+        getLanguageCodes: () => ['de', 'en', 'fr'],
+        getTimeZone: () => 'America/Martinique',
+      },
+    });
+
+    await submitCredentials('Sign up');
+
+    expect(api.getRequests('POST /auth/sign-up')).toMatchObject([
+      { body: { ...CREDENTIALS, language: 'en', timeZone: 'America/Martinique' } },
+    ]);
+  });
+
+  test('a wrong reset code is reported by its field', async () => {
+    await renderScreen(<PasswordResetScreen />, {
+      me: null,
+      api: {
+        'POST /auth/password-reset/code': null,
+        'POST /auth/password-reset': rejectField(400, 'code', 'invalid_code'),
+      },
+    });
+    await fillField('E-mail', CREDENTIALS.email);
+    await pressButton('Send the code');
+    await fillField('6-digit code', '123456');
+    await fillField('New password', CREDENTIALS.password);
+
+    await pressButton('Save and sign in');
+
+    expect(await screen.findByText(/This code is wrong or has expired/)).toBeOnTheScreen();
+  });
+
+  test('onboarding saves the handle without case or stray spaces', async () => {
+    const { api } = await renderScreen(<OnboardingScreen />, {
+      api: { 'PATCH /me': TEST_ACCOUNT },
+    });
+    await fillField('Display name', 'Piqueux');
+    await fillField('Handle', ' Piqueux07 ');
+
+    await pressButton('Continue');
+
+    expect(api.getRequests('PATCH /me')[0].body).toEqual({
+      displayName: 'Piqueux',
+      handle: 'piqueux07',
+    });
+  });
+
+  test.each(['https://example.org/', '//example.org', '/\\example.org', undefined])(
+    'the return path %s is replaced by the pack',
+    (next) => expect(toReturnPath(next)).toBe('/pack'),
+  );
+});
+
+describe('Settings', () => {
+  test('an unconfirmed address is shown in a notice', async () => {
+    const { getPath } = await renderScreen(<SettingsScreen />, { me: { emailConfirmed: false } });
+    await screen.findByText(/Is hunter@example.org your address/);
+
+    await pressButton('Confirm');
+
+    expect(getPath()).toBe('/settings/confirm-email');
+  });
+
+  test('a change made offline says that it needs the connection', async () => {
+    const { device, setOnline } = await renderScreen(<SettingsScreen />);
+    await setOnline(false);
+    await pressButton(/Time zone/);
+
+    fireEvent.press(await screen.findByRole('radio', { name: 'Martinique' }));
+
+    await waitFor(() =>
+      expect(device.showToast).toHaveBeenCalledWith(
+        expect.stringContaining('needs a connection'),
+        'error',
+      ),
+    );
+  });
+
+  test('a taken handle is reported by its field', async () => {
+    await renderScreen(<ProfileScreen />, {
+      api: { 'PATCH /me': rejectField(409, 'handle', 'handle_taken') },
+    });
+    await fillField('Handle', 'piqueux');
+
+    await pressButton('Save');
+
+    expect(await screen.findByText('This handle is taken. Choose another.')).toBeOnTheScreen();
+  });
+
+  test('a new password needs 10 characters', async () => {
+    await renderScreen(<PasswordChangeScreen />);
+    await fillField('New password', 'too short');
+
+    await pressButton('Save');
+
+    expect(await screen.findByText('Use at least 10 characters.')).toBeOnTheScreen();
+  });
+
+  test('during a change of address, a new code goes to the new address', async () => {
+    const { api } = await renderScreen(<EmailChangeScreen />, { api: { 'POST /me/email': null } });
+    await fillField('New e-mail', 'new@example.org');
+    await fillField('Password', CREDENTIALS.password);
+    await pressButton('Send the code');
+
+    await pressButton('Send a new code');
+
+    expect(api.getRequests('POST /me/email')[1].body).toMatchObject({ email: 'new@example.org' });
+  });
+
+  test('a mistyped address can be corrected from the confirmation screen', async () => {
+    const { getPath } = await renderScreen(<EmailConfirmationScreen />);
+
+    await pressButton('This is not my address');
+
+    expect(getPath()).toBe('/settings/email');
+  });
+
+  test('a wrong password does not delete the account', async () => {
+    const { database, device } = await renderScreen(<AccountDeletionScreen />, {
+      api: { 'POST /me/deletion': rejectField(403, 'password', 'wrong_password') },
+    });
+    await fillField('Password', CREDENTIALS.password);
+    await pressButton('Delete my account');
+
+    await pressButton('Delete');
+
+    expect(await screen.findByText('Wrong password.')).toBeOnTheScreen();
+    expect(await createTokenStore(database, device).read()).not.toBeNull();
+  });
+});
+
+describe('a phone with an outing queued by release 1.0.0', () => {
+  async function renderWithQueuedOuting(element, answers = {}) {
+    const database = await openTestDatabase();
+    await database.execAsync(readFileSync(`${__dirname}/local-store-1.0.0.sql`, 'utf8'));
+    return renderScreen(element, {
+      device: { openDatabase: async () => database },
+      api: {
+        'PUT /outings/:id': () => createErrorResponse(503, 'service_unavailable'),
+        ...answers,
+      },
+    });
+  }
+
+  test('the outing is sent after the migrations', async () => {
+    const { api } = await renderWithQueuedOuting(<SettingsScreen />);
+
+    await waitFor(() =>
+      expect(api.getRequests('PUT /outings/:id')[0]?.body).toMatchObject({
+        date: '2027-01-07',
+        placeName: 'Les Vans',
+        bag: [{ species: 'wild_boar', count: 1 }],
+        dogs: [{ score: 5 }],
+        story: 'Tambour a tenu le ferme.',
+        visibility: 'private',
+      }),
+    );
+  });
+
+  test('sign-out warns of the unsent outing', async () => {
+    await renderWithQueuedOuting(<SettingsScreen />);
+
+    await pressButton('Sign out');
+
+    expect(await screen.findByText(/1 outing has not been sent/)).toBeOnTheScreen();
+  });
+
+  test('deleting the account leaves nothing of it on the phone', async () => {
+    const { database, device } = await renderWithQueuedOuting(<AccountDeletionScreen />, {
+      'POST /me/deletion': null,
+    });
+    await fillField('Password', CREDENTIALS.password);
+    await pressButton('Delete my account');
+
+    await pressButton('Delete');
+
+    await waitFor(() => expect(device.showToast).toHaveBeenCalledWith('Account deleted'));
+    expect(await database.getAllAsync('SELECT * FROM entries', [])).toEqual([]);
+    expect(await database.getAllAsync('SELECT * FROM session', [])).toEqual([]);
+  });
+});
+
+describe('public pages', () => {
+  test('the privacy page writes to the operator', async () => {
+    const { device } = await renderScreen(<PrivacyScreen />, {
+      me: null,
+      api: { 'GET /operator': { contactEmail: 'club@example.org' } },
+    });
+
+    await pressButton(/club@example.org/);
+
+    expect(device.openUrl).toHaveBeenCalledWith('mailto:club@example.org');
+  });
+
+  test('a credit links to its source', async () => {
+    const { device } = await renderScreen(<CreditsScreen />, { me: null });
+
+    fireEvent.press(await screen.findByRole('link', { name: /GeoNames/ }));
+
+    expect(device.openUrl).toHaveBeenCalledWith('https://www.geonames.org/');
+  });
+
+  test('an unknown address offers the way back to the pack', async () => {
+    const { getPath } = await renderScreen(<NotFoundScreen />, { me: null });
+
+    await pressButton('Go to the pack');
+
+    expect(getPath()).toBe('/pack');
+  });
+});

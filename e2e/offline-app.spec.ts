@@ -1,0 +1,77 @@
+import { cp, readFile, rm, writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import { createDog } from '../server/test/support/dogs.ts';
+import { goOffline, signIn } from './support/actions.ts';
+import { expect, test } from './support/fixtures.ts';
+import { startAppServer, WEB_DIRECTORY } from './support/server.ts';
+
+const SIX_MONTHS_MS = 183 * 24 * 60 * 60 * 1000;
+
+async function replaceInFile(path: string, pattern: RegExp, replacement: string) {
+  const text = await readFile(path, 'utf8');
+  expect(text).toMatch(pattern);
+  await writeFile(path, text.replace(pattern, replacement));
+}
+
+/** Turns the build into one with another page title, and without the privacy page's bundle. */
+async function publishRelease(webDirectory: string, title: string) {
+  const workerPath = join(webDirectory, 'service-worker.js');
+  await replaceInFile(join(webDirectory, 'index.html'), /(?<=<title>)[^<]+/, title);
+  await replaceInFile(workerPath, /(?<=url:"index.html",revision:")\w+/, 'next');
+  await replaceInFile(workerPath, /\{url:"[^"]+\/privacy-[^}]+\},/, '');
+  await rm(join(webDirectory, '_expo'), { recursive: true });
+}
+
+test.use({ serviceWorkers: 'allow' });
+
+test('the app opens and shows the pack with no network, six months later', async ({
+  page,
+  user,
+}) => {
+  await createDog(user, { name: 'Tambour' });
+  await signIn(page, user);
+  await expect(page.getByText('Tambour')).toBeVisible();
+  await goOffline(page);
+  await page.clock.setSystemTime(Date.now() + SIX_MONTHS_MS);
+
+  await page.goto('/');
+  await page.getByText('Tambour').click();
+
+  await expect(page.getByRole('heading', { name: 'Tambour' })).toBeVisible();
+});
+
+test('a second tab takes the logbook over with "Use here"', async ({ page, context, user }) => {
+  await signIn(page, user);
+  const secondPage = await context.newPage();
+  await secondPage.goto('/settings');
+
+  await secondPage.getByRole('button', { name: 'Use here' }).click();
+
+  await expect(secondPage.getByText(user.email)).toBeVisible();
+  await expect(page.getByText('Open in another tab')).toBeVisible();
+});
+
+test('a new release leaves an open page working, and starts at the next load', async ({
+  page,
+}, testInfo) => {
+  const webDirectory = testInfo.outputPath('dist');
+  await cp(WEB_DIRECTORY, webDirectory, { recursive: true });
+  const server = await startAppServer(webDirectory);
+  try {
+    await page.goto(`${server.origin}/sign-in`);
+    await page.waitForFunction(() => navigator.serviceWorker.controller !== null);
+
+    await publishRelease(webDirectory, 'Next release');
+    await page.evaluate(async () => (await navigator.serviceWorker.ready).update());
+    await expect
+      .poll(() => page.evaluate(async () => (await navigator.serviceWorker.ready).waiting?.state))
+      .toBe('installed');
+    await page.getByRole('button', { name: 'Privacy and contact' }).click();
+    await expect(page.getByRole('heading', { name: 'Who sees what' })).toBeVisible();
+
+    await page.goto(`${server.origin}/sign-in`, { waitUntil: 'commit' });
+    await expect(page).toHaveTitle('Next release');
+  } finally {
+    await server.stop();
+  }
+});
