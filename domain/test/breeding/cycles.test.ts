@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { findAwaitedPeriod, groupCycles } from '../../src/breeding/cycles.ts';
+import { findAwaitedPeriod, groupCycles, suggestEventKind } from '../../src/breeding/cycles.ts';
 import { type BreedingEvent, findLitterSireId } from '../../src/breeding/events.ts';
 import { findMissedHeat } from '../../src/breeding/heats.ts';
 import { computePeriods } from '../../src/breeding/periods.ts';
@@ -45,6 +45,16 @@ test.each<[string, string, string, BreedingEvent[]]>([
   const awaitedKinds = groupCycles(events).map((cycle) => findAwaitedPeriod(cycle, today)?.kind);
 
   expect(awaitedKinds).toEqual([expectedKind]);
+});
+
+test.each([
+  ['2027-03-15', 'mating'],
+  ['2027-05-12', 'whelping'],
+  ['2027-08-20', 'heat'],
+])('on %s, the event suggested for a mated female is a %s', (today, expectedKind) => {
+  const kinds = groupCycles([HEAT, MATING]).map((cycle) => suggestEventKind(cycle, today));
+
+  expect(kinds).toEqual([expectedKind]);
 });
 
 test.each([

@@ -89,6 +89,20 @@ test('a female with breeding records cannot become a male', async () => {
   expect(response).toMatchObject({ status: 409, body: { code: 'sex_in_use' } });
 });
 
+test('an event past the limit of a female is refused', async () => {
+  const { owner, female } = await createFemaleWithHeats();
+  const heat = { kind: 'heat', date: '2027-01-02' };
+  await api.pool.query(
+    `insert into breeding_events (id, owner_id, dog_id, kind, date)
+     select gen_random_uuid(), $1, $2, $3, $4 from generate_series(1, 200)`,
+    [owner.id, female.id, heat.kind, heat.date],
+  );
+
+  const response = await owner.put(`${female.path}/${randomUUID()}`, heat);
+
+  expect(response.body).toMatchObject({ code: 'too_many_breeding_events', limit: 200 });
+});
+
 test('a planned mating of half siblings has an inbreeding of 12.5 %', async () => {
   const { owner, female } = await createFemaleWithHeats();
   const male = await createDog(owner);

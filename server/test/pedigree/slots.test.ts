@@ -169,3 +169,16 @@ test('unknown fields of a slot are ignored', async () => {
 
   expect(await getSlotNames(owner, dog.id)).toEqual({ 1: 'Néron' });
 });
+
+test('an ancestor past the limit of the account is refused', async () => {
+  const { owner, dog } = await createOwner();
+  await api.pool.query(
+    `insert into ancestors (id, owner_id, name, sex)
+     select gen_random_uuid(), $1, 'Hound', 'm' from generate_series(1, 5000)`,
+    [owner.id],
+  );
+
+  const response = await owner.put(`/dogs/${dog.id}/pedigree/1`, { name: 'Néron' });
+
+  expect(response.body).toMatchObject({ code: 'too_many_ancestors', limit: 5000 });
+});

@@ -7,6 +7,7 @@ import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { isGone } from '@/features/dogs/pack-filters.ts';
 import { useFormat } from '@/i18n/use-format.ts';
+import { useRefetchOnFocus } from '@/lib/use-refetch-on-focus.ts';
 import { useToday } from '@/lib/use-today.ts';
 import { Banner } from '@/ui/banner.tsx';
 import { Card } from '@/ui/card.tsx';
@@ -22,7 +23,7 @@ import { CycleRows } from './cycle-rows.tsx';
 import { CycleTimeline } from './cycle-timeline.tsx';
 import { HeadlineCard } from './headline-card.tsx';
 import { MissedHeatCard } from './missed-heat-card.tsx';
-import { useBreedingQuery } from './queries.ts';
+import { BREEDING_KEY, useBreedingQuery } from './queries.ts';
 
 interface Props {
   dog: DogView;
@@ -32,6 +33,7 @@ interface Props {
 
 export function BreedingTab({ dog }: { dog: DogView }): ReactNode {
   const query = useBreedingQuery(dog.id);
+  useRefetchOnFocus(BREEDING_KEY);
   return (
     <QueryView query={query}>
       {(breeding) => <CycleList dog={dog} breeding={breeding} onRefresh={query.refetch} />}

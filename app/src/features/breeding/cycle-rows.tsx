@@ -79,6 +79,7 @@ function PeriodRow({ period, isMuted }: { period: Period; isMuted: boolean }): R
       accessible
       gap="xs"
       role="group"
+      style={styles.alert}
       aria-label={t(isMuted ? 'breeding.mutedAlertOn' : 'breeding.alertOn', {
         day: formatDay(alert.date),
       })}
@@ -88,7 +89,9 @@ function PeriodRow({ period, isMuted }: { period: Period; isMuted: boolean }): R
         size={16}
         color="onSurfaceVariant"
       />
-      <Text variant="caption">{formatDay(alert.date, 'short')}</Text>
+      <Text variant="caption" style={styles.alertDate}>
+        {formatDay(alert.date, 'short')}
+      </Text>
     </Row>
   );
   return (
@@ -107,5 +110,8 @@ function Swatch({ kind }: Pick<Band, 'kind'>): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  // With large text the date wraps instead of squeezing the title.
+  alert: { maxWidth: '38%' },
+  alertDate: { flexShrink: 1 },
   swatch: { width: SWATCH_WIDTH, height: 38, borderRadius: radius.sm },
 });

@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useDogQuery } from '@/features/dogs/queries.ts';
+import { usePushPermission } from '@/features/notifications/use-push-permission.ts';
 import { InbreedingCard } from '@/features/pedigree/inbreeding-card.tsx';
 import { ChoiceField } from '@/ui/form/choice-field.tsx';
 import { DateField } from '@/ui/form/date-field.tsx';
@@ -31,6 +32,7 @@ interface Props {
 export function EventEditor({ params, initialValues, events, storedEvent }: Props): ReactNode {
   const { t } = useTranslation();
   const dog = useDogQuery(params.id).data;
+  const { requestPermission } = usePushPermission();
   const saveMutation = useSaveEventMutation(params);
   const deleteMutation = useDeleteEventMutation(params);
   const form = useSchemaForm(breedingEventInputSchema, { ...initialValues, puppies: [] });
@@ -50,12 +52,17 @@ export function EventEditor({ params, initialValues, events, storedEvent }: Prop
     onDelete: deleteMutation.mutateAsync,
   };
 
+  async function saveEvent(input: BreedingEventInput): Promise<void> {
+    const { alerts, isMuted } = await saveMutation.mutateAsync(input);
+    if (alerts.length > 0 && !isMuted) void requestPermission();
+  }
+
   return (
     <FormScreen
       title={t(storedEvent ? `breeding.kinds.${kind}` : 'breeding.form.newTitle')}
       subtitle={dog?.name}
       form={form}
-      onSubmit={saveMutation.mutateAsync}
+      onSubmit={saveEvent}
       deletion={deletion}
     >
       {!storedEvent && (

@@ -87,10 +87,13 @@ function PregnancySummary({ dogId, cycle, period }: Props & { period: Period }):
   const sireId = findLitterSireId(cycle.events, period.from);
   const sireName = cycle.events.find((event) => event.sireId === sireId)?.sireName;
   const litter = usePlannedMatingQuery(dogId, sireId).data;
+  // With unknown grandparents, 0 % would only mean that nothing is known.
+  const isInbreedingKnown = litter && (litter.inbreeding > 0 || litter.completeGenerationCount > 1);
   const details = [
     dayCount > 0 && t('breeding.dayOfPregnancy', { count: dayCount }),
     sireName && t('breeding.bySire', { name: sireName }),
-    litter && t('breeding.litterInbreeding', { percent: formatPercent(litter.inbreeding) }),
+    isInbreedingKnown &&
+      t('breeding.litterInbreeding', { percent: formatPercent(litter.inbreeding) }),
   ].filter(Boolean);
   return details.length > 0 && <Text variant="caption">{details.join(' · ')}</Text>;
 }

@@ -7,6 +7,8 @@ import { PEDIGREE_KEY } from '@/features/pedigree/queries.ts';
 import { readJson } from '@/lib/api.ts';
 import { useApi } from '@/lib/session-context.ts';
 
+export const BREEDING_KEY = ['breeding'];
+
 /** `id` is the female's. */
 export type EventParams = Record<'id' | 'eventId', string>;
 
@@ -15,13 +17,13 @@ type BreedingMutation<Input> = UseMutationResult<BreedingView, Error, Input>;
 /** Every write answers with the female's whole record, which replaces the cached one. */
 function useCacheBreeding(id: string): (breeding: BreedingView) => void {
   const queryClient = useQueryClient();
-  return (breeding) => void queryClient.setQueryData(['breeding', id], breeding);
+  return (breeding) => void queryClient.setQueryData([...BREEDING_KEY, id], breeding);
 }
 
 export function useBreedingQuery(id: string): UseQueryResult<BreedingView> {
   const { breeding } = useApi().dogs[':id'];
   return useQuery({
-    queryKey: ['breeding', id],
+    queryKey: [...BREEDING_KEY, id],
     queryFn: () => readJson(breeding.$get({ param: { id } })),
   });
 }

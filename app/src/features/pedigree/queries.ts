@@ -45,6 +45,8 @@ export function useSetSlotMutation({
   const sendScopedEdit = useScopedEdit(id);
   const invalidatePedigrees = useInvalidatePedigrees();
   return useMutation({
+    // Sends quick edits in order, so that each question about other dogs gets its answer.
+    scope: { id: 'pedigree-slots' },
     mutationFn: ({ slot, ancestorId }) =>
       sendScopedEdit((query): Promise<PedigreeView> => {
         const request = { param: { id, slot: String(slot) }, query };

@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDevice } from '@/device/device-context.ts';
 import { QueryView } from '@/ui/query-view.tsx';
-import { type ResultParams, useResultQuery } from './queries.ts';
+import { type ResultParams, useResultQuery, useResultsQuery } from './queries.ts';
 import { ResultEditor } from './result-editor.tsx';
 
 export function NewResultScreen(): ReactNode {
@@ -16,8 +16,12 @@ export function NewResultScreen(): ReactNode {
 export function EditResultScreen(): ReactNode {
   const { t } = useTranslation();
   const { id, resultId } = useLocalSearchParams<ResultParams>();
+  const { data, error, isFetching, refetch } = useResultQuery({ id, resultId });
+  // The list's copy opens the result at once, also offline.
+  const listedResult = useResultsQuery(id).data?.find((result) => result.id === resultId);
+  const query = { data: listedResult ?? data, error, isFetching, refetch };
   return (
-    <QueryView query={useResultQuery({ id, resultId })} screenTitle={t('results.editTitle')}>
+    <QueryView query={query} screenTitle={t('results.editTitle')}>
       {(result) => <ResultEditor params={{ id, resultId }} result={result} />}
     </QueryView>
   );
