@@ -42,7 +42,8 @@ test('a reminder leads from the inbox to Care, where two taps log it again', asy
   });
   await user.ok.put(`/care/${id}/reminder`, { dueOn: today });
   await announceRemindersJob.run(server.services, {});
-  await signIn(page, user);
+  await signIn(page, user, '/care');
+  await page.getByRole('radio', { name: 'By dog' }).click();
   await page.getByRole('button', { name: 'Notifications, 1 unread' }).click();
   await page.getByRole('button', { name: /Food: kennel/ }).click();
 

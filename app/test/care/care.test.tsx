@@ -1,7 +1,7 @@
 import type { CareReminderView } from '@kennel/domain/care/views';
 import type { OwnDogView } from '@kennel/domain/dogs/views';
 import type { NotificationView, PushData } from '@kennel/domain/notifications/views';
-import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import type { ReactElement } from 'react';
 import type { PushPermission, PushService } from '@/device/push.ts';
 import { CareScreen } from '@/features/care/care-screen.tsx';
@@ -17,6 +17,7 @@ import { NotificationSettingsScreen } from '@/features/notifications/notificatio
 import { PushConnection } from '@/features/notifications/push-connection.tsx';
 import { lightTheme } from '@/ui/theme.ts';
 import { renderScreen } from '../support/render-screen.tsx';
+import { TEST_ACCOUNT } from '../support/test-account.ts';
 
 const SAVE_ROUTE = 'PUT /care/:id';
 const READ_ROUTE = 'PUT /notifications/:id/read';
@@ -83,6 +84,7 @@ function renderWithCare(element: ReactElement, push = createPushService('granted
       'GET /notifications': createPage(comment),
       'GET /notifications/unread': { count: 2 },
       [READ_ROUTE]: null,
+      'PATCH /me': TEST_ACCOUNT,
       'PUT /me/device': null,
       'DELETE /me/device': null,
     },
@@ -90,7 +92,8 @@ function renderWithCare(element: ReactElement, push = createPushService('granted
 }
 
 async function pressByRole(role: string, name: string | RegExp) {
-  fireEvent.press(await screen.findByRole(role, { name }));
+  const element = await screen.findByRole(role, { name });
+  await act(async () => fireEvent.press(element));
 }
 
 async function waitForRequest({ api }: Awaited<ReturnType<typeof renderScreen>>, route: string) {
@@ -108,7 +111,7 @@ describe('the Care tab', () => {
   test('puts off an overdue reminder counting from today', async () => {
     const view = await renderWithCare(<CareScreen />);
 
-    fireEvent.press(await screen.findByText('Sonate, Ulysse'));
+    await pressByRole('button', /Sonate, Ulysse/);
     await pressByRole('radio', '+1 week');
 
     expect(await waitForRequest(view, 'PUT /care/:id/reminder')).toMatchObject({
@@ -120,7 +123,7 @@ describe('the Care tab', () => {
     const { getPath } = await renderWithCare(<CareScreen />);
 
     await pressByRole('radio', 'By dog');
-    fireEvent.press(await screen.findByText('Ulysse'));
+    await pressByRole('button', /Ulysse/);
 
     expect(getPath()).toBe(`/dogs/${ULYSSE_ID}?tab=care`);
   });
@@ -188,7 +191,7 @@ describe('the care form', () => {
 
     await pressByRole('button', 'Save');
 
-    expect(await screen.findByText('Tick at least one dog, or choose Kennel.')).toBeOnTheScreen();
+    expect(await screen.findByText('Tick at least one dog.')).toBeOnTheScreen();
   });
 
   test('logs food for the kennel', async () => {

@@ -11,19 +11,20 @@ import { DateFields } from './date-fields.tsx';
 import { DetailFields } from './detail-fields.tsx';
 import { useDeleteCareMutation, useSaveCareMutation } from './queries.ts';
 import { ReplacementNotice } from './replacement-notice.tsx';
-import { SubjectFields } from './subject-fields.tsx';
+import { DogsField, TypeFields } from './subject-fields.tsx';
 
 interface Props {
+  title: string;
   /** The entry to edit; without it, the form creates one. */
-  savedId?: string;
+  savedEntry?: CareEntryView;
   initialValues: CareInput;
 }
 
-export function CareEditor({ savedId, initialValues }: Props): ReactNode {
+export function CareEditor({ title, savedEntry, initialValues }: Props): ReactNode {
   const { t } = useTranslation();
   const device = useDevice();
   const { requestPermission } = usePushPermission();
-  const [entryId] = useState(() => savedId ?? device.createUuid());
+  const [entryId] = useState(() => savedEntry?.id ?? device.createUuid());
   const saveMutation = useSaveCareMutation(entryId);
   const deleteMutation = useDeleteCareMutation(entryId);
   const form = useSchemaForm(careInputSchema, initialValues);
@@ -44,15 +45,16 @@ export function CareEditor({ savedId, initialValues }: Props): ReactNode {
 
   return (
     <FormScreen
-      title={t(savedId ? 'care.editor.editTitle' : 'care.logCare')}
+      title={title}
       form={form}
       onSubmit={saveMutation.mutateAsync}
       onSaved={closeEditor}
-      deletion={savedId ? deletion : undefined}
+      deletion={savedEntry && deletion}
     >
-      <SubjectFields form={form} />
-      <DateFields form={form} />
-      <ReplacementNotice form={form} entryId={entryId} />
+      {!initialValues.repeatedEntryId && <TypeFields form={form} />}
+      <DogsField form={form} />
+      <DateFields form={form} savedEntry={savedEntry} />
+      <ReplacementNotice form={form} savedId={savedEntry?.id} />
       <DetailFields form={form} />
     </FormScreen>
   );

@@ -1,6 +1,6 @@
 import { getUrgency } from '@kennel/domain/care/urgency';
-import { router } from 'expo-router';
-import { useState, type ReactNode } from 'react';
+import { router, useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRefetchOnFocus } from '@/lib/use-refetch-on-focus.ts';
 import { useToday } from '@/lib/use-today.ts';
@@ -20,7 +20,9 @@ export function CareScreen(): ReactNode {
   const { t } = useTranslation();
   const today = useToday();
   const reminders = useRemindersQuery().data ?? [];
-  const [view, setView] = useState<(typeof VIEWS)[number]>('upcoming');
+  // Held in the route, so that a notification's link to `/care` returns to the upcoming reminders.
+  const params = useLocalSearchParams<{ view?: string }>();
+  const view = VIEWS.find((name) => name === params.view) ?? 'upcoming';
   useRefetchOnFocus(CARE_KEY);
 
   const summary = COUNTED_URGENCIES.flatMap((urgency) => {
@@ -39,7 +41,7 @@ export function CareScreen(): ReactNode {
             label={t('care.viewLabel')}
             options={VIEWS.map((value) => ({ value, label: t(`care.views.${value}`) }))}
             value={view}
-            onChange={setView}
+            onChange={(name) => router.setParams({ view: name })}
           />
         </TabHeader>
       }

@@ -5,15 +5,16 @@ import {
   STANDARD_INTERVALS,
   type Interval,
 } from '@kennel/domain/care/intervals';
+import type { CareEntryView } from '@kennel/domain/care/views';
 import type { ReactNode } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '@/i18n/use-format.ts';
 import { useToday } from '@/lib/use-today.ts';
 import { DateChips } from '@/ui/form/date-chips.tsx';
-import { DateField } from '@/ui/form/date-field.tsx';
 import { Field } from '@/ui/form/field.tsx';
 import type { CareForm } from './care-form.ts';
+import { IntervalField } from './interval-field.tsx';
 import { useCareSuggestionsQuery } from './queries.ts';
 import { useCareText } from './use-care-text.ts';
 
@@ -28,7 +29,12 @@ function useLastInterval({ control }: CareForm): Interval | null {
   return lastUse ? getInterval(lastUse.doneOn, lastUse.nextOn) : null;
 }
 
-export function DateFields({ form }: { form: CareForm }): ReactNode {
+interface Props {
+  form: CareForm;
+  savedEntry?: CareEntryView;
+}
+
+export function DateFields({ form, savedEntry }: Props): ReactNode {
   const { control } = form;
   const { t } = useTranslation();
   const { formatDay } = useFormat();
@@ -55,6 +61,19 @@ export function DateFields({ form }: { form: CareForm }): ReactNode {
     field.onChange(day);
   }
 
+  function describeChoice(interval: Interval): string {
+    const text = describeInterval(interval);
+    return isLastInterval(interval) ? t('care.editor.lastInterval', { interval: text }) : text;
+  }
+
+  function describeReminder(): string | undefined {
+    if (!nextOn) return undefined;
+    const dueOn = nextOn === savedEntry?.nextOn ? savedEntry.reminder?.dueOn : nextOn;
+    return dueOn
+      ? t('care.editor.reminderHint', { day: formatDay(dueOn, 'weekday') })
+      : t('care.editor.closedHint');
+  }
+
   return (
     <>
       <Field label={t('care.fields.doneOn')} error={fieldState.error?.message}>
@@ -65,23 +84,12 @@ export function DateFields({ form }: { form: CareForm }): ReactNode {
           onChange={changeDoneOn}
         />
       </Field>
-      <DateField
-        clearable
-        control={control}
+      <IntervalField
+        form={form}
         name="nextOn"
-        label={t('care.fields.nextOn')}
-        hint={
-          nextOn
-            ? t('care.editor.reminderHint', { day: formatDay(nextOn, 'weekday') })
-            : t('care.noReminder')
-        }
-        minDay={doneOn}
-        shortcuts={intervals.map((interval) => ({
-          value: addInterval(doneOn, interval),
-          label: isLastInterval(interval)
-            ? t('care.editor.lastInterval', { interval: describeInterval(interval) })
-            : describeInterval(interval),
-        }))}
+        hint={describeReminder()}
+        intervals={intervals}
+        describeInterval={describeChoice}
       />
     </>
   );

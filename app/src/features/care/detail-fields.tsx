@@ -1,13 +1,13 @@
-import { addInterval, type Interval } from '@kennel/domain/care/intervals';
+import type { Interval } from '@kennel/domain/care/intervals';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '@/i18n/use-format.ts';
-import { DateField } from '@/ui/form/date-field.tsx';
 import { DecimalField } from '@/ui/form/decimal-field.tsx';
 import { SuggestionField } from '@/ui/form/suggestion-field.tsx';
 import { TextField } from '@/ui/form/text-field.tsx';
 import type { CareForm } from './care-form.ts';
+import { IntervalField } from './interval-field.tsx';
 import { useCareSuggestionsQuery } from './queries.ts';
 import { useCareText } from './use-care-text.ts';
 
@@ -17,27 +17,22 @@ const REST_INTERVALS: Interval[] = [
   { count: 1, unit: 'months' },
 ];
 
-function RestField({ form: { control } }: { form: CareForm }): ReactNode {
+function RestField({ form }: { form: CareForm }): ReactNode {
   const { t } = useTranslation();
   const { formatDay } = useFormat();
   const { describeInterval } = useCareText();
-  const [dogIds, doneOn, restingUntil] = useWatch({
-    control,
-    name: ['dogIds', 'doneOn', 'restingUntil'],
+  const [dogIds, restingUntil] = useWatch({
+    control: form.control,
+    name: ['dogIds', 'restingUntil'],
   });
   if (!dogIds) return null;
   return (
-    <DateField
-      clearable
-      control={control}
+    <IntervalField
+      form={form}
       name="restingUntil"
-      label={t('care.fields.restingUntil')}
       hint={restingUntil ? t('care.editor.restHint', { day: formatDay(restingUntil) }) : undefined}
-      minDay={doneOn}
-      shortcuts={REST_INTERVALS.map((interval) => ({
-        value: addInterval(doneOn, interval),
-        label: describeInterval(interval),
-      }))}
+      intervals={REST_INTERVALS}
+      describeInterval={describeInterval}
     />
   );
 }

@@ -6,12 +6,19 @@ import { QueryView } from '@/ui/query-view.tsx';
 import { CareEditor } from './care-editor.tsx';
 import { getEditValues, getNewValues, getRepeatValues } from './care-form.ts';
 import { useCareEntryQuery } from './queries.ts';
+import { useCareText } from './use-care-text.ts';
 
 export function NewCareScreen(): ReactNode {
+  const { t } = useTranslation();
   const { dogId, target } = useLocalSearchParams<{ dogId?: string; target?: 'kennel' }>();
   const today = useToday();
   const dogIds = dogId ? [dogId] : [];
-  return <CareEditor initialValues={getNewValues(target === 'kennel' ? null : dogIds, today)} />;
+  return (
+    <CareEditor
+      title={t('care.logCare')}
+      initialValues={getNewValues(target === 'kennel' ? null : dogIds, today)}
+    />
+  );
 }
 
 export function EditCareScreen(): ReactNode {
@@ -19,7 +26,13 @@ export function EditCareScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
   return (
     <QueryView query={useCareEntryQuery(id)} screenTitle={t('care.editor.editTitle')}>
-      {(entry) => <CareEditor savedId={id} initialValues={getEditValues(entry)} />}
+      {(entry) => (
+        <CareEditor
+          title={t('care.editor.editTitle')}
+          savedEntry={entry}
+          initialValues={getEditValues(entry)}
+        />
+      )}
     </QueryView>
   );
 }
@@ -27,11 +40,14 @@ export function EditCareScreen(): ReactNode {
 /** Opened by "Done" on a reminder. */
 export function RepeatCareScreen(): ReactNode {
   const { t } = useTranslation();
+  const { getTitle } = useCareText();
   const { id, dogId } = useLocalSearchParams<{ id: string; dogId?: string }>();
   const today = useToday();
   return (
     <QueryView query={useCareEntryQuery(id)} screenTitle={t('care.logCare')}>
-      {(entry) => <CareEditor initialValues={getRepeatValues(entry, today, dogId)} />}
+      {(entry) => (
+        <CareEditor title={getTitle(entry)} initialValues={getRepeatValues(entry, today, dogId)} />
+      )}
     </QueryView>
   );
 }

@@ -14,10 +14,10 @@ const MAX_LISTED_REMINDERS = 3;
 /** Says which open reminders saving the form would replace, and for which dogs. */
 export function ReplacementNotice({
   form,
-  entryId,
+  savedId,
 }: {
   form: CareForm;
-  entryId: string;
+  savedId?: string;
 }): ReactNode {
   const { t } = useTranslation();
   const { formatDay } = useFormat();
@@ -27,10 +27,17 @@ export function ReplacementNotice({
     control: form.control,
     name: ['type', 'doneOn', 'dogIds', 'product', 'repeatedEntryId'],
   });
-  const replaced = findReplacedReminders(
-    reminders.filter(({ id }) => id !== entryId),
-    { type, doneOn, dogIds, product, repeatedEntryId },
-  );
+  // On one day the entry created last wins, and an edit does not make an entry newer.
+  const candidates = savedId
+    ? reminders.filter((entry) => entry.id !== savedId && entry.doneOn !== doneOn)
+    : reminders;
+  const replaced = findReplacedReminders(candidates, {
+    type,
+    doneOn,
+    dogIds,
+    product,
+    repeatedEntryId,
+  });
   if (replaced.length === 0) return null;
 
   const tickedIds = new Set(dogIds);

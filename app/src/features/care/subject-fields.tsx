@@ -9,11 +9,12 @@ import { Field } from '@/ui/form/field.tsx';
 import { isKennelType, type CareForm } from './care-form.ts';
 import { CARE_ICONS } from './care-icons.ts';
 
-/** The type of care, and the dogs or the kennel that it is for. */
-export function SubjectFields({ form: { control } }: { form: CareForm }): ReactNode {
+/** The type of care, and whether it is for dogs or for the kennel. */
+export function TypeFields({ form }: { form: CareForm }): ReactNode {
+  const { control } = form;
   const { t } = useTranslation();
   const { field: typeField } = useController({ control, name: 'type' });
-  const { field: dogsField, fieldState: dogsState } = useController({ control, name: 'dogIds' });
+  const { field: dogsField } = useController({ control, name: 'dogIds' });
   const dogIds = dogsField.value;
 
   function changeTarget(target: 'dogs' | 'kennel'): void {
@@ -24,6 +25,8 @@ export function SubjectFields({ form: { control } }: { form: CareForm }): ReactN
     if (isKennelType(type) !== isKennelType(typeField.value)) {
       changeTarget(isKennelType(type) ? 'kennel' : 'dogs');
     }
+    // Once hidden, an invalid quantity would block the form with no visible error.
+    if (type !== 'food') form.resetField('quantityKg');
     typeField.onChange(type);
   }
 
@@ -50,14 +53,20 @@ export function SubjectFields({ form: { control } }: { form: CareForm }): ReactN
           onChange={changeTarget}
         />
       </Field>
-      {dogIds && (
-        <DogPicker
-          label={t('care.fields.dogIds')}
-          value={dogIds}
-          onChange={dogsField.onChange}
-          error={dogsState.error && t('care.editor.dogRequired')}
-        />
-      )}
     </>
+  );
+}
+
+export function DogsField({ form: { control } }: { form: CareForm }): ReactNode {
+  const { t } = useTranslation();
+  const { field, fieldState } = useController({ control, name: 'dogIds' });
+  if (!field.value) return null;
+  return (
+    <DogPicker
+      label={t('care.fields.dogIds')}
+      value={field.value}
+      onChange={field.onChange}
+      error={fieldState.error && t('care.editor.dogRequired')}
+    />
   );
 }

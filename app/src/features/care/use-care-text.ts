@@ -48,7 +48,8 @@ export function useCareText(): CareText {
     if (dayCount < 0) return t('care.daysLate', { count: -dayCount });
     if (dayCount === 0) return t('common.today');
     if (dayCount === 1) return t('common.tomorrow');
-    return formatDay(dueOn, getUrgency(dueOn, today) === 'thisWeek' ? 'weekday' : 'long');
+    const text = formatDay(dueOn, getUrgency(dueOn, today) === 'thisWeek' ? 'weekday' : 'long');
+    return text.charAt(0).toUpperCase() + text.slice(1);
   }
 
   return {

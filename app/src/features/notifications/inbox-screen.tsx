@@ -8,6 +8,7 @@ import { IconButton } from '@/ui/icon-button.tsx';
 import { PagedList } from '@/ui/paged-list.tsx';
 import { Screen } from '@/ui/screen.tsx';
 import { InboxRow } from './inbox-row.tsx';
+import { PushOffBanner } from './push-banners.tsx';
 import { useInboxQuery, useMarkReadMutation } from './queries.ts';
 
 export function InboxScreen(): ReactNode {
@@ -31,7 +32,13 @@ export function InboxScreen(): ReactNode {
   );
 
   return (
-    <Screen header={<Header title={t('notifications.title')} actions={settingsButton} />}>
+    <Screen
+      header={
+        <Header title={t('notifications.title')} actions={settingsButton}>
+          <PushOffBanner />
+        </Header>
+      }
+    >
       <PagedList
         query={inboxQuery}
         getKey={({ id }) => id}

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDevice } from '@/device/device-context.ts';
 import { useMe, useUpdateMeMutation } from '@/lib/use-me.ts';
+import { Banner } from '@/ui/banner.tsx';
 import { Header } from '@/ui/header.tsx';
 import { RowGroup } from '@/ui/row-group.tsx';
 import { Screen } from '@/ui/screen.tsx';
@@ -10,6 +11,7 @@ import { ScrollBody } from '@/ui/scroll-body.tsx';
 import { SettingsRow } from '@/ui/settings-row.tsx';
 import { SwitchRow } from '@/ui/switch-row.tsx';
 import { BrowserReminderBanner, PushOffBanner } from './push-banners.tsx';
+import { useDeviceRegistration } from './use-device-registration.ts';
 import { usePushPermission } from './use-push-permission.ts';
 
 export function NotificationSettingsScreen(): ReactNode {
@@ -18,12 +20,20 @@ export function NotificationSettingsScreen(): ReactNode {
   const me = useMe();
   const updateMutation = useUpdateMeMutation();
   const { permission } = usePushPermission();
+  const registration = useDeviceRegistration();
   const pendingUpdate = updateMutation.isPending ? updateMutation.variables : undefined;
 
   return (
     <Screen header={<Header title={t('notifications.title')} />}>
       <ScrollBody>
-        {permission && permission !== 'granted' && <PushOffBanner />}
+        <PushOffBanner />
+        {permission === 'granted' && registration.isLoadingError && (
+          <Banner
+            tone="gold"
+            message={t('notifications.settings.unregistered')}
+            action={{ label: t('common.retry'), onPress: registration.refetch }}
+          />
+        )}
         <BrowserReminderBanner />
         <RowGroup>
           {permission === 'granted' && (
@@ -39,6 +49,8 @@ export function NotificationSettingsScreen(): ReactNode {
             title={t('notifications.settings.reminders')}
             subtitle={t('notifications.settings.remindersHint', { timeZone: me.timeZone })}
           />
+        </RowGroup>
+        <RowGroup>
           <SwitchRow
             label={t('notifications.settings.social')}
             hint={t('notifications.settings.socialHint')}

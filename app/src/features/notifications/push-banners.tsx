@@ -7,11 +7,12 @@ import { useMe } from '@/lib/use-me.ts';
 import { Banner } from '@/ui/banner.tsx';
 import { usePushPermission } from './use-push-permission.ts';
 
-/** Says that this phone gets no push, and offers the way to change that. */
+/** Shown on a phone that lacks the permission, with the way to grant it. */
 export function PushOffBanner(): ReactNode {
   const { t } = useTranslation();
   const { openSystemSettings } = useDevice();
   const { permission, requestPermission } = usePushPermission();
+  if (!permission || permission === 'granted') return null;
   const action =
     permission === 'denied' && openSystemSettings
       ? { label: t('notifications.off.openSettings'), onPress: openSystemSettings }

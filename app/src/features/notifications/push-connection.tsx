@@ -1,38 +1,10 @@
-import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { useQueryClient } from '@tanstack/react-query';
 import { usePathname } from 'expo-router';
 import { useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useDevice } from '@/device/device-context.ts';
-import { readJson } from '@/lib/api.ts';
-import { useApi } from '@/lib/session-context.ts';
 import { NOTIFICATIONS_KEY, useMarkReadMutation } from './queries.ts';
+import { useDeviceRegistration } from './use-device-registration.ts';
 import { useOpenPath } from './use-open-path.ts';
-import { usePushPermission } from './use-push-permission.ts';
-
-/** A query, so that a registration that fails offline is repeated when the network returns. */
-function useDeviceRegistration(): void {
-  const { t } = useTranslation();
-  const { push } = useDevice();
-  const api = useApi();
-  const { permission } = usePushPermission();
-  const isGranted = permission === 'granted';
-
-  async function syncDevice(): Promise<unknown> {
-    // With no device registered, the server mails the reminders instead.
-    if (!push || !isGranted) return readJson(api.me.device.$delete());
-    const pushToken = await push.getToken(t('notifications.channelName'));
-    return readJson(api.me.device.$put({ json: { pushToken } }));
-  }
-
-  useQuery({
-    queryKey: ['push', 'registration', isGranted],
-    queryFn: syncDevice,
-    enabled: permission !== undefined,
-    staleTime: Infinity,
-    gcTime: 0,
-    meta: { isTransient: true },
-  });
-}
 
 /** Registers this phone for the signed-in account, and opens the screen of a tapped push. */
 export function PushConnection(): null {

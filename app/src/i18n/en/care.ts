@@ -42,9 +42,11 @@ export const care = {
   },
   editor: {
     editTitle: 'Edit care',
-    dogRequired: 'Tick at least one dog, or choose Kennel.',
+    dogRequired: 'Tick at least one dog.',
     lastInterval: '{{interval}} (last time)',
     reminderHint: 'Reminder on {{day}}',
+    closedHint: 'This reminder was done or dismissed.',
+    none: 'None',
     restHint: 'Shown as resting until {{day}}',
     vaccineHint: 'A vaccine replaces only the reminder of the same product.',
     vaccines: [

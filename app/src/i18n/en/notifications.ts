@@ -10,13 +10,13 @@ export const notifications = {
   },
   off: {
     title: 'Notifications are off',
-    message: 'This phone will not alert you when care is due.',
+    message: 'This phone will not alert you to reminders or meets.',
     turnOn: 'Turn on',
     openSettings: 'Open settings',
   },
   browser: {
     mailed:
-      'A browser gets no notifications. Unless a phone of yours does, reminders are sent to {{email}}.',
+      'Reminders are e-mailed to {{email}}, unless you get them as notifications in the phone app.',
     unconfirmed:
       'A browser gets no notifications. Confirm your address to get reminders by e-mail.',
     confirm: 'Confirm',
@@ -25,6 +25,8 @@ export const notifications = {
     open: 'Notification settings',
     on: 'On for this phone',
     onHint: 'Sound and display are set in the phone’s settings.',
+    unregistered:
+      'The notification service could not be reached, so this phone may get no alerts yet.',
     reminders: 'Care and breeding',
     remindersHint: 'At 08:00 on the day ({{timeZone}})',
     social: 'Comments and followers',

@@ -43,9 +43,11 @@ export const care: typeof english = {
   },
   editor: {
     editTitle: 'Modifier le soin',
-    dogRequired: 'Cochez au moins un chien, ou choisissez Chenil.',
+    dogRequired: 'Cochez au moins un chien.',
     lastInterval: '{{interval}} (comme avant)',
     reminderHint: 'Rappel le {{day}}',
+    closedHint: 'Ce rappel a été fait ou retiré.',
+    none: 'Aucun',
     restHint: 'Au repos jusqu’au {{day}}',
     vaccineHint: 'Un vaccin ne remplace que le rappel du même produit.',
     vaccines: ['CHPPiL', 'Leptospirose', 'Rage', 'Toux du chenil', 'Piroplasmose', 'Leishmaniose'],

@@ -12,13 +12,13 @@ export const notifications: typeof english = {
   },
   off: {
     title: 'Notifications désactivées',
-    message: 'Ce téléphone ne vous préviendra pas des soins à faire.',
+    message: 'Ce téléphone ne vous signalera ni les rappels ni les rendez-vous.',
     turnOn: 'Activer',
     openSettings: 'Ouvrir les réglages',
   },
   browser: {
     mailed:
-      'Un navigateur ne reçoit pas les notifications. Si aucun de vos téléphones ne les reçoit, les rappels sont envoyés à {{email}}.',
+      'Les rappels sont envoyés à {{email}}, sauf si vous les recevez en notification sur votre téléphone.',
     unconfirmed:
       'Un navigateur ne reçoit pas les notifications. Confirmez votre adresse pour recevoir les rappels par e-mail.',
     confirm: 'Confirmer',
@@ -27,6 +27,8 @@ export const notifications: typeof english = {
     open: 'Réglages des notifications',
     on: 'Activées sur ce téléphone',
     onHint: 'Le son et l’affichage se choisissent dans les réglages du téléphone.',
+    unregistered:
+      'Le service de notifications est injoignable. Ce téléphone ne reçoit peut-être pas encore les alertes.',
     reminders: 'Soins et reproduction',
     remindersHint: 'À 8 h le jour même ({{timeZone}})',
     social: 'Commentaires et abonnés',

@@ -83,7 +83,7 @@ export const PHRASES: Record<Language, Phrases> = {
     countDogs: (dogCount) => `${dogCount} chiens`,
     countOmitted: (omittedCount) => `et ${omittedCount} de plus`,
     describeTime: (day, time) => `${day} à ${time}`,
-    describeTeamInvite: (teamName) => `L’équipe ${teamName} vous invite à la rejoindre.`,
+    describeTeamInvite: (teamName) => `On vous invite à rejoindre «\u00a0${teamName}\u00a0».`,
     describeLike: (actorName, day) => `${actorName} a aimé votre sortie du ${day}.`,
     mailFooter:
       'Vous recevez ce rappel par e-mail car les notifications de votre compte ne sont activées sur aucun téléphone.',
