@@ -7,8 +7,11 @@ const DEFAULT_END = '17:00';
 
 const WEATHER_FIELDS = ['date', 'start', 'end', 'lat', 'lon'] as const;
 
-export function isRecentEnoughForWeather(date: Day, today: Day): boolean {
-  return countDaysBetween(date, today) <= MAX_WEATHER_AGE_DAYS;
+export function canGetWeather(
+  { date, lat }: Pick<OutingContent, 'date' | 'lat'>,
+  today: Day,
+): boolean {
+  return lat !== null && countDaysBetween(date, today) <= MAX_WEATHER_AGE_DAYS;
 }
 
 export function invalidatesWeather(previous: OutingContent, next: OutingContent): boolean {

@@ -203,4 +203,16 @@ describe('team outings', () => {
 
     expect(await listIds(member, '/outings')).toEqual([outingId]);
   });
+
+  test('a meet report cannot be signed once its author has left the team', async () => {
+    const { admin, author: member, teamId } = await createSharedPack();
+    const meet = await createMeet(admin, teamId, { date: TEST_DAY });
+    const outingId = await convertMeet(admin, meet.id);
+    await admin.ok.put(`/teams/${teamId}/admin`, { userId: member.id });
+    await removeMember(member, teamId, admin);
+
+    const response = await admin.put(`/outings/${outingId}`, { teamId });
+
+    expect(response.body.fields).toEqual({ teamId: { code: 'team_unavailable' } });
+  });
 });

@@ -16,19 +16,23 @@ export function GroupChips({
   const groups = useDogGroupsQuery().data ?? [];
   if (dogs.length < 2) return null;
 
-  const offeredIds = new Set(dogs.map((dog) => dog.id));
+  const offeredIds = dogs.map((dog) => dog.id);
   const shortcuts = [
     {
       id: 'all',
       name: t('dogs.picker.all', { count: dogs.length }),
       icon: mdiCheckAll,
-      dogIds: [...offeredIds],
+      dogIds: offeredIds,
     },
-    ...groups.map((group) => ({
-      ...group,
-      icon: mdiTagOutline,
-      dogIds: group.dogIds.filter((id) => offeredIds.has(id)),
-    })),
+    ...groups.map((group) => {
+      // In the order of `dogs`, because the order of ticks breaks a tie for best dog.
+      const memberIds = new Set(group.dogIds);
+      return {
+        ...group,
+        icon: mdiTagOutline,
+        dogIds: offeredIds.filter((id) => memberIds.has(id)),
+      };
+    }),
   ];
   return shortcuts
     .filter(({ dogIds }) => dogIds.length > 0)

@@ -1,4 +1,4 @@
-import type { OutingCardView, OutingView } from '@kennel/domain/outings/views';
+import type { OutingCardView, OutingSuggestions, OutingView } from '@kennel/domain/outings/views';
 import type { Page } from '@kennel/domain/paging';
 import type { InfiniteData, QueryClient } from '@tanstack/react-query';
 
@@ -17,6 +17,8 @@ export const outingKeys = {
   suggestions: ['outings', 'suggestions'],
 };
 
+type CachedList = InfiniteData<Page<OutingCardView>>;
+
 function toCard({ story, dogs, ...summary }: OutingView): OutingCardView {
   const bestDog = dogs.find((dog) => dog.isBest) ?? null;
   return { ...summary, storyExcerpt: story, dogCount: dogs.length, bestDog };
@@ -24,7 +26,7 @@ function toCard({ story, dogs, ...summary }: OutingView): OutingCardView {
 
 /** Changes the cached list at once, so that it is right even if the signal drops before a refetch. */
 function replaceCard(queryClient: QueryClient, id: string, card: OutingCardView | null): void {
-  queryClient.setQueryData<InfiniteData<Page<OutingCardView>>>(outingKeys.list({}), (list) => {
+  queryClient.setQueryData<CachedList>(outingKeys.list({}), (list) => {
     if (!list) return undefined;
     const pages = list.pages.map((page, pageIndex) => {
       const items = page.items.filter((item) => item.id !== id);
@@ -38,9 +40,19 @@ function replaceCard(queryClient: QueryClient, id: string, card: OutingCardView 
   });
 }
 
+export function findCachedCard(queryClient: QueryClient, id: string): OutingCardView | undefined {
+  const list = queryClient.getQueryData<CachedList>(outingKeys.list({}));
+  return list?.pages.flatMap((page) => page.items).find((card) => card.id === id);
+}
+
 export function cacheOuting(queryClient: QueryClient, outing: OutingView): void {
   replaceCard(queryClient, outing.id, toCard(outing));
   queryClient.setQueryData(outingKeys.detail(outing.id), outing);
+  queryClient.setQueryData<OutingSuggestions>(outingKeys.suggestions, (suggestions) =>
+    suggestions && outing.date >= (suggestions.lastOuting?.date ?? '')
+      ? { ...suggestions, lastOuting: outing }
+      : undefined,
+  );
   // An outing also appears in the feed, in meets and in the figures of its dogs.
   void queryClient.invalidateQueries();
 }

@@ -135,6 +135,7 @@ export const outings = {
     showAllDogs: 'Show all {{count, number}} dogs',
     placeHidden: { author: 'Place hidden from others', others: 'Place hidden' },
     bagHidden: { author: 'Bag hidden from others', others: 'Bag hidden' },
+    summaryOnly: 'Only a summary of this outing is on your phone. The rest needs a connection.',
     takenDown: 'This outing was taken down for breaking the community rules. Only you can see it.',
     unfinishedReport: {
       message: 'Nobody else sees this report until you save it.',

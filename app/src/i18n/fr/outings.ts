@@ -148,6 +148,8 @@ export const outings: typeof english = {
     showAllDogs: 'Voir les {{count, number}} chiens',
     placeHidden: { author: 'Lieu masqué aux autres', others: 'Lieu masqué' },
     bagHidden: { author: 'Tableau masqué aux autres', others: 'Tableau masqué' },
+    summaryOnly:
+      'Seul un résumé de cette sortie est sur votre téléphone. Le reste demande une connexion.',
     takenDown:
       'Cette sortie a été retirée car elle enfreint les règles de la communauté. Personne d’autre ne la voit.',
     unfinishedReport: {

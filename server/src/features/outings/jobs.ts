@@ -1,5 +1,5 @@
 import { getToday } from '@kennel/domain/calendar';
-import { getWeatherHours, isRecentEnoughForWeather } from '@kennel/domain/outings/weather-rules';
+import { canGetWeather, getWeatherHours } from '@kennel/domain/outings/weather-rules';
 import type { Weather } from '@kennel/domain/weather';
 import { toInstant } from '@kennel/domain/zoned-time';
 import type { Selectable } from 'kysely';
@@ -12,7 +12,7 @@ async function fetchWeather(
   { date, startTime, endTime, timeZone, lat, lon }: Selectable<Outings>,
 ): Promise<Weather | null> {
   const today = getToday(clock.now(), timeZone);
-  if (lat === null || lon === null || !isRecentEnoughForWeather(date, today)) return null;
+  if (lat === null || lon === null || !canGetWeather({ date, lat }, today)) return null;
   const { from, to } = getWeatherHours(startTime, endTime);
   return weatherSource.getWeather({
     lat,

@@ -97,7 +97,9 @@ async function applyInput(
     }
   }
   requireValidContent(caller, content, stored);
-  await requireParticipants(caller, content, previous);
+  // A meet report is signed when it is first saved, by which time its author may have left the team.
+  const signedTeamId = stored?.status === 'draft' ? null : previous.teamId;
+  await requireParticipants(caller, content, { ...previous, teamId: signedTeamId });
 
   const keepsBestDog = stored && haveSameScores(content.dogs, previous.dogs);
   const isPublished = content.visibility !== 'private';

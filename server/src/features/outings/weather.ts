@@ -1,7 +1,7 @@
 import { getToday } from '@kennel/domain/calendar';
 import type { OutingContent } from '@kennel/domain/outings/content';
 import type { WeatherInput } from '@kennel/domain/outings/schemas';
-import { isRecentEnoughForWeather } from '@kennel/domain/outings/weather-rules';
+import { canGetWeather } from '@kennel/domain/outings/weather-rules';
 import { requireOuting } from '../../access/outings.ts';
 import { createNotFoundError } from '../../http/api-error.ts';
 import { enqueueJob } from '../../jobs/job.ts';
@@ -12,10 +12,9 @@ import { fetchWeatherJob } from './jobs.ts';
 export async function requestWeather(
   { db, clock, timeZone }: Caller,
   outingId: string,
-  { date, lat }: OutingContent,
+  content: OutingContent,
 ): Promise<boolean> {
-  const today = getToday(clock.now(), timeZone);
-  if (lat === null || !isRecentEnoughForWeather(date, today)) return false;
+  if (!canGetWeather(content, getToday(clock.now(), timeZone))) return false;
   await enqueueJob(db, fetchWeatherJob, { outingId }, { jobKey: `weather:${outingId}` });
   return true;
 }

@@ -31,7 +31,7 @@ export function RefusalBanner({ draft, localCopy }: Props): ReactNode {
   async function saveAsNewOuting(): Promise<void> {
     const outingId = createUuid();
     await uploadQueue.moveUploads(draft.outingId, { type: 'outing', id: outingId });
-    await outbox.resubmitDraft({ ...draft, outingId, base: null });
+    await outbox.resubmitDraft({ ...draft, outingId, draftId: createUuid(), base: null });
     router.replace(`/outings/${outingId}`);
     await outbox.discardDraft(draft.outingId);
   }

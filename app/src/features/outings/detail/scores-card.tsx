@@ -10,7 +10,7 @@ import { Row } from '@/ui/layout.tsx';
 import { Text } from '@/ui/text.tsx';
 import { radius, spacing, TOUCH_TARGET, useAppTheme } from '@/ui/theme.ts';
 import { Touchable } from '@/ui/touchable.tsx';
-import { useDogsById } from '../drafts/draft-best-dog.ts';
+import { useDogsById } from '../dogs-by-id.ts';
 import { useOutingText } from '../use-outing-text.ts';
 import { OutingDogAvatar } from './outing-dog-avatar.tsx';
 

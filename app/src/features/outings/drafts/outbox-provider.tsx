@@ -18,6 +18,7 @@ function useLoadedOutbox(): Outbox | null {
   const draftCollection = useLocalCollection<StoredDraft>('outing-drafts');
   const pendingDeletions = useLocalCollection<string>('outing-deletions');
   const [outbox, setOutbox] = useState<Outbox | null>(null);
+  const [loadError, setLoadError] = useState<unknown>(null);
 
   useEffect(() => {
     const showWriteError = (): void => showToast(i18n.t('outings.drafts.writeFailed'), 'error');
@@ -36,10 +37,11 @@ function useLoadedOutbox(): Outbox | null {
         onDeleted: (outingId) => cacheDeletion(queryClient, outingId),
       }),
     );
-    void loading.then(setOutbox);
+    loading.then(setOutbox, setLoadError);
     return () => void loading.then(({ sender }) => sender.stop());
   }, [api, queryClient, uploadQueue, showToast, draftCollection, pendingDeletions]);
 
+  if (loadError) throw loadError;
   return outbox;
 }
 

@@ -4,6 +4,7 @@ import type { ApiClient } from '@/lib/api.ts';
 import type { LocalCollection } from '@/lib/local-collection.ts';
 import type { DraftStore } from './draft-store.ts';
 import { toDraftBase, type Draft, type DraftBase, type StoredDraft } from './draft.ts';
+import type { Refusal } from './refusal.ts';
 import { deleteOutingIfExists, sendSubmission } from './requests.ts';
 import { createRetryLoop, type RetryLoop } from './retry-loop.ts';
 
@@ -58,6 +59,14 @@ export function createOutbox(options: OutboxOptions): Outbox {
     else await drafts.delete(outing.id);
   }
 
+  function recordRefusal(draft: StoredDraft, refusal: Refusal): Promise<void> {
+    if (draft.base || refusal.reason !== 'conflict') return drafts.set({ ...draft, refusal });
+    // A first response was lost and another device has edited the outing since. The draft becomes
+    // an outdated edit, so that discarding it does not delete the outing.
+    const base = { ...toDraftBase(refusal.serverCopy), revision: 0 };
+    return drafts.set({ ...draft, refusal, base });
+  }
+
   async function sendDraft(outingId: string): Promise<void> {
     const draft = drafts.get(outingId);
     if (!draft?.submission || draft.refusal) return;
@@ -67,7 +76,7 @@ export function createOutbox(options: OutboxOptions): Outbox {
     const current = drafts.get(outingId);
     if (!current) return;
     if ('outing' in result) await recordAcceptance(draft.submission, result.outing);
-    else if (current.submission === draft.submission) await drafts.set({ ...current, ...result });
+    else if (current.submission === draft.submission) await recordRefusal(current, result.refusal);
   }
 
   async function sendDeletion(outingId: string): Promise<void> {

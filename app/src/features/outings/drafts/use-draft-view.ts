@@ -1,15 +1,18 @@
 import type { OutingDogView, OutingView, WhereaboutsView } from '@kennel/domain/outings/views';
-import { invalidatesWeather } from '@kennel/domain/outings/weather-rules';
+import { canGetWeather, invalidatesWeather } from '@kennel/domain/outings/weather-rules';
 import { computeDaylight } from '@kennel/domain/places/daylight';
 import { useTeamsQuery } from '@/features/teams/queries.ts';
 import { useMe } from '@/lib/use-me.ts';
+import { useToday } from '@/lib/use-today.ts';
 import { useOutingQuery } from '../queries.ts';
-import { predictBestDogId, useDogsById } from './draft-best-dog.ts';
+import { useDogsById } from '../dogs-by-id.ts';
+import { predictBestDogId } from './draft-best-dog.ts';
 import { getDogIdentity, toContent, type Draft } from './draft.ts';
 
 /** Presents a draft as the server will return it, to its author or to others, with no request. */
 export function useDraftView(draft: Draft, viewer: 'author' | 'others'): OutingView {
   const me = useMe();
+  const today = useToday();
   const dogsById = useDogsById();
   const teams = useTeamsQuery().data;
   const savedOuting = useOutingQuery(draft.outingId, { enabled: false }).data;
@@ -48,6 +51,7 @@ export function useDraftView(draft: Draft, viewer: 'author' | 'others'): OutingV
     isAuthor,
     teamName: teams?.find((team) => team.id === content.teamId)?.name ?? null,
     publishedAt: null,
+    status: !whereabouts.weather && canGetWeather(content, today) ? 'weatherPending' : 'saved',
     media: savedOuting?.media ?? [],
     dogs: dogViews,
     bestDogId,

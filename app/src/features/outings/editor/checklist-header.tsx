@@ -11,7 +11,7 @@ import { Column } from '@/ui/layout.tsx';
 import { QueryFallback } from '@/ui/query-view.tsx';
 import { Text } from '@/ui/text.tsx';
 import { spacing } from '@/ui/theme.ts';
-import { useDogsById } from '../drafts/draft-best-dog.ts';
+import { useDogsById } from '../dogs-by-id.ts';
 import { getBulkScoreTargets, scoreInBulk, selectDogs } from './dog-actions.ts';
 import { getTickedDogIds, useEditorState, type EditorProps } from './editor-store.ts';
 import { ScoreKeys } from './score-keys.tsx';

@@ -4,6 +4,7 @@ import { useToday } from '@/lib/use-today.ts';
 import { DateChips } from '@/ui/form/date-chips.tsx';
 import { updateContent, useContentField, type EditorProps } from './editor-store.ts';
 import { KindChip } from './kind-chip.tsx';
+import { StoryChip } from './story-chip.tsx';
 import { TimesChip, TimesError } from './times-chip.tsx';
 
 export function DayChips({ editor }: EditorProps): ReactNode {
@@ -20,6 +21,7 @@ export function DayChips({ editor }: EditorProps): ReactNode {
       >
         <TimesChip editor={editor} />
         <KindChip editor={editor} />
+        <StoryChip editor={editor} />
       </DateChips>
       <TimesError editor={editor} />
     </>

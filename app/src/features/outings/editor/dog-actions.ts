@@ -3,7 +3,7 @@ import type { ScoredDog } from '@kennel/domain/outings/schemas';
 import { isScore } from '@kennel/domain/outings/score';
 import { toggleDogs } from '@/features/dogs/dog-selection.ts';
 import { isGone } from '@/features/dogs/pack-filters.ts';
-import type { DogsById } from '../drafts/draft-best-dog.ts';
+import type { DogsById } from '../dogs-by-id.ts';
 import { getTickedDogIds, updateContent, withContent } from './editor-store.ts';
 import type { Editor, EditorState } from './editor-store.ts';
 

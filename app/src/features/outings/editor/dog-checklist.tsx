@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { List } from '@/ui/list.tsx';
 import { Text } from '@/ui/text.tsx';
 import { spacing } from '@/ui/theme.ts';
-import { useDogsById } from '../drafts/draft-best-dog.ts';
+import { useDogsById } from '../dogs-by-id.ts';
 import { ChecklistHeader } from './checklist-header.tsx';
 import { buildChecklistItems, type ChecklistItem } from './checklist-items.ts';
 import { isTickable } from './dog-actions.ts';

@@ -12,7 +12,7 @@ import { EditorMedia } from './editor-media.tsx';
 import { EditorNotices } from './editor-notices.tsx';
 import { createEditor } from './editor-store.ts';
 import { GameChips } from './game-chips.tsx';
-import { NotesField } from './notes-field.tsx';
+import { NotesFields } from './notes-fields.tsx';
 import { PlaceChips } from './place-chips.tsx';
 import { RepeatCard } from './repeat-card.tsx';
 import { TeamSignature } from './team-signature.tsx';
@@ -52,8 +52,7 @@ export function OutingEditor({ getInitialDraft, notice }: Props): ReactNode {
   const fieldsBelow = (
     <>
       <EditorMedia outingId={outingId} />
-      <NotesField editor={editor} field="story" />
-      <NotesField editor={editor} field="privateNotes" />
+      <NotesFields editor={editor} />
     </>
   );
 

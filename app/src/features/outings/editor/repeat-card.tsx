@@ -10,7 +10,7 @@ import { Icon } from '@/ui/icon.tsx';
 import { Column, Row } from '@/ui/layout.tsx';
 import { Text } from '@/ui/text.tsx';
 import { spacing } from '@/ui/theme.ts';
-import { useDogsById } from '../drafts/draft-best-dog.ts';
+import { useDogsById } from '../dogs-by-id.ts';
 import { useOutingText } from '../use-outing-text.ts';
 import { isTickable, selectDogs, signAsTeam } from './dog-actions.ts';
 import { getTickedDogIds, updateContent, type EditorProps } from './editor-store.ts';

@@ -5,7 +5,7 @@ import { ChipGroup } from '@/ui/chip-group.tsx';
 import { RowGroup } from '@/ui/row-group.tsx';
 import { SwitchRow } from '@/ui/switch-row.tsx';
 import { useConfirm } from '@/ui/use-confirm.tsx';
-import { useDogsById } from '../drafts/draft-best-dog.ts';
+import { useDogsById } from '../dogs-by-id.ts';
 import { findDogsOutsideTeam, signAsTeam } from './dog-actions.ts';
 import { useContentField, type EditorProps } from './editor-store.ts';
 

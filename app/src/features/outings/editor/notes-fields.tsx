@@ -8,10 +8,10 @@ interface Props extends EditorProps {
   field: 'story' | 'privateNotes';
 }
 
-export function NotesField({ editor, field }: Props): ReactNode {
+function NotesField({ editor, field }: Props): ReactNode {
   const { t } = useTranslation();
   const text = useContentField(editor, field) ?? '';
-  // An error, not `maxLength`, which would cut pasted text without a word.
+  // An error, not `maxLength`, which would silently truncate pasted text.
   const isTooLong = text.length > LIMITS.storyLength;
   return (
     <TextBox
@@ -22,5 +22,14 @@ export function NotesField({ editor, field }: Props): ReactNode {
       value={text}
       onChangeText={(nextText) => updateContent(editor, { [field]: nextText })}
     />
+  );
+}
+
+export function NotesFields({ editor }: EditorProps): ReactNode {
+  return (
+    <>
+      <NotesField editor={editor} field="story" />
+      <NotesField editor={editor} field="privateNotes" />
+    </>
   );
 }

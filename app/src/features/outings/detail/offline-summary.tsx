@@ -1,0 +1,37 @@
+import type { OutingCardView, OutingView } from '@kennel/domain/outings/views';
+import { mdiCloudOffOutline } from '@mdi/js';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Banner } from '@/ui/banner.tsx';
+import { Screen } from '@/ui/screen.tsx';
+import { ScrollBody } from '@/ui/scroll-body.tsx';
+import { OutingCards } from './outing-cards.tsx';
+import { OutingHeader } from './outing-header.tsx';
+
+interface Props {
+  card: OutingCardView;
+  onRetry: () => unknown;
+}
+
+/** What the list knows of an outing whose details are not on the phone. */
+export function OfflineSummary({ card, onRetry }: Props): ReactNode {
+  const { t } = useTranslation();
+  const outing: OutingView = {
+    ...card,
+    story: card.storyExcerpt,
+    dogs: card.bestDog ? [card.bestDog] : [],
+    bestDogId: card.bestDog?.dogId ?? null,
+  };
+  return (
+    <Screen header={<OutingHeader outing={outing} overflowActions={[]} />}>
+      <ScrollBody>
+        <Banner
+          icon={mdiCloudOffOutline}
+          message={t('outings.detail.summaryOnly')}
+          action={{ label: t('common.retry'), onPress: onRetry }}
+        />
+        <OutingCards isPreview outing={outing} />
+      </ScrollBody>
+    </Screen>
+  );
+}

@@ -1,0 +1,240 @@
+import { randomUUID } from 'node:crypto';
+import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { OutingDetailScreen } from '@/features/outings/detail/outing-detail-screen.tsx';
+import { createEditDraft } from '@/features/outings/drafts/draft.ts';
+import { EditOutingScreen } from '@/features/outings/editor/edit-outing-screen.tsx';
+import { NewOutingScreen } from '@/features/outings/editor/new-outing-screen.tsx';
+import { OutingsScreen } from '@/features/outings/list/outings-screen.tsx';
+import { createLocalCollection } from '@/lib/local-collection.ts';
+import { migrateLocalDatabase } from '@/lib/local-schema.ts';
+import { createErrorResponse } from '../support/canned-api.ts';
+import { createDogView } from '../support/dog-views.ts';
+import { renderScreen } from '../support/render-screen.tsx';
+import { TEST_ACCOUNT } from '../support/test-account.ts';
+import { openTestDatabase } from '../support/test-database.ts';
+import {
+  acceptSave,
+  createOutingDog,
+  createOutingView,
+  DELETE_ROUTE,
+  SAVE_ROUTE,
+} from './fixtures.ts';
+
+const sonate = createDogView({ name: 'Sonate' });
+const tambour = createDogView({ name: 'Tambour', staminaBySeason: { 2026: 4 } });
+const restingDog = createDogView({ name: 'Ulysse', status: 'resting', isAvailable: false });
+const outing = createOutingView({
+  placeName: 'Les Vans',
+  lat: 44.4,
+  lon: 4.1,
+  game: 'wild_boar',
+  story: 'Belle menée',
+  visibility: 'public',
+  dogs: [sonate, tambour, restingDog].map((dog) => createOutingDog(dog)),
+});
+const params = { id: outing.id };
+const answers = {
+  'GET /dogs': { items: [sonate, tambour, restingDog], next: null },
+  'GET /outings': { items: [outing], next: null },
+  'GET /outings/:id': outing,
+  'GET /outing-filters': { seasons: [{ season: 2026, outingCount: 1 }], games: ['wild_boar'] },
+  'GET /outing-suggestions': { lastOuting: outing, places: [], games: [], huntNames: [] },
+  [SAVE_ROUTE]: acceptSave,
+  [DELETE_ROUTE]: null,
+};
+
+async function press(role: string, name: string | RegExp) {
+  fireEvent.press(await screen.findByRole(role, { name }));
+}
+
+function pressScore(label: string, score: number) {
+  const keys = screen.getAllByLabelText(label).at(-1);
+  fireEvent.press(within(keys).getByRole('radio', { name: String(score) }));
+}
+
+async function waitForSave(api, saveCount = 1) {
+  await waitFor(() => expect(api.getRequests(SAVE_ROUTE)).toHaveLength(saveCount));
+  return api.getRequests(SAVE_ROUTE).at(-1).body;
+}
+
+describe('list', () => {
+  test('invites a new user to log an outing', async () => {
+    await renderScreen(<OutingsScreen />, { api: { 'GET /outings': { items: [], next: null } } });
+    expect(await screen.findByText('Log your first outing')).toBeOnTheScreen();
+  });
+
+  test('asks the server for the chosen game', async () => {
+    const { api } = await renderScreen(<OutingsScreen />, { api: answers });
+    await press('button', 'Game: All');
+    await press('radio', 'Wild boar');
+    await waitFor(() =>
+      expect(api.getRequests('GET /outings').at(-1).query.game).toBe('wild_boar'),
+    );
+  });
+});
+
+describe('editor', () => {
+  async function repeatLastOuting() {
+    const view = await renderScreen(<NewOutingScreen />, { api: answers });
+    await press('button', /Same as last time.*2 dogs/);
+    return view;
+  }
+
+  test('"Same as last time" copies no visibility, story, score or resting dog', async () => {
+    const { api } = await repeatLastOuting();
+    await press('button', 'Save');
+    expect(await waitForSave(api)).toMatchObject({
+      placeName: 'Les Vans',
+      visibility: 'private',
+      story: null,
+      dogs: [sonate, tambour].map(({ id }) => ({ dogId: id, score: null })),
+    });
+  });
+
+  test('marks the dog with more stamina when scores tie', async () => {
+    await repeatLastOuting();
+    pressScore('Score them all', 3);
+    const row = screen.getByRole('checkbox', { name: /Tambour/ });
+    expect(within(row).getByLabelText('Best dog')).toBeOnTheScreen();
+  });
+
+  test('scoring the others keeps a score given to one dog', async () => {
+    const { api } = await repeatLastOuting();
+    pressScore('Score of Sonate', 0);
+    pressScore('Score the others', 3);
+    await press('button', 'Save');
+    expect((await waitForSave(api)).dogs).toMatchObject([{ score: 0 }, { score: 3 }]);
+  });
+
+  test('at 22:30 UTC on 30 June, a new outing in Paris is dated 1 July', async () => {
+    const now = '2027-06-30T22:30:00Z';
+    const { api } = await renderScreen(<NewOutingScreen />, { api: answers, now });
+    await press('button', 'Save');
+    expect((await waitForSave(api)).date).toBe('2027-07-01');
+  });
+
+  test('a typed name of a known species is stored as its key', async () => {
+    const { api } = await renderScreen(<NewOutingScreen />, {
+      api: answers,
+      me: { language: 'fr' },
+    });
+    await press('button', 'Autre gibier');
+    fireEvent.changeText(await screen.findByLabelText('Autre espèce'), ' LIEVRE');
+    await press('button', 'Ajouter');
+    await press('button', 'Enregistrer');
+    expect((await waitForSave(api)).game).toBe('hare');
+  });
+
+  test('an end time before the start time is flagged', async () => {
+    await renderScreen(<NewOutingScreen />, { api: answers });
+    await press('button', 'Times');
+    for (const key of ['14', '30', '09']) await press('radio', key);
+    expect(await screen.findByText('End time must be after start time.')).toBeOnTheScreen();
+  });
+
+  test('what was typed is there again after a restart', async () => {
+    const { database, unmount } = await renderScreen(<NewOutingScreen />, { api: answers });
+    fireEvent.changeText(await screen.findByLabelText('Story'), 'Voie froide');
+    await screen.findByText('Draft kept');
+    unmount();
+    await renderScreen(<NewOutingScreen />, { device: { openDatabase: async () => database } });
+    expect(await screen.findByDisplayValue('Voie froide')).toBeOnTheScreen();
+  });
+
+  test('the preview omits a hidden place', async () => {
+    await renderScreen(<EditOutingScreen />, { api: answers, params });
+    await press('button', 'Visibility: Public');
+    const preview = await screen.findByLabelText('What others see');
+    expect(preview).toHaveTextContent(/Les Vans/);
+    fireEvent.press(screen.getByText('Hide the place'));
+    await waitFor(() => expect(preview).not.toHaveTextContent(/Les Vans/));
+  });
+});
+
+describe('detail', () => {
+  test('the weather appears by itself once the server has it', async () => {
+    const weather = { tempC: 4, condition: 'fog', windKph: 12, source: 'climate' };
+    const getOuting = jest.fn(() => ({ ...outing, weather }));
+    getOuting.mockReturnValueOnce({ ...outing, status: 'weatherPending' });
+    await renderScreen(<OutingDetailScreen />, { api: { 'GET /outings/:id': getOuting }, params });
+    expect(await screen.findByText('Seasonal average')).toBeOnTheScreen();
+  });
+
+  test('deleting asks first, then leaves the screen', async () => {
+    const { api, getPath } = await renderScreen(<OutingDetailScreen />, { api: answers, params });
+    await press('button', 'More actions');
+    await press('button', 'Delete the outing');
+    expect(api.getRequests(DELETE_ROUTE)).toEqual([]);
+    await press('button', 'Delete');
+    await waitFor(() => expect(getPath()).toBe('/'));
+    expect(api.getRequests(DELETE_ROUTE)).toHaveLength(1);
+  });
+
+  test('offline, an outing seen only in the list opens as a summary', async () => {
+    const { database, unmount } = await renderScreen(<OutingsScreen />, { api: answers });
+    await screen.findByText('Wild boar at Les Vans');
+    unmount();
+    const device = { openDatabase: async () => database, fetch: () => Promise.reject(new Error()) };
+    await renderScreen(<OutingDetailScreen />, { device, params });
+    expect(await screen.findByText('Wild boar at Les Vans')).toBeOnTheScreen();
+  });
+});
+
+describe('refused draft', () => {
+  /** Starts the app with `outing` queued; its first send gets `response`. */
+  async function renderRefusedDraft(response: Response) {
+    const database = await openTestDatabase();
+    await migrateLocalDatabase(database);
+    const draft = createEditDraft(outing, randomUUID);
+    const queuedDraft = { ...draft, submission: draft.content, refusal: null };
+    await createLocalCollection(database, TEST_ACCOUNT.id, 'outing-drafts').set(
+      outing.id,
+      queuedDraft,
+    );
+    return renderScreen(<OutingDetailScreen />, {
+      params,
+      api: { ...answers, [SAVE_ROUTE]: jest.fn(acceptSave).mockReturnValueOnce(response) },
+      device: { openDatabase: async () => database },
+    });
+  }
+
+  const current = { ...outing, revision: 5, story: 'Autre récit' };
+  const createConflict = () => createErrorResponse(409, 'outing_conflict', { current });
+
+  test('a dog that is no longer shared is named, and the rest can be saved', async () => {
+    const fields = { 'dogs.1.dogId': { code: 'dog_unavailable' } };
+    const { api } = await renderRefusedDraft(
+      createErrorResponse(422, 'dog_unavailable', { fields }),
+    );
+    await screen.findByText('Tambour was deleted or is no longer shared with you.');
+    await press('button', 'Save the rest');
+    expect(await waitForSave(api, 2)).toMatchObject({
+      story: 'Belle menée',
+      dogs: [sonate, restingDog].map(({ id }) => ({ dogId: id, score: 3 })),
+    });
+  });
+
+  test("in a conflict, the phone's version can replace the server's", async () => {
+    const { api } = await renderRefusedDraft(createConflict());
+    await press('button', 'Choose a version');
+    await press('button', 'Keep this version');
+    expect(await waitForSave(api, 2)).toMatchObject({ story: 'Belle menée', revision: 5 });
+  });
+
+  test("in a conflict, the server's version can be kept", async () => {
+    const { api } = await renderRefusedDraft(createConflict());
+    api.answers['GET /outings/:id'] = current;
+    await press('button', 'Choose a version');
+    await press('radio', 'Other device');
+    await press('button', 'Keep this version');
+    await waitFor(() => expect(screen.queryByText('Not sent yet')).toBeNull());
+    expect(await screen.findByText('Autre récit')).toBeOnTheScreen();
+  });
+
+  test('an edit of a deleted outing can be saved as a new one', async () => {
+    const { api } = await renderRefusedDraft(createErrorResponse(404, 'not_found'));
+    await press('button', 'Save as a new outing');
+    expect(await waitForSave(api, 2)).toMatchObject({ story: 'Belle menée' });
+    expect(api.getRequests(SAVE_ROUTE)[1].params.id).not.toBe(outing.id);
+  });
+});
