@@ -37,3 +37,7 @@ export function isRetryableError(error: unknown): boolean {
     (error.status === NO_RESPONSE_STATUS || error.status === 429 || error.status >= 500)
   );
 }
+
+export function isNotFoundError(error: unknown): boolean {
+  return error instanceof ApiError && error.status === 404;
+}

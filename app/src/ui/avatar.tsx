@@ -42,7 +42,7 @@ export function Avatar({ name, image, size = 48, ringed }: Props): ReactNode {
       {image && (
         <Image
           source={image}
-          alt=""
+          accessibilityLabel=""
           recyclingKey={image.cacheKey ?? image.uri}
           style={StyleSheet.absoluteFill}
         />

@@ -5,6 +5,7 @@ import { addSampleCare } from './care.ts';
 import { createSampleContext } from './context.ts';
 import { addSampleDogs } from './dogs.ts';
 import { addSamplePedigrees } from './pedigree.ts';
+import { addSampleMedia } from './media.ts';
 import { addSampleOutings } from './outings.ts';
 import { addSamplePlaces } from './places.ts';
 import { addSampleResults } from './results.ts';
@@ -35,6 +36,7 @@ await runInTransaction(services, async (transaction) => {
   await addSampleTeam(context);
   await addSampleOutings(context);
   await addSampleSocial(context);
+  await addSampleMedia(context);
 });
 await db.destroy();
 console.log(`Filled ${email} with sample data. Reload the app.`);

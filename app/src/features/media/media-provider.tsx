@@ -2,8 +2,10 @@ import { PHOTO_SIZES } from '@kennel/domain/media/photo-sizes';
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useMemo, useState, type ReactNode } from 'react';
 import { useDevice } from '@/device/device-context.ts';
+import { getFieldErrorMessage } from '@/i18n/error-message.ts';
 import { useApi, useLocalCollection } from '@/lib/session-context.ts';
 import { refreshParentQueries } from './queries.ts';
+import { deleteOrphanedUploads } from './uploads/delete-orphaned-uploads.ts';
 import type { PendingUpload } from './uploads/pending-upload.ts';
 import { createUploadQueue } from './uploads/upload-queue.ts';
 import { loadUploadStore, type UploadStore } from './uploads/upload-store.ts';
@@ -29,11 +31,13 @@ export function MediaProvider({ children }: { children: ReactNode }): ReactNode 
 
   useEffect(() => {
     if (!store) return;
+    void deleteOrphanedUploads(store, api);
     return startUploadWorker({
       store,
       api,
       device,
-      refreshParent: ({ type }) => refreshParentQueries(queryClient, type),
+      onRefused: (refusal) => device.showToast(getFieldErrorMessage(refusal), 'error'),
+      onDone: ({ type }) => refreshParentQueries(queryClient, type),
     });
   }, [store, api, device, queryClient]);
 

@@ -18,7 +18,12 @@ export function MediaThumbnail({ media, size }: { media: MediaView; size: PhotoS
   if (media.kind === 'video') return <VideoPoster durationSec={media.durationSec} />;
   if (uri)
     return (
-      <Image source={{ uri }} alt="" recyclingKey={media.id} style={StyleSheet.absoluteFill} />
+      <Image
+        source={{ uri }}
+        accessibilityLabel=""
+        recyclingKey={media.id}
+        style={StyleSheet.absoluteFill}
+      />
     );
   return thumbnailQuery.isError && <Icon path={mdiImageOffOutline} color="onSurfaceVariant" />;
 }

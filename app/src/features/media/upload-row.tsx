@@ -31,7 +31,9 @@ function UploadPreview({ upload: { id, kind } }: { upload: PendingUpload }): Rea
   return (
     <View style={[styles.preview, { backgroundColor: colors.surfaceVariant }]}>
       <Icon path={KIND_ICONS[kind]} size={28} color="onSurfaceVariant" />
-      {uri ? <Image source={{ uri }} alt="" style={StyleSheet.absoluteFill} /> : null}
+      {uri ? (
+        <Image source={{ uri }} accessibilityLabel="" style={StyleSheet.absoluteFill} />
+      ) : null}
     </View>
   );
 }
@@ -61,15 +63,15 @@ export function UploadRow({ upload }: { upload: PendingUpload }): ReactNode {
   const isOnline = useIsOnline();
   const percent = useUploadPercent(upload.id);
   const { kind, status, refusal } = upload;
-  const hasFailed = status === 'failed' || status === 'refused';
-  const isSending = status === 'queued' && percent !== null;
+  const isSending = percent !== null;
+  const hasFailed = !isSending && (status === 'failed' || status === 'refused');
   const title = t(`media.kinds.${kind}`);
 
   function getStatusText(): string {
+    if (isSending) return t('media.statuses.sending', { percent });
     if (refusal) return getFieldErrorMessage(refusal);
     if (status === 'failed') return t('media.statuses.failed');
     if (status === 'held' || status === 'submitted') return t('media.statuses.held');
-    if (isSending) return t('media.statuses.sending', { percent });
     return t(isOnline ? 'media.statuses.queued' : 'media.statuses.offline');
   }
 

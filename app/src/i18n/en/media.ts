@@ -2,6 +2,8 @@ export const media = {
   title: 'Photos and videos',
   add: 'Add photos or videos',
   retry: 'Retry sending',
+  unsentCount_one: '{{count}} file to send',
+  unsentCount_other: '{{count}} files to send',
   kinds: { photo: 'Photo', video: 'Video', certificate: 'Pedigree certificate' },
   itemLabels: {
     photo: 'Photo {{position}} of {{total}}',

@@ -4,6 +4,8 @@ export const media: typeof english = {
   title: 'Photos et vidéos',
   add: 'Ajouter des photos ou vidéos',
   retry: 'Relancer l’envoi',
+  unsentCount_one: '{{count}} fichier à envoyer',
+  unsentCount_other: '{{count}} fichiers à envoyer',
   kinds: { photo: 'Photo', video: 'Vidéo', certificate: 'Certificat de pedigree' },
   itemLabels: {
     photo: 'Photo {{position}} sur {{total}}',

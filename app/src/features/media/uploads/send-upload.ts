@@ -9,7 +9,7 @@ import type { PendingUpload } from './pending-upload.ts';
 const REFUSAL_STATUSES = [413, 415, 422];
 
 export type SendOutcome =
-  { status: 'done' | 'failed' } | { status: 'refused'; refusal: FieldError };
+  { status: 'done' } | { status: 'failed' } | { status: 'refused'; refusal: FieldError };
 
 interface SendContext extends Pick<FileUpload, 'signal' | 'onProgress'> {
   api: ApiClient;

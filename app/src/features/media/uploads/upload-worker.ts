@@ -1,108 +1,97 @@
+import type { FieldError } from '@kennel/domain/errors';
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import type { Device } from '@/device/device.ts';
 import type { ApiClient } from '@/lib/api.ts';
+import { createRetryLoop } from '@/lib/retry-loop.ts';
 import type { PendingUpload, UploadParent } from './pending-upload.ts';
-import { sendUpload } from './send-upload.ts';
+import { sendUpload, type SendOutcome } from './send-upload.ts';
 import type { UploadStore } from './upload-store.ts';
 
-const FIRST_RETRY_DELAY_MS = 15_000;
-const MAX_RETRY_DELAY_MS = 10 * 60_000;
+// Long, because every attempt sends the whole file again over the user's data plan.
+const RETRY_DELAYS = { firstDelayMs: 15_000, maxDelayMs: 10 * 60_000 };
 
 interface WorkerOptions {
   store: UploadStore;
   api: ApiClient;
   device: Device;
   /** Awaited before the upload leaves the store, so that its picture never leaves the screen. */
-  refreshParent: (parent: UploadParent) => Promise<void>;
+  onDone: (parent: UploadParent) => Promise<void>;
+  onRefused: (refusal: FieldError) => void;
 }
 
-/** Sends queued uploads one at a time, which suits a weak signal. Returns a function that stops it. */
+/** Sends uploads one at a time, which suits a weak signal. Returns a function that stops it. */
 export function startUploadWorker({
   store,
   api,
   device,
-  refreshParent,
+  onDone,
+  onRefused,
 }: WorkerOptions): () => void {
+  const retryLoop = createRetryLoop(sendAll, RETRY_DELAYS);
   let attempt: { upload: PendingUpload; controller: AbortController } | null = null;
-  let retryTimer: ReturnType<typeof setTimeout> | undefined;
-  let retryDelayMs = FIRST_RETRY_DELAY_MS;
   let isStopped = false;
-  const failedCancellationIds = new Set<string>();
 
-  function isDue({ id, status }: PendingUpload): boolean {
-    return status === 'queued' || (status === 'cancelled' && !failedCancellationIds.has(id));
+  function findNextUpload(failedIds: Set<string>): PendingUpload | undefined {
+    if (isStopped || !onlineManager.isOnline()) return undefined;
+    const dueUploads = store.listUploads().filter(({ id, status }) => {
+      const isRetryable = status === 'failed' || status === 'cancelled';
+      return status === 'queued' || (isRetryable && !failedIds.has(id));
+    });
+    // A video can take many minutes, so photos do not wait behind it.
+    return dueUploads.find(({ kind }) => kind !== 'video') ?? dueUploads[0];
   }
 
-  function scheduleRetry(): void {
-    if (retryTimer !== undefined) return;
-    retryTimer = setTimeout(retryFailures, retryDelayMs);
-    retryDelayMs = Math.min(retryDelayMs * 2, MAX_RETRY_DELAY_MS);
+  async function recordOutcome(upload: PendingUpload, outcome: SendOutcome): Promise<void> {
+    if (outcome.status === 'done') return store.deleteUpload(upload.id);
+    if (outcome.status === 'refused') onRefused(outcome.refusal);
+    if (upload.status !== 'cancelled') await store.saveUpload({ ...upload, ...outcome });
   }
 
-  function retryFailures(): void {
-    clearTimeout(retryTimer);
-    retryTimer = undefined;
-    if (!onlineManager.isOnline()) return;
-    failedCancellationIds.clear();
-    for (const upload of store.listUploads()) {
-      if (upload.status === 'failed') void store.saveUpload({ ...upload, status: 'queued' });
-    }
-    startNextAttempt();
-  }
-
-  async function runAttempt(upload: PendingUpload, signal: AbortSignal): Promise<void> {
+  async function attemptUpload(upload: PendingUpload): Promise<SendOutcome> {
     function onProgress(sentBytes: number): void {
       const percent = Math.floor((100 * sentBytes) / upload.bytes);
       store.state.setState({ progress: { uploadId: upload.id, percent } });
     }
 
+    attempt = { upload, controller: new AbortController() };
+    const { signal } = attempt.controller;
     onProgress(0);
     const outcome = await sendUpload({ api, device, signal, onProgress }, upload);
-    if (outcome.status === 'done') await refreshParent(upload.parent);
-    if (signal.aborted) return;
+    if (outcome.status === 'done') await onDone(upload.parent);
+    attempt = null;
+    store.state.setState({ progress: null });
+    if (!signal.aborted) await recordOutcome(upload, outcome);
+    return outcome;
+  }
 
-    if (outcome.status === 'done') {
-      retryDelayMs = FIRST_RETRY_DELAY_MS;
-      return store.deleteUpload(upload.id);
+  async function sendAll(): Promise<void> {
+    const failedIds = new Set<string>();
+    for (let upload = findNextUpload(failedIds); upload; upload = findNextUpload(failedIds)) {
+      if ((await attemptUpload(upload)).status === 'failed') failedIds.add(upload.id);
     }
-    if (outcome.status === 'refused') return store.saveUpload({ ...upload, ...outcome });
-    scheduleRetry();
-    if (upload.status === 'cancelled') failedCancellationIds.add(upload.id);
-    else await store.saveUpload({ ...upload, status: 'failed' });
+    if (failedIds.size > 0) throw new Error(`${failedIds.size} uploads failed`);
   }
 
-  function startNextAttempt(): void {
-    if (attempt || isStopped || !onlineManager.isOnline()) return;
-    const dueUploads = store.listUploads().filter(isDue);
-    // A video can take many minutes, so photos do not wait behind it.
-    const upload = dueUploads.find(({ kind }) => kind !== 'video') ?? dueUploads[0];
-    if (!upload) return;
-    attempt = { upload, controller: new AbortController() };
-    void runAttempt(upload, attempt.controller.signal).finally(() => {
-      attempt = null;
-      store.state.setState({ progress: null });
-    });
-  }
-
-  function handleStoreChange(): void {
-    // Records are immutable, so a missing one has been cancelled or deleted.
-    if (attempt && !store.listUploads().includes(attempt.upload)) attempt.controller.abort();
-    startNextAttempt();
+  function sendIf(canSend: boolean): void {
+    if (canSend) void retryLoop.run();
   }
 
   const unsubscribers = [
-    store.state.subscribe(handleStoreChange),
-    onlineManager.subscribe(retryFailures),
-    focusManager.subscribe((isFocused) => {
-      if (isFocused) retryFailures();
+    onlineManager.subscribe(sendIf),
+    focusManager.subscribe(sendIf),
+    store.state.subscribe(({ uploads }, previous) => {
+      // Records are immutable, so a missing one has been cancelled or deleted.
+      if (attempt && !uploads.includes(attempt.upload)) attempt.controller.abort();
+      const changedUploads = uploads.filter((upload) => !previous.uploads.includes(upload));
+      sendIf(changedUploads.some(({ status }) => status === 'queued' || status === 'cancelled'));
     }),
   ];
-  retryFailures();
+  void retryLoop.run();
 
   return () => {
     isStopped = true;
     for (const unsubscribe of unsubscribers) unsubscribe();
-    clearTimeout(retryTimer);
+    retryLoop.stop();
     attempt?.controller.abort();
   };
 }

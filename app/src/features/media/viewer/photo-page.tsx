@@ -24,7 +24,7 @@ export function PhotoPage({ url, label }: { url: string; label: string }): React
       <Image
         source={{ uri }}
         accessible
-        alt={label}
+        accessibilityLabel={label}
         contentFit="contain"
         allowDownscaling={false}
         style={StyleSheet.absoluteFill}

@@ -33,15 +33,15 @@ export function OutingCards({ outing, isPreview = false }: Props): ReactNode {
   const canAddMedia = !isPreview && outing.revision !== undefined;
   return (
     <>
-      <MediaGallery media={outing.media} canDelete={outing.isAuthor && !isPreview} />
       {bestDog && <BestDogCard dog={bestDog} />}
-      {!isPreview && <UploadList parentId={outing.id} />}
       <WeatherCard outing={outing} />
       <ReportCard outing={outing} />
-      {outing.dogs.length > 0 && <ScoresCard dogs={outing.dogs} hasLinks={!isPreview} />}
+      <MediaGallery media={outing.media} canDelete={outing.isAuthor && !isPreview} />
+      {!isPreview && <UploadList parentId={outing.id} />}
       {canAddMedia && (
         <AddMediaButton placement="detail" outingId={outing.id} media={outing.media} />
       )}
+      {outing.dogs.length > 0 && <ScoresCard dogs={outing.dogs} hasLinks={!isPreview} />}
       <RowGroup>
         {outing.placeName ? (
           <DetailRow label={t('outings.fields.place')} value={formatPlace(outing)} />

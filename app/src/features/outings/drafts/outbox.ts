@@ -2,11 +2,11 @@ import type { OutingContent } from '@kennel/domain/outings/content';
 import type { OutingView } from '@kennel/domain/outings/views';
 import type { ApiClient } from '@/lib/api.ts';
 import type { LocalCollection } from '@/lib/local-collection.ts';
+import { createRetryLoop, type RetryLoop } from '@/lib/retry-loop.ts';
 import type { DraftStore } from './draft-store.ts';
 import { toDraftBase, type Draft, type DraftBase, type StoredDraft } from './draft.ts';
 import type { Refusal } from './refusal.ts';
 import { deleteOutingIfExists, sendSubmission } from './requests.ts';
-import { createRetryLoop, type RetryLoop } from './retry-loop.ts';
 
 interface OutboxOptions {
   api: ApiClient;

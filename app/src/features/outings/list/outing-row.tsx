@@ -3,6 +3,7 @@ import { mdiAccountGroup, mdiPencilOutline, mdiTrophy } from '@mdi/js';
 import { router } from 'expo-router';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { UploadBadge } from '@/features/media/upload-badge.tsx';
 import { Badge } from '@/ui/badge.tsx';
 import { Icon } from '@/ui/icon.tsx';
 import { Row } from '@/ui/layout.tsx';
@@ -54,6 +55,7 @@ export const OutingRow = memo(function OutingRow({
           <Badge tone="gold" icon={mdiTrophy} label={getDogLabel(outing.bestDog)} />
         )}
         {outing.teamName !== null && <Badge icon={mdiAccountGroup} label={outing.teamName} />}
+        <UploadBadge parentId={outing.id} />
       </Row>
     </ListRow>
   );

@@ -1,5 +1,8 @@
 import decode from 'heic-decode';
 
+// libheif reports damaged files with console.log, which would corrupt the server's JSON log.
+console.log = () => undefined;
+
 export interface RgbaImage {
   width: number;
   height: number;

@@ -23,6 +23,7 @@ import { type ByteSource, isTruncated, readMovieDuration } from './iso-boxes.ts'
 // Covers the rewritten index. A sample table that repeats its data would otherwise fill the disk.
 const MAX_GROWTH_BYTES = 4 * MEGABYTE;
 const MAX_PACKETS_PER_TRACK = 60_000;
+const MAX_EDGE_PIXELS = 65_535;
 
 Logging.level = LogLevel.Silent;
 
@@ -85,6 +86,11 @@ async function copyPrimaryTracks(
   if (durationSec <= 0) return { status: 'damaged' };
   if (findDurationError(durationSec)) return { status: 'too_long' };
 
+  const width = await videoTrack.getDisplayWidth();
+  const height = await videoTrack.getDisplayHeight();
+  if (![width, height].every((edge) => edge > 0 && edge <= MAX_EDGE_PIXELS))
+    return { status: 'damaged' };
+
   // Few players read uncompressed sound from an MP4 container.
   const audioCodec = await (await input.getPrimaryAudioTrack())?.getCodec();
   const Format = PCM_AUDIO_CODECS.some((codec) => codec === audioCodec)
@@ -112,8 +118,8 @@ async function copyPrimaryTracks(
   return {
     status: 'cleaned',
     contentType: output.format.mimeType,
-    width: await videoTrack.getDisplayWidth(),
-    height: await videoTrack.getDisplayHeight(),
+    width,
+    height,
     durationSec: Math.max(1, Math.round(durationSec)),
   };
 }

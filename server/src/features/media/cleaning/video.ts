@@ -1,5 +1,5 @@
 import type { FileHandle } from 'node:fs/promises';
-import { LIMITS } from '@kennel/domain/limits';
+import { LIMITS, MEGABYTE } from '@kennel/domain/limits';
 import { ApiError } from '../../../http/api-error.ts';
 import { type CleanedFile, createDamagedFileError } from './cleaned-file.ts';
 import type { RemuxRequest, RemuxResult } from './video-worker.ts';
@@ -36,7 +36,10 @@ export async function cleanVideo(
       const { size } = await outputFile.stat();
       return {
         ...properties,
-        content: { byteCount: size, createStream: () => outputFile.createReadStream({ start: 0 }) },
+        content: {
+          byteCount: size,
+          createStream: () => outputFile.createReadStream({ start: 0, highWaterMark: MEGABYTE }),
+        },
       };
     }
   }

@@ -1,9 +1,16 @@
 import { extname } from 'node:path';
 import pLimit from 'p-limit';
 import { Piscina } from 'piscina';
+import { createDamagedFileError } from './cleaned-file.ts';
 
 const TASK_TIMEOUT_MS = 90_000;
 const IDLE_TIMEOUT_MS = 10_000;
+
+// A corrupt index can send a parser past the time or memory limit, on every retry too.
+function isResourceLimitError(error: unknown): boolean {
+  const code = error instanceof Error && ('code' in error ? error.code : error.name);
+  return code === 'AbortError' || code === 'ERR_WORKER_OUT_OF_MEMORY';
+}
 
 /**
  * Returns a function that runs the default export of the sibling module `moduleName` in a worker
@@ -17,6 +24,8 @@ export function createWorkerTask<Input, Output>(
     filename: new URL(moduleName + extname(import.meta.url), import.meta.url).href,
     minThreads: 0,
     maxThreads: 1,
+    // Requests get the processor first.
+    niceIncrement: 5,
     // WebAssembly memory is released only when its thread ends.
     idleTimeout: IDLE_TIMEOUT_MS,
     resourceLimits: { maxOldGenerationSizeMb: 256 },
@@ -24,5 +33,11 @@ export function createWorkerTask<Input, Output>(
   // Queued here rather than in the pool, so that waiting does not count towards the timeout.
   const runExclusively = pLimit(1);
   return (input) =>
-    runExclusively(() => pool.run(input, { signal: AbortSignal.timeout(TASK_TIMEOUT_MS) }));
+    runExclusively(async () => {
+      try {
+        return await pool.run(input, { signal: AbortSignal.timeout(TASK_TIMEOUT_MS) });
+      } catch (error) {
+        throw isResourceLimitError(error) ? createDamagedFileError() : error;
+      }
+    });
 }

@@ -1,7 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-const FIRST_RETRY_DELAY_MS = 2_000;
-const MAX_RETRY_DELAY_MS = 60_000;
+const DEFAULT_DELAYS = { firstDelayMs: 2_000, maxDelayMs: 60_000 };
 
 export interface RetryLoop {
   /** `error` is that of the last run, or null if it succeeded. */
@@ -12,12 +11,15 @@ export interface RetryLoop {
 }
 
 /** Runs `task` on demand, one run at a time, and again with exponential backoff while it rejects. */
-export function createRetryLoop(task: () => Promise<void>): RetryLoop {
+export function createRetryLoop(
+  task: () => Promise<void>,
+  { firstDelayMs, maxDelayMs } = DEFAULT_DELAYS,
+): RetryLoop {
   const state = createStore<{ error: unknown }>(() => ({ error: null }));
   let lastRun = Promise.resolve();
   let isRunWaiting = false;
   let isStopped = false;
-  let retryDelayMs = FIRST_RETRY_DELAY_MS;
+  let retryDelayMs = firstDelayMs;
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
 
   async function attemptTask(): Promise<void> {
@@ -27,11 +29,11 @@ export function createRetryLoop(task: () => Promise<void>): RetryLoop {
     try {
       await task();
       state.setState({ error: null });
-      retryDelayMs = FIRST_RETRY_DELAY_MS;
+      retryDelayMs = firstDelayMs;
     } catch (error) {
       state.setState({ error });
       if (!isStopped) retryTimer = setTimeout(() => void scheduleRun(), retryDelayMs);
-      retryDelayMs = Math.min(retryDelayMs * 2, MAX_RETRY_DELAY_MS);
+      retryDelayMs = Math.min(retryDelayMs * 2, maxDelayMs);
     }
   }
 
