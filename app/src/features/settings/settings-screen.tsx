@@ -4,6 +4,7 @@ import {
   mdiEmailOutline,
   mdiInformationOutline,
   mdiKeyOutline,
+  mdiMapMarkerStarOutline,
   mdiShieldLockOutline,
 } from '@mdi/js';
 import { router } from 'expo-router';
@@ -60,6 +61,11 @@ export function SettingsScreen(): ReactNode {
             icon={mdiBellOutline}
             title={t('notifications.title')}
             onPress={() => router.push('/settings/notifications')}
+          />
+          <SettingsRow
+            icon={mdiMapMarkerStarOutline}
+            title={t('places.saved')}
+            onPress={() => router.push('/settings/places')}
           />
         </RowGroup>
 
