@@ -1,6 +1,7 @@
 import type { RunnerOptions } from 'graphile-worker';
 import { Hono } from 'hono';
 import { openAPIRouteHandler } from 'hono-openapi';
+import { compress } from 'hono/compress';
 import { cors } from 'hono/cors';
 import { sql } from 'kysely';
 import type { Logger } from 'pino';
@@ -9,7 +10,9 @@ import type { DatabaseConnection } from './db/database.ts';
 import type { PublicEnv } from './http/api-env.ts';
 import { createNotFoundError } from './http/api-error.ts';
 import { handleError } from './http/handle-error.ts';
+import { logRequest } from './http/log-request.ts';
 import { createRateLimiter } from './http/rate-limiter.ts';
+import { setSecurityHeaders } from './http/security-headers.ts';
 import { createTokenSigner } from './http/token-signer.ts';
 import { limitJsonBody } from './http/validate.ts';
 import { createWebApp } from './http/web-app.ts';
@@ -51,11 +54,12 @@ export function createServer({
     c.set('services', services);
     return next();
   });
+  app.use(logRequest, setSecurityHeaders);
   app.onError(handleError);
   app.notFound((c) => handleError(createNotFoundError(), c));
 
   // Any origin may call: credentials are bearer tokens, which a browser never adds by itself.
-  app.use('/api/*', cors({ maxAge: 86_400, exposeHeaders: ['*'] }), limitJsonBody);
+  app.use('/api/*', cors({ maxAge: 86_400, exposeHeaders: ['*'] }), compress(), limitJsonBody);
   app.get('/api/health', async (c) => {
     await sql`select`.execute(db);
     return c.json({ status: 'ok' });

@@ -1,9 +1,11 @@
 import { readFile, writeFile } from 'node:fs/promises';
+import { createRequire } from 'node:module';
 import type { Selectable } from 'kysely';
 import Papa from 'papaparse';
 import type { Communes } from '../../src/db/schema.ts';
 
-const GAZETTEER_FILE = new URL('communes.tsv', import.meta.url);
+// A package import, so that the compiled server finds the same file.
+const GAZETTEER_FILE = createRequire(import.meta.url).resolve('#communes.tsv');
 
 /** A commune, or a village merged into the commune `parentName`. */
 export type GazetteerEntry = Omit<Selectable<Communes>, 'id'>;

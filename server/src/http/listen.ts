@@ -23,3 +23,11 @@ export async function startHttpServer(
   await once(httpServer.listen(port, host), 'listening');
   return { httpServer, port: (httpServer.address() as AddressInfo).port };
 }
+
+/** Refuses new connections, and resolves when the requests in progress have been answered. */
+export async function stopHttpServer(httpServer: Server): Promise<void> {
+  // A keep-alive connection that is busy now would otherwise stay open after its response.
+  const idleCheck = setInterval(() => httpServer.closeIdleConnections(), 100);
+  await once(httpServer.close(), 'close');
+  clearInterval(idleCheck);
+}

@@ -17,5 +17,7 @@ export const requireSession: MiddlewareHandler<ApiEnv> = async (c, next) => {
     .executeTakeFirstOrThrow(createUnauthorizedError);
 
   c.set('caller', { ...services, viewerId: userId, sessionId, language, timeZone });
+  // A browser would otherwise keep private responses on disk after sign-out.
+  c.header('Cache-Control', 'no-store');
   await next();
 };

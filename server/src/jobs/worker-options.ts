@@ -17,7 +17,7 @@ export function createWorkerOptions(services: Services, pool: pg.Pool, jobs: Job
     pgPool: pool,
     logger: createQueueLogger(services.logger),
     noHandleSignals: true,
-    concurrency: 4,
+    concurrency: 8,
     taskList: Object.fromEntries(tasks),
     parsedCronItems: parseCronItems(cronItems),
   };

@@ -1,0 +1,46 @@
+import { mkdirSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { afterAll, expect, test } from 'vitest';
+import { setUpTestApi } from '../support/test-api.ts';
+
+const webDirectory = mkdtempSync(join(tmpdir(), 'kennel-web-'));
+mkdirSync(join(webDirectory, 'assets'));
+writeFileSync(join(webDirectory, 'index.html'), '<title>App</title>');
+writeFileSync(join(webDirectory, 'assets/font.1a2b.ttf'), 'font');
+afterAll(() => rmSync(webDirectory, { recursive: true }));
+
+const api = setUpTestApi({ settings: { webDirectory } });
+const fetchPath = (path: string) => fetch(`${api.origin}${path}`);
+
+test('a deep link gets the app', async () => {
+  expect(await (await fetchPath('/outings/123')).text()).toBe('<title>App</title>');
+});
+
+test('a missing script gets 404 rather than the app', async () => {
+  expect((await fetchPath('/_expo/static/missing.js')).status).toBe(404);
+});
+
+test.each([
+  ['/', 'no-cache'],
+  ['/assets/font.1a2b.ttf', 'public, max-age=31536000, immutable'],
+  ['/assets/missing.ttf', 'no-cache'],
+])('%s is cached as "%s"', async (path, expected) => {
+  expect((await fetchPath(path)).headers.get('Cache-Control')).toBe(expected);
+});
+
+test("a user's data is never stored by a cache", async () => {
+  const user = await api.createUser();
+
+  expect((await user.get('/me')).headers.get('Cache-Control')).toBe('no-store');
+});
+
+test('the page may run only its own scripts', async () => {
+  const policy = (await fetchPath('/')).headers.get('Content-Security-Policy');
+
+  expect(policy?.split('; ')).toContain("script-src 'self' 'wasm-unsafe-eval'");
+});
+
+test('a large JSON response is compressed', async () => {
+  expect((await fetchPath('/api/openapi.json')).headers.get('Content-Encoding')).toBe('gzip');
+});
