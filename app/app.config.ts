@@ -13,10 +13,11 @@ const apiUrl = process.env.EXPO_PUBLIC_API_URL;
 const linkHosts = apiUrl?.startsWith('https:') ? [new URL(apiUrl).hostname] : [];
 
 // Expo's template and libraries ask for these, for features that the app does not use. The camera
-// and the photo picker are system activities on Android, and need no permission.
+// and the photo picker are system activities that need none: declaring CAMERA stops the picker.
 const UNUSED_ANDROID_PERMISSIONS = [
   'ACCESS_FINE_LOCATION',
   'ACCESS_WIFI_STATE',
+  'CAMERA',
   'READ_CALENDAR',
   'READ_EXTERNAL_STORAGE',
   'SYSTEM_ALERT_WINDOW',
@@ -68,6 +69,8 @@ const config: ExpoConfig = {
       },
     ],
     ['expo-notifications', { icon: './assets/notification-icon.png', color: GREEN }],
+    'expo-video',
+    ['react-native-permissions', { iosPermissions: ['Camera'] }],
     [
       'expo-splash-screen',
       {

@@ -1,19 +1,18 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
-import { useOutbox } from '@/features/outings/drafts/outbox-context.ts';
+import { useUploadQueue } from '@/features/media/uploads/use-upload-queue.ts';
 import { useAppServices } from '@/lib/app-services.ts';
 import { deleteLocalCollections } from '@/lib/local-collection.ts';
 import { useSession } from '@/lib/session-context.ts';
 
 export function useDeleteAccountMutation(): UseMutationResult<void, Error, { password: string }> {
   const session = useSession();
-  const outbox = useOutbox();
+  const uploadQueue = useUploadQueue();
   const { database } = useAppServices();
   return useMutation({
     meta: { showsOwnError: true },
     mutationFn: async (json) => {
       await session.api.me.deletion.$post({ json });
-      for (const { outingId } of outbox.drafts.state.getState())
-        await outbox.discardDraft(outingId);
+      await uploadQueue.deleteAllUploads();
       await session.end();
       await deleteLocalCollections(database, session.accountId);
     },

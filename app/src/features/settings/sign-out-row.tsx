@@ -2,6 +2,7 @@ import { mdiLogout } from '@mdi/js';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSignOutMutation } from '@/features/accounts/queries.ts';
+import { usePendingUploads } from '@/features/media/uploads/use-upload-queue.ts';
 import { useDrafts } from '@/features/outings/drafts/outbox-context.ts';
 import { SettingsRow } from '@/ui/settings-row.tsx';
 import { useConfirm } from '@/ui/use-confirm.tsx';
@@ -11,15 +12,17 @@ export function SignOutRow(): ReactNode {
   const confirm = useConfirm();
   const signOut = useSignOutMutation();
   const draftCount = useDrafts().length;
+  const uploadCount = usePendingUploads().length;
 
   async function confirmSignOut(): Promise<void> {
+    const warnings = [
+      draftCount > 0 && t('accounts.signOut.drafts', { count: draftCount }),
+      uploadCount > 0 && t('accounts.signOut.uploads', { count: uploadCount }),
+    ].filter(Boolean);
     const isConfirmed = await confirm({
       title: t('accounts.signOut.question'),
-      message:
-        draftCount > 0
-          ? t('accounts.signOut.drafts', { count: draftCount })
-          : t('accounts.signOut.message'),
-      destructive: draftCount > 0,
+      message: warnings.join('\n\n') || t('accounts.signOut.message'),
+      destructive: warnings.length > 0,
       confirmLabel: t('accounts.signOut.action'),
     });
     if (isConfirmed) signOut.mutate();

@@ -75,6 +75,8 @@ export const accounts = {
     action: 'Sign out',
     question: 'Sign out?',
     message: 'Your logbook stays in your account. You will need a signal to sign in again.',
+    uploads_one: '{{count}} file is still waiting to be sent from this phone.',
+    uploads_other: '{{count}} files are still waiting to be sent from this phone.',
     drafts_one:
       '{{count}} outing has not been sent. It stays on this phone only, until you sign in here again.',
     drafts_other:

@@ -83,6 +83,8 @@ export const accounts: typeof english = {
     action: 'Se déconnecter',
     question: 'Se déconnecter ?',
     message: 'Votre carnet reste dans votre compte. Il faudra du réseau pour vous reconnecter.',
+    uploads_one: '{{count}} fichier attend encore d’être envoyé depuis ce téléphone.',
+    uploads_other: '{{count}} fichiers attendent encore d’être envoyés depuis ce téléphone.',
     drafts_one:
       '{{count}} sortie n’a pas été envoyée. Elle reste sur ce téléphone seulement, jusqu’à ce que vous vous y reconnectiez.',
     drafts_other:
