@@ -1,0 +1,17 @@
+import { TEST_DAY } from '../../support/outings.ts';
+import { eachOf, type RouteCases } from '../harness/route-case.ts';
+
+const entry = { type: 'vaccine', doneOn: TEST_DAY, dogIds: [eachOf('dogs')] };
+const kennelEntry = { type: 'food', doneOn: TEST_DAY };
+
+export const careCases: RouteCases = {
+  'GET /care/:id': {},
+  'PUT /care/:id': [{ body: entry }, { body: { ...kennelEntry, repeatedEntryId: eachOf('care') } }],
+  'DELETE /care/:id': {},
+  'PUT /care/:id/reminder': { body: { dueOn: '2027-06-01' } },
+  'DELETE /care/:id/reminder': {},
+  'GET /care-reminders': {},
+  'GET /care-suggestions': {},
+  'GET /kennel/care': {},
+  'GET /dogs/:id/care': {},
+};
