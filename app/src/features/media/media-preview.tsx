@@ -1,35 +1,61 @@
+import type { PhotoSize } from '@kennel/domain/media/photo-sizes';
 import type { MediaView } from '@kennel/domain/media/views';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Column } from '@/ui/layout.tsx';
 import { Text } from '@/ui/text.tsx';
 import { radius, spacing, useAppTheme } from '@/ui/theme.ts';
 import { MediaThumbnail } from './media-thumbnail.tsx';
-import { tileContentStyle, TileGrid } from './tile-grid.tsx';
+import { tileContentStyle } from './tile-grid.tsx';
 
-const MAX_TILES = 3;
+interface TileProps {
+  media: MediaView;
+  size?: PhotoSize;
+}
+
+function Tile({ media, size = 'thumbnail' }: TileProps): ReactNode {
+  const { colors } = useAppTheme();
+  return (
+    <View style={[tileContentStyle, { backgroundColor: colors.surfaceVariant }]}>
+      <MediaThumbnail key={media.id} media={media} size={size} />
+    </View>
+  );
+}
 
 /** An outing's first pictures. They are not buttons, since the card around them is one. */
 export function MediaPreview({ media }: { media: MediaView[] }): ReactNode {
   const { colors } = useAppTheme();
-  if (media.length === 0) return null;
-  const hiddenCount = media.length - MAX_TILES;
+  const [first, second, third, ...others] = media;
+  if (!first) return null;
   return (
-    <TileGrid>
-      {media.slice(0, MAX_TILES).map((item, index) => (
-        <View key={item.id} aria-hidden style={tileContentStyle}>
-          <MediaThumbnail media={item} size={media.length === 1 ? 'display' : 'thumbnail'} />
-          {index === MAX_TILES - 1 && hiddenCount > 0 && (
-            <View style={[styles.counter, { backgroundColor: colors.photoScrim }]}>
-              <Text variant="strong" color="onHero">{`+${hiddenCount}`}</Text>
-            </View>
-          )}
+    <View aria-hidden style={styles.mosaic}>
+      <View style={styles.mainColumn}>
+        <Tile media={first} size="display" />
+      </View>
+      {second && (
+        <Column fill gap="xs">
+          <Tile media={second} />
+          {third && <Tile media={third} />}
+        </Column>
+      )}
+      {others.length > 0 && (
+        <View style={[styles.counter, { backgroundColor: colors.photoScrim }]}>
+          <Text variant="strong" color="onHero">{`+${others.length}`}</Text>
         </View>
-      ))}
-    </TileGrid>
+      )}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  mosaic: {
+    flexDirection: 'row',
+    gap: spacing.xs,
+    aspectRatio: 3 / 2,
+    borderRadius: radius.md,
+    overflow: 'hidden',
+  },
+  mainColumn: { flex: 2 },
   counter: {
     position: 'absolute',
     right: 0,

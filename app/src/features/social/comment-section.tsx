@@ -12,8 +12,14 @@ import { Text } from '@/ui/text.tsx';
 import { CommentRow } from './comment-row.tsx';
 import { REACTIONS_KEY, useCommentsQuery, useReactionsQuery } from './reaction-queries.ts';
 
+interface Props {
+  outingId: string;
+  /** Rendered after the comments, once they have loaded. */
+  children: ReactNode;
+}
+
 /** The latest page of comments in reading order, with earlier pages loaded on request. */
-export function CommentSection({ outingId }: { outingId: string }): ReactNode {
+export function CommentSection({ outingId, children }: Props): ReactNode {
   const { t } = useTranslation();
   const getErrorMessage = useErrorMessage();
   const query = useCommentsQuery(outingId);
@@ -53,6 +59,7 @@ export function CommentSection({ outingId }: { outingId: string }): ReactNode {
           </RowGroup>
         )}
       </QueryView>
+      {query.data && children}
     </>
   );
 }

@@ -29,7 +29,6 @@ export const FeedCard = memo(function FeedCard({ outing, showsAuthor }: Props): 
   const { colors } = useAppTheme();
   const shareOuting = useShareOuting();
   const day = useFormat().formatDay(outing.date, 'weekday');
-  const openOuting = (): void => router.push(`/outings/${outing.id}`);
 
   return (
     <Card style={styles.card}>
@@ -46,7 +45,7 @@ export const FeedCard = memo(function FeedCard({ outing, showsAuthor }: Props): 
           label={t(`outings.audiences.${outing.visibility}`)}
         />
       </Row>
-      <Touchable onPress={openOuting} style={styles.content}>
+      <Touchable onPress={() => router.push(`/outings/${outing.id}`)} style={styles.content}>
         <FeedCardContent outing={outing} />
       </Touchable>
       <Row style={[styles.footer, { borderColor: colors.outlineVariant }]}>
@@ -56,7 +55,7 @@ export const FeedCard = memo(function FeedCard({ outing, showsAuthor }: Props): 
           aria-label={t('social.comments.count', { count: outing.commentCount })}
           icon={mdiCommentOutline}
           count={outing.commentCount}
-          onPress={openOuting}
+          onPress={() => router.push(`/outings/${outing.id}?section=comments`)}
         />
         <Column fill />
         <IconButton

@@ -32,11 +32,11 @@ function renderAuthor({ author, isAuthor }: OutingView): ReactNode {
 /** The outing's screen with its author, likes, comments, link and report form. */
 export function SocialOutingScreen(): ReactNode {
   const { t } = useTranslation();
-  const { id } = useLocalSearchParams<{ id: string }>();
+  const { id, section } = useLocalSearchParams<{ id: string; section?: string }>();
   const shareOuting = useShareOuting();
   const scrollRef = useRef<ScrollView>(null);
   const [isReporting, setIsReporting] = useState(false);
-  const [addedCommentCount, setAddedCommentCount] = useState(0);
+  const [scrollRequestCount, setScrollRequestCount] = useState(section === 'comments' ? 1 : 0);
   // The reader may have blocked or unfollowed the author from the profile opened above.
   useRefetchOnFocus(useMemo(() => outingKeys.detail(id), [id]));
 
@@ -56,16 +56,15 @@ export function SocialOutingScreen(): ReactNode {
   }
 
   const comments = (
-    <>
-      <CommentSection outingId={id} />
-      {/* Mounted anew with each added comment, and scrolled to once both are laid out. */}
-      {addedCommentCount > 0 && (
-        <View key={addedCommentCount} onLayout={() => scrollRef.current?.scrollToEnd()} />
+    <CommentSection outingId={id}>
+      {/* Mounted anew for each request, so that the scroll waits for the comments' layout. */}
+      {scrollRequestCount > 0 && (
+        <View key={scrollRequestCount} onLayout={() => scrollRef.current?.scrollToEnd()} />
       )}
-    </>
+    </CommentSection>
   );
   const reactionBar = (
-    <ReactionBar outingId={id} onCommentAdded={() => setAddedCommentCount((count) => count + 1)} />
+    <ReactionBar outingId={id} onCommentAdded={() => setScrollRequestCount((count) => count + 1)} />
   );
 
   return (

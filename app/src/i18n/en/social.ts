@@ -130,10 +130,10 @@ export const social = {
     },
     reason: 'What is wrong?',
     reasons: {
-      harassment: 'Insults or threats',
-      illegal: 'Poaching or cruelty',
+      harassment: 'Insults, threats',
+      illegal: 'Poaching, cruelty',
       graphic: 'Shocking pictures',
-      privacy: 'Reveals a place or a person',
+      privacy: 'Privacy',
       spam: 'Advertising',
       other: 'Something else',
     },

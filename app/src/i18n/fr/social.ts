@@ -133,10 +133,10 @@ export const social: typeof english = {
     },
     reason: 'Quel est le problème ?',
     reasons: {
-      harassment: 'Insultes ou menaces',
-      illegal: 'Braconnage ou cruauté',
+      harassment: 'Insultes',
+      illegal: 'Braconnage, cruauté',
       graphic: 'Images choquantes',
-      privacy: 'Dévoile un lieu ou une personne',
+      privacy: 'Vie privée',
       spam: 'Publicité',
       other: 'Autre chose',
     },
