@@ -35,7 +35,6 @@ export function canSeeHunter(viewerId: ViewerId, userIdColumn: string): RawBuild
   return sql<boolean>`(not ${isBlocked(viewerId, userIdColumn)} and not ${isSuspended(userIdColumn)})`;
 }
 
-/** A user has no profile until onboarding sets the handle. */
 export function requireHunter(
   db: Database,
   viewerId: string,
@@ -45,7 +44,6 @@ export function requireHunter(
     .selectFrom('users')
     .select(['id', 'handle', 'displayName', 'acceptsAllFollowers'])
     .where('id', '=', hunterId)
-    .where('handle', 'is not', null)
     .where(canSeeHunter(viewerId, 'users.id'))
     .executeTakeFirstOrThrow(createNotFoundError);
 }

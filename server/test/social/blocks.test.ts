@@ -67,6 +67,14 @@ test('a repeated block succeeds, and is listed for the blocker alone', async () 
   expect(await listIds(blocked, '/me/relations/blocked')).toEqual([]);
 });
 
+test('an author who publishes without having chosen a handle can be blocked', async () => {
+  await api.db.updateTable('users').set({ handle: null }).where('id', '=', blocked.id).execute();
+  const outing = await createOuting(blocked, { visibility: 'public' });
+  await blockHunter(blocker, blocked);
+
+  expect((await blocker.get(`/outings/${outing.id}`)).status).toBe(404);
+});
+
 test('a blocked user cannot lift the block', async () => {
   await blockHunter(blocker, blocked);
   await blocked.delete(`/hunters/${blocker.id}/block`);

@@ -37,9 +37,7 @@ export function selectHunters({ db, viewerId }: Caller): HunterQuery {
 }
 
 function selectVisibleHunters(caller: Caller): HunterQuery {
-  return selectHunters(caller)
-    .where('users.handle', 'is not', null)
-    .where(canSeeHunter(caller.viewerId, 'users.id'));
+  return selectHunters(caller).where(canSeeHunter(caller.viewerId, 'users.id'));
 }
 
 export async function getHunter(caller: Caller, hunterId: string): Promise<HunterView> {

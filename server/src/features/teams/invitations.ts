@@ -3,7 +3,7 @@ import { LIMITS } from '@kennel/domain/limits';
 import type { Page, PageQuery } from '@kennel/domain/paging';
 import type { InvitationView } from '@kennel/domain/teams/views';
 import { isInvited, lockTeam } from '../../access/teams.ts';
-import { canSeeHunter } from '../../access/users.ts';
+import { canSeeHunter, lockUserPair, requireHunter } from '../../access/users.ts';
 import { type Database, runInTransaction } from '../../db/database.ts';
 import { ApiError, createFieldError } from '../../http/api-error.ts';
 import { createPage, decodeCursor, PAGE_QUERY_LIMIT } from '../../http/paging.ts';
@@ -60,6 +60,9 @@ export async function inviteMember(caller: Caller, teamId: string, handle: strin
     const { db, viewerId } = transaction;
     await lockTeam(db, viewerId, teamId, 'admin');
     const userId = await findInviteeId(db, viewerId, handle);
+    // Checked again under the lock, since a block may have committed in between.
+    await lockUserPair(db, viewerId, userId);
+    await requireHunter(db, viewerId, userId);
 
     const membership = await db
       .selectFrom('teamMembers')
