@@ -47,3 +47,20 @@ test('a sheet takes the keyboard focus, and Escape gives it back', async ({ page
   await page.keyboard.press('Escape');
   await expect(menuButton).toBeFocused();
 });
+
+test('the Back button of the browser asks before typed text is discarded', async ({
+  page,
+  user,
+}) => {
+  await signIn(page, user);
+  await page.getByRole('button', { name: 'Add a dog' }).click();
+  await page.getByRole('textbox', { name: 'Name' }).pressSequentially('Tambour');
+
+  // `page.goBack()` would wait for the navigation that the form cancels.
+  const session = await page.context().newCDPSession(page);
+  const { entries, currentIndex } = await session.send('Page.getNavigationHistory');
+  await session.send('Page.navigateToHistoryEntry', { entryId: entries[currentIndex - 1].id });
+
+  await page.getByRole('button', { name: 'Discard' }).click();
+  await expect(page).toHaveURL('/pack');
+});

@@ -6,7 +6,7 @@ import { spacing, TOUCH_TARGET, useAppTheme } from './theme.ts';
 import { Touchable } from './touchable.tsx';
 
 /** Width of the previous tab that stays visible, to show that the strip scrolls. */
-const SCROLL_MARGIN = 110;
+const SCROLL_MARGIN = 130;
 
 interface Props<Value extends string> {
   tabs: readonly Option<Value>[];

@@ -52,11 +52,13 @@ export function PackScreen(): ReactNode {
   const pack = packQuery.data ?? [];
   const hasOnlySharedDogs = pack.length > 0 && pack.every(packPredicates.team);
   const filter = chosenFilter ?? (hasOnlySharedDogs ? 'team' : 'mine');
+  // Deferred so that the chip answers before the rows render.
+  const listFilter = useDeferredValue(filter);
   // A search covers every filter, so that a dog is found whatever its status.
   const dogs = pack.filter(
-    search ? (dog) => matchesSearch(dog.name, search) : packPredicates[filter],
+    search ? (dog) => matchesSearch(dog.name, search) : packPredicates[listFilter],
   );
-  const listKind = search ? 'search' : filter;
+  const listKind = search ? 'search' : listFilter;
   const emptyKind = pack.length === 0 ? 'first' : listKind;
 
   const ownDogs = pack.filter(packPredicates.mine);

@@ -2,7 +2,8 @@ import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useUnloadWarning } from '@/device/use-unload-warning';
+import { usePageGuard } from '@/device/use-page-guard';
+import { goBack } from '../go-back.ts';
 import { useConfirm } from '../use-confirm.tsx';
 
 export function useConfirmDiscard(): () => Promise<boolean> {
@@ -24,7 +25,7 @@ export function useDiscardGuard(isDirty: boolean): { allowLeaving: () => void } 
   const confirmDiscard = useConfirmDiscard();
   const isLeavingAllowed = useRef(false);
 
-  useUnloadWarning(isDirty);
+  usePageGuard(isDirty, goBack);
   usePreventRemove(isDirty, ({ data: { action } }) => {
     if (isLeavingAllowed.current) return navigation.dispatch(action);
     void confirmDiscard().then((isConfirmed) => {

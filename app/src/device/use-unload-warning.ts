@@ -1,2 +1,0 @@
-/** A phone gives an app no chance to ask before it is closed. */
-export function useUnloadWarning(_isEnabled: boolean): void {}
