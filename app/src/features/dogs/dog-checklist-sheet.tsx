@@ -1,7 +1,7 @@
 import type { DogView } from '@kennel/domain/dogs/views';
 import { matchesSearch } from '@kennel/domain/text';
 import { mdiMagnify } from '@mdi/js';
-import { useState, type ReactNode } from 'react';
+import { memo, useCallback, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BottomSheet } from '@/ui/bottom-sheet.tsx';
 import { Button } from '@/ui/button.tsx';
@@ -20,38 +20,62 @@ interface Props extends DogSelection {
   onClose: () => void;
 }
 
+interface RowProps {
+  dog: DogView;
+  checked: boolean;
+  onToggle: (dogId: string) => void;
+}
+
+const ChecklistRow = memo(function ChecklistRow({ dog, checked, onToggle }: RowProps): ReactNode {
+  return (
+    <CheckRow
+      leading={<DogAvatar dog={dog} size={36} />}
+      title={dog.name}
+      checked={checked}
+      onPress={() => onToggle(dog.id)}
+    >
+      <StatusBadge dog={dog} />
+    </CheckRow>
+  );
+});
+
+/** Reports the selection when it closes, so that a tick does not render the form behind it. */
 export function DogChecklistSheet({ dogs, value, onChange, onClose }: Props): ReactNode {
   const { t } = useTranslation();
   const [search, setSearch] = useState('');
+  const [selectedIds, setSelectedIds] = useState([...value]);
+  const toggleDog = useCallback(
+    (dogId: string) => setSelectedIds((ids) => toggleDogs(ids, [dogId])),
+    [],
+  );
+
+  function applyAndClose(): void {
+    onChange(selectedIds);
+    onClose();
+  }
+
   return (
     <BottomSheet
       visible
       layout="list"
-      title={t('dogs.picker.selectedCount', { count: value.length })}
-      onClose={onClose}
+      title={t('dogs.picker.selectedCount', { count: selectedIds.length })}
+      onClose={applyAndClose}
       controls={
         <>
           <SearchField label={t('dogs.searchByName')} onChangeText={setSearch} />
           <ChipRow scroll>
-            <GroupChips dogs={dogs} value={value} onChange={onChange} />
+            <GroupChips dogs={dogs} value={selectedIds} onChange={setSelectedIds} />
           </ChipRow>
         </>
       }
-      footer={<Button variant="main" label={t('common.done')} onPress={onClose} />}
+      footer={<Button variant="main" label={t('common.done')} onPress={applyAndClose} />}
     >
       <List
         items={search ? dogs.filter((dog) => matchesSearch(dog.name, search)) : dogs}
         getKey={(dog) => dog.id}
         empty={<EmptyState icon={mdiMagnify} title={t('dogs.empty.search.title')} />}
         renderItem={(dog) => (
-          <CheckRow
-            leading={<DogAvatar dog={dog} size={36} />}
-            title={dog.name}
-            checked={value.includes(dog.id)}
-            onPress={() => onChange(toggleDogs(value, [dog.id]))}
-          >
-            <StatusBadge dog={dog} />
-          </CheckRow>
+          <ChecklistRow dog={dog} checked={selectedIds.includes(dog.id)} onToggle={toggleDog} />
         )}
       />
     </BottomSheet>

@@ -1,4 +1,3 @@
-import { toLocalDate } from '@kennel/domain/calendar';
 import { isUpcoming } from '@kennel/domain/meets/state';
 import type { MeetSummary } from '@kennel/domain/meets/views';
 import { mdiChevronRight } from '@mdi/js';
@@ -6,19 +5,20 @@ import { router } from 'expo-router';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useFormat } from '@/i18n/use-format.ts';
 import { useToday } from '@/lib/use-today.ts';
 import { Card } from '@/ui/card.tsx';
+import { DateTile } from '@/ui/date-tile.tsx';
 import { Icon } from '@/ui/icon.tsx';
 import { Column, Row } from '@/ui/layout.tsx';
 import { Text } from '@/ui/text.tsx';
-import { radius, spacing, tones, useAppTheme } from '@/ui/theme.ts';
+import { spacing } from '@/ui/theme.ts';
 import { MeetBadge } from './meet-badge.tsx';
 import { useMeetLabels } from './use-meet-labels.ts';
 
 export const MeetCard = memo(function MeetCard({ meet }: { meet: MeetSummary }): ReactNode {
   const { t } = useTranslation();
   const { title, schedule } = useMeetLabels(meet);
+  const today = useToday();
   const counts = [
     t('meets.hunterCount', { count: meet.hunterCount }),
     meet.dogCount > 0 && t('dogs.dogCount', { count: meet.dogCount }),
@@ -26,7 +26,7 @@ export const MeetCard = memo(function MeetCard({ meet }: { meet: MeetSummary }):
   return (
     <Card onPress={() => router.push(`/meets/${meet.id}`)} style={styles.card}>
       <Row gap="md">
-        <DateTile meet={meet} />
+        <DateTile day={meet.date} tone={isUpcoming(meet, today) ? 'primary' : 'neutral'} />
         <Column fill style={styles.lines}>
           <Text variant="heading" numberOfLines={2}>
             {title}
@@ -43,25 +43,7 @@ export const MeetCard = memo(function MeetCard({ meet }: { meet: MeetSummary }):
   );
 });
 
-function DateTile({ meet }: { meet: MeetSummary }): ReactNode {
-  const { colors } = useAppTheme();
-  const { formatDay } = useFormat();
-  const today = useToday();
-  const { background, foreground } = tones[isUpcoming(meet, today) ? 'primary' : 'neutral'];
-  return (
-    <Column aria-hidden style={[styles.tile, { backgroundColor: colors[background] }]}>
-      <Text variant="display" color={foreground}>
-        {toLocalDate(meet.date).getDate()}
-      </Text>
-      <Text variant="label" color={foreground}>
-        {formatDay(meet.date, 'month')}
-      </Text>
-    </Column>
-  );
-}
-
 const styles = StyleSheet.create({
   card: { padding: spacing.md },
   lines: { gap: 2 },
-  tile: { minWidth: 62, alignItems: 'center', padding: spacing.sm, borderRadius: radius.md },
 });

@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import { memo, useDeferredValue, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Badge } from '@/ui/badge.tsx';
+import { DateTile } from '@/ui/date-tile.tsx';
 import { ListRow } from '@/ui/list-row.tsx';
 import { RowGroup } from '@/ui/row-group.tsx';
 import type { StoredDraft } from '../drafts/draft.ts';
@@ -10,7 +11,6 @@ import { useDrafts } from '../drafts/outbox-context.ts';
 import { QueueBanner } from '../drafts/queue-banner.tsx';
 import { useRefusalMessage } from '../drafts/use-refusal-message.ts';
 import { useOutingText } from '../use-outing-text.ts';
-import { DateTile } from './date-tile.tsx';
 
 const stateBadges = {
   refused: { tone: 'danger', icon: mdiAlertCircleOutline },

@@ -5,12 +5,12 @@ import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { UploadBadge } from '@/features/media/upload-badge.tsx';
 import { Badge } from '@/ui/badge.tsx';
+import { DateTile } from '@/ui/date-tile.tsx';
 import { Icon } from '@/ui/icon.tsx';
 import { Row } from '@/ui/layout.tsx';
 import { ListRow } from '@/ui/list-row.tsx';
 import { audienceIcons, getAudience } from '../audience.ts';
 import { useOutingText } from '../use-outing-text.ts';
-import { DateTile } from './date-tile.tsx';
 
 export const OutingRow = memo(function OutingRow({
   outing,
