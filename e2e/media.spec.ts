@@ -168,7 +168,7 @@ test('a web page renamed .pdf is refused, and a real certificate then opens', as
   await signIn(page, user, `/dogs/${dog.id}?tab=pedigree`);
 
   await pickFiles(page, /^Attach the certificate/, 'pdf', [WEB_PAGE]);
-  await expect(page.getByText('This file is not a PDF.')).toBeVisible();
+  await expect(page.getByRole('main').getByText('This file is not a PDF.')).toBeVisible();
   await pressButton(page, 'Remove the certificate');
   await pressButton(page, 'Remove');
   await pickFiles(page, /^Attach the certificate/, 'pdf', [PDF]);
