@@ -52,11 +52,10 @@ function MeetEditor({ teamId, teamName, meet }: Props): ReactNode {
   const today = useToday();
   const [meetId] = useState(() => meet?.id ?? createUuid());
   const saveMutation = useSaveMeetMutation(meetId);
-  const usualTime = useRecentMeets(teamId)[0]?.time;
+  const usualTime = useRecentMeets(teamId)[0]?.time ?? undefined;
   // The schema drops the fields of `meet` that are not inputs.
   const form = useSchemaForm(meetSchema, {
     teamId,
-    time: usualTime,
     ...meet,
     placeName: meet?.placeName ?? '',
     note: meet?.note ?? '',
@@ -87,7 +86,13 @@ function MeetEditor({ teamId, teamName, meet }: Props): ReactNode {
         minDay={today}
         shortcuts={dateShortcuts}
       />
-      <TimeField control={control} name="time" label={t('meets.editor.time')} clearable />
+      <TimeField
+        control={control}
+        name="time"
+        label={t('meets.editor.time')}
+        initialTime={usualTime}
+        clearable
+      />
       <MeetPlaceField form={form} teamId={teamId} />
       <TextField
         control={control}

@@ -1,5 +1,6 @@
 import type { RollEntry } from '@kennel/domain/meets/views';
 import { mdiPaw } from '@mdi/js';
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -81,6 +82,7 @@ function RollRow({
           titleSuffix={user.id === me.id ? t('teams.you') : undefined}
           subtitle={dogs.map((dog) => dog.name).join(', ')}
           trailing={dogCount}
+          onPress={() => router.push(`/hunters/${user.id}`)}
         />
       </CardRow>
     </Column>
