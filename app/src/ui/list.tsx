@@ -8,7 +8,7 @@ import { useRefreshControl } from './use-refresh-control.tsx';
 
 export interface ListProps<Item> extends Pick<
   FlashListProps<Item>,
-  'getItemType' | 'onEndReached'
+  'drawDistance' | 'getItemType' | 'onEndReached'
 > {
   items: readonly Item[];
   getKey: (item: Item) => string;
@@ -47,6 +47,7 @@ export function List<Item>(props: ListProps<Item>): ReactNode {
       data={items}
       keyExtractor={getKey}
       renderItem={renderCell}
+      drawDistance={props.drawDistance}
       getItemType={props.getItemType}
       onEndReached={props.onEndReached}
       onEndReachedThreshold={1}

@@ -33,5 +33,8 @@ export function createOutingView(fields: object = {}) {
 }
 
 export function acceptSave({ params, body }: RecordedRequest) {
-  return createOutingView({ ...body, id: params.id, revision: (body.revision ?? 0) + 1 });
+  const dogs = body.dogs.map(({ dogId, score }) =>
+    createOutingDog({ id: dogId, name: 'Dog' }, { score }),
+  );
+  return createOutingView({ ...body, dogs, id: params.id, revision: (body.revision ?? 0) + 1 });
 }

@@ -76,7 +76,7 @@ describe('list', () => {
 describe('editor', () => {
   async function repeatLastOuting() {
     const view = await renderScreen(<NewOutingScreen />, { api: answers });
-    await press('button', /Same as last time.*2 dogs/);
+    fireEvent.press(await screen.findByText('Les Vans · wild boar · 2 dogs'));
     return view;
   }
 

@@ -1,6 +1,6 @@
 import type { DogView } from '@kennel/domain/dogs/views';
 import { LIMITS } from '@kennel/domain/limits';
-import { memo, type ReactNode } from 'react';
+import { memo, useCallback, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { GroupChips } from '@/features/dogs/group-chips.tsx';
@@ -26,14 +26,11 @@ const BulkScore = memo(function BulkScore({ editor }: EditorProps): ReactNode {
       sharedScore: targets.every((dog) => dog.score === firstScore) ? firstScore : null,
     };
   });
+  const changeScore = useCallback((score: number | null) => scoreInBulk(editor, score), [editor]);
   const label = t(coversAllDogs ? 'outings.editor.scoreAll' : 'outings.editor.scoreOthers');
   return (
     <Field label={label}>
-      <ScoreKeys
-        label={label}
-        score={sharedScore}
-        onChange={(score) => scoreInBulk(editor, score)}
-      />
+      <ScoreKeys label={label} score={sharedScore} onChange={changeScore} />
     </Field>
   );
 });

@@ -13,6 +13,8 @@ import { getTickedDogIds, useContentField, useEditorState } from './editor-store
 import type { EditorProps } from './editor-store.ts';
 
 const HEADER_ITEM = { type: 'header', key: 'header' } as const;
+// A group tick renders every mounted row again, so few are kept mounted off screen.
+const DRAW_DISTANCE = 150;
 
 interface Props extends EditorProps {
   /** The rest of the form, which scrolls with the virtualised rows. */
@@ -58,6 +60,7 @@ export function DogChecklist({ editor, fieldsAbove, fieldsBelow }: Props): React
       getKey={(item) => item.key}
       getItemType={(item) => item.type}
       renderItem={renderItem}
+      drawDistance={DRAW_DISTANCE}
       header={fieldsAbove}
       footer={fieldsBelow}
     />

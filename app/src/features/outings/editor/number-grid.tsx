@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '@/ui/text.tsx';
 import { radius, useAppTheme } from '@/ui/theme.ts';
@@ -6,43 +6,51 @@ import { Touchable } from '@/ui/touchable.tsx';
 
 const CELL_PADDING = 2;
 
-interface Props<Value> {
-  /** The accessible name of the group. */
-  label: string;
-  values: readonly Value[];
-  value: Value | null;
-  onSelect: (value: Value) => void;
+interface KeyProps {
+  value: string;
+  isSelected: boolean;
+  /** Keep its identity stable, so that a press renders two keys and not the whole grid. */
+  onPress: (value: string, wasSelected: boolean) => void;
   disabled?: boolean;
 }
 
-/** One number among a few, as thumb-sized keys, six to a row. */
-export function NumberGrid<Value extends string | number>(props: Props<Value>): ReactNode {
-  const { label, values, value, onSelect, disabled } = props;
+const NumberKey = memo(function NumberKey(props: KeyProps): ReactNode {
+  const { value, isSelected, onPress, disabled } = props;
   const { colors } = useAppTheme();
+  const backgroundColor = isSelected ? colors.primary : colors.surfaceVariant;
+  return (
+    <Touchable
+      role="radio"
+      aria-checked={isSelected}
+      disabled={disabled}
+      onPress={() => onPress(value, isSelected)}
+      style={styles.cell}
+    >
+      <Text
+        variant="strong"
+        color={isSelected ? 'onPrimary' : 'onSurface'}
+        style={[styles.key, { backgroundColor }]}
+      >
+        {value}
+      </Text>
+    </Touchable>
+  );
+});
+
+interface Props extends Pick<KeyProps, 'onPress' | 'disabled'> {
+  /** The accessible name of the group. */
+  label: string;
+  values: readonly string[];
+  selectedValue: string | null;
+}
+
+/** One number among a few, as thumb-sized keys, six to a row. */
+export function NumberGrid({ label, values, selectedValue, ...keyProps }: Props): ReactNode {
   return (
     <View role="radiogroup" aria-label={label} style={styles.grid}>
-      {values.map((option) => {
-        const isSelected = option === value;
-        const backgroundColor = isSelected ? colors.primary : colors.surfaceVariant;
-        return (
-          <Touchable
-            key={option}
-            role="radio"
-            aria-checked={isSelected}
-            disabled={disabled}
-            onPress={() => onSelect(option)}
-            style={styles.cell}
-          >
-            <Text
-              variant="strong"
-              color={isSelected ? 'onPrimary' : 'onSurface'}
-              style={[styles.key, { backgroundColor }]}
-            >
-              {option}
-            </Text>
-          </Touchable>
-        );
-      })}
+      {values.map((value) => (
+        <NumberKey key={value} {...keyProps} value={value} isSelected={value === selectedValue} />
+      ))}
     </View>
   );
 }

@@ -1,8 +1,8 @@
 import { MAX_SCORE } from '@kennel/domain/outings/score';
-import type { ReactNode } from 'react';
+import { useCallback, type ReactNode } from 'react';
 import { NumberGrid } from './number-grid.tsx';
 
-const SCORES = Array.from({ length: MAX_SCORE + 1 }, (_item, score) => score);
+const SCORES = Array.from({ length: MAX_SCORE + 1 }, (_item, score) => String(score));
 
 interface Props {
   label: string;
@@ -12,12 +12,16 @@ interface Props {
 
 /** Pressing the selected key clears the score. */
 export function ScoreKeys({ label, score, onChange }: Props): ReactNode {
+  const pressKey = useCallback(
+    (value: string, wasSelected: boolean) => onChange(wasSelected ? null : Number(value)),
+    [onChange],
+  );
   return (
     <NumberGrid
       label={label}
       values={SCORES}
-      value={score}
-      onSelect={(pressedScore) => onChange(pressedScore === score ? null : pressedScore)}
+      selectedValue={score?.toString() ?? null}
+      onPress={pressKey}
     />
   );
 }

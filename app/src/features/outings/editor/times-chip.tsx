@@ -71,17 +71,17 @@ function TimesPanel({ editor }: EditorProps): ReactNode {
         <NumberGrid
           label={t('outings.times.hour')}
           values={HOURS}
-          value={hour}
-          onSelect={(nextHour) => setTime(`${nextHour}:${minute ?? '00'}`)}
+          selectedValue={hour}
+          onPress={(nextHour) => setTime(`${nextHour}:${minute ?? '00'}`)}
         />
       </Field>
       <Field label={t('outings.times.minutes')}>
         <NumberGrid
           label={t('outings.times.minutes')}
           values={MINUTES}
-          value={minute}
+          selectedValue={minute}
           disabled={hour === null}
-          onSelect={selectMinute}
+          onPress={selectMinute}
         />
       </Field>
     </>

@@ -1,0 +1,70 @@
+import { memo, useCallback, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, TextInput, View } from 'react-native';
+import { Text } from '@/ui/text.tsx';
+import { spacing, TOUCH_TARGET, useAppTheme } from '@/ui/theme.ts';
+import { scoreDog, typeScore } from './dog-actions.ts';
+import { useEditorState, type EditorProps } from './editor-store.ts';
+import { ScoreKeys } from './score-keys.tsx';
+
+interface Props extends EditorProps {
+  dogId: string;
+  name: string;
+}
+
+/** For a wrapping row: the input ends the dog's line, and the keys take the next one. */
+export const DogScore = memo(function DogScore({ editor, dogId, name }: Props): ReactNode {
+  const { t } = useTranslation();
+  const { colors } = useAppTheme();
+  const { score, invalidText } = useEditorState(editor, ({ draft, invalidScoreTexts }) => ({
+    score: draft.content.dogs.find((dog) => dog.dogId === dogId)?.score ?? null,
+    invalidText: invalidScoreTexts[dogId],
+  }));
+  const changeScore = useCallback(
+    (nextScore: number | null) => scoreDog(editor, dogId, nextScore),
+    [editor, dogId],
+  );
+  const isInvalid = invalidText !== undefined;
+  const label = t('outings.editor.scoreOf', { name });
+  const inputColors = isInvalid
+    ? { color: colors.error, borderColor: colors.error }
+    : { color: colors.onSurface, borderColor: colors.outline };
+
+  return (
+    <>
+      <TextInput
+        // A recycled row must not carry the focus over to another dog.
+        key={dogId}
+        aria-label={label}
+        aria-invalid={isInvalid}
+        inputMode="numeric"
+        maxLength={3}
+        selectTextOnFocus
+        value={invalidText ?? String(score ?? '')}
+        onChangeText={(text) => typeScore(editor, dogId, text.trim())}
+        style={[styles.input, inputColors]}
+      />
+      <View style={styles.keys}>
+        {isInvalid && (
+          <Text variant="caption" color="error" role="alert" style={styles.error}>
+            {t('errors.invalid_score')}
+          </Text>
+        )}
+        <ScoreKeys label={label} score={score} onChange={changeScore} />
+      </View>
+    </>
+  );
+});
+
+const styles = StyleSheet.create({
+  input: {
+    width: TOUCH_TARGET,
+    minHeight: TOUCH_TARGET,
+    borderBottomWidth: 1,
+    textAlign: 'center',
+    fontSize: 16,
+    fontWeight: '600',
+  },
+  keys: { width: '100%', gap: spacing.sm, paddingTop: spacing.xs, paddingBottom: spacing.md },
+  error: { textAlign: 'right' },
+});
