@@ -1,7 +1,8 @@
 const LOCK_NAME = 'local-database';
 
-/** Only one tab can open the SQLite file. The lock is held until the page unloads. */
-export function acquireDatabaseLock(onBlocked: (takeOver: () => void) => void): Promise<void> {
+let lockRequest: Promise<void> | undefined;
+
+function requestLock(onBlocked: (takeOver: () => void) => void): Promise<void> {
   // Reloading ends this tab's SQLite worker, frees the lock and queues behind the tab that asked.
   const takeOverChannel = new BroadcastChannel(LOCK_NAME);
   takeOverChannel.addEventListener('message', () => location.reload());
@@ -20,4 +21,11 @@ export function acquireDatabaseLock(onBlocked: (takeOver: () => void) => void): 
       return navigator.locks.request(LOCK_NAME, holdLock);
     });
   });
+}
+
+/** Only one tab can open the SQLite file. The lock is held until the page unloads. */
+export function acquireDatabaseLock(onBlocked: (takeOver: () => void) => void): Promise<void> {
+  // A second request from this page, as Fast Refresh makes, would wait for its own lock.
+  lockRequest ??= requestLock(onBlocked);
+  return lockRequest;
 }
