@@ -48,7 +48,7 @@ function createBreeding(...entries: [kind: string, date: string, details?: objec
     puppies: [],
     ...details,
   }));
-  return { events, missedHeat: null, isMuted: false };
+  return { events, alerts: [], missedHeat: null, isMuted: false };
 }
 
 function renderForFemale(element: ReactElement, params: object = {}, answers: CannedAnswers = {}) {
@@ -222,6 +222,28 @@ describe('breeding', () => {
       { name: 'C2', sex: 'f' },
     ];
     await waitFor(() => expect(api.getRequests(route)).toMatchObject([{ body: { puppies } }]));
+  });
+
+  test('the notification permission is requested once there is an alert', async () => {
+    const requestPermission = jest.fn().mockResolvedValue('granted');
+    const getPermission = jest.fn().mockResolvedValue('askable');
+    const alerts = [{ kind: 'mating', date: '2027-01-18' }];
+    await renderScreen(<NewEventScreen />, {
+      params: { id: FEMALE.id },
+      device: {
+        push: { getPermission, requestPermission, getToken: jest.fn(), subscribe: jest.fn() },
+      },
+      api: {
+        'GET /dogs/:id': FEMALE,
+        'GET /dogs/:id/breeding': createBreeding(),
+        'PUT /dogs/:id/breeding/:eventId': { ...createBreeding(), alerts },
+      },
+    });
+    await screen.findByText(FEMALE.name);
+
+    await pressButton('Save');
+
+    await waitFor(() => expect(requestPermission).toHaveBeenCalledTimes(1));
   });
 
   test('deleting an event returns to the previous screen', async () => {

@@ -33,7 +33,7 @@ export function findLitterSireId(
 ): string | null {
   const matings = events.filter(({ kind, date }) => {
     const dayCount = countDaysBetween(date, whelpingDate);
-    return kind === 'mating' && dayCount > 0 && dayCount <= MAX_DAYS_TO_WHELPING;
+    return kind === 'mating' && dayCount >= 0 && dayCount <= MAX_DAYS_TO_WHELPING;
   });
   const [sireId, otherSireId] = new Set(matings.flatMap((mating) => mating.sireId ?? []));
   return sireId && !otherSireId ? sireId : null;

@@ -44,7 +44,7 @@ function groupMatings(dates: Day[]): DayRange[] {
 
 /** A whelping ends the window on its date, and cancels an alert that has not come yet. */
 function createWhelpingPeriod(matings: DayRange, whelpingDates: Day[]): Period {
-  const closingDate = whelpingDates.find((date) => date > matings.from);
+  const closingDate = whelpingDates.find((date) => date >= matings.from);
   const clampDay = (day: Day): Day => (closingDate && closingDate < day ? closingDate : day);
   const from = addDays(matings.from, GESTATION_DAYS.min);
   const alertDate = addDays(from, -WHELPING_NOTICE_DAYS);

@@ -90,7 +90,7 @@ function PregnancySummary({ dogId, cycle, period }: Props & { period: Period }):
   // With unknown grandparents, 0 % would only mean that nothing is known.
   const isInbreedingKnown = litter && (litter.inbreeding > 0 || litter.completeGenerationCount > 1);
   const details = [
-    dayCount > 0 && t('breeding.dayOfPregnancy', { count: dayCount }),
+    dayCount >= 0 && t('breeding.dayOfPregnancy', { count: dayCount }),
     sireName && t('breeding.bySire', { name: sireName }),
     isInbreedingKnown &&
       t('breeding.litterInbreeding', { percent: formatPercent(litter.inbreeding) }),
