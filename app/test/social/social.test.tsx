@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { CommunitySettings } from '@/features/social/community-settings.tsx';
 import { FeedScreen } from '@/features/social/feed-screen.tsx';
 import { HunterScreen } from '@/features/social/hunter-screen.tsx';
@@ -19,7 +19,8 @@ function createPage(...items: object[]) {
 }
 
 async function pressButton(name: string) {
-  fireEvent.press(await screen.findByRole('button', { name }));
+  const button = await screen.findByRole('button', { name });
+  await act(async () => void fireEvent.press(button));
 }
 
 function renderOuting(answers: CannedAnswers = {}, rulesAccepted = true) {

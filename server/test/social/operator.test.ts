@@ -26,10 +26,10 @@ function sendReport(subject: string, subjectId: string, details?: string) {
   return reporter.ok.post('/reports', { subject, subjectId, reason: 'spam', details });
 }
 
-test('npm run operator lists the reports of the database at DATABASE_URL', async () => {
+test('the command line lists the reports of the database at DATABASE_URL', async () => {
   await sendReport('outing', outingId);
 
-  const { stdout } = await promisify(execFile)('npm', ['run', 'operator', '--', 'reports'], {
+  const { stdout } = await promisify(execFile)('npm', ['run', 'dev:operator', '--', 'reports'], {
     env: { ...process.env, DATABASE_URL: api.databaseUrl },
   });
   expect(stdout).toContain(`Subject: outing ${outingId}`);

@@ -27,14 +27,18 @@ function listCalls(scenario: Scenario, role: Role) {
 }
 
 /** Sends every request of every route as `role`, each against the untouched scenario. */
-export async function callEveryRoute(scenario: Scenario, role: Role) {
+export async function callEveryRoute(
+  scenario: Scenario,
+  role: Role,
+  isSelected: (request: ApiRequest) => boolean = () => true,
+) {
   const { api } = scenario;
   const sendRequest = await createSender(scenario, role);
   const database = await openRollbackDatabase(api.databaseUrl);
   api.services.db = database.db;
   try {
     const exchanges: Exchange[] = [];
-    for (const call of listCalls(scenario, role)) {
+    for (const call of listCalls(scenario, role).filter(({ request }) => isSelected(request))) {
       const send = () => sendRequest(call.request, call.routeCase);
       const { result: response, changes } =
         call.request.method === 'GET'

@@ -22,7 +22,8 @@ function listIds({ targets }: Scenario, role: Role, collection: string) {
   const ids = targets
     .filter((target) => target.collection === collection && ['owner', role].includes(target.holder))
     .map((target) => target.id);
-  if (ids.length === 0) throw new Error(`The scenario has no target in "${collection}".`);
+  if (ids.length === 0)
+    throw new Error(`No value for "${collection}": add a target, or an entry in listValues.`);
   return [...ids, UNUSED_ID];
 }
 

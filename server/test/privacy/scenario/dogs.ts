@@ -48,7 +48,8 @@ async function seedOwnerOnlyRecords(scenario: Scenario, dogId: string, sireId: s
   await owner.ok.put(`/dogs/${dogId}/results/${addOwnerTarget('results')}`, {
     kind: 'hunt_trial',
     date: markers.add('result: date', OWNER, '2024-02-17'),
-    ...markers.addInteger('result', OWNER, 'points', 8317),
+    ...markers.addShortField('result', OWNER, 'points', 8317),
+    ...markers.addShortField('result', OWNER, 'placing', 913),
     ...markers.createFields('result', OWNER, ['event', 'grade', 'judgeNotes']),
   });
   await owner.ok.put(`/care/${addOwnerTarget('care')}`, {
@@ -103,7 +104,7 @@ export async function seedDogs(scenario: Scenario, teamId: string) {
   await seedOwnerOnlyRecords(scenario, sharedDogId, privateDogId);
   await seedKennelCare(scenario);
 
-  const ratings = markers.addInteger('dog of a public outing', OWNER, 'speed', 4);
+  const ratings = markers.addShortField('dog of a public outing', OWNER, 'speed', 4);
   await owner.ok.put(`/dogs/${publishedDogId}/aptitudes/2026`, ratings);
   return { privateDogId, publishedDogId };
 }

@@ -1,4 +1,5 @@
 import { randomBytes } from 'node:crypto';
+import { round } from 'es-toolkit';
 import type { Audience, Role } from './roles.ts';
 
 export interface Marker {
@@ -14,13 +15,16 @@ export class MarkerSet {
 
   /** Registers `value`, whose text must occur in no other field. */
   add<Value extends string | number>(label: string, audience: Audience, value: Value) {
-    this.markers.push({ label, text: String(value), audience });
+    const text = String(value);
+    const duplicate = this.markers.find((marker) => marker.text === text);
+    if (duplicate) throw new Error(`Markers "${label}" and "${duplicate.label}" are equal.`);
+    this.markers.push({ label, text, audience });
     return value;
   }
 
-  /** A small integer is not unique, so its marker includes its JSON key. Returns `{[key]: value}`. */
-  addInteger(label: string, audience: Audience, key: string, value: number) {
-    this.add(`${label}: ${key}`, audience, `"${key}":${value}`);
+  /** A short value is not unique, so its marker includes its JSON key. Returns `{[key]: value}`. */
+  addShortField(label: string, audience: Audience, key: string, value: number | string) {
+    this.add(`${label}: ${key}`, audience, `"${key}":${JSON.stringify(value)}`);
     return { [key]: value };
   }
 
@@ -37,11 +41,13 @@ export class MarkerSet {
 
   /** Returns the fields that locate a place, except its name. */
   createLocation(label: string, audience: Audience) {
-    const decimals = `${this.markers.length}`.padStart(3, '0');
+    const digits = `${this.markers.length}`.padStart(3, '0');
     return {
       commune: this.createText(`${label}: commune`, audience),
-      lat: this.add(`${label}: lat`, audience, Number(`44.${decimals}731`)),
-      lon: this.add(`${label}: lon`, audience, Number(`3.${decimals}917`)),
+      ...this.addShortField(label, audience, 'department', digits),
+      lat: this.add(`${label}: lat`, audience, Number(`44.${digits}731`)),
+      // A degree or more between outings, so that their sun times differ.
+      lon: this.add(`${label}: lon`, audience, round(10.008917 + this.markers.length / 10, 6)),
     };
   }
 

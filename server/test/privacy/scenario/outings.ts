@@ -32,11 +32,17 @@ async function seedOuting(
     ...markers.createFields(label, OWNER, ['privateNotes']),
     ...markers.createFields(label, detailAudience, ['placeName']),
     ...markers.createLocation(label, detailAudience),
-    bag: [{ count: 1, ...markers.createFields(label, detailAudience, ['species']) }],
+    bag: [
+      {
+        ...markers.createFields(label, detailAudience, ['species']),
+        ...markers.addShortField(label, detailAudience, 'count', 500 + scenario.targets.length),
+      },
+    ],
     hidePlace: hidesDetails,
     hideBag: hidesDetails,
     ...fields,
   });
+  markers.add(`${label}: sunrise`, detailAudience, daylight.sunrise);
   markers.add(`${label}: sunset`, detailAudience, daylight.sunset);
   await seedPhoto(scenario, label, audience, { outingId });
   await owner.ok.put(`/outings/${outingId}/like`);
@@ -98,14 +104,14 @@ async function seedPublicOuting(scenario: Scenario, teamId: string, ownDogId: st
     fields: {
       visibility: 'public',
       dogs: dogIds.map((dogId, index) => ({ dogId, score: 5 - index })),
-      ...markers.addInteger(label, OWNER, 'animalsStarted', 917),
+      ...markers.addShortField(label, OWNER, 'animalsStarted', 917),
     },
   });
   addTarget(scenario, 'comments', `${label}: comment`, PUBLIC, commentId);
   await users.owner.ok.put(`/outings/${outingId}/weather`, {
     condition: markers.add(`${label}: condition`, OWNER, 'thunderstorm'),
-    ...markers.addInteger(label, OWNER, 'tempC', -47),
-    ...markers.addInteger(label, OWNER, 'windKph', 287),
+    ...markers.addShortField(label, OWNER, 'tempC', -47),
+    ...markers.addShortField(label, OWNER, 'windKph', 287),
   });
 }
 

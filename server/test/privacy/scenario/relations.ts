@@ -12,7 +12,7 @@ async function seedTeam(scenario: Scenario, label: string, audience: Audience) {
 
 /** Resolves to the id of the owner's main team. The removed and blocked users still have access. */
 export async function startRelations(scenario: Scenario) {
-  const { users } = scenario;
+  const { users, markers } = scenario;
   const { owner } = users;
   await addFollower(owner, users.follower);
   await addFollower(owner, users['removed follower']);
@@ -29,6 +29,11 @@ export async function startRelations(scenario: Scenario) {
 
   const otherTeamId = await seedTeam(scenario, 'other team', ['owner', 'member of another team']);
   await addMember(owner, otherTeamId, users['member of another team']);
+
+  // The owner's lists of requests, blocks and invitations are private too.
+  for (const role of ['pending follower', 'blocked user', 'invited member'] as const) {
+    markers.add(`${role}: handle`, ['owner', role], users[role].handle);
+  }
   return teamId;
 }
 
