@@ -11,6 +11,9 @@ export const daySchema = type('string')
   .configure({ format: 'date' })
   .narrow((text, context) => isDay(text) || rejectWith(context, 'invalid_date'));
 
+/** The start year of a season, in a path or a query string. */
+export const seasonSchema = type(/^(19|20)\d\d$/).pipe((text) => Number(text));
+
 /** A wall-clock time as `HH:MM`. */
 export const timeSchema = type('string').narrow(
   (text, context) => /^([01]\d|2[0-3]):[0-5]\d$/.test(text) || rejectWith(context, 'invalid_time'),

@@ -3,6 +3,7 @@ import {
   createNullableTextSchema,
   createTextSchema,
   daySchema,
+  seasonSchema,
   timeSchema,
   uuidSchema,
 } from '../fields.ts';
@@ -67,7 +68,7 @@ export const outingListQuerySchema = pageQuerySchema.merge({
   '+': 'delete',
   'dogId?': uuidSchema,
   'game?': nameSchema,
-  'season?': type(/^(19|20)\d\d$/).pipe((text) => Number(text)),
+  'season?': seasonSchema,
 });
 export type OutingListQuery = typeof outingListQuerySchema.infer;
 

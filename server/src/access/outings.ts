@@ -18,6 +18,11 @@ export function canSeeOuting(viewerId: ViewerId): RawBuilder<boolean> {
     or (outings.status <> 'draft' and ${isInAudience} and not ${isModerated}))`;
 }
 
+/** Among those who see a row of `outings`, who may have its place or its bag in a total. */
+export function canSeeOutingPart(viewerId: string, part: 'place' | 'bag'): RawBuilder<boolean> {
+  return sql<boolean>`(outings.author_id = ${viewerId} or not ${sql.ref(`outings.hide_${part}`)})`;
+}
+
 /** Who may like and comment on a row of `outings`. */
 export function canReactToOuting(viewerId: string): RawBuilder<boolean> {
   return sql<boolean>`(${canSeeOuting(viewerId)} and not ${isBlocked(viewerId, 'outings.authorId')})`;

@@ -40,6 +40,7 @@ create table outings (
 create index outings_author_idx on outings (author_id, date desc, created_at desc, id desc);
 create index outings_team_idx on outings (team_id, date desc, created_at desc, id desc)
   where team_id is not null;
+create index outings_best_dog_idx on outings (best_dog_id, date) where best_dog_id is not null;
 
 create table outing_dogs (
   outing_id uuid not null references outings on delete cascade,
@@ -47,9 +48,13 @@ create table outing_dogs (
   dog_id uuid not null,
   tick_index smallint not null,
   score smallint check (score between 0 and 5),
+  -- Copied from the outing on each save, so that a dog's season is one range of the index below.
+  outing_date date not null,
+  is_draft boolean not null default false,
   primary key (outing_id, dog_id)
 );
-create index on outing_dogs (dog_id);
+create index outing_dogs_dog_idx on outing_dogs (dog_id, is_draft, outing_date)
+  include (outing_id, score);
 
 create table bag_items (
   outing_id uuid not null references outings on delete cascade,

@@ -57,7 +57,8 @@ export async function writeOuting(
     .onConflict((conflict) => conflict.column('id').doUpdateSet(columns))
     .execute();
 
-  const dogRows = dogs.map((dog, tickIndex) => ({ ...dog, outingId, tickIndex }));
+  const outingColumns = { outingId, outingDate: fields.date, isDraft: columns.status === 'draft' };
+  const dogRows = dogs.map((dog, tickIndex) => ({ ...dog, ...outingColumns, tickIndex }));
   if (dogRows.length > 0) await db.insertInto('outingDogs').values(dogRows).execute();
   const bagRows = bag.map((item, rowIndex) => ({ ...item, outingId, rowIndex }));
   if (bagRows.length > 0) await db.insertInto('bagItems').values(bagRows).execute();
