@@ -17,3 +17,10 @@ export function matchesSearch(text: string, query: string): boolean {
 export function capitalizeFirstLetter(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);
 }
+
+// The database's collation may sort accented names last.
+const nameCollator = new Intl.Collator('fr', { numeric: true });
+
+export function sortByName<Item extends { name: string }>(items: Item[]): Item[] {
+  return [...items].sort((first, second) => nameCollator.compare(first.name, second.name));
+}

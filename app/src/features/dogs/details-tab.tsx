@@ -1,3 +1,4 @@
+import { formatChip } from '@kennel/domain/dogs/chip';
 import type { DogView, OwnDogView } from '@kennel/domain/dogs/views';
 import { mdiBugle, mdiHomeHeart, mdiHomeExportOutline, mdiPaw, mdiSleep } from '@mdi/js';
 import { useState, type ReactNode } from 'react';
@@ -24,11 +25,6 @@ const statusIcons = {
   rehomed: mdiHomeExportOutline,
   dead: mdiPaw,
 };
-
-/** Groups the digits in threes, to be read aloud. */
-function formatChip(chip: string): string {
-  return chip.replace(/\d{3}(?=\d)/g, '$& ');
-}
 
 export function DetailsTab({ dog }: { dog: DogView }): ReactNode {
   const { t } = useTranslation();

@@ -1,5 +1,6 @@
 import type { DogGroupInput, DogInput } from '@kennel/domain/dogs/schemas';
 import type { DogGroupView, DogView } from '@kennel/domain/dogs/views';
+import { sortByName } from '@kennel/domain/text';
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import type { QueryClient, UseMutationResult, UseQueryResult } from '@tanstack/react-query';
 import { readJson } from '@/lib/api.ts';
@@ -8,13 +9,6 @@ import { useApi } from '@/lib/session-context.ts';
 
 export const PACK_KEY = ['dogs', 'pack'];
 const GROUPS_KEY = ['dogs', 'groups'];
-
-// The database's collation may sort accented names last.
-const nameCollator = new Intl.Collator('fr', { numeric: true });
-
-export function sortByName<Item extends { name: string }>(items: Item[]): Item[] {
-  return [...items].sort((first, second) => nameCollator.compare(first.name, second.name));
-}
 
 /** Replaces an item of a cached list, or removes it, so that the change shows with no refetch. */
 function setCachedItem<Item extends { id: string; name: string }>(

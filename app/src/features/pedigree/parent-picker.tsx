@@ -1,11 +1,11 @@
 import type { Sex } from '@kennel/domain/dogs/schemas';
-import { matchesSearch } from '@kennel/domain/text';
+import { matchesSearch, sortByName } from '@kennel/domain/text';
 import { mdiFamilyTree, mdiPlus } from '@mdi/js';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDevice } from '@/device/device-context.ts';
 import { isGone } from '@/features/dogs/pack-filters.ts';
-import { sortByName, usePackQuery } from '@/features/dogs/queries.ts';
+import { usePackQuery } from '@/features/dogs/queries.ts';
 import { BottomSheet } from '@/ui/bottom-sheet.tsx';
 import { Button } from '@/ui/button.tsx';
 import { EmptyState } from '@/ui/empty-state.tsx';

@@ -1,6 +1,8 @@
+import { CARE_LABELS } from '@kennel/domain/care/labels';
 import { CARE_TYPE_LABELS } from '@kennel/domain/care/care-types';
 
 export const care = {
+  ...CARE_LABELS.en,
   types: CARE_TYPE_LABELS.en,
   logCare: 'Log care',
   kennel: 'Kennel',
@@ -24,21 +26,6 @@ export const care = {
     dismissMessage: 'You will not be reminded. The care stays in the history.',
     dismissConfirm: 'Dismiss',
     dismissed: 'Reminder dismissed',
-  },
-  fields: {
-    type: 'Type of care',
-    target: 'For',
-    dogs: 'Dogs',
-    dogIds: 'Which dogs',
-    doneOn: 'Done on',
-    nextOn: 'Next reminder',
-    restingUntil: 'Rest until',
-    product: 'Product',
-    reason: 'Reason',
-    batch: 'Batch number',
-    cost: 'Total cost (€)',
-    quantityKg: 'Quantity (kg)',
-    notes: 'Notes',
   },
   editor: {
     editTitle: 'Edit care',

@@ -1,13 +1,7 @@
-const statuses = {
-  hunting: 'Hunting',
-  resting: 'Resting',
-  retired: 'Retired',
-  rehomed: 'Rehomed',
-  dead: 'Dead',
-};
+import { DOG_LABELS } from '@kennel/domain/dogs/labels';
 
 export const dogs = {
-  dog: 'Dog',
+  ...DOG_LABELS.en,
   dogCount_one: '{{count, number}} dog',
   dogCount_other: '{{count, number}} dogs',
   addDog: 'Add a dog',
@@ -16,37 +10,6 @@ export const dogs = {
   available: 'Available',
   unavailable: 'Unavailable',
   restingUntil: 'Resting until {{day}}',
-  sexes: { m: 'Male', f: 'Female' },
-  statuses: { m: statuses, f: statuses },
-  fields: {
-    name: 'Name',
-    sex: 'Sex',
-    breed: 'Breed',
-    birthDate: 'Birth date',
-    specialty: 'Specialty',
-    studbookNo: 'Studbook number',
-    chip: 'Chip',
-    tattoo: 'Tattoo',
-    status: 'Status',
-    restingUntil: 'End of the rest',
-    owner: 'Owner',
-  },
-  aptitudes: {
-    speed: 'Speed',
-    closeWork: 'Close work',
-    bay: 'Bay holding',
-    trailing: 'Trailing',
-    starter: 'Starting game',
-    stamina: 'Stamina',
-  },
-  tabs: {
-    details: 'Details',
-    aptitudes: 'Aptitudes',
-    pedigree: 'Pedigree',
-    results: 'Results',
-    care: 'Care',
-    breeding: 'Breeding',
-  },
   pack: {
     readyCount_one: '{{count, number}} ready to hunt',
     readyCount_other: '{{count, number}} ready to hunt',

@@ -1,4 +1,7 @@
+import { PEDIGREE_LABELS } from '@kennel/domain/pedigree/labels';
+
 export const pedigree = {
+  ...PEDIGREE_LABELS.en,
   add: 'Add an ancestor',
   unknown: 'unknown',
   repeated: 'repeated ancestor',
@@ -6,29 +9,12 @@ export const pedigree = {
     'Tap any box to start. A dog or an ancestor that you have already entered brings its own ancestors along.',
   sharedEmptyTitle: 'No pedigree yet',
   sharedEmptyMessage: 'It appears here once the owner has entered it.',
-  inbreeding: 'Inbreeding',
   generationsKnown_one: '{{count}} generation known',
   generationsKnown_other: '{{count}} generations known',
   generationsComplete_zero: 'none complete',
   generationsComplete_one: '{{count}}\u00a0complete',
   generationsComplete_other: '{{count}}\u00a0complete',
   commonAncestors: 'On both sides:',
-  slots: {
-    slot1: 'Sire',
-    slot2: 'Dam',
-    slot3: 'Sire’s sire',
-    slot4: 'Sire’s dam',
-    slot5: 'Dam’s sire',
-    slot6: 'Dam’s dam',
-    slot7: 'Sire’s sire’s sire',
-    slot8: 'Sire’s sire’s dam',
-    slot9: 'Sire’s dam’s sire',
-    slot10: 'Sire’s dam’s dam',
-    slot11: 'Dam’s sire’s sire',
-    slot12: 'Dam’s sire’s dam',
-    slot13: 'Dam’s dam’s sire',
-    slot14: 'Dam’s dam’s dam',
-  },
   actions: {
     openDog: 'Open the profile',
     openPedigree: 'Open its own pedigree',

@@ -1,4 +1,7 @@
+import { RESULT_LABELS } from '@kennel/domain/results/labels';
+
 export const results = {
+  ...RESULT_LABELS.en,
   add: 'Add a result',
   newTitle: 'New result',
   editTitle: 'Edit the result',
@@ -6,20 +9,6 @@ export const results = {
   privateNote: 'Results are always private: only you see them.',
   emptyTitle: 'No result yet',
   emptyMessage: 'Keep the points, placings and judges’ notes of each trial and competition.',
-  kinds: {
-    hunt_trial: 'Hunting trial',
-    conformation: 'Conformation trial',
-    competition: 'Competition',
-  },
-  fields: {
-    kind: 'Kind',
-    date: 'Date',
-    event: 'Event name',
-    points: 'Points',
-    placing: 'Placing',
-    grade: 'Grade',
-    judgeNotes: 'Judge’s notes',
-  },
   points_one: '{{count, number}} point',
   points_other: '{{count, number}} points',
   placing_ordinal_one: '{{count}}st place',

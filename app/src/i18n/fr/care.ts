@@ -1,7 +1,9 @@
+import { CARE_LABELS } from '@kennel/domain/care/labels';
 import { CARE_TYPE_LABELS } from '@kennel/domain/care/care-types';
 import type { care as english } from '../en/care.ts';
 
 export const care: typeof english = {
+  ...CARE_LABELS.fr,
   types: CARE_TYPE_LABELS.fr,
   logCare: 'Noter un soin',
   kennel: 'Chenil',
@@ -25,21 +27,6 @@ export const care: typeof english = {
     dismissMessage: 'Vous ne recevrez pas de rappel. Le soin reste dans l’historique.',
     dismissConfirm: 'Retirer',
     dismissed: 'Rappel retiré',
-  },
-  fields: {
-    type: 'Type de soin',
-    target: 'Pour',
-    dogs: 'Chiens',
-    dogIds: 'Chiens soignés',
-    doneOn: 'Fait le',
-    nextOn: 'Prochain rappel',
-    restingUntil: 'Repos jusqu’au',
-    product: 'Produit',
-    reason: 'Motif',
-    batch: 'N° de lot',
-    cost: 'Coût total (€)',
-    quantityKg: 'Quantité (kg)',
-    notes: 'Remarques',
   },
   editor: {
     editTitle: 'Modifier le soin',

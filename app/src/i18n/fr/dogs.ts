@@ -1,13 +1,8 @@
+import { DOG_LABELS } from '@kennel/domain/dogs/labels';
 import type { dogs as english } from '../en/dogs.ts';
 
-const ungenderedStatuses = {
-  hunting: 'En activité',
-  resting: 'Au repos',
-  retired: 'À la retraite',
-};
-
 export const dogs: typeof english = {
-  dog: 'Chien',
+  ...DOG_LABELS.fr,
   dogCount_one: '{{count, number}} chien',
   dogCount_other: '{{count, number}} chiens',
   addDog: 'Ajouter un chien',
@@ -16,40 +11,6 @@ export const dogs: typeof english = {
   available: 'Disponible',
   unavailable: 'Indisponible',
   restingUntil: 'Au repos jusqu’au {{day}}',
-  sexes: { m: 'Mâle', f: 'Femelle' },
-  statuses: {
-    m: { ...ungenderedStatuses, rehomed: 'Cédé', dead: 'Mort' },
-    f: { ...ungenderedStatuses, rehomed: 'Cédée', dead: 'Morte' },
-  },
-  fields: {
-    name: 'Nom',
-    sex: 'Sexe',
-    breed: 'Race',
-    birthDate: 'Date de naissance',
-    specialty: 'Spécialité',
-    studbookNo: 'N° LOF',
-    chip: 'Puce',
-    tattoo: 'Tatouage',
-    status: 'Statut',
-    restingUntil: 'Fin du repos',
-    owner: 'Propriétaire',
-  },
-  aptitudes: {
-    speed: 'Vitesse',
-    closeWork: 'Rapproché',
-    bay: 'Tenue au ferme',
-    trailing: 'Menée',
-    starter: 'Lancer',
-    stamina: 'Endurance',
-  },
-  tabs: {
-    details: 'Fiche',
-    aptitudes: 'Aptitudes',
-    pedigree: 'Pedigree',
-    results: 'Résultats',
-    care: 'Soins',
-    breeding: 'Élevage',
-  },
   pack: {
     readyCount_one: '{{count, number}} disponible',
     readyCount_other: '{{count, number}} disponibles',

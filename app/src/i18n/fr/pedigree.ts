@@ -1,6 +1,8 @@
+import { PEDIGREE_LABELS } from '@kennel/domain/pedigree/labels';
 import type { pedigree as english } from '../en/pedigree.ts';
 
 export const pedigree: typeof english = {
+  ...PEDIGREE_LABELS.fr,
   add: 'Ajouter un ancêtre',
   unknown: 'non renseigné',
   repeated: 'ancêtre répété',
@@ -8,29 +10,12 @@ export const pedigree: typeof english = {
     'Touchez la case de votre choix. Un chien ou un ancêtre déjà saisi apporte toutes ses origines.',
   sharedEmptyTitle: 'Pas encore de pedigree',
   sharedEmptyMessage: 'Il apparaîtra ici quand son propriétaire l’aura saisi.',
-  inbreeding: 'Consanguinité',
   generationsKnown_one: '{{count}} génération connue',
   generationsKnown_other: '{{count}} générations connues',
   generationsComplete_zero: 'aucune complète',
   generationsComplete_one: '{{count}}\u00a0complète',
   generationsComplete_other: '{{count}}\u00a0complètes',
   commonAncestors: 'Des deux côtés :',
-  slots: {
-    slot1: 'Père',
-    slot2: 'Mère',
-    slot3: 'Grand-père paternel',
-    slot4: 'Grand-mère paternelle',
-    slot5: 'Grand-père maternel',
-    slot6: 'Grand-mère maternelle',
-    slot7: 'Père du grand-père paternel',
-    slot8: 'Mère du grand-père paternel',
-    slot9: 'Père de la grand-mère paternelle',
-    slot10: 'Mère de la grand-mère paternelle',
-    slot11: 'Père du grand-père maternel',
-    slot12: 'Mère du grand-père maternel',
-    slot13: 'Père de la grand-mère maternelle',
-    slot14: 'Mère de la grand-mère maternelle',
-  },
   actions: {
     openDog: 'Ouvrir sa fiche',
     openPedigree: 'Ouvrir son pedigree',

@@ -1,6 +1,8 @@
+import { RESULT_LABELS } from '@kennel/domain/results/labels';
 import type { results as english } from '../en/results.ts';
 
 export const results: typeof english = {
+  ...RESULT_LABELS.fr,
   add: 'Ajouter un résultat',
   newTitle: 'Nouveau résultat',
   editTitle: 'Modifier le résultat',
@@ -8,20 +10,6 @@ export const results: typeof english = {
   privateNote: 'Les résultats restent privés : personne d’autre ne les voit.',
   emptyTitle: 'Pas encore de résultat',
   emptyMessage: 'Gardez les points, le classement et l’avis du juge de chaque épreuve.',
-  kinds: {
-    hunt_trial: 'Brevet de chasse',
-    conformation: 'Exposition',
-    competition: 'Concours',
-  },
-  fields: {
-    kind: 'Type',
-    date: 'Date',
-    event: 'Nom de l’épreuve',
-    points: 'Points',
-    placing: 'Classement',
-    grade: 'Qualificatif',
-    judgeNotes: 'Appréciation du juge',
-  },
   points_one: '{{count, number}} point',
   points_other: '{{count, number}} points',
   placing_ordinal_one: '{{count}}re place',
