@@ -7,7 +7,7 @@ import {
 } from '@tanstack/react-query';
 import { AppState } from 'react-native';
 import type { Device } from '@/device/device.ts';
-import { ApiError, isRetryableError } from './api-error.ts';
+import { isNotFoundError, isRetryableError } from './api-error.ts';
 
 declare module '@tanstack/react-query' {
   interface Register {
@@ -49,7 +49,7 @@ export function createQueryClient(showError: (error: Error) => void): QueryClien
     queryCache: new QueryCache({
       // A record that was deleted or made private must not stay readable from the cache.
       onError: (error, query) => {
-        if (error instanceof ApiError && error.status === 404) query.setState({ data: undefined });
+        if (isNotFoundError(error)) query.setState({ data: undefined });
       },
     }),
     mutationCache: new MutationCache({

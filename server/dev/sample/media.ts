@@ -25,7 +25,7 @@ function drawRidge(color: string, depth: number, variant: number): string {
 }
 
 /** Wooded ridges under a low sun. Each `variant` gives other hills and another sky. */
-export function drawLandscape(variant: number): Promise<Buffer> {
+function drawLandscape(variant: number): Promise<Buffer> {
   const svg = `<svg width="${WIDTH}" height="${HEIGHT}">
     <linearGradient id="sky" x2="0" y2="0.5">
       <stop stop-color="#8fb0c9"/><stop offset="1" stop-color="${SKY_COLORS[variant % SKY_COLORS.length]}"/>

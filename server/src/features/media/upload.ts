@@ -1,6 +1,8 @@
 import { type FileHandle, writeFile } from 'node:fs/promises';
 import type { Readable } from 'node:stream';
 import { buffer } from 'node:stream/consumers';
+import { setTimeout } from 'node:timers/promises';
+import { MEGABYTE } from '@kennel/domain/limits';
 import type { Selectable } from 'kysely';
 import type { Media } from '../../db/schema.ts';
 import { ApiError, createNotFoundError } from '../../http/api-error.ts';
@@ -13,6 +15,7 @@ import { withTemporaryFile } from './temporary-file.ts';
 
 // Sending the same file again cannot succeed after one of these.
 const REFUSAL_STATUSES = [413, 415, 422];
+const PAUSE_PER_MEGABYTE_MS = 100;
 
 async function* readExactly(body: Readable, expectedBytes: number): AsyncGenerator<Buffer> {
   let receivedBytes = 0;
@@ -33,6 +36,18 @@ async function* readExactly(body: Readable, expectedBytes: number): AsyncGenerat
       'file_size_mismatch',
       `The body must have the declared size of ${expectedBytes} bytes.`,
     );
+  }
+}
+
+/** Caps an upload at 10 MB/s, so that a client on a fast link cannot monopolise the event loop. */
+async function* limitRate(chunks: AsyncIterable<Buffer>): AsyncGenerator<Buffer> {
+  let bytesSincePause = 0;
+  for await (const chunk of chunks) {
+    yield chunk;
+    bytesSincePause += chunk.length;
+    if (bytesSincePause < MEGABYTE) continue;
+    bytesSincePause = 0;
+    await setTimeout(PAUSE_PER_MEGABYTE_MS);
   }
 }
 
@@ -72,7 +87,7 @@ export async function receiveUpload(
 
   try {
     await withTemporaryFile(async (original) => {
-      await writeFile(original, readExactly(body, media.declaredBytes));
+      await writeFile(original, limitRate(readExactly(body, media.declaredBytes)));
       await cleanAndStore(services, media, original);
     });
   } catch (error) {
