@@ -11,7 +11,7 @@ export interface DueCare {
   date: Day;
 }
 
-export interface DueBreedingAlert {
+interface DueBreedingAlert {
   type: BreedingAlertKind;
   dogId: string;
   dogName: string;

@@ -5,7 +5,7 @@ import { Platform } from 'react-native';
 /** `askable` can still show the system prompt; `denied` changes only in the phone's settings. */
 export type PushPermission = 'granted' | 'askable' | 'denied';
 
-export interface PushListeners {
+interface PushListeners {
   onReceive(): void;
   /** Also called for the push whose tap started the app. */
   onOpen(data: PushData): void;
