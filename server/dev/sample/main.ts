@@ -1,16 +1,8 @@
 import { runInTransaction } from '../../src/db/database.ts';
 import { createDevServer } from '../dev-server.ts';
-import { addSampleBreeding } from './breeding.ts';
-import { addSampleCare } from './care.ts';
 import { createSampleContext } from './context.ts';
-import { addSampleDogs } from './dogs.ts';
-import { addSamplePedigrees } from './pedigree.ts';
 import { addSampleMedia } from './media.ts';
-import { addSampleOutings } from './outings.ts';
-import { addSamplePlaces } from './places.ts';
-import { addSampleResults } from './results.ts';
-import { addSampleSocial } from './social.ts';
-import { addSampleTeam } from './teams.ts';
+import { addSampleRecords } from './records.ts';
 
 function exitWithError(message: string): never {
   console.error(message);
@@ -27,15 +19,7 @@ if (!user) exitWithError(`No account has the address ${email}. Sign up in the ap
 
 await runInTransaction(services, async (transaction) => {
   const context = await createSampleContext(transaction, user);
-  await addSamplePlaces(context);
-  await addSampleDogs(context);
-  await addSamplePedigrees(context);
-  await addSampleResults(context);
-  await addSampleBreeding(context);
-  await addSampleCare(context);
-  await addSampleTeam(context);
-  await addSampleOutings(context);
-  await addSampleSocial(context);
+  await addSampleRecords(context);
   await addSampleMedia(context);
 });
 await db.destroy();
