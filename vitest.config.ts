@@ -7,6 +7,7 @@ export default defineConfig({
     isolate: false,
     testTimeout: 60_000,
     hookTimeout: 60_000,
+    expect: { poll: { timeout: 30_000 } },
     setupFiles: ['domain/test/seed-properties.ts'],
     // A zone with daylight saving time exposes code that treats a day as an instant.
     env: { TZ: 'Europe/Paris' },

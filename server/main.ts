@@ -10,12 +10,20 @@ try {
   const logger = createLogger(environment.LOG_LEVEL);
   const stopProcess = await startProcess(environment, logger);
 
-  closeWithGrace({ delay: SHUTDOWN_TIMEOUT_MS, logger }, async ({ signal, err }) => {
+  const shutdownOptions = {
+    delay: SHUTDOWN_TIMEOUT_MS,
+    onTimeout: () => logger.error('shutdown timed out'),
+    onSecondSignal: () => logger.error('shutdown interrupted'),
+    // Given a bare error, pino would log its message.
+    logger: { error: (err: unknown) => logger.error({ err }, 'shutdown failed') },
+  };
+  closeWithGrace(shutdownOptions, async ({ signal, err }) => {
     logger[err ? 'error' : 'info']({ signal, err }, 'stopping');
     await stopProcess();
   });
 } catch (error) {
   if (error instanceof EnvironmentError) console.error(`${error.message}\nSee docs/operations.md.`);
-  else createLogger('error').error({ err: error }, 'start failed');
+  // No request has been served, so the message holds no user data.
+  else createLogger('error').error({ err: error, reason: String(error) }, 'start failed');
   process.exit(1);
 }

@@ -1,5 +1,6 @@
 import type { Weather, WeatherCondition } from '@kennel/domain/weather';
 import { type } from 'arktype';
+import { LoggableError } from '../src/logger.ts';
 import type { WeatherQuery, WeatherSource } from '../src/ports.ts';
 
 interface OpenMeteoOptions {
@@ -44,7 +45,7 @@ function findPrevailingCondition(codes: number[]): WeatherCondition {
     candidate.hourCount >= prevailing.hourCount ? candidate : prevailing,
   );
   if (hourCount === 0)
-    throw new Error(`Open-Meteo returned unknown weather codes: ${codes.join(', ')}.`);
+    throw new LoggableError(`Open-Meteo returned unknown weather codes: ${codes.join(', ')}.`);
   return condition;
 }
 
@@ -59,7 +60,7 @@ function summarizeHours(hourly: HourlyData, { from, to }: WeatherQuery): Weather
   function listValues(variable: Exclude<keyof HourlyData, 'time'>): number[] {
     const values = indexes.flatMap((index) => hourly[variable][index] ?? []);
     if (values.length === 0)
-      throw new Error(`Open-Meteo returned no ${variable} for the requested hours.`);
+      throw new LoggableError(`Open-Meteo returned no ${variable} for the requested hours.`);
     return values;
   }
 
@@ -104,7 +105,7 @@ export function createOpenMeteoSource({
       const response = await fetch(url, { signal: AbortSignal.timeout(timeoutMs) });
       if (!response.ok) {
         await response.body?.cancel();
-        throw new Error(`Open-Meteo responded with status ${response.status}.`);
+        throw new LoggableError(`Open-Meteo responded with status ${response.status}.`);
       }
       return summarizeHours(responseSchema.assert(await response.json()).hourly, widenedQuery);
     },

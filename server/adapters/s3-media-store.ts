@@ -1,5 +1,6 @@
 import { Readable } from 'node:stream';
 import { AwsV4Signer } from 'aws4fetch';
+import { LoggableError } from '../src/logger.ts';
 import type { MediaStore } from '../src/ports.ts';
 
 // Below the two minutes after which the API drops an idle connection, so the client gets its 503.
@@ -44,7 +45,7 @@ export function createS3MediaStore({
     // Not AbortSignal.timeout, which would also cut off a slow viewer's download.
     const controller = new AbortController();
     const timer = setTimeout(
-      () => controller.abort(new Error(`S3 ${method} timed out after ${timeoutMs} ms.`)),
+      () => controller.abort(new LoggableError(`S3 ${method} timed out after ${timeoutMs} ms.`)),
       timeoutMs,
     );
     try {
@@ -62,7 +63,9 @@ export function createS3MediaStore({
       // The rest of the error document quotes the key, which must stay out of logs.
       const code = /<Code>(\w+)<\/Code>/.exec(await response.text())?.[1];
       if (method === 'DELETE' && code === 'NoSuchKey') return response;
-      throw new Error(`S3 ${method} failed with status ${response.status} and code ${code}.`);
+      throw new LoggableError(
+        `S3 ${method} failed with status ${response.status} and code ${code}.`,
+      );
     } finally {
       clearTimeout(timer);
     }
@@ -81,7 +84,7 @@ export function createS3MediaStore({
       // Some services answer a range with status 200, so only this header shows that it was applied.
       if (!response.body || (range && !response.headers.has('Content-Range'))) {
         await response.body?.cancel();
-        throw new Error('S3 GET did not return the requested range.');
+        throw new LoggableError('S3 GET did not return the requested range.');
       }
       return Readable.fromWeb(response.body);
     },

@@ -10,13 +10,14 @@ const environmentSchema = type({
   SMTP_URL: /^smtps?:\/\//,
   MAIL_FROM: 'string',
   'MEDIA_QUOTA_GB?': positiveSchema,
+  WEB_DIRECTORY: "string = 'app/dist'",
   'HOST?': 'string',
   PORT: countSchema.to('number <= 65535').default('3000'),
   ROLE: "'all' | 'api' | 'worker' = 'all'",
   TRUSTED_PROXY_COUNT: countSchema.default('0'),
   AUTH_REQUESTS_PER_HOUR: positiveSchema.default('300'),
-  // The job listener holds one connection for as long as it runs.
-  DATABASE_POOL_SIZE: countSchema.to('number >= 4').default('20'),
+  // The job worker holds five connections for as long as it runs.
+  DATABASE_POOL_SIZE: countSchema.to('number >= 8').default('20'),
   JOB_TIMEOUT_SECONDS: positiveSchema.default('300'),
   OPEN_METEO_URL: type('string.url').default('https://api.open-meteo.com'),
   'OPEN_METEO_API_KEY?': 'string',

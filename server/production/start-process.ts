@@ -1,3 +1,4 @@
+import { existsSync } from 'node:fs';
 import { resolve } from 'node:path';
 import { MEGABYTE } from '@kennel/domain/limits';
 import type { Logger } from 'pino';
@@ -6,10 +7,9 @@ import { createServer } from '../src/create-server.ts';
 import { connectDatabase } from '../src/db/database.ts';
 import { migrateDatabase } from '../src/db/migrate.ts';
 import { startHttpServer, stopHttpServer } from '../src/http/listen.ts';
-import { startWorker } from '../src/jobs/worker.ts';
 import type { Settings } from '../src/services.ts';
 import { createPorts } from './create-ports.ts';
-import type { Environment } from './environment.ts';
+import { type Environment, EnvironmentError } from './environment.ts';
 
 function toSettings(environment: Environment): Settings {
   const quotaGigabytes = environment.MEDIA_QUOTA_GB;
@@ -19,8 +19,24 @@ function toSettings(environment: Environment): Settings {
     trustedProxyCount: environment.TRUSTED_PROXY_COUNT,
     authRequestsPerHour: environment.AUTH_REQUESTS_PER_HOUR,
     mediaQuotaBytes: quotaGigabytes && Math.round(quotaGigabytes * 1024 * MEGABYTE),
-    webDirectory: resolve('app/dist'),
+    webDirectory: resolve(environment.WEB_DIRECTORY),
   };
+}
+
+function requireWebApp(webDirectory: string): void {
+  const indexPath = resolve(webDirectory, 'index.html');
+  if (existsSync(indexPath)) return;
+  throw new EnvironmentError(
+    `The browser app is missing: ${indexPath} does not exist. Run "npm run build", or set WEB_DIRECTORY.`,
+  );
+}
+
+async function prepareDatabase(databaseUrl: string, logger: Logger): Promise<void> {
+  await migrateDatabase(databaseUrl, logger);
+  // No timeout, since this may wait for another process that is loading the gazetteer.
+  const { db, pool } = connectDatabase(databaseUrl, logger, { queryTimeoutMs: 0 });
+  await loadGazetteer(db);
+  await pool.end();
 }
 
 /** Starts what `ROLE` asks for. Returns a function that finishes the work in progress and stops. */
@@ -29,19 +45,18 @@ export async function startProcess(
   logger: Logger,
 ): Promise<() => Promise<void>> {
   const { DATABASE_URL, DATABASE_POOL_SIZE, JOB_TIMEOUT_SECONDS, ROLE, PORT, HOST } = environment;
-  await migrateDatabase(DATABASE_URL, logger);
-  const connection = connectDatabase(DATABASE_URL, logger, { poolSize: DATABASE_POOL_SIZE });
-  await loadGazetteer(connection.db);
+  if (ROLE !== 'worker') requireWebApp(environment.WEB_DIRECTORY);
+  await prepareDatabase(DATABASE_URL, logger);
 
+  const connection = connectDatabase(DATABASE_URL, logger, { poolSize: DATABASE_POOL_SIZE });
   const ports = createPorts(environment, connection.db);
-  const { app, services, workerOptions } = createServer({
+  const { app, startWorker } = createServer({
     connection,
     logger,
     ports,
     settings: toSettings(environment),
   });
-  const stopWorker =
-    ROLE === 'api' ? undefined : startWorker(services, workerOptions, JOB_TIMEOUT_SECONDS);
+  const stopWorker = ROLE === 'api' ? undefined : startWorker(JOB_TIMEOUT_SECONDS);
   const listener = ROLE === 'worker' ? undefined : await startHttpServer(app, PORT, HOST);
   logger.info({ role: ROLE, port: listener?.port }, 'started');
 

@@ -18,6 +18,7 @@ import { limitJsonBody } from './http/validate.ts';
 import { createWebApp } from './http/web-app.ts';
 import { JOBS } from './job-list.ts';
 import { createWorkerOptions } from './jobs/worker-options.ts';
+import { startWorker, type StopWorker } from './jobs/worker.ts';
 import type { Ports } from './ports.ts';
 import type { Services, Settings } from './services.ts';
 
@@ -32,6 +33,7 @@ export interface Server {
   app: Hono<PublicEnv>;
   workerOptions: RunnerOptions;
   services: Services;
+  startWorker(jobTimeoutSeconds: number): StopWorker;
 }
 
 export function createServer({
@@ -78,5 +80,10 @@ export function createServer({
   app.all('/api/*', (c) => c.notFound());
   if (settings.webDirectory) app.route('/', createWebApp(settings.webDirectory));
 
-  return { app, services, workerOptions: createWorkerOptions(services, pool, JOBS) };
+  return {
+    app,
+    services,
+    workerOptions: createWorkerOptions(services, pool, JOBS),
+    startWorker: (jobTimeoutSeconds) => startWorker(services, pool, JOBS, jobTimeoutSeconds),
+  };
 }

@@ -13,8 +13,12 @@ export interface DatabaseConnection {
 
 export interface ConnectionOptions {
   poolSize?: number;
+  /** 0 means no limit. */
   queryTimeoutMs?: number;
 }
+
+// Lets PostgreSQL cancel a slow query itself, which keeps the connection usable.
+const RESPONSE_MARGIN_MS = 2_000;
 
 // By default pg turns a date into an instant in the server's time zone.
 pg.types.setTypeParser(pg.types.builtins.DATE, (text) => text);
@@ -22,13 +26,19 @@ pg.types.setTypeParser(pg.types.builtins.DATE, (text) => text);
 export function connectDatabase(
   databaseUrl: string,
   logger: Logger,
-  { poolSize = 10, queryTimeoutMs = 10_000 }: ConnectionOptions = {},
+  { poolSize = 20, queryTimeoutMs = 10_000 }: ConnectionOptions = {},
 ): DatabaseConnection {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     max: poolSize,
     statement_timeout: queryTimeoutMs,
+    query_timeout: queryTimeoutMs > 0 ? queryTimeoutMs + RESPONSE_MARGIN_MS : undefined,
+    // Only in this mode does pg close a connection that exceeded `query_timeout`. It would
+    // otherwise return to the pool, where a late `begin` would leave later writes uncommitted.
+    pipeline: true,
     connectionTimeoutMillis: 10_000,
+    // Releases the locks of a process that lost its network in the middle of a transaction.
+    idle_in_transaction_session_timeout: 60_000,
     keepAlive: true,
     // JIT compilation of the access predicates takes longer than the queries themselves.
     options: '-c jit=off',

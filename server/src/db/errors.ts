@@ -5,10 +5,11 @@ const FOREIGN_KEY_VIOLATION = '23503';
 // SQLSTATE classes: connection exception, transaction rollback, insufficient resources, and
 // operator intervention, which includes the statement timeout.
 const TRANSIENT_SQLSTATE = /^(08|40|53|57)/;
-const NETWORK_ERROR_CODE = /^(ECONNREFUSED|ECONNRESET|EPIPE|ETIMEDOUT|EHOSTUNREACH|EAI_AGAIN)$/;
-// pg gives these errors no code.
+const NETWORK_ERROR_CODE =
+  /^(ECONNREFUSED|ECONNRESET|EPIPE|ETIMEDOUT|EHOSTUNREACH|ENOTFOUND|EAI_AGAIN)$/;
+// pg gives its own errors no code, and a missing Unix socket is `connect ENOENT`.
 const CONNECTION_ERROR_MESSAGE =
-  /^(Connection terminated|timeout exceeded when trying to connect|Client has encountered a connection error)/;
+  /^(connect E|Connection terminated|Query read timeout|timeout exceeded when trying to connect|Client has encountered a connection error)/;
 
 export function violatesConstraint(error: unknown, constraintName: string): boolean {
   return error instanceof pg.DatabaseError && error.constraint === constraintName;

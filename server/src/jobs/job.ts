@@ -7,6 +7,8 @@ export interface Job<Payload = unknown> {
   name: string;
   /** A crontab pattern in UTC, for a recurring job. */
   schedule?: string;
+  /** The service that the job calls, and that may hang. */
+  outsideService?: 'mail' | 'media-store' | 'push' | 'weather';
   /** Defaults to 25, which spans about four days. */
   maxAttempts?: number;
   run(services: Services, payload: Payload): Promise<void>;

@@ -1,12 +1,19 @@
 import { addAbortListener } from 'node:events';
 import { setTimeout } from 'node:timers/promises';
+import { groupBy, noop } from 'es-toolkit';
 import { run, type RunnerOptions } from 'graphile-worker';
 import { sql } from 'kysely';
+import type pg from 'pg';
 import type { Database } from '../db/database.ts';
 import type { Services } from '../services.ts';
+import type { Job } from './job.ts';
+import { createWorkerOptions } from './worker-options.ts';
 
 const RESTART_DELAY_MS = 1_000;
 const UNLOCK_CHECKS_PER_TIMEOUT = 5;
+
+/** Resolves when the jobs in progress have ended. */
+export type StopWorker = () => Promise<void>;
 
 /** graphile-worker would leave the jobs of a killed process locked for four hours. */
 async function unlockStalledJobs(db: Database, jobTimeoutSeconds: number): Promise<void> {
@@ -17,10 +24,14 @@ async function unlockStalledJobs(db: Database, jobTimeoutSeconds: number): Promi
     ))`.execute(db);
 }
 
-async function runUntilAborted(options: RunnerOptions, signal: AbortSignal): Promise<void> {
+async function runUntilInterrupted(options: RunnerOptions, signal: AbortSignal): Promise<void> {
   const runner = await run(options);
-  // `stop` rejects when the runner is already stopping by itself.
-  const abortListener = addAbortListener(signal, () => void runner.stop().catch(() => {}));
+  // `stop` rejects when the runner is already stopping.
+  const stopRunner = (): void => void runner.stop().catch(noop);
+  // graphile-worker caches its first query per `options` object, even when that query has failed.
+  // The stop is deferred until the worker that emits this event has handled the error.
+  runner.events.once('worker:getJob:error', () => setImmediate(stopRunner));
+  const abortListener = addAbortListener(signal, stopRunner);
   try {
     await runner.promise;
   } finally {
@@ -28,12 +39,14 @@ async function runUntilAborted(options: RunnerOptions, signal: AbortSignal): Pro
   }
 }
 
-/** Runs jobs until the returned function is called, which waits for those in progress. */
+/** Each outside service gets a runner of its own, so that one that hangs delays only its jobs. */
 export function startWorker(
-  { db, logger }: Services,
-  options: RunnerOptions,
+  services: Services,
+  pool: pg.Pool,
+  jobs: Job[],
   jobTimeoutSeconds: number,
-): () => Promise<void> {
+): StopWorker {
+  const { db, logger } = services;
   const controller = new AbortController();
   const { signal } = controller;
 
@@ -41,19 +54,22 @@ export function startWorker(
     while (!signal.aborted) {
       await task().catch((err: unknown) => logger.warn({ err }, 'job worker interrupted'));
       // Rejects only on abort, which ends the loop.
-      await setTimeout(delayMs, undefined, { signal }).catch(() => {});
+      await setTimeout(delayMs, undefined, { signal }).catch(noop);
     }
   }
 
-  const loops = [
-    // The runner stops by itself when a database connection is cut in the middle of a query.
-    repeatUntilAborted(RESTART_DELAY_MS, () => runUntilAborted(options, signal)),
-    repeatUntilAborted((jobTimeoutSeconds * 1000) / UNLOCK_CHECKS_PER_TIMEOUT, () =>
-      unlockStalledJobs(db, jobTimeoutSeconds),
+  const jobGroups = Object.values(groupBy(jobs, (job) => job.outsideService ?? 'none'));
+  const runnerLoops = jobGroups.map((jobGroup) =>
+    repeatUntilAborted(RESTART_DELAY_MS, () =>
+      runUntilInterrupted(createWorkerOptions(services, pool, jobGroup), signal),
     ),
-  ];
+  );
+  const unlockLoop = repeatUntilAborted(
+    (jobTimeoutSeconds * 1000) / UNLOCK_CHECKS_PER_TIMEOUT,
+    () => unlockStalledJobs(db, jobTimeoutSeconds),
+  );
   return async () => {
     controller.abort();
-    await Promise.all(loops);
+    await Promise.all([...runnerLoops, unlockLoop]);
   };
 }

@@ -32,6 +32,7 @@ export function createInvalidCodeError(): ApiError {
 /** Generates the code when it sends the mail, so that the queue never holds one in clear. */
 export const sendCodeJob: Job<CodeKey> = {
   name: 'send-code',
+  outsideService: 'mail',
   async run({ db, clock, mailer, settings }, key) {
     const code = String(randomInt(10 ** CODE_DIGITS)).padStart(CODE_DIGITS, '0');
     const recipient = await db

@@ -8,6 +8,7 @@ const ABANDONED_AFTER_HOURS = 2;
 /** Deletes the files of those `storageKeys` that no row uses. A trigger on `media` queues it by name. */
 export const deleteMediaFilesJob: Job<{ storageKeys: string[] }> = {
   name: 'delete-media-files',
+  outsideService: 'media-store',
   maxAttempts: 1000,
   async run({ db, mediaStore }, { storageKeys }) {
     for (const key of storageKeys) {

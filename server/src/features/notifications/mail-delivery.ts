@@ -6,6 +6,7 @@ import { PHRASES } from './phrases.ts';
 
 export const mailReminderJob: Job<{ notificationId: string }> = {
   name: 'mail-reminder',
+  outsideService: 'mail',
   async run({ db, mailer }, { notificationId }) {
     const recipient = await db
       .selectFrom('notifications')

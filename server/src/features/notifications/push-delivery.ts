@@ -70,6 +70,7 @@ async function handleResults(
 
 export const sendPushesJob: Job<Batch<Delivery>> = {
   name: 'send-pushes',
+  outsideService: 'push',
   async run(services, { deliveries, followUpCount }) {
     const pushes = await loadPushes(services.db, deliveries);
     const outcomes = await services.notifier.sendPushes(pushes);
@@ -84,6 +85,7 @@ export const sendPushesJob: Job<Batch<Delivery>> = {
 
 export const checkReceiptsJob: Job<Batch<Delivery & { receiptId: string }>> = {
   name: 'check-push-receipts',
+  outsideService: 'push',
   async run(services, { deliveries, followUpCount }) {
     const receiptIds = deliveries.map((delivery) => delivery.receiptId);
     const outcomes = await services.notifier.getReceipts(receiptIds);

@@ -24,6 +24,7 @@ async function fetchWeather(
 
 export const fetchWeatherJob: Job<{ outingId: string }> = {
   name: 'fetch-weather',
+  outsideService: 'weather',
   // Spans about ten days, so that a last attempt finds the outing too old and ends `weatherPending`.
   maxAttempts: 50,
   async run(services, { outingId }) {

@@ -3,6 +3,7 @@ import type { Job } from '../../jobs/job.ts';
 /** Tells the operator that reports are waiting. The mail holds no user data. */
 export const announceReportsJob: Job = {
   name: 'announce-reports',
+  outsideService: 'mail',
   async run({ db, mailer, settings }) {
     const { reportCount } = await db
       .selectFrom('reports')

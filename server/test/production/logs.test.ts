@@ -1,0 +1,142 @@
+import { randomUUID } from 'node:crypto';
+import { sql } from 'kysely';
+import { afterAll, beforeEach, expect, onTestFinished, test } from 'vitest';
+import { createLogger } from '../../src/logger.ts';
+import { callEveryRoute } from '../privacy/harness/call-routes.ts';
+import { createScenario } from '../privacy/scenario/create-scenario.ts';
+import { findTablesContaining } from '../removal/database-dump.ts';
+import { createPhoto } from '../support/media-files.ts';
+import { attemptUpload } from '../support/media.ts';
+import { registerDevice } from '../support/notifications.ts';
+import { createOuting, LES_VANS } from '../support/outings.ts';
+import { createAdapters, startOutsideServices } from '../support/outside-services.ts';
+import { requestFollow } from '../support/social.ts';
+import { setUpTestApi } from '../support/test-api.ts';
+
+const SENSITIVE_PATTERNS = {
+  'access token': /eyJ[\w-]+\./,
+  'refresh token': /[\da-f-]{36}\.\d+\./,
+  'push token': /PushToken\[/,
+  code: /\b\d{6}\b/,
+  chip: /\d{15}/,
+  'signed URL': /signature=/,
+  'e-mail address': /\w@\w+\.[a-z]/,
+  coordinate: /(?<![\d.])\d{1,3}\.\d{2,}(?![\d.])/,
+};
+
+let entries: Record<string, unknown>[];
+const logger = createLogger('trace', {
+  write(line) {
+    // The process's own identifiers and directory could match a pattern.
+    const { pid, hostname, time, ...entry } = JSON.parse(line.replaceAll(process.cwd(), ''));
+    entries.push(entry);
+  },
+});
+const outside = await startOutsideServices();
+const api = setUpTestApi({ logger, ports: createAdapters(outside) });
+
+beforeEach(() => {
+  entries = [];
+  for (const proxy of Object.values(outside.proxies)) proxy.setState('up');
+});
+afterAll(outside.stop);
+
+function expectSafeLogWith(expectedEntry: object) {
+  const log = JSON.stringify(entries);
+  const leaks = Object.entries(SENSITIVE_PATTERNS).flatMap(([label, pattern]) =>
+    pattern.test(log) ? `${label}: ${pattern.exec(log)}` : [],
+  );
+  expect(leaks).toEqual([]);
+  expect(entries).toContainEqual(expect.objectContaining(expectedEntry));
+}
+
+test('a database error that quotes a row is logged by its code', async () => {
+  const user = await api.createUser();
+  await sql`alter table dogs add constraint broken check (chip::integer > 0)`.execute(api.db);
+  onTestFinished(async () => {
+    await sql`alter table dogs drop constraint broken`.execute(api.db);
+  });
+
+  await user.put(`/dogs/${randomUUID()}`, { name: 'Tambour', sex: 'm', chip: '250269812345678' });
+
+  expectSafeLogWith({ msg: 'request failed', err: expect.objectContaining({ code: '22003' }) });
+});
+
+test('an SMTP refusal is logged by its status', async () => {
+  const user = await api.createUser();
+  outside.refusedRecipients.add(user.email);
+
+  await user.ok.post('/me/email/code');
+  await api.runJobs();
+
+  expectSafeLogWith({ job: 'send-code', err: expect.objectContaining({ responseCode: 450 }) });
+});
+
+test('the queue does not store the text of an SMTP refusal', async () => {
+  const user = await api.createUser();
+  outside.refusedRecipients.add(user.email);
+
+  await user.ok.post('/me/email/code');
+  await api.runJobs();
+
+  expect(await findTablesContaining(api.db, [user.email])).toEqual([
+    'public.users',
+    'public.verification_codes',
+  ]);
+});
+
+test('a rejected push is logged by its reason', async () => {
+  const user = await api.createUser();
+  outside.pushServer.ticketErrors.set(await registerDevice(user), 'InvalidCredentials');
+
+  await requestFollow(await api.createUser(), user);
+  await api.runJobs();
+
+  expectSafeLogWith({ msg: 'push rejected', reason: 'InvalidCredentials' });
+});
+
+test('a failed weather job is logged without its coordinates', async () => {
+  outside.proxies.weather.setState('down');
+
+  await createOuting(await api.createUser(), LES_VANS);
+  await api.runJobs();
+
+  expectSafeLogWith({ msg: 'job failed', job: 'fetch-weather' });
+});
+
+test('a failed upload is logged without its signed URL', async () => {
+  const user = await api.createUser();
+  const { id: outingId } = await createOuting(user);
+  outside.proxies.mediaStore.setState('down');
+
+  await attemptUpload(api, user, { kind: 'photo', outingId }, await createPhoto());
+
+  expectSafeLogWith({ route: '/api/v1/media/:id/file', status: 503 });
+});
+
+test("a place search is logged without the user's position", async () => {
+  const user = await api.createUser();
+
+  await user.ok.get(`/places?q=vans&lat=${LES_VANS.lat}&lon=${LES_VANS.lon}`);
+
+  expectSafeLogWith({ route: '/api/v1/places', status: 200 });
+});
+
+test('an unknown path is not logged', async () => {
+  const user = await api.createUser();
+
+  await user.get(`/${user.email}/${user.refreshToken}`);
+
+  expectSafeLogWith({ status: 404 });
+});
+
+test('no route logs a secret or a private field', async () => {
+  const scenario = await createScenario(api);
+
+  await callEveryRoute(scenario, 'owner');
+
+  const log = JSON.stringify(entries);
+  const markers = scenario.markers.listForbidden('signed out');
+  expect(markers.filter(({ text }) => log.includes(text))).toEqual([]);
+  expectSafeLogWith({ route: '/api/v1/auth/refresh', status: 200 });
+});
