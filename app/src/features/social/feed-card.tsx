@@ -10,7 +10,7 @@ import { IconButton } from '@/ui/icon-button.tsx';
 import { Icon } from '@/ui/icon.tsx';
 import { Column, Row } from '@/ui/layout.tsx';
 import { Text } from '@/ui/text.tsx';
-import { spacing, useAppTheme } from '@/ui/theme.ts';
+import { spacing, TOUCH_TARGET, useAppTheme } from '@/ui/theme.ts';
 import { Touchable } from '@/ui/touchable.tsx';
 import { audienceIcons } from '../outings/audience.ts';
 import { Byline } from './byline.tsx';
@@ -77,6 +77,7 @@ const styles = StyleSheet.create({
     paddingTop: spacing.md,
   },
   content: {
+    minHeight: TOUCH_TARGET,
     gap: spacing.sm,
     paddingHorizontal: spacing.lg,
     paddingTop: spacing.sm,
