@@ -106,6 +106,15 @@ describe('editor', () => {
     expect((await waitForSave(api)).dogs).toMatchObject([{ score: 0 }, { score: 3 }]);
   });
 
+  test('a dog that is unticked and ticked again keeps its score', async () => {
+    await repeatLastOuting();
+    pressScore('Score of Sonate', 4);
+    await press('checkbox', /Sonate/);
+    expect(screen.queryByDisplayValue('4')).toBeNull();
+    await press('checkbox', /Sonate/);
+    expect(screen.getByDisplayValue('4')).toBeOnTheScreen();
+  });
+
   test('at 22:30 UTC on 30 June, a new outing in Paris is dated 1 July', async () => {
     const now = '2027-06-30T22:30:00Z';
     const { api } = await renderScreen(<NewOutingScreen />, { api: answers, now });

@@ -17,8 +17,9 @@ function omitDogs(texts: Record<string, string>, dogIds: string[]): Record<strin
 }
 
 function setTickedDogs(editor: Editor, dogIds: string[], dogsById: DogsById): void {
-  const { draft, individuallyScoredIds, invalidScoreTexts } = editor.getState();
-  const scores = new Map(draft.content.dogs.map(({ dogId, score }) => [dogId, score]));
+  const { draft, untickedDogs, invalidScoreTexts } = editor.getState();
+  const knownDogs = [...draft.content.dogs, ...untickedDogs];
+  const scores = new Map(knownDogs.map(({ dogId, score }) => [dogId, score]));
   const dogs = dogIds.map((dogId) => ({ dogId, score: scores.get(dogId) ?? null }));
   const untickedIds = [...scores.keys()].filter((dogId) => !dogIds.includes(dogId));
 
@@ -29,7 +30,7 @@ function setTickedDogs(editor: Editor, dogIds: string[], dogsById: DogsById): vo
   }
   editor.setState({
     draft: { ...withContent(draft, { dogs }), dogIdentities },
-    individuallyScoredIds: individuallyScoredIds.filter((dogId) => dogIds.includes(dogId)),
+    untickedDogs: knownDogs.filter((dog) => untickedIds.includes(dog.dogId)),
     invalidScoreTexts: omitDogs(invalidScoreTexts, untickedIds),
   });
 }

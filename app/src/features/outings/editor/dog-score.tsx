@@ -1,4 +1,4 @@
-import { memo, useCallback, type ReactNode } from 'react';
+import { memo, useCallback, useDeferredValue, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { Text } from '@/ui/text.tsx';
@@ -24,6 +24,10 @@ export const DogScore = memo(function DogScore({ editor, dogId, name }: Props): 
     (nextScore: number | null) => scoreDog(editor, dogId, nextScore),
     [editor, dogId],
   );
+  // Ticking a group mounts many of these at once, so the ticks are painted before the keys.
+  const isMounted = useDeferredValue(true, false);
+  if (!isMounted) return <View style={styles.keys} />;
+
   const isInvalid = invalidText !== undefined;
   const label = t('outings.editor.scoreOf', { name });
   const inputColors = isInvalid
@@ -65,6 +69,12 @@ const styles = StyleSheet.create({
     fontSize: 16,
     fontWeight: '600',
   },
-  keys: { width: '100%', gap: spacing.sm, paddingTop: spacing.xs, paddingBottom: spacing.md },
+  keys: {
+    width: '100%',
+    minHeight: 62,
+    gap: spacing.sm,
+    paddingTop: spacing.xs,
+    paddingBottom: spacing.md,
+  },
   error: { textAlign: 'right' },
 });

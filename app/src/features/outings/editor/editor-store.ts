@@ -1,4 +1,5 @@
 import type { OutingContent } from '@kennel/domain/outings/content';
+import type { ScoredDog } from '@kennel/domain/outings/schemas';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { createStore, type StoreApi } from 'zustand/vanilla';
@@ -10,6 +11,8 @@ export interface EditorState {
   leadingDogIds: readonly string[];
   /** "Score them all" leaves these dogs alone. */
   individuallyScoredIds: readonly string[];
+  /** Restored if the dog is ticked again, so that a stray tap loses no score. */
+  untickedDogs: readonly ScoredDog[];
   /** Typed text that is not a score, by dog id. Any entry blocks saving. */
   invalidScoreTexts: Record<string, string>;
 }
@@ -30,6 +33,7 @@ export function createEditor(draft: Draft): Editor {
     draft,
     leadingDogIds: getTickedDogIds(draft.content),
     individuallyScoredIds: [],
+    untickedDogs: [],
     invalidScoreTexts: {},
   }));
 }
