@@ -8,6 +8,8 @@ import {
 } from 'react-native';
 
 const MAX_SCALE = 6;
+// Without `touchAction`, a browser would zoom the whole page as well.
+const gestureAreaStyle = { overflow: 'hidden', touchAction: 'pan-x' } as const;
 
 interface Pinch {
   distance: number;
@@ -61,7 +63,7 @@ export function PinchZoom({ children }: { children: ReactNode }): ReactNode {
       onResponderMove={followPinch}
       onResponderRelease={resetZoom}
       onResponderTerminate={resetZoom}
-      style={StyleSheet.absoluteFill}
+      style={[StyleSheet.absoluteFill, gestureAreaStyle]}
     >
       <Animated.View
         style={[
