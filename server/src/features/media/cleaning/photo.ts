@@ -6,11 +6,11 @@ import { ApiError } from '../../../http/api-error.ts';
 import { type CleanedFile, createDamagedFileError, toFileContent } from './cleaned-file.ts';
 import type { RgbaImage } from './heic-worker.ts';
 import { isTruncated } from './iso-boxes.ts';
-import { createWorkerTask } from './worker-task.ts';
+import { createCleaningTask } from './cleaning-task.ts';
 
 const HEIC_BRANDS = ['heic', 'heix', 'hevc', 'hevx', 'mif1', 'msf1'];
 
-const decodeHeic = createWorkerTask<Uint8Array, RgbaImage | null>('heic-worker');
+const decodeHeic = createCleaningTask<Uint8Array, RgbaImage | null>('heic-worker');
 // Bounds memory, and leaves libuv's other threads to password hashing and file access.
 const runExclusively = pLimit(1);
 // No photo is processed twice.

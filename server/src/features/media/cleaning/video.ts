@@ -3,9 +3,9 @@ import { LIMITS, MEGABYTE } from '@kennel/domain/limits';
 import { ApiError } from '../../../http/api-error.ts';
 import { type CleanedFile, createDamagedFileError } from './cleaned-file.ts';
 import type { RemuxRequest, RemuxResult } from './video-worker.ts';
-import { createWorkerTask } from './worker-task.ts';
+import { createCleaningTask } from './cleaning-task.ts';
 
-const remuxVideo = createWorkerTask<RemuxRequest, RemuxResult>('video-worker');
+const remuxVideo = createCleaningTask<RemuxRequest, RemuxResult>('video-worker');
 
 /** The result's content is read from `outputFile`, which must stay open until then. */
 export async function cleanVideo(
