@@ -10,6 +10,7 @@ import { useIsOnline } from '@/lib/use-is-online.ts';
 import { IconButton } from '@/ui/icon-button.tsx';
 import { Icon } from '@/ui/icon.tsx';
 import { Column, Row } from '@/ui/layout.tsx';
+import { ProgressBar } from '@/ui/progress-bar.tsx';
 import { Text } from '@/ui/text.tsx';
 import { radius, spacing, useAppTheme } from '@/ui/theme.ts';
 import { useConfirm } from '@/ui/use-confirm.tsx';
@@ -34,23 +35,6 @@ function UploadPreview({ upload: { id, kind } }: { upload: PendingUpload }): Rea
       {uri ? (
         <Image source={{ uri }} accessibilityLabel="" style={StyleSheet.absoluteFill} />
       ) : null}
-    </View>
-  );
-}
-
-function ProgressBar({ percent, label }: { percent: number; label: string }): ReactNode {
-  const { colors } = useAppTheme();
-  return (
-    <View
-      accessible
-      role="progressbar"
-      aria-label={label}
-      aria-valuemin={0}
-      aria-valuemax={100}
-      aria-valuenow={percent}
-      style={[styles.track, { backgroundColor: colors.surfaceVariant }]}
-    >
-      <View style={{ width: `${percent}%`, backgroundColor: colors.primary }} />
     </View>
   );
 }
@@ -117,12 +101,5 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
     alignItems: 'center',
     justifyContent: 'center',
-  },
-  track: {
-    height: 6,
-    marginTop: spacing.xs,
-    flexDirection: 'row',
-    borderRadius: radius.full,
-    overflow: 'hidden',
   },
 });
