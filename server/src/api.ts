@@ -14,6 +14,7 @@ import { removalRoutes } from './features/removal/routes.ts';
 import { teamRoutes } from './features/teams/routes.ts';
 import { outingRoutes } from './features/outings/routes.ts';
 import { socialRoutes } from './features/social/routes.ts';
+import { seasonRoutes } from './features/seasons/routes.ts';
 import type { ApiEnv } from './http/api-env.ts';
 import { requireSession } from './http/require-session.ts';
 
@@ -35,7 +36,8 @@ export const api = new Hono<ApiEnv>()
   .route('/', meetRoutes)
   .route('/', removalRoutes)
   .route('/', outingRoutes)
-  .route('/', socialRoutes);
+  .route('/', socialRoutes)
+  .route('/', seasonRoutes);
 
 /** The only export that the app imports. */
 export type Api = typeof api;

@@ -1,4 +1,5 @@
 import type { ScoredDog } from './schemas.ts';
+import type { OutingDogView } from './views.ts';
 
 const UNRATED_STAMINA = -1;
 
@@ -29,4 +30,9 @@ export function haveSameScores(left: readonly ScoredDog[], right: readonly Score
       ({ dogId, score }, index) => dogId === right[index]?.dogId && score === right[index].score,
     )
   );
+}
+
+/** Orders the best dog first, then by falling score, with unscored dogs last. */
+export function compareByRank(first: OutingDogView, second: OutingDogView): number {
+  return Number(second.isBest) - Number(first.isBest) || (second.score ?? -1) - (first.score ?? -1);
 }

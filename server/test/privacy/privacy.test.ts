@@ -53,6 +53,31 @@ describe('the owner', () => {
     expect(findUnseenMarkers(scenario, 'owner', exchanges)).toEqual([]);
   });
 
+  test.each([
+    [
+      'GET /seasons/:season/book',
+      'public outing',
+      ['placeName', 'commune', 'species', 'privateNotes'],
+    ],
+    ['GET /seasons/:season/book', 'private dog', ['name', 'chip', 'tattoo']],
+    ['GET /dogs/:id/sheet', 'shared dog', ['name', 'chip', 'tattoo']],
+    ['GET /dogs/:id/sheet', 'care', ['product', 'batch', 'notes']],
+  ])(
+    'finds markers in the PDF of %s (%s), so a leak there would be found',
+    (route, record, fields) => {
+      const pdfExchanges = exchanges.filter((exchange) => exchange.route === route);
+      const unseenLabels = findUnseenMarkers(scenario, 'owner', pdfExchanges);
+      const seenLabels = scenario.markers
+        .listAllowed('owner')
+        .map(({ label }) => label)
+        .filter((label) => !unseenLabels.includes(label));
+
+      expect(seenLabels).toEqual(
+        expect.arrayContaining(fields.map((field) => `${record}: ${field}`)),
+      );
+    },
+  );
+
   test("gets none of a teammate's private markers", () => {
     expect(findLeaks(scenario, 'owner', exchanges)).toEqual([]);
   });

@@ -11,6 +11,7 @@ import { pedigreeCases } from './pedigree.ts';
 import { placeCases } from './places.ts';
 import { removalCases } from './removal.ts';
 import { resultCases } from './results.ts';
+import { seasonCases } from './seasons.ts';
 import { socialCases } from './social.ts';
 import { teamCases } from './teams.ts';
 
@@ -28,5 +29,6 @@ export const ROUTE_CASES: RouteCases = {
   ...outingCases,
   ...meetCases,
   ...socialCases,
+  ...seasonCases,
   ...removalCases,
 };

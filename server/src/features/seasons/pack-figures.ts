@@ -1,0 +1,105 @@
+import { GONE_STATUSES } from '@kennel/domain/dogs/status';
+import { getSeasonRange } from '@kennel/domain/season';
+import type { SeasonScope } from '@kennel/domain/seasons/schemas';
+import { FORM_SCORE_COUNT } from '@kennel/domain/seasons/scores';
+import type { PackDogFigures } from '@kennel/domain/seasons/views';
+import { getToday } from '@kennel/domain/calendar';
+import { sortByName } from '@kennel/domain/text';
+import { type RawBuilder, sql } from 'kysely';
+import { getOutingDogDisplay } from '../../access/outings.ts';
+import { requireTeam } from '../../access/teams.ts';
+import type { Caller } from '../../services.ts';
+import {
+  canSeeDogInOuting,
+  type DayRange,
+  FROM_DOG_OUTINGS,
+  isInRange,
+  selectCountedOutings,
+} from './counted-outings.ts';
+
+/** The latest scores of a row of `dogs`, oldest first, among the rows that meet `isCounted`. */
+function selectRecentScores(range: DayRange, isCounted = sql`true`): RawBuilder<number[]> {
+  // The index orders by day. Only the rows that it keeps are joined, to order one day's outings.
+  return sql`array(
+    select score from (
+      select score, outing_date, (select created_at from outings where id = outing_id) as created_at
+      from (
+        select outing_id, outing_date, score ${FROM_DOG_OUTINGS}
+          and ${isInRange('outingDate', range)} and score is not null and ${isCounted}
+        order by outing_date desc fetch first ${sql.lit(FORM_SCORE_COUNT)} rows with ties) latest_days
+      order by outing_date desc, created_at desc limit ${FORM_SCORE_COUNT}) latest
+    order by outing_date, created_at)`;
+}
+
+/** Every outing of an own dog gives its date and score. Only a visible one gives its best dog. */
+function selectOwnPack({ viewerId }: Caller, range: DayRange): RawBuilder<PackDogFigures> {
+  return sql`
+    select dogs.id as dog_id, dogs.name, totals.outing_count, totals.mean_score,
+      (select count(*)::int from outings
+        where best_dog_id = dogs.id and ${isInRange('date', range)} and status <> 'draft'
+          and ${canSeeDogInOuting(viewerId)}) as best_dog_count,
+      ${selectRecentScores(range)} as recent_scores,
+      (select max(outing_date) ${FROM_DOG_OUTINGS} and outing_date <= ${range.to}) as last_out_on
+    from dogs, lateral (
+      select count(*)::int as outing_count, sum(score)::float8 / count(score) as mean_score
+      ${FROM_DOG_OUTINGS} and ${isInRange('outingDate', range)}) totals
+    where dogs.owner_id = ${viewerId}
+      and (totals.outing_count > 0 or dogs.status in ('hunting', 'resting'))`;
+}
+
+/** The dogs shared with the team, and any other that its outings name. */
+function selectTeamPack(
+  caller: Caller,
+  teamId: string,
+  range: DayRange,
+): RawBuilder<PackDogFigures> {
+  const { viewerId } = caller;
+  const teamOutings = selectCountedOutings(caller, teamId, range).select([
+    'id',
+    'authorId',
+    'bestDogId',
+  ]);
+  const isCounted = sql`(
+    select outings.team_id = ${teamId} and ${canSeeDogInOuting(viewerId)}
+    from outings where outings.id = outing_dogs.outing_id)`;
+
+  // Whether a dog is named depends on the outing's author and team alone, so it is decided once
+  // per author rather than once per outing.
+  return sql`
+    with author_totals as materialized (
+      select dog_id, author_id, ${teamId}::uuid as team_id, count(*) as outing_count,
+        sum(score) as score_sum, count(score) as score_count,
+        count(*) filter (where dog_id = best_dog_id) as best_dog_count,
+        max(outing_date) as last_out_on
+      from ${teamOutings} outings join outing_dogs on outing_dogs.outing_id = outings.id
+      group by dog_id, author_id
+    ), totals as (
+      select dogs.id as dog_id, dogs.name, sum(outing_count)::int as outing_count,
+        sum(score_sum)::float8 / sum(score_count) as mean_score,
+        sum(best_dog_count)::int as best_dog_count,
+        ${selectRecentScores(range, isCounted)} as recent_scores, max(last_out_on) as last_out_on
+      from author_totals outings join dogs on dogs.id = outings.dog_id
+      where ${getOutingDogDisplay(viewerId)} = 'named'
+      group by dogs.id
+    )
+    select * from totals
+    union all
+    select dogs.id, dogs.name, 0, null, 0, '{}', null
+    from team_dog_shares share join dogs on dogs.id = share.dog_id
+    where share.team_id = ${teamId} and dogs.status <> all(${GONE_STATUSES})
+      and dogs.id not in (select dog_id from totals)`;
+}
+
+/** By name. Once a season is over, the dogs that did not run in it are left out. */
+export async function listPackFigures(
+  caller: Caller,
+  { season, teamId }: SeasonScope,
+): Promise<PackDogFigures[]> {
+  const { db, viewerId, clock, timeZone } = caller;
+  if (teamId) await requireTeam(db, viewerId, teamId, 'member');
+  const range = getSeasonRange(season);
+  const query = teamId ? selectTeamPack(caller, teamId, range) : selectOwnPack(caller, range);
+  const { rows } = await query.execute(db);
+  const isOver = range.to < getToday(clock.now(), timeZone);
+  return sortByName(isOver ? rows.filter(({ outingCount }) => outingCount > 0) : rows);
+}

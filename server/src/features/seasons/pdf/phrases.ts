@@ -1,0 +1,24 @@
+const en = {
+  colon: ': ',
+  dogSheet: 'Dog’s sheet',
+  total: 'Total',
+  by: 'by',
+  printedOn: 'printed on',
+  generationsKnown: 'Generations known',
+  nothingRecorded: 'Nothing recorded.',
+  photoUnavailable: 'Photo unavailable',
+};
+
+const fr: typeof en = {
+  colon: '\u00a0: ',
+  dogSheet: 'Fiche du chien',
+  total: 'Total',
+  by: 'par',
+  printedOn: 'édition du',
+  generationsKnown: 'Générations connues',
+  nothingRecorded: 'Rien d’enregistré.',
+  photoUnavailable: 'Photo indisponible',
+};
+
+/** The words that only the PDFs use. */
+export const PRINT_PHRASES = { en, fr };
