@@ -1,8 +1,9 @@
 import type { DogView } from '@kennel/domain/dogs/views';
-import { mdiPencilOutline, mdiTrashCanOutline } from '@mdi/js';
+import { mdiPencilOutline, mdiPrinterOutline, mdiTrashCanOutline } from '@mdi/js';
 import { router, useLocalSearchParams } from 'expo-router';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { DogPrintSheet } from '@/features/seasons/print/dog-print-sheet.tsx';
 import { useFormat } from '@/i18n/use-format.ts';
 import { useToday } from '@/lib/use-today.ts';
 import type { Action } from '@/ui/action-sheet.tsx';
@@ -33,6 +34,7 @@ function DogProfile({ dog, tabName }: { dog: DogView; tabName?: string }): React
   const today = useToday();
   const confirm = useConfirm();
   const deleteMutation = useDeleteDogMutation(dog.id);
+  const [isPrintSheetOpen, setIsPrintSheetOpen] = useState(false);
   const tabs = PROFILE_TABS.filter(({ isShown }) => isShown?.(dog) ?? true);
   const tab = tabs.find(({ name }) => name === tabName) ?? PROFILE_TABS[0];
   const age = dog.birthDate && formatAge(dog.birthDate, today);
@@ -48,6 +50,11 @@ function DogProfile({ dog, tabName }: { dog: DogView; tabName?: string }): React
   }
 
   const ownerActions: Action[] = [
+    {
+      icon: mdiPrinterOutline,
+      label: t('seasons.print.sheet'),
+      onPress: () => setIsPrintSheetOpen(true),
+    },
     {
       icon: mdiPencilOutline,
       label: t('common.edit'),
@@ -83,6 +90,7 @@ function DogProfile({ dog, tabName }: { dog: DogView; tabName?: string }): React
       }
     >
       <tab.Content dog={dog} />
+      {isPrintSheetOpen && <DogPrintSheet dog={dog} onClose={() => setIsPrintSheetOpen(false)} />}
     </Screen>
   );
 }

@@ -12,6 +12,7 @@ import { useDeferredValue, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmailNotice } from '@/features/accounts/email-notice.tsx';
 import { usePrefetchDogPhotos } from '@/features/media/use-photo.ts';
+import { useCurrentSeasonFigures } from '@/features/seasons/queries.ts';
 import { useMe } from '@/lib/use-me.ts';
 import { useRefetchOnFocus } from '@/lib/use-refetch-on-focus.ts';
 import { useToday } from '@/lib/use-today.ts';
@@ -43,6 +44,7 @@ export function PackScreen(): ReactNode {
   const today = useToday();
   const { emailConfirmed } = useMe();
   const packQuery = usePackQuery();
+  const figuresByDogId = useCurrentSeasonFigures();
   useRefetchOnFocus(PACK_KEY);
   usePrefetchDogPhotos(packQuery.data);
   const [chosenFilter, setChosenFilter] = useState<PackFilter>();
@@ -106,7 +108,9 @@ export function PackScreen(): ReactNode {
             key={listKind}
             items={dogs}
             getKey={(dog) => dog.id}
-            renderItem={(dog) => <PackRow dog={dog} today={today} />}
+            renderItem={(dog) => (
+              <PackRow dog={dog} today={today} figures={figuresByDogId.get(dog.id)} />
+            )}
             onRefresh={packQuery.refetch}
             header={!emailConfirmed && <EmailNotice />}
             empty={

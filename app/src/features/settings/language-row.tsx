@@ -1,3 +1,4 @@
+import { LANGUAGE_NAMES, LANGUAGES } from '@kennel/domain/language';
 import { mdiTranslate } from '@mdi/js';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -14,8 +15,7 @@ export function LanguageRow(): ReactNode {
   const { preference, setPreference } = useStore(useAppServices().languageStore);
   const options: Option<LanguagePreference>[] = [
     { value: 'device', label: t('accounts.settings.deviceLanguage') },
-    { value: 'fr', label: 'Français' },
-    { value: 'en', label: 'English' },
+    ...LANGUAGES.map((value) => ({ value, label: LANGUAGE_NAMES[value] })),
   ];
   return (
     <>

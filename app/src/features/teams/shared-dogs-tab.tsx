@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { PackRow } from '@/features/dogs/pack-row.tsx';
 import { usePackQuery } from '@/features/dogs/queries.ts';
 import { useMe, useUpdateMeMutation } from '@/lib/use-me.ts';
+import { useCurrentSeasonFigures } from '@/features/seasons/queries.ts';
 import { useToday } from '@/lib/use-today.ts';
 import { EmptyState } from '@/ui/empty-state.tsx';
 import { FloatingAction } from '@/ui/floating-action.tsx';
@@ -18,6 +19,7 @@ import { getTeamDogs } from './team-summary.ts';
 export function SharedDogsTab({ team }: { team: TeamSummary }): ReactNode {
   const { t } = useTranslation();
   const today = useToday();
+  const figuresByDogId = useCurrentSeasonFigures(team.id);
   const packQuery = usePackQuery();
   const [isSharing, setIsSharing] = useState(false);
   const dogs = getTeamDogs(packQuery.data, team.id);
@@ -28,7 +30,9 @@ export function SharedDogsTab({ team }: { team: TeamSummary }): ReactNode {
           <List
             items={dogs}
             getKey={(dog) => dog.id}
-            renderItem={(dog) => <PackRow dog={dog} today={today} />}
+            renderItem={(dog) => (
+              <PackRow dog={dog} today={today} figures={figuresByDogId.get(dog.id)} />
+            )}
             onRefresh={packQuery.refetch}
             header={dogs.some((dog) => dog.isOwn) && <DogNamingSetting />}
             empty={

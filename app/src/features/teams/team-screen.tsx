@@ -1,5 +1,5 @@
 import type { TeamView } from '@kennel/domain/teams/views';
-import { mdiPencilOutline } from '@mdi/js';
+import { mdiChartBar, mdiPencilOutline } from '@mdi/js';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -41,6 +41,11 @@ function TeamProfile({ team, tabName, onRefresh }: Props): ReactNode {
   const overflowActions = useTeamActions(team);
   const [isRenaming, setIsRenaming] = useState(false);
   const tab = TEAM_TABS.find((name) => name === tabName) ?? 'members';
+  const reviewAction = {
+    icon: mdiChartBar,
+    label: t('seasons.review'),
+    onPress: () => router.push(`/seasons?teamId=${team.id}`),
+  };
   const renameAction = {
     icon: mdiPencilOutline,
     label: t('teams.rename'),
@@ -51,7 +56,7 @@ function TeamProfile({ team, tabName, onRefresh }: Props): ReactNode {
     <HeroHeader
       title={team.name}
       subtitle={summary}
-      actions={isAdmin ? [renameAction] : []}
+      actions={isAdmin ? [reviewAction, renameAction] : [reviewAction]}
       overflowActions={overflowActions}
       tabs={
         <TabStrip

@@ -1,3 +1,4 @@
+import { compareByRank } from '@kennel/domain/outings/best-dog';
 import { MAX_SCORE } from '@kennel/domain/outings/score';
 import type { OutingDogView } from '@kennel/domain/outings/views';
 import { router } from 'expo-router';
@@ -15,10 +16,6 @@ import { useOutingText } from '../use-outing-text.ts';
 import { OutingDogAvatar } from './outing-dog-avatar.tsx';
 
 const COLLAPSED_DOG_COUNT = 12;
-
-function compareByRank(first: OutingDogView, second: OutingDogView): number {
-  return Number(second.isBest) - Number(first.isBest) || (second.score ?? -1) - (first.score ?? -1);
-}
 
 function ScoreRow({ dog, isLink }: { dog: OutingDogView; isLink: boolean }): ReactNode {
   const { t } = useTranslation();

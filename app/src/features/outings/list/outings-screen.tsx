@@ -4,6 +4,7 @@ import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
+import { ReviewLink } from '@/features/seasons/review-link.tsx';
 import { useRefetchOnFocus } from '@/lib/use-refetch-on-focus.ts';
 import { useToday } from '@/lib/use-today.ts';
 import { EmptyState } from '@/ui/empty-state.tsx';
@@ -29,6 +30,7 @@ export function OutingsScreen(): ReactNode {
 
   const hasOutings = options !== undefined && options.seasons.length > 0;
   const isFiltered = Object.values(filters).some(Boolean);
+  const hasReviewLink = hasOutings && !filters.dogId && !filters.game;
   const count = options?.seasons.find(({ season }) => season === currentSeason)?.outingCount ?? 0;
 
   const header = (
@@ -67,7 +69,14 @@ export function OutingsScreen(): ReactNode {
         query={query}
         getKey={(outing) => outing.id}
         renderItem={(outing) => <OutingRow outing={outing} />}
-        header={hasDrafts && <DraftRows />}
+        header={
+          (hasReviewLink || hasDrafts) && (
+            <>
+              {hasReviewLink && <ReviewLink season={filters.season} />}
+              {hasDrafts && <DraftRows />}
+            </>
+          )
+        }
         empty={empty}
       />
       <FloatingAction label={t('outings.list.add')} onPress={() => router.push('/outings/new')} />

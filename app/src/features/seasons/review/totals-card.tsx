@@ -1,0 +1,39 @@
+import { compareSeasons } from '@kennel/domain/seasons/comparison';
+import type { SeasonReview } from '@kennel/domain/seasons/views';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useFormat } from '@/i18n/use-format.ts';
+import { Card } from '@/ui/card.tsx';
+import { Column, Row } from '@/ui/layout.tsx';
+import { Text } from '@/ui/text.tsx';
+
+export function TotalsCard({ review }: { review: SeasonReview }): ReactNode {
+  const { t } = useTranslation();
+  const { formatNumber, formatSeason } = useFormat();
+  const previousSeason = formatSeason(review.previous.season);
+  return (
+    <Card aria-label={t('seasons.summary')}>
+      <Row wrap gap="md">
+        {compareSeasons(review).map(({ metric, value, previousValue }) => (
+          <Column key={metric} accessible style={styles.total}>
+            <Row wrap style={styles.figure}>
+              <Text variant="display">{formatNumber(value)}</Text>
+              <Text>{t(`seasons.totals.${metric}`, { count: value })}</Text>
+            </Row>
+            {review.previous.outingCount > 0 && (
+              <Text variant="caption">
+                {t('seasons.valueInSeason', { value: previousValue, season: previousSeason })}
+              </Text>
+            )}
+          </Column>
+        ))}
+      </Row>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  total: { flexGrow: 1, flexBasis: '45%' },
+  figure: { alignItems: 'baseline', rowGap: 0 },
+});
