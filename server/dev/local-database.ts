@@ -21,7 +21,8 @@ function getDatabaseName(databaseUrl: string): string {
   return decodeURIComponent(new URL(databaseUrl).pathname.slice(1));
 }
 
-function getSiblingUrl(databaseName: string): string {
+/** The URL of another database on the server of `getDevDatabaseUrl`. */
+export function getSiblingUrl(databaseName: string): string {
   const url = new URL(getDevDatabaseUrl());
   url.pathname = `/${databaseName}`;
   return url.href;
