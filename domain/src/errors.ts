@@ -103,6 +103,12 @@ export const ERROR_CODES = [
   // Social
 
   // Transfer
+  'import_too_large',
+  'import_too_many_cells',
+  'import_unreadable',
+  'import_unbalanced_quote',
+  'import_empty',
+  'import_has_errors',
 ] as const;
 
 export type ErrorCode = (typeof ERROR_CODES)[number];

@@ -15,6 +15,7 @@ import { teamRoutes } from './features/teams/routes.ts';
 import { outingRoutes } from './features/outings/routes.ts';
 import { socialRoutes } from './features/social/routes.ts';
 import { seasonRoutes } from './features/seasons/routes.ts';
+import { transferRoutes } from './features/transfer/routes.ts';
 import type { ApiEnv } from './http/api-env.ts';
 import { requireSession } from './http/require-session.ts';
 
@@ -34,6 +35,7 @@ export const api = new Hono<ApiEnv>()
   .route('/', careRoutes)
   .route('/', teamRoutes)
   .route('/', meetRoutes)
+  .route('/', transferRoutes)
   .route('/', removalRoutes)
   .route('/', outingRoutes)
   .route('/', socialRoutes)

@@ -12,6 +12,7 @@ import { push } from './push';
 import { clearPhotoCache, downloadPhoto, getCachedPhotoUri, trimPhotoCache } from './photo-cache';
 import { pickCertificate } from './pick-certificate.ts';
 import { pickMedia } from './pick-media';
+import { pickSpreadsheet } from './pick-spreadsheet.ts';
 import { saveFile } from './save-file';
 import { shareLink } from './share-link';
 import { openSystemSettings, openUrl } from './linking.ts';
@@ -43,6 +44,7 @@ export const device = {
   openUrl,
   pickCertificate,
   pickMedia,
+  pickSpreadsheet,
   push,
   registerServiceWorker,
   requestLocationPermission,

@@ -31,6 +31,7 @@ export async function createTestDevice(answers: CannedAnswers, overrides?: Parti
     openDatabase: async () => database,
     openSystemSettings: jest.fn(async () => undefined),
     openUrl: jest.fn(async () => undefined),
+    pickSpreadsheet: async () => null,
     push: null,
     registerServiceWorker: jest.fn(),
     requestLocationPermission: async () => false,

@@ -78,6 +78,18 @@ describe('the owner', () => {
     },
   );
 
+  test('finds in their export every marker that only they may see', () => {
+    const exports = exchanges.filter(({ route }) => route === 'GET /export');
+    const unseenLabels = findUnseenMarkers(scenario, 'owner', exports);
+    const privateLabels = scenario.markers
+      .listAllowed('owner')
+      .filter(({ audience }) => audience.length === 1)
+      .map(({ label }) => label);
+
+    expect(privateLabels).not.toEqual([]);
+    expect(privateLabels.filter((label) => unseenLabels.includes(label))).toEqual([]);
+  });
+
   test("gets none of a teammate's private markers", () => {
     expect(findLeaks(scenario, 'owner', exchanges)).toEqual([]);
   });

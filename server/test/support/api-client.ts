@@ -1,4 +1,4 @@
-/** A JSON client for `/api/v1`. Each call resolves to `{status, headers, body}`. */
+/** A client for `/api/v1` that sends JSON or a Buffer. Each call resolves to `{status, headers, body}`. */
 export function createApiClient(
   getOrigin: () => string,
   getAccessToken?: () => string | Promise<string>,
@@ -6,11 +6,12 @@ export function createApiClient(
   async function request(method: string, path: string, body?: unknown) {
     const headers = new Headers();
     if (getAccessToken) headers.set('Authorization', `Bearer ${await getAccessToken()}`);
-    if (body !== undefined) headers.set('Content-Type', 'application/json');
+    const isFile = Buffer.isBuffer(body);
+    if (body !== undefined && !isFile) headers.set('Content-Type', 'application/json');
     const response = await fetch(`${getOrigin()}/api/v1${path}`, {
       method,
       headers,
-      body: JSON.stringify(body),
+      body: isFile ? new Uint8Array(body) : JSON.stringify(body),
     });
     const bytes = Buffer.from(await response.arrayBuffer());
     const isJson = response.headers.get('Content-Type')?.includes('json');

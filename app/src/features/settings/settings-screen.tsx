@@ -13,6 +13,7 @@ import { useTranslation } from 'react-i18next';
 import { ContactRow } from '@/features/accounts/contact-row.tsx';
 import { EmailNotice } from '@/features/accounts/email-notice.tsx';
 import { CommunitySettings } from '@/features/social/community-settings.tsx';
+import { TransferSettings } from '@/features/transfer/transfer-settings.tsx';
 import { useMe } from '@/lib/use-me.ts';
 import { Avatar } from '@/ui/avatar.tsx';
 import { Header } from '@/ui/header.tsx';
@@ -70,6 +71,7 @@ export function SettingsScreen(): ReactNode {
         </RowGroup>
 
         <CommunitySettings />
+        <TransferSettings />
 
         <SectionTitle title={t('accounts.settings.about')} />
         <RowGroup>

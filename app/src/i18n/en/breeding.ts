@@ -1,3 +1,5 @@
+import { BREEDING_KIND_LABELS } from '@kennel/domain/breeding/labels';
+
 export const breeding = {
   record: 'Record',
   privateNote: 'Private: only you see this',
@@ -17,7 +19,7 @@ export const breeding = {
   alertsHint: 'Favourable period, whelping and next heat, at 08:00',
   alertOn: 'Alert on {{day}}',
   mutedAlertOn: 'Muted alert on {{day}}',
-  kinds: { heat: 'Heat', mating: 'Mating', whelping: 'Whelping' },
+  kinds: BREEDING_KIND_LABELS.en,
   bands: {
     heat: 'Heat',
     mating: 'Favourable period',

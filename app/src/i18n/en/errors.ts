@@ -106,4 +106,13 @@ export const errors: Record<ErrorCode | 'offline', string> = {
   // Social
 
   // Transfer
+  import_too_large: 'This file is too big. The limit is {{limit}} MB.',
+  import_too_many_cells:
+    'This file has too many rows or columns. Copy only the list of dogs to a new file.',
+  import_unreadable:
+    'This file is damaged, locked or in another format. Save it as Excel (.xlsx) or CSV.',
+  import_unbalanced_quote:
+    'This line has a misplaced quotation mark ("). Remove it and choose the file again.',
+  import_empty: 'This file has no dogs. It needs a line of headings, then one line per dog.',
+  import_has_errors: 'Nothing was imported: some lines need correcting.',
 };

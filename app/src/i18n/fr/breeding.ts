@@ -1,3 +1,4 @@
+import { BREEDING_KIND_LABELS } from '@kennel/domain/breeding/labels';
 import type { breeding as english } from '../en/breeding.ts';
 
 export const breeding: typeof english = {
@@ -20,7 +21,7 @@ export const breeding: typeof english = {
   alertsHint: 'Période favorable, mise bas et prochaines chaleurs, à 8 h',
   alertOn: 'Alerte le {{day}}',
   mutedAlertOn: 'Alerte du {{day}} désactivée',
-  kinds: { heat: 'Chaleurs', mating: 'Saillie', whelping: 'Mise bas' },
+  kinds: BREEDING_KIND_LABELS.fr,
   bands: {
     heat: 'Chaleurs',
     mating: 'Période favorable',

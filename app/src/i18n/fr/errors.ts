@@ -108,4 +108,14 @@ export const errors: typeof english = {
   // Social
 
   // Transfer
+  import_too_large: 'Ce fichier est trop lourd. La limite est de {{limit}} Mo.',
+  import_too_many_cells:
+    'Ce fichier a trop de lignes ou de colonnes. Copiez seulement la liste des chiens dans un nouveau fichier.',
+  import_unreadable:
+    'Ce fichier est abîmé, protégé ou dans un autre format. Enregistrez-le en Excel (.xlsx) ou en CSV.',
+  import_unbalanced_quote:
+    'Cette ligne contient un guillemet (") mal placé. Retirez-le et choisissez à nouveau le fichier.',
+  import_empty:
+    'Ce fichier ne contient aucun chien. Il faut une ligne de titres, puis une ligne par chien.',
+  import_has_errors: 'Rien n’a été importé : des lignes sont à corriger.',
 };

@@ -41,7 +41,7 @@ export async function callEveryRoute(
     for (const call of listCalls(scenario, role).filter(({ request }) => isSelected(request))) {
       const send = () => sendRequest(call.request, call.routeCase);
       const { result: response, changes } =
-        call.request.method === 'GET'
+        call.request.method === 'GET' && !call.routeCase.opensTransaction
           ? { result: await send(), changes: [] }
           : await database.runAndRollBack(send);
       exchanges.push({ ...call, response, changes });

@@ -16,6 +16,8 @@ export interface RouteCase {
   signUrl?: (caller: Caller, path: string) => string;
   /** Turns a response that is neither JSON nor text into text in which markers can be found. */
   decode?: (bytes: Buffer) => string | Promise<string>;
+  /** Set for a GET that opens a transaction, which must nest inside the test's. */
+  opensTransaction?: boolean;
   /** By table, the roles that may write rows linking their own records to another user's. */
   links?: Record<string, Audience>;
   /** Set when the ids in the body name records to create. */

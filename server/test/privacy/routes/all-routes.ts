@@ -14,6 +14,7 @@ import { resultCases } from './results.ts';
 import { seasonCases } from './seasons.ts';
 import { socialCases } from './social.ts';
 import { teamCases } from './teams.ts';
+import { transferCases } from './transfer.ts';
 
 export const ROUTE_CASES: RouteCases = {
   ...accountCases,
@@ -30,5 +31,6 @@ export const ROUTE_CASES: RouteCases = {
   ...meetCases,
   ...socialCases,
   ...seasonCases,
+  ...transferCases,
   ...removalCases,
 };

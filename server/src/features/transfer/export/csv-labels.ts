@@ -1,0 +1,58 @@
+const en = {
+  fileNames: {
+    dogs: 'dogs',
+    aptitudes: 'aptitudes',
+    results: 'results',
+    care: 'care',
+    breeding: 'breeding',
+    outings: 'outings',
+    scores: 'scores',
+    bag: 'bag',
+  },
+  season: 'Season',
+  start: 'Start',
+  end: 'End',
+  commune: 'Commune',
+  department: 'Département',
+  latitude: 'Latitude',
+  longitude: 'Longitude',
+  team: 'Team',
+  weather: 'Weather',
+  temperature: 'Temperature (°C)',
+  wind: 'Wind (km/h)',
+  weatherSource: 'Weather source',
+  score: 'Score',
+  species: 'Species',
+  count: 'Count',
+};
+
+const fr: typeof en = {
+  fileNames: {
+    dogs: 'chiens',
+    aptitudes: 'aptitudes',
+    results: 'resultats',
+    care: 'soins',
+    breeding: 'elevage',
+    outings: 'sorties',
+    scores: 'notes',
+    bag: 'tableau',
+  },
+  season: 'Saison',
+  start: 'Début',
+  end: 'Fin',
+  commune: 'Commune',
+  department: 'Département',
+  latitude: 'Latitude',
+  longitude: 'Longitude',
+  team: 'Équipe',
+  weather: 'Météo',
+  temperature: 'Température (°C)',
+  wind: 'Vent (km/h)',
+  weatherSource: 'Source de la météo',
+  score: 'Note',
+  species: 'Espèce',
+  count: 'Nombre',
+};
+
+/** The file names, and the headings that no screen shares. */
+export const CSV_LABELS = { en, fr };
