@@ -1,6 +1,7 @@
 import { parseArgs } from 'node:util';
 import { type Command, type CommandContext, CommandError } from './command.ts';
 import { dismissCommand } from './commands/dismiss.ts';
+import { loadCentresCommand } from './commands/load-centres.ts';
 import { reinstateCommand } from './commands/reinstate.ts';
 import { reportsCommand } from './commands/reports.ts';
 import { restoreCommand } from './commands/restore.ts';
@@ -14,6 +15,7 @@ const COMMANDS: Command[] = [
   restoreCommand,
   suspendCommand,
   reinstateCommand,
+  loadCentresCommand,
 ];
 
 // Escape sequences, line breaks and bidirectional overrides, with which users' text could drive
