@@ -17,7 +17,7 @@ export default defineConfig({
         extends: true,
         test: {
           name: 'server',
-          include: ['server/test/**/*.test.ts'],
+          include: ['server/test/**/*.test.ts', 'bench/test/*.test.ts'],
           // Worker threads load their TypeScript outside Vitest.
           execArgv: ['--require', 'tsx/cjs'],
           globalSetup: ['server/test/support/template-database.ts'],
