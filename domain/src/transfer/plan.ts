@@ -8,6 +8,7 @@ import { DogIndex, getNameKey, type KnownDog } from './known-dogs.ts';
 import { matchParent } from './parents.ts';
 import type { DogTable } from './read-table.ts';
 import { type RowErrorCode, toRowErrorCode } from './row-errors.ts';
+import { listRowErrors } from './validate-row.ts';
 
 export interface StoredDogs {
   pack: KnownDog[];
@@ -49,7 +50,7 @@ export function planImport(
 ): ImportPlan {
   const rows = table.rows.map((row): PlannedRow => ({
     ...row,
-    errors: [...row.errors],
+    errors: listRowErrors(row),
     duplicateOf: null,
     newAncestors: [],
   }));

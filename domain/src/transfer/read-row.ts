@@ -1,12 +1,10 @@
 import type { Day } from '../calendar.ts';
-import { dogInputSchema } from '../dogs/schemas.ts';
 import { getCurrentStatus } from '../dogs/status.ts';
-import { validateInput } from '../validation.ts';
 import { readCellText } from './cell-text.ts';
 import { type DateOrder, parseDate } from './dates.ts';
 import { getCell, type Layout } from './dog-rows.ts';
 import { IMPORT_FIELDS, type ImportField } from './fields.ts';
-import { type RowError, type RowErrorCode, toRowErrorCode } from './row-errors.ts';
+import type { RowError, RowErrorCode } from './row-errors.ts';
 import type { SheetRow } from './sheet.ts';
 import { parseSex, parseStatus, removeChipFormatting } from './values.ts';
 import type { DogRow, ImportedDog } from './views.ts';
@@ -51,9 +49,9 @@ function findCellError(
   dog: ImportedDog,
   today: Day,
 ): RowErrorCode | null {
+  if (FORMULA_ERROR.test(cell)) return 'formula_error';
   const text = readCellText(cell);
   if (text === null) return null;
-  if (FORMULA_ERROR.test(cell)) return 'formula_error';
   switch (field) {
     case 'sex':
       return dog.sex ? null : 'invalid_sex';
@@ -75,16 +73,13 @@ function findCellError(
   }
 }
 
+/** Leaves the schema to `listRowErrors`: loading arktype would delay the start of a worker thread. */
 export function readRow(row: SheetRow, context: ReadContext): DogRow {
   const { header, columns, today } = context;
   const dog = readDog(row, context);
-  const validation = validateInput(dogInputSchema, dog);
-
   const errors = IMPORT_FIELDS.flatMap((field): RowError[] => {
     const cell = getCell(row, columns, field).trim();
-    const schemaError = validation.ok ? undefined : validation.fields[field];
-    const code =
-      findCellError(field, cell, dog, today) ?? (schemaError && toRowErrorCode(schemaError));
+    const code = findCellError(field, cell, dog, today);
     return code ? [{ code, field, value: readCellText(cell) }] : [];
   });
   // An unquoted delimiter in a value has moved the following values to other columns.

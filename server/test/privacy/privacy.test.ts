@@ -84,7 +84,9 @@ describe('the owner', () => {
     const privateLabels = scenario.markers
       .listAllowed('owner')
       .filter(({ audience }) => audience.length === 1)
-      .map(({ label }) => label);
+      .map(({ label }) => label)
+      // Sun times are computed, not stored, and a cost is stored in cents.
+      .filter((label) => !/: (sunrise|sunset|cost)$/.test(label));
 
     expect(privateLabels).not.toEqual([]);
     expect(privateLabels.filter((label) => unseenLabels.includes(label))).toEqual([]);

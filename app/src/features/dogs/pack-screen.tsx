@@ -2,6 +2,7 @@ import { matchesSearch } from '@kennel/domain/text';
 import {
   mdiAccountGroup,
   mdiDog,
+  mdiFileTableOutline,
   mdiHomeHeart,
   mdiMagnify,
   mdiSleep,
@@ -69,6 +70,13 @@ export function PackScreen(): ReactNode {
     t('dogs.pack.readyCount', { count: ownDogs.filter((dog) => dog.isAvailable).length }),
   ].join(' · ');
 
+  const offersImport = listKind === 'mine';
+  const importAction = {
+    icon: mdiFileTableOutline,
+    label: t('transfer.import.fromSpreadsheet'),
+    onPress: () => router.push('/dogs/import'),
+  };
+
   const header = (
     <TabHeader title={t('common.tabs.pack')} subtitle={ownDogs.length > 0 ? summary : undefined}>
       {pack.length > 0 && (
@@ -113,11 +121,13 @@ export function PackScreen(): ReactNode {
             )}
             onRefresh={packQuery.refetch}
             header={!emailConfirmed && <EmailNotice />}
+            footer={offersImport && dogs.length > 0 && <Button variant="text" {...importAction} />}
             empty={
               <EmptyState
                 icon={emptyIcons[emptyKind]}
                 title={t(`dogs.empty.${emptyKind}.title`)}
                 message={t(`dogs.empty.${emptyKind}.message`)}
+                action={offersImport ? importAction : undefined}
               />
             }
           />

@@ -6,7 +6,7 @@ const file = Buffer.from('Name;Sex;Sire\nImported;F;Outsider\n');
 /** Returns the path and the content of every entry. A workbook is a ZIP archive too. */
 async function decodeArchive(bytes: Buffer) {
   return Object.entries(await unzipArchive(bytes))
-    .map(([path, content]) => `${path}\n${content}`)
+    .map(([path, content]) => `${path}\n${content.toString('latin1')}`)
     .join('\n');
 }
 

@@ -1,4 +1,4 @@
-import { finished } from 'node:stream';
+import { finished, PassThrough } from 'node:stream';
 import { ARCHIVE_MIME_TYPE } from '@kennel/domain/transfer/mime-types';
 import type { Context } from 'hono';
 import type { ApiEnv } from '../../../http/api-env.ts';
@@ -16,7 +16,8 @@ export function createArchiveResponse(
     // A connection that ends before Content-Length is a failed download for every client.
     outgoing.destroy();
   });
-  return c.body(ReadableStream.from(content), 200, {
+  // `pipe` forwards no error. Hono would print its message, which can hold a storage key.
+  return c.body(ReadableStream.from(content.pipe(new PassThrough())), 200, {
     'Content-Type': ARCHIVE_MIME_TYPE,
     'Content-Length': String(byteCount),
     'Content-Disposition': 'attachment; filename="kennel-log.zip"',

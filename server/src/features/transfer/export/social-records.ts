@@ -72,7 +72,7 @@ export function selectSocialRecords(caller: Caller): RecordQueries {
     notifications: db
       .selectFrom('notifications')
       .crossJoinLateral(VISIBLE_CONTENT)
-      .select(['sentAt', 'isRead', 'visible.content'])
+      .select(['id', 'sentAt', 'isRead', 'visible.content'])
       .where('userId', '=', viewerId)
       .where('sentAt', '<=', clock.now())
       .orderBy('sentAt'),

@@ -28,7 +28,7 @@ function toApiError(problem: SpreadsheetProblem): ApiError {
 
 const parseTable = createWorkerTask<TableRequest, TableResult>({
   moduleUrl: new URL('table-worker', import.meta.url),
-  timeoutMs: 15_000,
+  timeoutMs: 60_000,
   // Long enough for the import to reuse the thread of its preview.
   idleTimeoutMs: 120_000,
   createLimitError: () => toApiError({ kind: 'too_large' }),
