@@ -37,6 +37,7 @@ export const ERROR_CODES = [
 
   // Places
   'place_name_taken',
+  'too_many_places',
 
   // Media
   'photo_too_large',
@@ -99,8 +100,6 @@ export const ERROR_CODES = [
   'meet_not_held',
   'meet_not_cancelled',
   'too_many_meet_dogs',
-
-  // Social
 
   // Transfer
   'import_too_large',

@@ -1,3 +1,4 @@
+import type { Day } from '@kennel/domain/calendar';
 import type { Language } from '@kennel/domain/language';
 import type { Logger } from 'pino';
 import type { Database } from './db/database.ts';
@@ -33,4 +34,6 @@ export interface Caller extends Services {
   sessionId: string;
   language: Language;
   timeZone: string;
+  /** In `timeZone`, at the start of the request. */
+  today: Day;
 }

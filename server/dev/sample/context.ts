@@ -15,7 +15,8 @@ export interface SampleContext {
 }
 
 function createCaller(services: Services, { id, language, timeZone }: Selectable<Users>): Caller {
-  return { ...services, viewerId: id, sessionId: randomUUID(), language, timeZone };
+  const today = getToday(services.clock.now(), timeZone);
+  return { ...services, viewerId: id, sessionId: randomUUID(), language, timeZone, today };
 }
 
 async function createNeighbour(
@@ -38,13 +39,14 @@ export async function createSampleContext(
   services: Services,
   user: Selectable<Users>,
 ): Promise<SampleContext> {
+  const caller = createCaller(services, user);
   return {
-    caller: createCaller(services, user),
+    caller,
     neighbours: [
       await createNeighbour(services, 'tanargue', 'Rallye du Tanargue'),
       await createNeighbour(services, 'chassezac', 'Chenil du Chassezac'),
       await createNeighbour(services, 'mercoire', 'Équipage de Mercoire'),
     ],
-    today: getToday(services.clock.now(), user.timeZone),
+    today: caller.today,
   };
 }

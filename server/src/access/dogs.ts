@@ -25,3 +25,17 @@ export function requireDog(
     .where((eb) => (permission === 'own' ? eb('ownerId', '=', viewerId) : canSeeDog(viewerId)))
     .executeTakeFirstOrThrow(createNotFoundError);
 }
+
+export async function requireOwnDogs(
+  db: Database,
+  viewerId: string,
+  dogIds: string[],
+): Promise<void> {
+  const ownDogs = await db
+    .selectFrom('dogs')
+    .select('id')
+    .where('ownerId', '=', viewerId)
+    .where(sql<boolean>`id = any(${dogIds})`)
+    .execute();
+  if (ownDogs.length < new Set(dogIds).size) throw createNotFoundError();
+}

@@ -2,7 +2,7 @@ import { type RawBuilder, type Selectable, sql } from 'kysely';
 import type { Database } from '../db/database.ts';
 import type { Meets } from '../db/schema.ts';
 import { createNotFoundError } from '../http/api-error.ts';
-import { isActiveMember } from './teams.ts';
+import { isActiveMember, lockTeamRow } from './teams.ts';
 
 export function canSeeMeet(viewerId: string): RawBuilder<boolean> {
   return isActiveMember(viewerId, 'meets.teamId');
@@ -20,22 +20,18 @@ export function canManageMeet(viewerId: string): RawBuilder<boolean> {
 
 const MEET_PERMISSIONS = { reply: canSeeMeet, manage: canManageMeet, convert: canConvertMeet };
 
-/** Checks `permission` under the lock that `lockTeam` takes, for a transaction that changes the meet. */
+/** Checks `permission` under `lockTeamRow`, for a transaction that changes the meet. */
 export async function lockMeet(
   db: Database,
   viewerId: string,
   meetId: string,
   permission: keyof typeof MEET_PERMISSIONS,
 ): Promise<Selectable<Meets>> {
-  const meetQuery = db.selectFrom('meets').where('meets.id', '=', meetId);
-  await db
-    .selectFrom('teams')
-    .select('id')
-    .where('id', '=', meetQuery.select('teamId'))
-    .forNoKeyUpdate()
-    .execute();
-  return meetQuery
+  await lockTeamRow(db, sql`(select team_id from meets where id = ${meetId})`);
+  return db
+    .selectFrom('meets')
     .selectAll()
+    .where('id', '=', meetId)
     .where(MEET_PERMISSIONS[permission](viewerId))
     .executeTakeFirstOrThrow(createNotFoundError);
 }

@@ -1,9 +1,8 @@
-import { type RawBuilder, type Selectable, sql } from 'kysely';
+import { type Expression, type RawBuilder, type Selectable, sql } from 'kysely';
 import type { Database } from '../db/database.ts';
 import type { Teams } from '../db/schema.ts';
 import { createNotFoundError } from '../http/api-error.ts';
-import type { ViewerId } from './users.ts';
-import { isBlocked } from './users.ts';
+import { isBlocked, type ViewerId } from './users.ts';
 
 /** True when `viewerId` has accepted the invitation to the team in `teamIdColumn`. */
 export function isActiveMember(viewerId: ViewerId, teamIdColumn: string): RawBuilder<boolean> {
@@ -44,17 +43,22 @@ export function requireTeam(
     .executeTakeFirstOrThrow(createNotFoundError);
 }
 
-/**
- * `requireTeam` for a transaction that changes the team, its members, its shares or its meets.
- * The row lock serialises those changes, so the role still holds at commit.
- */
+/** Serializes the changes to a team, its members, its shares and its meets. */
+export async function lockTeamRow(
+  db: Database,
+  teamId: string | Expression<string>,
+): Promise<void> {
+  await db.selectFrom('teams').select('id').where('id', '=', teamId).forNoKeyUpdate().execute();
+}
+
+/** `requireTeam` under `lockTeamRow`, so that the role still holds at commit. */
 export async function lockTeam(
   db: Database,
   viewerId: string,
   teamId: string,
   role: TeamRole,
 ): Promise<Selectable<Teams>> {
-  await db.selectFrom('teams').select('id').where('id', '=', teamId).forNoKeyUpdate().execute();
+  await lockTeamRow(db, teamId);
   // A separate statement, so that it sees what the previous holder of the lock committed.
   return requireTeam(db, viewerId, teamId, role);
 }

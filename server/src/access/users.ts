@@ -1,5 +1,6 @@
 import { type RawBuilder, type Selectable, sql } from 'kysely';
 import type { Database } from '../db/database.ts';
+import { lockKey } from '../db/locks.ts';
 import type { Users } from '../db/schema.ts';
 import { createNotFoundError } from '../http/api-error.ts';
 
@@ -52,7 +53,6 @@ export function requireHunter(
  * Serializes the transactions that link two users, so that none commits beside a concurrent block.
  * Call it before checking for a block.
  */
-export async function lockUserPair(db: Database, userId: string, otherId: string): Promise<void> {
-  const pairKey = [userId, otherId].sort().join();
-  await sql`select pg_advisory_xact_lock(hashtextextended(${pairKey}, 0))`.execute(db);
+export function lockUserPair(db: Database, userId: string, otherId: string): Promise<void> {
+  return lockKey(db, `user-pair:${[userId, otherId].sort().join()}`);
 }

@@ -1,3 +1,4 @@
+import { getToday } from '@kennel/domain/calendar';
 import type { MiddlewareHandler } from 'hono';
 import type { ApiEnv } from './api-env.ts';
 import { createUnauthorizedError } from './token-signer.ts';
@@ -16,7 +17,8 @@ export const requireSession: MiddlewareHandler<ApiEnv> = async (c, next) => {
     .where('users.suspendedAt', 'is', null)
     .executeTakeFirstOrThrow(createUnauthorizedError);
 
-  c.set('caller', { ...services, viewerId: userId, sessionId, language, timeZone });
+  const today = getToday(services.clock.now(), timeZone);
+  c.set('caller', { ...services, viewerId: userId, sessionId, language, timeZone, today });
   // A browser would otherwise keep private responses on disk after sign-out.
   c.header('Cache-Control', 'no-store');
   await next();

@@ -39,6 +39,7 @@ export const errors: Record<ErrorCode | 'offline', string> = {
   account_suspended: 'This account is suspended.',
 
   // Places
+  too_many_places: 'An account holds at most {{limit, number}} saved places.',
   place_name_taken: 'You already have a place with this name.',
 
   // Media
@@ -102,8 +103,6 @@ export const errors: Record<ErrorCode | 'offline', string> = {
   meet_not_held: 'A meet can become a report on its day or later.',
   meet_not_cancelled: 'Cancel the meet first, so that the team is told.',
   too_many_meet_dogs: 'A meet takes at most {{limit, number}} dogs in all.',
-
-  // Social
 
   // Transfer
   import_too_large: 'This file is too big. The limit is {{limit}} MB.',

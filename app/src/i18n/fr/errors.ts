@@ -38,6 +38,7 @@ export const errors: typeof english = {
   account_suspended: 'Ce compte est suspendu.',
 
   // Places
+  too_many_places: 'Un compte contient au plus {{limit, number}} lieux enregistrés.',
   place_name_taken: 'Vous avez déjà un lieu de ce nom.',
 
   // Media
@@ -104,8 +105,6 @@ export const errors: typeof english = {
   meet_not_held: 'Le compte rendu se rédige à partir du jour du rendez-vous.',
   meet_not_cancelled: 'Annulez d’abord le rendez-vous, pour que l’équipe soit prévenue.',
   too_many_meet_dogs: 'Un rendez-vous réunit au plus {{limit, number}} chiens en tout.',
-
-  // Social
 
   // Transfer
   import_too_large: 'Ce fichier est trop lourd. La limite est de {{limit}} Mo.',

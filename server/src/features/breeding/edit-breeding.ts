@@ -1,11 +1,10 @@
 import { findLitterSireId } from '@kennel/domain/breeding/events';
 import type { BreedingEventInput, BreedingSettingsInput } from '@kennel/domain/breeding/schemas';
 import type { BreedingEventView, BreedingView } from '@kennel/domain/breeding/views';
-import { LIMITS } from '@kennel/domain/limits';
-import { runInTransaction } from '../../db/database.ts';
-import { ApiError, createNotFoundError } from '../../http/api-error.ts';
+import { deleteOwnRow, upsertOwnRow } from '../../access/own-rows.ts';
+import { requireWithinLimit } from '../../count-limits.ts';
+import { runWithAccountLock } from '../../db/locks.ts';
 import type { Caller } from '../../services.ts';
-import { lockPack } from '../dogs/save-dog.ts';
 import { scheduleBreedingAlerts } from '../notifications/schedule.ts';
 import { requireParent } from '../pedigree/graph.ts';
 import { saveLitter } from './litter.ts';
@@ -17,8 +16,7 @@ function editBreeding(
   dogId: string,
   edit: (transaction: Caller) => Promise<unknown>,
 ): Promise<BreedingView> {
-  return runInTransaction(caller, async (transaction) => {
-    await lockPack(transaction);
+  return runWithAccountLock(caller, async (transaction) => {
     await requireOwnFemale(transaction, dogId);
     await edit(transaction);
     const breeding = await getBreeding(transaction, dogId);
@@ -49,23 +47,13 @@ async function upsertEvent(
   const { kind, date, puppies = [] } = input;
   const events = await loadEvents(db, dogId);
   const previous = events.find(({ id }) => id === eventId);
-  const limit = LIMITS.breedingEventsPerDog;
-  if (!previous && events.length >= limit) {
-    const message = `A female has at most ${limit} breeding events.`;
-    throw new ApiError(409, 'too_many_breeding_events', message, { limit });
-  }
   if (input.sireId) await requireParent(caller, input.sireId, 'm');
 
   const sireId = chooseSireId(input, events, previous);
-  const values = { kind, date, sireId };
-  await db
-    .insertInto('breedingEvents')
-    .values({ ...values, id: eventId, dogId, ownerId: viewerId })
-    .onConflict((conflict) =>
-      conflict.column('id').doUpdateSet(values).where('breedingEvents.dogId', '=', dogId),
-    )
-    .returning('id')
-    .executeTakeFirstOrThrow(createNotFoundError);
+  const key = { id: eventId, ownerId: viewerId, dogId };
+  await upsertOwnRow(db, 'breedingEvents', key, { kind, date, sireId });
+  const dogEvents = db.selectFrom('breedingEvents').where('dogId', '=', dogId);
+  await requireWithinLimit('too_many_breeding_events', dogEvents);
 
   if (kind === 'whelping') {
     await saveLitter(caller, { eventId, birthDate: date, damId: dogId, sireId }, puppies, previous);
@@ -91,13 +79,8 @@ export function deleteBreedingEvent(
   dogId: string,
   eventId: string,
 ): Promise<BreedingView> {
-  return editBreeding(caller, dogId, ({ db }) =>
-    db
-      .deleteFrom('breedingEvents')
-      .where('id', '=', eventId)
-      .where('dogId', '=', dogId)
-      .returning('id')
-      .executeTakeFirstOrThrow(createNotFoundError),
+  return editBreeding(caller, dogId, ({ db, viewerId }) =>
+    deleteOwnRow(db, 'breedingEvents', { id: eventId, ownerId: viewerId, dogId }),
   );
 }
 

@@ -1,10 +1,10 @@
 import type { Puppy } from '@kennel/domain/breeding/schemas';
 import type { BreedingEventView } from '@kennel/domain/breeding/views';
-import { type Day, getToday } from '@kennel/domain/calendar';
+import type { Day } from '@kennel/domain/calendar';
 import { LIMITS } from '@kennel/domain/limits';
-import { createNotFoundError, createValidationError } from '../../http/api-error.ts';
+import { createValidationError } from '../../http/api-error.ts';
 import type { Caller } from '../../services.ts';
-import { requireDogCapacity } from '../dogs/save-dog.ts';
+import { insertDogs } from '../dogs/insert-dogs.ts';
 import { linkParents } from '../pedigree/graph.ts';
 
 interface Litter {
@@ -27,21 +27,12 @@ async function findBreed({ db }: Caller, { damId, sireId }: Litter): Promise<str
 }
 
 async function addPuppies(caller: Caller, litter: Litter, puppies: Puppy[]): Promise<void> {
-  const { db, viewerId } = caller;
   const { eventId, birthDate, sireId, damId } = litter;
-  await requireDogCapacity(caller, puppies.length);
   const breed = await findBreed(caller, litter);
-  const insertedDogs = await db
-    .insertInto('dogs')
-    .values(puppies.map((puppy) => ({ ...puppy, ownerId: viewerId, birthDate, breed })))
-    .onConflict((conflict) => conflict.doNothing())
-    .returning('id')
-    .execute();
-  // An id that is taken belongs to a dog outside this litter.
-  if (insertedDogs.length < puppies.length) throw createNotFoundError();
-
+  const dogs = puppies.map((puppy) => ({ ...puppy, birthDate, breed }));
+  await insertDogs(caller, dogs);
   const memberships = puppies.map(({ id }) => ({ dogId: id, eventId }));
-  await db.insertInto('litterPuppies').values(memberships).execute();
+  await caller.db.insertInto('litterPuppies').values(memberships).execute();
   const links = puppies.map(({ id }) => ({ id, sireId, damId }));
   await linkParents(caller, links);
 }
@@ -82,7 +73,7 @@ export async function saveLitter(
   if (puppyCount > LIMITS.puppiesPerLitter) {
     throw createValidationError({ puppies: { code: 'too_many', limit: LIMITS.puppiesPerLitter } });
   }
-  if (puppyCount > 0 && litter.birthDate > getToday(caller.clock.now(), caller.timeZone)) {
+  if (puppyCount > 0 && litter.birthDate > caller.today) {
     throw createValidationError({ date: { code: 'date_in_future' } });
   }
   if (previous && storedIds.size > 0) await correctPuppies(caller, litter, previous);

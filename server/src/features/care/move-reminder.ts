@@ -1,4 +1,4 @@
-import { type Day, getToday } from '@kennel/domain/calendar';
+import type { Day } from '@kennel/domain/calendar';
 import type { CareEntryView } from '@kennel/domain/care/views';
 import { runInTransaction } from '../../db/database.ts';
 import { createNotFoundError, createValidationError } from '../../http/api-error.ts';
@@ -13,8 +13,8 @@ export function moveReminder(
   dueOn: Day | null,
 ): Promise<CareEntryView> {
   return runInTransaction(caller, async (transaction) => {
-    const { db, clock, viewerId, timeZone } = transaction;
-    if (dueOn && dueOn < getToday(clock.now(), timeZone)) {
+    const { db, viewerId, today } = transaction;
+    if (dueOn && dueOn < today) {
       throw createValidationError({ dueOn: { code: 'date_in_past' } });
     }
     await db

@@ -12,17 +12,28 @@ import { requireDog } from '../../access/dogs.ts';
 import type { DB } from '../../db/schema.ts';
 import { createNotFoundError } from '../../http/api-error.ts';
 import {
-  createPage,
+  createSinglePage,
   cursorInstantSchema,
-  decodeCursor,
-  PAGE_QUERY_LIMIT,
+  loadPage,
+  type SortOrder,
 } from '../../http/paging.ts';
 import type { Caller } from '../../services.ts';
 import { FROM_OPEN_TARGETS } from '../notifications/open-targets.ts';
 import { type CareEntryRow, type TargetIds, toCareEntryView } from './views.ts';
 
-const logSortKeySchema = type([daySchema, cursorInstantSchema, uuidSchema]);
-const reminderSortKeySchema = type([daySchema, uuidSchema]);
+const NEWEST_FIRST: SortOrder<CareEntryRow> = {
+  columns: [sql`done_on`, sql`created_at`, sql`id`],
+  direction: 'desc',
+  keySchema: type([daySchema, cursorInstantSchema, uuidSchema]),
+  getKey: ({ doneOn, createdAt, id }) => [doneOn, createdAt, id],
+};
+
+const DUE_DATE_ORDER: SortOrder<CareEntryRow> = {
+  columns: [sql`due_on`, sql`id`],
+  direction: 'asc',
+  keySchema: type([daySchema, uuidSchema]),
+  getKey: ({ dueOn, id }) => [dueOn, id],
+};
 
 function selectEntries({
   db,
@@ -60,35 +71,23 @@ export async function listEntries(
 ): Promise<Page<CareEntryView>> {
   const { db, viewerId } = caller;
   if (dogId) await requireDog(db, viewerId, dogId, 'own');
-  const sortKey = decodeCursor(cursor, logSortKeySchema);
   const entryIds = db
     .selectFrom('careTargets')
     .select('entryId')
     .where('ownerId', '=', viewerId)
     .where('dogId', dogId ? '=' : 'is', dogId);
-  let query = selectEntries(caller).where('id', 'in', entryIds);
-  if (sortKey)
-    query = query.where(sql<boolean>`(done_on, created_at, id) < (${sql.join(sortKey)})`);
-  const rows = await query
-    .orderBy('doneOn', 'desc')
-    .orderBy('createdAt', 'desc')
-    .orderBy('id', 'desc')
-    .limit(PAGE_QUERY_LIMIT)
-    .execute();
-  return createPage(rows, toCareEntryView, (row) => [row.doneOn, row.createdAt, row.id]);
+  const query = selectEntries(caller).where('id', 'in', entryIds);
+  return loadPage(query, NEWEST_FIRST, cursor, toCareEntryView);
 }
 
 export async function listReminders(
   caller: Caller,
   { cursor }: PageQuery,
 ): Promise<Page<CareReminderView>> {
-  const sortKey = decodeCursor(cursor, reminderSortKeySchema);
-  let query = selectEntries(caller)
+  const query = selectEntries(caller)
     .where('dueOn', 'is not', null)
     .where(sql<boolean>`exists (select ${FROM_OPEN_TARGETS})`);
-  if (sortKey) query = query.where(sql<boolean>`(due_on, id) > (${sql.join(sortKey)})`);
-  const rows = await query.orderBy('dueOn').orderBy('id').limit(PAGE_QUERY_LIMIT).execute();
-  const { items, next } = createPage(rows, toCareEntryView, (row) => [row.dueOn, row.id]);
+  const { items, next } = await loadPage(query, DUE_DATE_ORDER, cursor, toCareEntryView);
   return { items: items.filter(hasReminder), next };
 }
 
@@ -110,5 +109,5 @@ export async function listSuggestions({ db, viewerId }: Caller): Promise<Page<Ca
     .orderBy('createdAt', 'desc')
     .limit(PAGE_SIZE)
     .execute();
-  return { items, next: null };
+  return createSinglePage(items);
 }

@@ -1,4 +1,3 @@
-import { getToday } from '@kennel/domain/calendar';
 import type { CareInput } from '@kennel/domain/care/schemas';
 import { difference } from 'es-toolkit';
 import type { Caller } from '../../services.ts';
@@ -16,7 +15,7 @@ function getChangedDogIds(rest: Rest, otherRest: Rest): string[] {
  * elsewhere, and leaves a retired or gone dog as it is.
  */
 export async function updateRest(
-  { db, clock, viewerId, timeZone }: Caller,
+  { db, viewerId, today }: Caller,
   previous: Rest,
   next: Rest,
 ): Promise<void> {
@@ -34,7 +33,7 @@ export async function updateRest(
 
   const { restingUntil } = next;
   const restedIds = getChangedDogIds(next, previous);
-  if (restingUntil && restingUntil >= getToday(clock.now(), timeZone) && restedIds.length > 0) {
+  if (restingUntil && restingUntil >= today && restedIds.length > 0) {
     await ownDogs
       .set({ status: 'resting', restingUntil })
       .where('id', 'in', restedIds)

@@ -1,19 +1,18 @@
-import { getToday } from '@kennel/domain/calendar';
 import { getSeriesKey } from '@kennel/domain/care/replacement';
 import type { CareInput } from '@kennel/domain/care/schemas';
 import type { CareEntryView } from '@kennel/domain/care/views';
-import { runInTransaction } from '../../db/database.ts';
-import { createNotFoundError, createValidationError } from '../../http/api-error.ts';
+import { upsertOwnRow } from '../../access/own-rows.ts';
+import { runWithAccountLock } from '../../db/locks.ts';
+import { createValidationError } from '../../http/api-error.ts';
 import type { Caller } from '../../services.ts';
-import { lockPack } from '../dogs/save-dog.ts';
 import { scheduleCareReminder } from '../notifications/schedule.ts';
 import { findEntry, getEntry } from './read-entries.ts';
 import { updateRest } from './rest.ts';
 import { refreshReplacements, setTargets } from './targets.ts';
 import { CENTS_PER_EURO } from './views.ts';
 
-function validateDates({ clock, timeZone }: Caller, { doneOn, nextOn }: CareInput): void {
-  if (doneOn > getToday(clock.now(), timeZone)) {
+function requireValidDates({ today }: Caller, { doneOn, nextOn }: CareInput): void {
+  if (doneOn > today) {
     throw createValidationError({ doneOn: { code: 'date_in_future' } });
   }
   if (nextOn && nextOn < doneOn) {
@@ -49,16 +48,10 @@ async function upsertEntry(
     quantityKg: entry.quantityKg,
     restingUntil: entry.restingUntil,
     notes: entry.notes,
+    repeatedEntryId: previous ? undefined : entry.repeatedEntryId,
   };
-  const repeatedEntryId = previous ? null : entry.repeatedEntryId;
-  const { dueOn } = await db
-    .insertInto('careEntries')
-    .values({ ...values, id: entryId, ownerId: viewerId, repeatedEntryId })
-    .onConflict((conflict) =>
-      conflict.column('id').doUpdateSet(values).where('careEntries.ownerId', '=', viewerId),
-    )
-    .returning('dueOn')
-    .executeTakeFirstOrThrow(createNotFoundError);
+  const key = { id: entryId, ownerId: viewerId };
+  const { dueOn } = await upsertOwnRow(db, 'careEntries', key, values);
   await scheduleCareReminder(caller, entryId, dueOn);
 }
 
@@ -68,12 +61,11 @@ export function saveEntry(
   entryId: string,
   input: CareInput,
 ): Promise<CareEntryView> {
-  return runInTransaction(caller, async (transaction) => {
-    await lockPack(transaction);
+  return runWithAccountLock(caller, async (transaction) => {
     const previous = await findEntry(transaction, entryId);
     if (!previous && input.repeatedEntryId) await getEntry(transaction, input.repeatedEntryId);
     const entry = clearFieldsOfOtherTypes({ ...previous, ...input });
-    validateDates(transaction, entry);
+    requireValidDates(transaction, entry);
 
     await upsertEntry(transaction, entryId, entry, previous);
     await setTargets(transaction, entryId, entry.dogIds ?? null);
@@ -84,8 +76,7 @@ export function saveEntry(
 }
 
 export function deleteEntry(caller: Caller, entryId: string): Promise<void> {
-  return runInTransaction(caller, async (transaction) => {
-    await lockPack(transaction);
+  return runWithAccountLock(caller, async (transaction) => {
     const entry = await getEntry(transaction, entryId);
     await transaction.db.deleteFrom('careEntries').where('id', '=', entryId).execute();
     await refreshReplacements(transaction, [entry.type]);

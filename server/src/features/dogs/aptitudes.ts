@@ -1,4 +1,3 @@
-import { getToday } from '@kennel/domain/calendar';
 import { APTITUDES } from '@kennel/domain/dogs/aptitudes';
 import type { RatingsInput } from '@kennel/domain/dogs/schemas';
 import type { SeasonRatingsView } from '@kennel/domain/dogs/views';
@@ -6,6 +5,7 @@ import type { Page } from '@kennel/domain/paging';
 import { getSeason } from '@kennel/domain/season';
 import { requireDog } from '../../access/dogs.ts';
 import { createValidationError } from '../../http/api-error.ts';
+import { createSinglePage } from '../../http/paging.ts';
 import type { Caller } from '../../services.ts';
 import { toSeasonRatingsView } from './views.ts';
 
@@ -21,18 +21,18 @@ export async function listRatings(
     .where('dogId', '=', dogId)
     .orderBy('season', 'desc')
     .execute();
-  return { items: rows.map(toSeasonRatingsView), next: null };
+  return createSinglePage(rows.map(toSeasonRatingsView));
 }
 
 /** A season whose last rating is cleared leaves the history. */
 export async function saveRatings(
-  { db, viewerId, clock, timeZone }: Caller,
+  { db, viewerId, today }: Caller,
   dogId: string,
   season: number,
   ratings: RatingsInput,
 ): Promise<void> {
   await requireDog(db, viewerId, dogId, 'own');
-  if (season > getSeason(getToday(clock.now(), timeZone))) {
+  if (season > getSeason(today)) {
     throw createValidationError({ season: { code: 'date_in_future' } });
   }
   await db

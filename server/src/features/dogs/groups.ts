@@ -1,14 +1,17 @@
 import type { DogGroupInput } from '@kennel/domain/dogs/schemas';
 import type { DogGroupView } from '@kennel/domain/dogs/views';
-import { LIMITS } from '@kennel/domain/limits';
 import type { Page } from '@kennel/domain/paging';
+import { uniq } from 'es-toolkit';
 import { type SelectQueryBuilder, sql } from 'kysely';
-import { runInTransaction } from '../../db/database.ts';
+import { requireOwnDogs } from '../../access/dogs.ts';
+import { deleteOwnRow, upsertOwnRow } from '../../access/own-rows.ts';
+import { requireWithinLimit } from '../../count-limits.ts';
 import { violatesConstraint } from '../../db/errors.ts';
+import { runWithAccountLock } from '../../db/locks.ts';
 import type { DB } from '../../db/schema.ts';
-import { ApiError, createFieldError, createNotFoundError } from '../../http/api-error.ts';
+import { createFieldError } from '../../http/api-error.ts';
+import { createSinglePage } from '../../http/paging.ts';
 import type { Caller } from '../../services.ts';
-import { lockPack } from './save-dog.ts';
 
 function selectGroups({ db, viewerId }: Caller): SelectQueryBuilder<DB, 'dogGroups', DogGroupView> {
   const dogIds = sql<string[]>`array(
@@ -21,34 +24,12 @@ function selectGroups({ db, viewerId }: Caller): SelectQueryBuilder<DB, 'dogGrou
 
 /** An account's groups fit one page. */
 export async function listGroups(caller: Caller): Promise<Page<DogGroupView>> {
-  return { items: await selectGroups(caller).orderBy('name').execute(), next: null };
-}
-
-async function requireGroupCapacity({ db, viewerId }: Caller, groupId: string): Promise<void> {
-  const otherGroups = await db
-    .selectFrom('dogGroups')
-    .select('id')
-    .where('ownerId', '=', viewerId)
-    .where('id', '<>', groupId)
-    .execute();
-  const limit = LIMITS.groupsPerAccount;
-  if (otherGroups.length >= limit) {
-    throw new ApiError(409, 'too_many_groups', `An account holds at most ${limit} groups.`, {
-      limit,
-    });
-  }
+  return createSinglePage(await selectGroups(caller).orderBy('name').execute());
 }
 
 async function upsertGroup({ db, viewerId }: Caller, groupId: string, name: string): Promise<void> {
   try {
-    await db
-      .insertInto('dogGroups')
-      .values({ id: groupId, ownerId: viewerId, name })
-      .onConflict((conflict) =>
-        conflict.column('id').doUpdateSet({ name }).where('dogGroups.ownerId', '=', viewerId),
-      )
-      .returning('id')
-      .executeTakeFirstOrThrow(createNotFoundError);
+    await upsertOwnRow(db, 'dogGroups', { id: groupId, ownerId: viewerId }, { name });
   } catch (error) {
     if (!violatesConstraint(error, 'dog_groups_name_key')) throw error;
     throw createFieldError(409, 'name', 'group_name_taken', 'name belongs to another group.');
@@ -60,18 +41,10 @@ async function replaceMembers(
   groupId: string,
   dogIds: string[],
 ): Promise<void> {
+  await requireOwnDogs(db, viewerId, dogIds);
   await db.deleteFrom('dogGroupMembers').where('groupId', '=', groupId).execute();
-  const ownDogs = db
-    .selectFrom('dogs')
-    .select([sql`${groupId}::uuid`.as('groupId'), 'id', 'ownerId'])
-    .where('ownerId', '=', viewerId)
-    .where('id', '=', sql<string>`any(${dogIds})`);
-  const { numInsertedOrUpdatedRows } = await db
-    .insertInto('dogGroupMembers')
-    .columns(['groupId', 'dogId', 'ownerId'])
-    .expression(ownDogs)
-    .executeTakeFirstOrThrow();
-  if (Number(numInsertedOrUpdatedRows) < new Set(dogIds).size) throw createNotFoundError();
+  const members = uniq(dogIds).map((dogId) => ({ groupId, dogId, ownerId: viewerId }));
+  if (members.length > 0) await db.insertInto('dogGroupMembers').values(members).execute();
 }
 
 export function saveGroup(
@@ -79,20 +52,14 @@ export function saveGroup(
   groupId: string,
   { name, dogIds }: DogGroupInput,
 ): Promise<DogGroupView> {
-  return runInTransaction(caller, async (transaction) => {
-    await lockPack(transaction);
-    await requireGroupCapacity(transaction, groupId);
+  return runWithAccountLock(caller, async (transaction) => {
     await upsertGroup(transaction, groupId, name);
+    await requireWithinLimit('too_many_groups', selectGroups(transaction));
     if (dogIds) await replaceMembers(transaction, groupId, dogIds);
     return selectGroups(transaction).where('id', '=', groupId).executeTakeFirstOrThrow();
   });
 }
 
-export async function deleteGroup({ db, viewerId }: Caller, groupId: string): Promise<void> {
-  await db
-    .deleteFrom('dogGroups')
-    .where('id', '=', groupId)
-    .where('ownerId', '=', viewerId)
-    .returning('id')
-    .executeTakeFirstOrThrow(createNotFoundError);
+export function deleteGroup({ db, viewerId }: Caller, groupId: string): Promise<void> {
+  return deleteOwnRow(db, 'dogGroups', { id: groupId, ownerId: viewerId });
 }

@@ -1,4 +1,3 @@
-import { getToday } from '@kennel/domain/calendar';
 import { GONE_STATUSES } from '@kennel/domain/dogs/status';
 import type { DogView } from '@kennel/domain/dogs/views';
 import { createRawTextSchema, uuidSchema } from '@kennel/domain/fields';
@@ -10,12 +9,23 @@ import { canSeeDog } from '../../access/dogs.ts';
 import { isActiveMember } from '../../access/teams.ts';
 import type { DB } from '../../db/schema.ts';
 import { createNotFoundError } from '../../http/api-error.ts';
-import { createPage, decodeCursor, PAGE_QUERY_LIMIT } from '../../http/paging.ts';
+import {
+  createPage,
+  isAfterCursor,
+  PAGE_QUERY_LIMIT,
+  type SortOrder,
+  toOrderBy,
+} from '../../http/paging.ts';
 import type { Caller } from '../../services.ts';
 import { selectDogMediaId } from '../media/views.ts';
 import { type DogRow, toDogView } from './views.ts';
 
-const sortKeySchema = type([createRawTextSchema(LIMITS.nameLength), uuidSchema]);
+const NAME_ORDER: SortOrder<DogRow> = {
+  columns: [sql`dogs.name`, sql`dogs.id`],
+  direction: 'asc',
+  keySchema: type([createRawTextSchema(LIMITS.nameLength), uuidSchema]),
+  getKey: ({ name, id }) => [name, id],
+};
 
 function selectVisibleDogs({
   db,
@@ -44,38 +54,29 @@ export async function getDog(caller: Caller, dogId: string): Promise<DogView> {
   const dog = await selectVisibleDogs(caller)
     .where('dogs.id', '=', dogId)
     .executeTakeFirstOrThrow(createNotFoundError);
-  return toDogView(caller, dog, getToday(caller.clock.now(), caller.timeZone));
+  return toDogView(caller, dog);
 }
 
 /** Lists, by name, the viewer's dogs and those that teammates share and still have. */
 export async function listDogs(caller: Caller, { cursor }: PageQuery): Promise<Page<DogView>> {
-  const { viewerId, clock, timeZone } = caller;
-  const sortKey = decodeCursor(cursor, sortKeySchema);
-  const isAfterCursor = sortKey
-    ? sql`(dog.name, dog.id) > (${sortKey[0]}, ${sortKey[1]})`
-    : sql`true`;
+  const { viewerId } = caller;
+  const isInRange = isAfterCursor(NAME_ORDER, cursor);
   // Each branch starts from an index; `canSeeDog` alone would be tested on every dog in the table.
   const pageDogIds = sql<string>`(select id from (
-    (select dog.name, dog.id from dogs dog
-      where dog.owner_id = ${viewerId} and ${isAfterCursor}
-      order by dog.name, dog.id limit ${PAGE_QUERY_LIMIT})
+    (select dogs.name, dogs.id from dogs
+      where dogs.owner_id = ${viewerId} and ${isInRange}
+      order by name, id limit ${PAGE_QUERY_LIMIT})
     union
-    select dog.name, dog.id from team_members member
+    select dogs.name, dogs.id from team_members member
       join team_dog_shares share using (team_id)
-      join dogs dog on dog.id = share.dog_id
+      join dogs on dogs.id = share.dog_id
       where member.user_id = ${viewerId} and member.status = 'active'
-        and dog.status <> all(${GONE_STATUSES}) and ${isAfterCursor}
+        and dogs.status <> all(${GONE_STATUSES}) and ${isInRange}
     order by name, id limit ${PAGE_QUERY_LIMIT}) page)`;
 
   const dogs = await selectVisibleDogs(caller)
     .where('dogs.id', 'in', pageDogIds)
-    .orderBy('dogs.name')
-    .orderBy('dogs.id')
+    .orderBy(toOrderBy(NAME_ORDER))
     .execute();
-  const today = getToday(clock.now(), timeZone);
-  return createPage(
-    dogs,
-    (dog) => toDogView(caller, dog, today),
-    (dog) => [dog.name, dog.id],
-  );
+  return createPage(dogs, NAME_ORDER, (dog) => toDogView(caller, dog));
 }

@@ -1,4 +1,3 @@
-import type { Day } from '@kennel/domain/calendar';
 import { getCurrentStatus } from '@kennel/domain/dogs/status';
 import type { DogView, SeasonRatingsView } from '@kennel/domain/dogs/views';
 import type { Selectable } from 'kysely';
@@ -14,8 +13,8 @@ export interface DogRow extends Selectable<Dogs> {
   staminaBySeason: Record<string, number> | null;
 }
 
-export function toDogView(caller: Caller, dog: DogRow, today: Day): DogView {
-  const { status, restingUntil } = getCurrentStatus(dog, today);
+export function toDogView(caller: Caller, dog: DogRow): DogView {
+  const { status, restingUntil } = getCurrentStatus(dog, caller.today);
   const commonView = {
     id: dog.id,
     ownerId: dog.ownerId,

@@ -1,12 +1,7 @@
-import { createNotFoundError } from '../../http/api-error.ts';
+import { deleteOwnRow } from '../../access/own-rows.ts';
 import type { Caller } from '../../services.ts';
 
 /** A trigger on `media` queues the deletion of the files. */
-export async function deleteMedia({ db, viewerId }: Caller, id: string): Promise<void> {
-  await db
-    .deleteFrom('media')
-    .where('id', '=', id)
-    .where('ownerId', '=', viewerId)
-    .returning('id')
-    .executeTakeFirstOrThrow(createNotFoundError);
+export function deleteMedia({ db, viewerId }: Caller, id: string): Promise<void> {
+  return deleteOwnRow(db, 'media', { id, ownerId: viewerId });
 }

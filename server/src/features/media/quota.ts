@@ -1,16 +1,12 @@
 import { MEGABYTE } from '@kennel/domain/limits';
 import { sql } from 'kysely';
 import { type Database, runInTransaction } from '../../db/database.ts';
+import { lockAccount } from '../../db/locks.ts';
 import { ApiError } from '../../http/api-error.ts';
 import type { Services } from '../../services.ts';
 
 const GIGABYTE = 1024 * MEGABYTE;
 const DEFAULT_QUOTA_BYTES = 5 * GIGABYTE;
-
-/** Makes other transactions that change this owner's media wait for the current one. */
-export async function lockOwnerMedia(db: Database, ownerId: string): Promise<void> {
-  await db.selectFrom('users').select('id').where('id', '=', ownerId).forNoKeyUpdate().execute();
-}
 
 async function sumUsedBytes(db: Database, ownerId: string): Promise<number> {
   const { usedBytes } = await db
@@ -36,7 +32,7 @@ export function runWithinQuota<Result>(
 ): Promise<Result> {
   const { mediaQuotaBytes = DEFAULT_QUOTA_BYTES } = services.settings;
   return runInTransaction(services, async ({ db }) => {
-    await lockOwnerMedia(db, ownerId);
+    await lockAccount(db, ownerId);
     const previousBytes = await sumUsedBytes(db, ownerId);
     const result = await change(db);
     if ((await sumUsedBytes(db, ownerId)) > Math.max(mediaQuotaBytes, previousBytes)) {

@@ -1,27 +1,13 @@
-import { LIMITS } from '@kennel/domain/limits';
 import { findSizeError } from '@kennel/domain/media/file-limits';
 import type { MediaInput } from '@kennel/domain/media/schemas';
 import type { UploadTicket } from '@kennel/domain/media/views';
 import { requireDog } from '../../access/dogs.ts';
 import { requireOuting } from '../../access/outings.ts';
-import type { Database } from '../../db/database.ts';
+import { requireWithinLimit } from '../../count-limits.ts';
 import { ApiError, createNotFoundError } from '../../http/api-error.ts';
 import type { Caller } from '../../services.ts';
 import { runWithinQuota } from './quota.ts';
 import { createSignedUrl } from './signed-urls.ts';
-
-async function checkOutingMediaCount(db: Database, outingId: string): Promise<void> {
-  const limit = LIMITS.mediaPerOuting;
-  const rows = await db.selectFrom('media').select('id').where('outingId', '=', outingId).execute();
-  if (rows.length > limit) {
-    throw new ApiError(
-      422,
-      'too_many_media',
-      `An outing holds at most ${limit} photos and videos.`,
-      { limit },
-    );
-  }
-}
 
 /** Records a file that is about to be sent. Repeating the same request returns a fresh ticket. */
 export async function reserveMedia(
@@ -57,7 +43,10 @@ export async function reserveMedia(
         'This id is in use with another kind, bytes, outingId or dogId.',
       );
     }
-    if (outingId) await checkOutingMediaCount(db, outingId);
+    if (outingId) {
+      const outingMedia = db.selectFrom('media').where('outingId', '=', outingId);
+      await requireWithinLimit('too_many_media', outingMedia, 422);
+    }
     return media.isReady;
   });
   return { uploadUrl: createSignedUrl(caller, 'media-upload', id), isUploaded };

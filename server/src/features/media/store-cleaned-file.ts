@@ -2,13 +2,14 @@ import { randomUUID } from 'node:crypto';
 import { addHours } from 'date-fns/addHours';
 import type { Selectable } from 'kysely';
 import { type Database, runInTransaction } from '../../db/database.ts';
+import { lockAccount } from '../../db/locks.ts';
 import type { Media } from '../../db/schema.ts';
 import { ApiError, createNotFoundError } from '../../http/api-error.ts';
 import { enqueueJob } from '../../jobs/job.ts';
 import type { Services } from '../../services.ts';
 import type { CleanedFile } from './cleaning/cleaned-file.ts';
 import { deleteMediaFilesJob } from './jobs.ts';
-import { lockOwnerMedia, runWithinQuota } from './quota.ts';
+import { runWithinQuota } from './quota.ts';
 import { callMediaStore, getThumbnailKey } from './storage.ts';
 
 type MediaRow = Selectable<Media>;
@@ -51,7 +52,7 @@ function markReady(
   { id, ownerId, dogId, kind, storageKey }: MediaRow,
 ): Promise<void> {
   return runInTransaction(services, async ({ db }) => {
-    await lockOwnerMedia(db, ownerId);
+    await lockAccount(db, ownerId);
     await requirePendingMedia(db, storageKey);
     if (dogId) {
       // A dog's previous photo or certificate goes only once its replacement is stored.

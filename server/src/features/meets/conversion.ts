@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import { getToday } from '@kennel/domain/calendar';
 import { lockMeet } from '../../access/meets.ts';
 import { runInTransaction } from '../../db/database.ts';
 import { ApiError } from '../../http/api-error.ts';
@@ -14,10 +13,10 @@ import { requirePlanned } from './require-planned.ts';
  */
 export function convertMeet(caller: Caller, meetId: string): Promise<void> {
   return runInTransaction(caller, async (transaction) => {
-    const { db, viewerId, clock, timeZone } = transaction;
+    const { db, viewerId, today } = transaction;
     const meet = await lockMeet(db, viewerId, meetId, 'convert');
     requirePlanned(meet);
-    if (meet.date > getToday(clock.now(), timeZone)) {
+    if (meet.date > today) {
       throw new ApiError(409, 'meet_not_held', `The meet cannot be converted before ${meet.date}.`);
     }
 

@@ -1,4 +1,4 @@
-import { type Day, getToday } from '@kennel/domain/calendar';
+import type { Day } from '@kennel/domain/calendar';
 import type { MeetInput } from '@kennel/domain/meets/schemas';
 import { isUpcoming } from '@kennel/domain/meets/state';
 import type { MeetEvent } from '@kennel/domain/notifications/views';
@@ -26,8 +26,8 @@ async function notifyMembers(
   await notifyUsers(caller, memberIds, { event, meetId: meet.id });
 }
 
-function requireUpcomingDate({ clock, timeZone }: Caller, date: Day): void {
-  if (date < getToday(clock.now(), timeZone)) {
+function requireUpcomingDate({ today }: Caller, date: Day): void {
+  if (date < today) {
     throw createValidationError({ date: { code: 'meet_in_past' } });
   }
 }
@@ -83,9 +83,9 @@ export function cancelMeet(caller: Caller, meetId: string): Promise<void> {
 
 /** The meet's outing, if it has one, stays with its author. */
 export function deleteMeet(caller: Caller, meetId: string): Promise<void> {
-  return runInTransaction(caller, async ({ db, viewerId, clock, timeZone }) => {
+  return runInTransaction(caller, async ({ db, viewerId, today }) => {
     const meet = await lockMeet(db, viewerId, meetId, 'manage');
-    if (isUpcoming(meet, getToday(clock.now(), timeZone))) {
+    if (isUpcoming(meet, today)) {
       const message = 'An upcoming meet must be cancelled first, so that members are notified.';
       throw new ApiError(409, 'meet_not_cancelled', message);
     }

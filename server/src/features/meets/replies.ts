@@ -1,9 +1,8 @@
-import { LIMITS } from '@kennel/domain/limits';
 import type { MeetReplyInput } from '@kennel/domain/meets/schemas';
 import { uniq } from 'es-toolkit';
 import { lockMeet } from '../../access/meets.ts';
-import { type Database, runInTransaction } from '../../db/database.ts';
-import { ApiError } from '../../http/api-error.ts';
+import { requireWithinLimit } from '../../count-limits.ts';
+import { runInTransaction } from '../../db/database.ts';
 import type { Caller } from '../../services.ts';
 import { shareDogs } from '../teams/dog-shares.ts';
 import { selectAnnouncedDogs } from './announced-dogs.ts';
@@ -28,15 +27,6 @@ async function announceDogs(caller: Caller, key: ReplyKey, dogIds: string[]): Pr
     .execute();
 }
 
-/** The dogs of "yes" replies must fit in the outing that the meet becomes. */
-async function enforceDogLimit(db: Database, meetId: string): Promise<void> {
-  const dogs = await selectAnnouncedDogs(db, meetId).where('answer', '=', 'yes').execute();
-  const limit = LIMITS.dogsPerOuting;
-  if (dogs.length > limit) {
-    throw new ApiError(409, 'too_many_meet_dogs', `A meet has at most ${limit} dogs.`, { limit });
-  }
-}
-
 /** Announcing a dog shares it with the team. A "no" announces none. */
 export function saveReply(
   caller: Caller,
@@ -56,6 +46,7 @@ export function saveReply(
       .execute();
     const announcedDogIds = answer === 'no' ? [] : dogIds;
     if (announcedDogIds) await announceDogs(transaction, key, announcedDogIds);
-    await enforceDogLimit(db, meetId);
+    const attendingDogs = selectAnnouncedDogs(db, meetId).where('answer', '=', 'yes');
+    await requireWithinLimit('too_many_meet_dogs', attendingDogs);
   });
 }

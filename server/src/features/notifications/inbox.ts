@@ -1,4 +1,3 @@
-import { uuidSchema } from '@kennel/domain/fields';
 import type { ReadInput } from '@kennel/domain/notifications/schemas';
 import {
   MAX_UNREAD_COUNT,
@@ -6,23 +5,21 @@ import {
   type UnreadCountView,
 } from '@kennel/domain/notifications/views';
 import type { Page, PageQuery } from '@kennel/domain/paging';
-import { type } from 'arktype';
 import { type SelectQueryBuilder, sql } from 'kysely';
 import type { DB } from '../../db/schema.ts';
 import { createNotFoundError } from '../../http/api-error.ts';
-import {
-  createPage,
-  cursorInstantSchema,
-  decodeCursor,
-  PAGE_QUERY_LIMIT,
-} from '../../http/paging.ts';
+import { createNewestFirstOrder, loadPage } from '../../http/paging.ts';
 import type { Caller } from '../../services.ts';
 import { composeText } from './compose-text.ts';
 import { VISIBLE_CONTENT } from './payloads.ts';
 
 const MAX_INBOX_LINES = 8;
 
-const sortKeySchema = type([cursorInstantSchema, uuidSchema]);
+const NEWEST_FIRST = createNewestFirstOrder<{ sentAt: Date; id: string }>(
+  'sentAt',
+  'id',
+  ({ sentAt, id }) => [sentAt, id],
+);
 
 /** Excludes a reminder gathered at 07:55 until it is sent at 08:00. */
 function selectSentNotifications({
@@ -36,30 +33,20 @@ function selectSentNotifications({
     .where('sentAt', '<=', clock.now());
 }
 
-export async function listNotifications(
+export function listNotifications(
   caller: Caller,
   { cursor }: PageQuery,
 ): Promise<Page<NotificationView>> {
-  const sortKey = decodeCursor(cursor, sortKeySchema);
-  const rows = await selectSentNotifications(caller)
+  const query = selectSentNotifications(caller)
     .crossJoinLateral(VISIBLE_CONTENT)
-    .select(['id', 'event', 'sentAt', 'isRead', 'visible.content'])
-    .where(sortKey ? sql<boolean>`(sent_at, id) < (${sql.join(sortKey)})` : sql.lit(true))
-    .orderBy('sentAt', 'desc')
-    .orderBy('id', 'desc')
-    .limit(PAGE_QUERY_LIMIT)
-    .execute();
-  return createPage(
-    rows,
-    ({ id, event, sentAt, isRead, content }) => ({
-      id,
-      event,
-      sentAt: sentAt.toISOString(),
-      isRead,
-      ...composeText(content, caller.language, MAX_INBOX_LINES),
-    }),
-    (row) => [row.sentAt, row.id],
-  );
+    .select(['id', 'event', 'sentAt', 'isRead', 'visible.content']);
+  return loadPage(query, NEWEST_FIRST, cursor, ({ id, event, sentAt, isRead, content }) => ({
+    id,
+    event,
+    sentAt: sentAt.toISOString(),
+    isRead,
+    ...composeText(content, caller.language, MAX_INBOX_LINES),
+  }));
 }
 
 export function countUnread(caller: Caller): Promise<UnreadCountView> {

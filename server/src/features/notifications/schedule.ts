@@ -1,4 +1,4 @@
-import { type Day, getToday } from '@kennel/domain/calendar';
+import type { Day } from '@kennel/domain/calendar';
 import type { BreedingAlertKind } from '../../db/schema.ts';
 import type { Caller } from '../../services.ts';
 
@@ -15,7 +15,7 @@ interface ReminderKey {
  * awaits a late run. A new reminder that is already overdue is never announced.
  */
 async function replaceReminders(
-  { db, clock, viewerId, timeZone }: Caller,
+  { db, viewerId, today }: Caller,
   subject: ReminderSubject,
   keys: ReminderKey[],
 ): Promise<void> {
@@ -25,7 +25,6 @@ async function replaceReminders(
     .where((eb) => eb.not(eb.or(keys.map((key) => eb.and(key)))))
     .execute();
 
-  const today = getToday(clock.now(), timeZone);
   const upcomingKeys = keys.filter((key) => key.dueOn >= today);
   if (upcomingKeys.length === 0) return;
   await db

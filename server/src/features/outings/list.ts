@@ -9,15 +9,21 @@ import { canSeeOuting, getOutingDogDisplay } from '../../access/outings.ts';
 import {
   createPage,
   cursorInstantSchema,
-  decodeCursor,
+  isAfterCursor,
   PAGE_QUERY_LIMIT,
+  type SortOrder,
+  toOrderBy,
 } from '../../http/paging.ts';
 import type { Caller } from '../../services.ts';
-import { selectOutingCards } from './select.ts';
+import { type OutingRow, selectOutingCards } from './select.ts';
 import { toOutingCard } from './views.ts';
 
-const sortKeySchema = type([daySchema, cursorInstantSchema, uuidSchema]);
-const NEWEST_FIRST = sql`date desc, created_at desc, id desc`;
+const NEWEST_FIRST: SortOrder<OutingRow> = {
+  columns: [sql`date`, sql`created_at`, sql`id`],
+  direction: 'desc',
+  keySchema: type([daySchema, cursorInstantSchema, uuidSchema]),
+  getKey: ({ date, createdAt, id }) => [date, createdAt, id],
+};
 
 /**
  * The viewer's own outings and those of their teams. Each source is read from its own index and
@@ -31,20 +37,18 @@ function selectLogbook(
   const selectNewest = (source: RawBuilder<unknown>): RawBuilder<unknown> => sql`(
     select id, date, created_at, game from outings
     where ${sql.join([source, canSeeOuting(viewerId), ...conditions], sql` and `)}
-    order by ${NEWEST_FIRST} limit ${limit})`;
+    order by ${toOrderBy(NEWEST_FIRST)} limit ${limit})`;
   return sql`
     ${selectNewest(sql`outings.author_id = ${viewerId}`)}
     union
     select signed.* from team_members viewer_team,
       lateral ${selectNewest(sql`outings.team_id = viewer_team.team_id`)} signed
     where viewer_team.user_id = ${viewerId} and viewer_team.status = 'active'
-    order by ${NEWEST_FIRST} limit ${limit}`;
+    order by ${toOrderBy(NEWEST_FIRST)} limit ${limit}`;
 }
 
 function buildConditions(viewerId: string, query: OutingListQuery): RawBuilder<unknown>[] {
-  const conditions: RawBuilder<unknown>[] = [];
-  const sortKey = decodeCursor(query.cursor, sortKeySchema);
-  if (sortKey) conditions.push(sql`(date, created_at, id) < (${sql.join(sortKey)})`);
+  const conditions: RawBuilder<unknown>[] = [isAfterCursor(NEWEST_FIRST, query.cursor)];
   if (query.game) conditions.push(sql`lower(game) = lower(${query.game})`);
   if (query.season) {
     const { from, to } = getSeasonRange(query.season);
@@ -68,13 +72,9 @@ export async function listOutings(
   const page = selectLogbook(viewerId, buildConditions(viewerId, query), PAGE_QUERY_LIMIT);
   const rows = await selectOutingCards(db, viewerId)
     .where(sql<boolean>`outings.id = any(array(select id from (${page}) page))`)
-    .orderBy(NEWEST_FIRST)
+    .orderBy(toOrderBy(NEWEST_FIRST))
     .execute();
-  return createPage(
-    rows,
-    (row) => toOutingCard(caller, row),
-    (row) => [row.date, row.createdAt, row.id],
-  );
+  return createPage(rows, NEWEST_FIRST, (row) => toOutingCard(caller, row));
 }
 
 export async function getFilterOptions({ db, viewerId }: Caller): Promise<OutingFilterOptions> {

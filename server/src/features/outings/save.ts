@@ -1,5 +1,4 @@
 import { isDeepStrictEqual } from 'node:util';
-import { getToday } from '@kennel/domain/calendar';
 import { haveSameScores } from '@kennel/domain/outings/best-dog';
 import {
   applyChanges,
@@ -54,13 +53,13 @@ function getPreviousContent(
 }
 
 function requireValidContent(
-  { clock, timeZone }: Caller,
+  { today }: Caller,
   content: OutingContent,
   stored: OutingDetailRow | undefined,
 ): void {
   const errors = findContentErrors(content);
   // A stored date stays valid after the author moves to a zone where that day has not begun.
-  if (content.date !== stored?.date && content.date > getToday(clock.now(), timeZone)) {
+  if (content.date !== stored?.date && content.date > today) {
     errors.date = { code: 'date_in_future' };
   }
   if (Object.keys(errors).length > 0) throw createValidationError(errors);

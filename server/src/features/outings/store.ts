@@ -1,6 +1,7 @@
 import type { OutingContent } from '@kennel/domain/outings/content';
-import { type Insertable, sql } from 'kysely';
+import type { Insertable } from 'kysely';
 import type { Database } from '../../db/database.ts';
+import { lockKey } from '../../db/locks.ts';
 import type { Outings } from '../../db/schema.ts';
 import type { Caller } from '../../services.ts';
 import type { OutingDetailRow } from './select.ts';
@@ -11,9 +12,9 @@ export type DerivedColumns = Pick<
   'status' | 'revision' | 'draftId' | 'bestDogId' | 'weather' | 'publishedAt'
 >;
 
-/** Serialises the writes to `outingId` until the transaction ends, whether or not its row exists. */
-export async function lockOutingId(db: Database, outingId: string): Promise<void> {
-  await sql`select pg_advisory_xact_lock(hashtextextended(${`outing:${outingId}`}, 0))`.execute(db);
+/** Serializes the writes to `outingId` until the transaction ends, whether or not its row exists. */
+export function lockOutingId(db: Database, outingId: string): Promise<void> {
+  return lockKey(db, `outing:${outingId}`);
 }
 
 export function toContent(outing: OutingDetailRow): OutingContent {

@@ -1,4 +1,3 @@
-import { getToday } from '@kennel/domain/calendar';
 import type { OutingContent } from '@kennel/domain/outings/content';
 import type { WeatherInput } from '@kennel/domain/outings/schemas';
 import { canGetWeather } from '@kennel/domain/outings/weather-rules';
@@ -10,11 +9,11 @@ import { fetchWeatherJob } from './jobs.ts';
 
 /** Queues the weather job. Returns false for an outing that is too old or has no coordinates. */
 export async function requestWeather(
-  { db, clock, timeZone }: Caller,
+  { db, today }: Caller,
   outingId: string,
   content: OutingContent,
 ): Promise<boolean> {
-  if (!canGetWeather(content, getToday(clock.now(), timeZone))) return false;
+  if (!canGetWeather(content, today)) return false;
   await enqueueJob(db, fetchWeatherJob, { outingId }, { jobKey: `weather:${outingId}` });
   return true;
 }

@@ -1,14 +1,12 @@
-import { uuidSchema } from '@kennel/domain/fields';
 import type { Page, PageQuery } from '@kennel/domain/paging';
 import type { AncestorInput, EditScope } from '@kennel/domain/pedigree/schemas';
 import type { AncestorView } from '@kennel/domain/pedigree/views';
 import { type NotNull, type SelectQueryBuilder, sql } from 'kysely';
-import { runInTransaction } from '../../db/database.ts';
+import { runWithAccountLock } from '../../db/locks.ts';
 import type { DB } from '../../db/schema.ts';
 import { createNotFoundError } from '../../http/api-error.ts';
-import { createPage, decodeCursor, PAGE_QUERY_LIMIT } from '../../http/paging.ts';
+import { ID_ORDER, loadPage } from '../../http/paging.ts';
 import type { Caller } from '../../services.ts';
-import { lockPack } from '../dogs/save-dog.ts';
 import { rethrowSexConflict } from '../dogs/sex-conflict.ts';
 import { requireWithinScope } from './edit-scope.ts';
 import { insertAncestors, prunePlaceholders } from './graph.ts';
@@ -26,18 +24,8 @@ function selectPlainAncestors(caller: Caller): SelectQueryBuilder<DB, 'ancestors
     .$narrowType<{ name: NotNull }>();
 }
 
-export async function listAncestors(
-  caller: Caller,
-  { cursor }: PageQuery,
-): Promise<Page<AncestorView>> {
-  const lastId = decodeCursor(cursor, uuidSchema);
-  const query = selectPlainAncestors(caller).orderBy('id').limit(PAGE_QUERY_LIMIT);
-  const rows = await (lastId ? query.where('id', '>', lastId) : query).execute();
-  return createPage(
-    rows,
-    (ancestor) => ancestor,
-    ({ id }) => id,
-  );
+export function listAncestors(caller: Caller, { cursor }: PageQuery): Promise<Page<AncestorView>> {
+  return loadPage(selectPlainAncestors(caller), ID_ORDER, cursor, (ancestor) => ancestor);
 }
 
 export function getAncestor(caller: Caller, ancestorId: string): Promise<AncestorView> {
@@ -53,9 +41,8 @@ export function saveAncestor(
   input: AncestorInput,
   scope: EditScope,
 ): Promise<void> {
-  return runInTransaction(caller, async (transaction) => {
+  return runWithAccountLock(caller, async (transaction) => {
     const { db, viewerId } = transaction;
-    await lockPack(transaction);
     const stored = await db
       .selectFrom('ancestors')
       .selectAll()
@@ -79,8 +66,7 @@ export function saveAncestor(
 
 /** Empties the slots that the ancestor fills. Its own ancestors stay known. */
 export function deleteAncestor(caller: Caller, id: string, scope: EditScope): Promise<void> {
-  return runInTransaction(caller, async (transaction) => {
-    await lockPack(transaction);
+  return runWithAccountLock(caller, async (transaction) => {
     await getAncestor(transaction, id);
     await requireWithinScope(transaction.db, [id], scope);
     await transaction.db.deleteFrom('ancestors').where('id', '=', id).execute();

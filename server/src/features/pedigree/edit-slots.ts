@@ -9,9 +9,8 @@ import {
 } from '@kennel/domain/pedigree/slots';
 import { type AncestorRow, requireAncestor } from '../../access/ancestors.ts';
 import { requireDog } from '../../access/dogs.ts';
-import { runInTransaction } from '../../db/database.ts';
+import { runWithAccountLock } from '../../db/locks.ts';
 import type { Caller } from '../../services.ts';
-import { lockPack } from '../dogs/save-dog.ts';
 import { saveAncestor } from './ancestors.ts';
 import { requireWithinScope } from './edit-scope.ts';
 import {
@@ -93,7 +92,6 @@ async function replaceOccupant(
   address: SlotAddress,
   input: SlotInput | null,
 ): Promise<void> {
-  await lockPack(caller);
   const occupants = await loadOccupants(caller, address.id);
   const occupant = occupants.get(address.slot);
   const previousId = occupant?.id ?? null;
@@ -118,7 +116,7 @@ export function setSlot(
   address: SlotAddress,
   input: SlotInput | null,
 ): Promise<void> {
-  return runInTransaction(caller, (transaction) => replaceOccupant(transaction, address, input));
+  return runWithAccountLock(caller, (transaction) => replaceOccupant(transaction, address, input));
 }
 
 export async function setDogSlot(

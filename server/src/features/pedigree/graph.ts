@@ -1,12 +1,11 @@
 import type { Sex } from '@kennel/domain/dogs/schemas';
-import { LIMITS } from '@kennel/domain/limits';
 import { hasLoop, type Lineage, type ParentLinks } from '@kennel/domain/pedigree/lineage';
 import { sql } from 'kysely';
 import { type AncestorRow, requireAncestor } from '../../access/ancestors.ts';
+import { requireWithinLimit } from '../../count-limits.ts';
 import type { Database } from '../../db/database.ts';
 import { ApiError } from '../../http/api-error.ts';
 import type { Caller } from '../../services.ts';
-import { lockPack } from '../dogs/save-dog.ts';
 
 interface NewAncestor {
   id: string;
@@ -40,33 +39,28 @@ export async function requireParent(
   }
 }
 
-/** Inserts plain ancestors. Call it in a transaction. */
-export async function insertAncestors(caller: Caller, ancestors: NewAncestor[]): Promise<void> {
+/** Inserts plain ancestors. Call it in `runWithAccountLock`. */
+export async function insertAncestors(
+  { db, viewerId }: Caller,
+  ancestors: NewAncestor[],
+): Promise<void> {
   if (ancestors.length === 0) return;
-  const { db, viewerId } = caller;
-  await lockPack(caller);
-  const { ancestorCount } = await db
-    .selectFrom('ancestors')
-    .select((eb) => eb.fn.countAll().as('ancestorCount'))
-    .where('ownerId', '=', viewerId)
-    .where('dogId', 'is', null)
-    .executeTakeFirstOrThrow();
-  const limit = LIMITS.ancestorsPerAccount;
-  if (Number(ancestorCount) + ancestors.length > limit) {
-    const message = `An account holds at most ${limit} ancestors.`;
-    throw new ApiError(409, 'too_many_ancestors', message, { limit });
-  }
   await db
     .insertInto('ancestors')
     .values(ancestors.map((ancestor) => ({ ...ancestor, ownerId: viewerId })))
     .execute();
+  await requireWithinLimit(
+    'too_many_ancestors',
+    db.selectFrom('ancestors').where('ownerId', '=', viewerId).where('dogId', 'is', null),
+  );
 }
 
-/** Sets both parents of each dog or ancestor. Call it in a transaction, which a loop rolls back. */
+/**
+ * Sets both parents of each dog or ancestor. Call it in `runWithAccountLock`: two edits could
+ * otherwise each add half of a loop.
+ */
 export async function linkParents(caller: Caller, links: ParentLinks[]): Promise<void> {
   if (links.length === 0) return;
-  // Without the lock, two edits could each add half of a loop.
-  await lockPack(caller);
   const ids = links.map(({ id }) => id);
   const sireIds = links.map(({ sireId }) => sireId);
   const damIds = links.map(({ damId }) => damId);

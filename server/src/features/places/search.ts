@@ -1,7 +1,10 @@
+import { getPlaceKey } from '@kennel/domain/outings/recent-values';
 import type { Page } from '@kennel/domain/paging';
 import type { PlaceQuery } from '@kennel/domain/places/schemas';
 import { matchesPlaceName } from '@kennel/domain/places/search-key';
 import type { Coordinates, Place, PlaceMatch } from '@kennel/domain/places/views';
+import { uniqWith } from 'es-toolkit';
+import { createSinglePage } from '../../http/paging.ts';
 import type { Caller } from '../../services.ts';
 import { toPlace } from './views.ts';
 
@@ -37,8 +40,8 @@ function findFirstCoordinates(
   return null;
 }
 
-function isSamePlace(a: Place, b: Place): boolean {
-  return a.name === b.name && a.lat === b.lat && a.lon === b.lon;
+function isSamePlace(first: Place, second: Place): boolean {
+  return getPlaceKey(first) === getPlaceKey(second);
 }
 
 /** Returns the user's own places, then communes near the given position or near their usual place. */
@@ -72,8 +75,5 @@ export async function searchPlaces(caller: Caller, query: PlaceQuery): Promise<P
       };
     });
   const matches = [...ownMatches, ...communes];
-  return {
-    items: matches.filter((match) => matches.find((other) => isSamePlace(match, other)) === match),
-    next: null,
-  };
+  return createSinglePage(uniqWith(matches, isSamePlace));
 }

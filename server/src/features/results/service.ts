@@ -5,29 +5,27 @@ import type { ResultView } from '@kennel/domain/results/views';
 import { type } from 'arktype';
 import { sql } from 'kysely';
 import { requireDog } from '../../access/dogs.ts';
+import { deleteOwnRow, upsertOwnRow } from '../../access/own-rows.ts';
 import { createNotFoundError } from '../../http/api-error.ts';
-import { createPage, decodeCursor, PAGE_QUERY_LIMIT } from '../../http/paging.ts';
+import { loadPage, type SortOrder } from '../../http/paging.ts';
 import type { Caller } from '../../services.ts';
 import { toResultView } from './views.ts';
 
-const sortKeySchema = type({ date: daySchema, id: uuidSchema });
+const NEWEST_FIRST: SortOrder<ResultView> = {
+  columns: [sql`date`, sql`id`],
+  direction: 'desc',
+  keySchema: type([daySchema, uuidSchema]),
+  getKey: ({ date, id }) => [date, id],
+};
 
-/** Newest first. */
 export async function listResults(
   { db, viewerId }: Caller,
   dogId: string,
   { cursor }: PageQuery,
 ): Promise<Page<ResultView>> {
   await requireDog(db, viewerId, dogId, 'own');
-  const lastKey = decodeCursor(cursor, sortKeySchema);
-  let query = db.selectFrom('results').selectAll().where('dogId', '=', dogId);
-  if (lastKey) query = query.where(sql<boolean>`(date, id) < (${lastKey.date}, ${lastKey.id})`);
-  const rows = await query
-    .orderBy('date', 'desc')
-    .orderBy('id', 'desc')
-    .limit(PAGE_QUERY_LIMIT)
-    .execute();
-  return createPage(rows, toResultView, ({ date, id }) => ({ date, id }));
+  const query = db.selectFrom('results').selectAll().where('dogId', '=', dogId);
+  return loadPage(query, NEWEST_FIRST, cursor, toResultView);
 }
 
 export async function getResult(
@@ -52,27 +50,14 @@ export async function saveResult(
   input: ResultInput,
 ): Promise<ResultView> {
   await requireDog(db, viewerId, dogId, 'own');
-  const result = await db
-    .insertInto('results')
-    .values({ ...input, id: resultId, dogId, ownerId: viewerId })
-    .onConflict((conflict) =>
-      conflict.column('id').doUpdateSet(input).where('results.dogId', '=', dogId),
-    )
-    .returningAll()
-    .executeTakeFirstOrThrow(createNotFoundError);
-  return toResultView(result);
+  const key = { id: resultId, ownerId: viewerId, dogId };
+  return toResultView(await upsertOwnRow(db, 'results', key, input));
 }
 
-export async function deleteResult(
+export function deleteResult(
   { db, viewerId }: Caller,
   dogId: string,
   resultId: string,
 ): Promise<void> {
-  await requireDog(db, viewerId, dogId, 'own');
-  await db
-    .deleteFrom('results')
-    .where('id', '=', resultId)
-    .where('dogId', '=', dogId)
-    .returning('id')
-    .executeTakeFirstOrThrow(createNotFoundError);
+  return deleteOwnRow(db, 'results', { id: resultId, ownerId: viewerId, dogId });
 }

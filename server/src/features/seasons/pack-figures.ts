@@ -3,7 +3,6 @@ import { getSeasonRange } from '@kennel/domain/season';
 import type { SeasonScope } from '@kennel/domain/seasons/schemas';
 import { FORM_SCORE_COUNT } from '@kennel/domain/seasons/scores';
 import type { PackDogFigures } from '@kennel/domain/seasons/views';
-import { getToday } from '@kennel/domain/calendar';
 import { sortByName } from '@kennel/domain/text';
 import { type RawBuilder, sql } from 'kysely';
 import { getOutingDogDisplay } from '../../access/outings.ts';
@@ -95,11 +94,11 @@ export async function listPackFigures(
   caller: Caller,
   { season, teamId }: SeasonScope,
 ): Promise<PackDogFigures[]> {
-  const { db, viewerId, clock, timeZone } = caller;
+  const { db, viewerId, today } = caller;
   if (teamId) await requireTeam(db, viewerId, teamId, 'member');
   const range = getSeasonRange(season);
   const query = teamId ? selectTeamPack(caller, teamId, range) : selectOwnPack(caller, range);
   const { rows } = await query.execute(db);
-  const isOver = range.to < getToday(clock.now(), timeZone);
+  const isOver = range.to < today;
   return sortByName(isOver ? rows.filter(({ outingCount }) => outingCount > 0) : rows);
 }

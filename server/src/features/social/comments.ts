@@ -6,14 +6,19 @@ import { canDeleteComment, canSeeComment } from '../../access/reactions.ts';
 import { runInTransaction } from '../../db/database.ts';
 import type { DB } from '../../db/schema.ts';
 import { createNotFoundError } from '../../http/api-error.ts';
-import { createPage, PAGE_QUERY_LIMIT } from '../../http/paging.ts';
+import { createNewestFirstOrder, loadPage } from '../../http/paging.ts';
 import type { RateLimit } from '../../http/rate-limiter.ts';
 import type { Caller } from '../../services.ts';
 import { notifyUsers } from '../notifications/notify.ts';
-import { isBeforeCursor } from './time-cursor.ts';
 import { type CommentRow, toCommentView } from './views.ts';
 
 const COMMENT_LIMIT: RateLimit = { name: 'comment', maxRequests: 30, windowMinutes: 10 };
+
+const NEWEST_FIRST = createNewestFirstOrder<CommentRow>(
+  'comments.createdAt',
+  'comments.id',
+  ({ createdAt, id }) => [createdAt, id],
+);
 
 interface CommentKey {
   outingId: string;
@@ -35,24 +40,14 @@ function selectComments(
     .where(canSeeComment(viewerId));
 }
 
-/** Newest first. */
 export async function listComments(
   caller: Caller,
   outingId: string,
   { cursor }: PageQuery,
 ): Promise<Page<CommentView>> {
   await requireOuting(caller.db, caller.viewerId, outingId, 'see');
-  const rows = await selectComments(caller, outingId)
-    .where(isBeforeCursor(cursor, 'comments.createdAt', 'comments.id'))
-    .orderBy('comments.createdAt', 'desc')
-    .orderBy('comments.id', 'desc')
-    .limit(PAGE_QUERY_LIMIT)
-    .execute();
-  return createPage(
-    rows,
-    (row) => toCommentView(row, caller.viewerId),
-    ({ createdAt, id }) => [createdAt, id],
-  );
+  const query = selectComments(caller, outingId);
+  return loadPage(query, NEWEST_FIRST, cursor, (row) => toCommentView(row, caller.viewerId));
 }
 
 /** Returns false when `commentId` already exists. */

@@ -2,15 +2,25 @@ import type { FeedScope } from '@kennel/domain/social/schemas';
 import { type RawBuilder, sql } from 'kysely';
 import { canSeeOuting } from '../../access/outings.ts';
 import { canSeeHunter } from '../../access/users.ts';
-import { PAGE_QUERY_LIMIT } from '../../http/paging.ts';
-import { isBeforeCursor } from './time-cursor.ts';
+import { createNewestFirstOrder, isAfterCursor, PAGE_QUERY_LIMIT } from '../../http/paging.ts';
 
 // These queries choose the outings of one page. Each source reads a partial index and stops at the
 // page size, so the cost does not grow with the table. Hidden authors are excluded before each
 // limit, since their outings would otherwise take the place of visible ones.
 
-/** A query whose columns are `id` and `published_at`, newest first. */
-export type FeedKeyQuery = RawBuilder<{ id: string; publishedAt: Date }>;
+interface FeedKey {
+  id: string;
+  publishedAt: Date;
+}
+
+export const FEED_ORDER = createNewestFirstOrder<FeedKey>(
+  'outings.publishedAt',
+  'outings.id',
+  ({ publishedAt, id }) => [publishedAt, id],
+);
+
+/** A query whose rows are in `FEED_ORDER`. */
+export type FeedKeyQuery = RawBuilder<FeedKey>;
 
 type Condition = RawBuilder<unknown>;
 
@@ -50,14 +60,10 @@ function selectFromEveryone(viewerId: string, isInRange: Condition): FeedKeyQuer
       where team_members.user_id = ${viewerId} and team_members.status = 'active'`;
 }
 
-function isOutingBeforeCursor(cursor: string | undefined): Condition {
-  return isBeforeCursor(cursor, 'outings.publishedAt', 'outings.id');
-}
-
 export function selectFeedKeys(viewerId: string, scope: FeedScope, cursor?: string): FeedKeyQuery {
   const selectSources = scope === 'following' ? selectFromFollowees : selectFromEveryone;
   return sql`
-    ${selectSources(viewerId, isOutingBeforeCursor(cursor))}
+    ${selectSources(viewerId, isAfterCursor(FEED_ORDER, cursor))}
     ${NEWEST_FIRST} limit ${sql.lit(PAGE_QUERY_LIMIT)}`;
 }
 
@@ -67,5 +73,5 @@ export function selectAuthorKeys(
   cursor?: string,
 ): FeedKeyQuery {
   const isByAuthor = sql`outings.author_id = ${authorId}`;
-  return selectNewest([isByAuthor, canSeeOuting(viewerId), isOutingBeforeCursor(cursor)]);
+  return selectNewest([isByAuthor, canSeeOuting(viewerId), isAfterCursor(FEED_ORDER, cursor)]);
 }

@@ -3,10 +3,10 @@ import type { FeedQuery } from '@kennel/domain/social/schemas';
 import type { FeedItemView } from '@kennel/domain/social/views';
 import { sql } from 'kysely';
 import { requireHunter } from '../../access/users.ts';
-import { createPage } from '../../http/paging.ts';
+import { createPage, toOrderBy } from '../../http/paging.ts';
 import type { Caller } from '../../services.ts';
 import { selectOutingCards } from '../outings/select.ts';
-import { type FeedKeyQuery, selectAuthorKeys, selectFeedKeys } from './feed-keys.ts';
+import { FEED_ORDER, type FeedKeyQuery, selectAuthorKeys, selectFeedKeys } from './feed-keys.ts';
 import { selectReactionCounts } from './reactions.ts';
 import { toFeedItem } from './views.ts';
 
@@ -17,16 +17,11 @@ import { toFeedItem } from './views.ts';
 async function loadFeedPage(caller: Caller, keyQuery: FeedKeyQuery): Promise<Page<FeedItemView>> {
   const { db, viewerId } = caller;
   const { rows: keys } = await keyQuery.execute(db);
-  const { items: outingIds, next } = createPage(
-    keys,
-    ({ id }) => id,
-    ({ publishedAt, id }) => [publishedAt, id],
-  );
+  const { items: outingIds, next } = createPage(keys, FEED_ORDER, ({ id }) => id);
   const outings = await selectOutingCards(db, viewerId)
     .select(selectReactionCounts(viewerId).as('reactionCounts'))
     .where(sql<boolean>`outings.id = any(${outingIds})`)
-    .orderBy('outings.publishedAt', 'desc')
-    .orderBy('outings.id', 'desc')
+    .orderBy(toOrderBy(FEED_ORDER))
     .execute();
   return { items: outings.map((outing) => toFeedItem(caller, outing)), next };
 }

@@ -3,6 +3,7 @@ import { pageQuerySchema } from '@kennel/domain/paging';
 import { hunterSearchSchema, relationParamSchema } from '@kennel/domain/social/schemas';
 import { Hono } from 'hono';
 import type { ApiEnv } from '../../http/api-env.ts';
+import { createSinglePage } from '../../http/paging.ts';
 import { describe, validate } from '../../http/validate.ts';
 import { blockHunter, unblockHunter } from './blocks.ts';
 import { approveFollower, followHunter, removeFollower, unfollowHunter } from './follows.ts';
@@ -16,7 +17,8 @@ export const hunterRoutes = new Hono<ApiEnv>()
     '/hunters',
     describe('Search hunters by name or handle'),
     validate('query', hunterSearchSchema),
-    async (c) => c.json({ items: await searchHunters(c.var.caller, c.req.valid('query').q) }),
+    async (c) =>
+      c.json(createSinglePage(await searchHunters(c.var.caller, c.req.valid('query').q))),
   )
   .get('/hunters/:id', describe("Get a hunter's profile"), validateId, async (c) =>
     c.json(await getHunter(c.var.caller, c.req.valid('param').id)),

@@ -3,14 +3,19 @@ import type { RelationKind } from '@kennel/domain/social/schemas';
 import type { HunterView, RelationCounts } from '@kennel/domain/social/views';
 import { type RawBuilder, sql } from 'kysely';
 import { canSeeHunter } from '../../access/users.ts';
-import { createPage, PAGE_QUERY_LIMIT } from '../../http/paging.ts';
+import { createNewestFirstOrder, loadPage } from '../../http/paging.ts';
 import type { Caller } from '../../services.ts';
 import { selectHunters } from './hunters.ts';
-import { isBeforeCursor } from './time-cursor.ts';
 import { toHunterView } from './views.ts';
 
 /** A query whose columns are `user_id` and `created_at`. */
 type UserListQuery = RawBuilder<{ userId: string; createdAt: Date }>;
+
+const NEWEST_FIRST = createNewestFirstOrder<{ createdAt: Date; id: string }>(
+  'entries.createdAt',
+  'entries.userId',
+  ({ createdAt, id }) => [createdAt, id],
+);
 
 function selectIncomingFollows(viewerId: string, status: 'pending' | 'approved'): UserListQuery {
   return sql`select follower_id as user_id, created_at from follows
@@ -29,21 +34,16 @@ const RELATION_QUERIES: Record<RelationKind, (viewerId: string) => UserListQuery
 };
 
 /** Pages the users of `userList`, newest entry first. `userList` applies the access rule. */
-export async function listHunters(
+export function listHunters(
   caller: Caller,
   userList: UserListQuery,
   { cursor }: PageQuery,
 ): Promise<Page<HunterView>> {
   const entries: UserListQuery = sql`(${userList})`;
-  const rows = await selectHunters(caller)
+  const query = selectHunters(caller)
     .innerJoin(entries.as('entries'), 'entries.userId', 'users.id')
-    .select('entries.createdAt')
-    .where(isBeforeCursor(cursor, 'entries.createdAt', 'entries.userId'))
-    .orderBy('entries.createdAt', 'desc')
-    .orderBy('entries.userId', 'desc')
-    .limit(PAGE_QUERY_LIMIT)
-    .execute();
-  return createPage(rows, toHunterView, ({ createdAt, id }) => [createdAt, id]);
+    .select('entries.createdAt');
+  return loadPage(query, NEWEST_FIRST, cursor, toHunterView);
 }
 
 export function listRelations(

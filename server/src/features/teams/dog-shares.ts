@@ -1,6 +1,6 @@
+import { requireOwnDogs } from '../../access/dogs.ts';
 import { lockTeam } from '../../access/teams.ts';
 import { runInTransaction } from '../../db/database.ts';
-import { createNotFoundError } from '../../http/api-error.ts';
 import type { Caller } from '../../services.ts';
 
 /** Shares all of `dogIds` or, if one is not the caller's, none. */
@@ -8,18 +8,10 @@ export function shareDogs(caller: Caller, teamId: string, dogIds: string[]): Pro
   return runInTransaction(caller, async ({ db, viewerId }) => {
     await lockTeam(db, viewerId, teamId, 'member');
     if (dogIds.length === 0) return;
-
-    const ownDogs = await db
-      .selectFrom('dogs')
-      .select('id')
-      .where('ownerId', '=', viewerId)
-      .where('id', 'in', dogIds)
-      .execute();
-    if (ownDogs.length !== new Set(dogIds).size) throw createNotFoundError();
-
+    await requireOwnDogs(db, viewerId, dogIds);
     await db
       .insertInto('teamDogShares')
-      .values(ownDogs.map((dog) => ({ teamId, dogId: dog.id, ownerId: viewerId })))
+      .values(dogIds.map((dogId) => ({ teamId, dogId, ownerId: viewerId })))
       .onConflict((conflict) => conflict.doNothing())
       .execute();
   });

@@ -1,29 +1,25 @@
-import { uuidSchema } from '@kennel/domain/fields';
-import { LIMITS } from '@kennel/domain/limits';
 import type { Page, PageQuery } from '@kennel/domain/paging';
 import type { InvitationView } from '@kennel/domain/teams/views';
 import { isInvited, lockTeam } from '../../access/teams.ts';
 import { canSeeHunter, lockUserPair, requireHunter } from '../../access/users.ts';
+import { requireWithinLimit } from '../../count-limits.ts';
 import { type Database, runInTransaction } from '../../db/database.ts';
-import { ApiError, createFieldError } from '../../http/api-error.ts';
-import { createPage, decodeCursor, PAGE_QUERY_LIMIT } from '../../http/paging.ts';
+import { createFieldError } from '../../http/api-error.ts';
+import { ID_ORDER, loadPage } from '../../http/paging.ts';
 import type { RateLimit } from '../../http/rate-limiter.ts';
 import type { Caller } from '../../services.ts';
 import { notifyUsers } from '../notifications/notify.ts';
-import { enforceTeamLimit } from './team-limit.ts';
+import { requireWithinTeamLimit } from './team-limit.ts';
 import { toInvitationView } from './views.ts';
 
 const INVITATION_LIMIT: RateLimit = { name: 'team-invite', maxRequests: 100, windowMinutes: 60 };
 
-export async function listInvitations(
+export function listInvitations(
   { db, viewerId }: Caller,
   { cursor }: PageQuery,
 ): Promise<Page<InvitationView>> {
-  const lastTeamId = decodeCursor(cursor, uuidSchema);
-  let query = db.selectFrom('teams').selectAll().where(isInvited(viewerId));
-  if (lastTeamId) query = query.where('id', '>', lastTeamId);
-  const teams = await query.orderBy('id').limit(PAGE_QUERY_LIMIT).execute();
-  return createPage(teams, toInvitationView, (team) => team.id);
+  const query = db.selectFrom('teams').selectAll().where(isInvited(viewerId));
+  return loadPage(query, ID_ORDER, cursor, toInvitationView);
 }
 
 /** A block gets the same answer as an unknown handle, so that it is not revealed. */
@@ -37,20 +33,6 @@ async function findInviteeId(db: Database, viewerId: string, handle: string): Pr
       createFieldError(404, 'handle', 'unknown_handle', 'handle matches no user.'),
     );
   return id;
-}
-
-async function enforceMemberLimit(db: Database, teamId: string): Promise<void> {
-  const members = await db
-    .selectFrom('teamMembers')
-    .select('userId')
-    .where('teamId', '=', teamId)
-    .execute();
-
-  const limit = LIMITS.membersPerTeam;
-  if (members.length > limit) {
-    const message = `A team has at most ${limit} members, invitations included.`;
-    throw new ApiError(409, 'too_many_members', message, { limit });
-  }
 }
 
 /** Repeating a pending invitation succeeds and changes nothing. */
@@ -75,7 +57,8 @@ export async function inviteMember(caller: Caller, teamId: string, handle: strin
     if (membership) return;
 
     await db.insertInto('teamMembers').values({ teamId, userId, status: 'invited' }).execute();
-    await enforceMemberLimit(db, teamId);
+    const members = db.selectFrom('teamMembers').where('teamId', '=', teamId);
+    await requireWithinLimit('too_many_members', members);
     await notifyUsers(transaction, [userId], { event: 'team-invite', teamId });
   });
 }
@@ -88,6 +71,6 @@ export function acceptInvitation(caller: Caller, teamId: string): Promise<void> 
       .set({ status: 'active', joinedAt: clock.now() })
       .where((eb) => eb.and({ teamId, userId: viewerId, status: 'invited' }))
       .execute();
-    await enforceTeamLimit(db, viewerId);
+    await requireWithinTeamLimit(db, viewerId);
   });
 }

@@ -4,8 +4,9 @@ import type { TeamSummary, TeamView } from '@kennel/domain/teams/views';
 import { isActiveMember, lockTeam, requireTeam } from '../../access/teams.ts';
 import { isBlocked } from '../../access/users.ts';
 import { runInTransaction } from '../../db/database.ts';
+import { createSinglePage } from '../../http/paging.ts';
 import type { Caller } from '../../services.ts';
-import { enforceTeamLimit } from './team-limit.ts';
+import { requireWithinTeamLimit } from './team-limit.ts';
 import { toMemberView, toTeamSummary } from './views.ts';
 
 /** `LIMITS.teamsPerAccount` is below the page size, so there is one page. */
@@ -16,7 +17,7 @@ export async function listTeams({ db, viewerId }: Caller): Promise<Page<TeamSumm
     .where(isActiveMember(viewerId, 'teams.id'))
     .orderBy('createdAt')
     .execute();
-  return { items: teams.map(toTeamSummary), next: null };
+  return createSinglePage(teams.map(toTeamSummary));
 }
 
 export async function getTeam({ db, viewerId }: Caller, teamId: string): Promise<TeamView> {
@@ -53,7 +54,7 @@ export function saveTeam(caller: Caller, teamId: string, { name }: TeamInput): P
         .insertInto('teamMembers')
         .values({ teamId, userId: viewerId, status: 'active', joinedAt: clock.now() })
         .execute();
-      await enforceTeamLimit(db, viewerId);
+      await requireWithinTeamLimit(db, viewerId);
     } else {
       await lockTeam(db, viewerId, teamId, 'admin');
       await db.updateTable('teams').set({ name }).where('id', '=', teamId).execute();

@@ -1,4 +1,3 @@
-import { getToday } from '@kennel/domain/calendar';
 import type { Language } from '@kennel/domain/language';
 import type { RateLimit } from '../../../http/rate-limiter.ts';
 import type { Caller } from '../../../services.ts';
@@ -16,7 +15,7 @@ export async function streamPdf(
 ): Promise<ReadableStream<Uint8Array>> {
   await caller.rateLimiter.countRequest(PDF_RATE_LIMIT, caller.viewerId);
   const createdAt = caller.clock.now();
-  const printDay = formatDay(language, getToday(createdAt, caller.timeZone), 'full');
+  const printDay = formatDay(language, caller.today, 'full');
   const footer = `${title} · ${PRINT_PHRASES[language].printedOn} ${printDay}`;
 
   const { readable, writable } = new TransformStream<Uint8Array, Uint8Array>();

@@ -1,4 +1,3 @@
-import { getToday } from '@kennel/domain/calendar';
 import { DOG_LABELS } from '@kennel/domain/dogs/labels';
 import { getCurrentStatus } from '@kennel/domain/dogs/status';
 import { findMember } from '@kennel/domain/pedigree/lineage';
@@ -14,9 +13,8 @@ type DogValues = Record<ImportField, CsvValue>;
 
 /** Writes the pack with the columns that the import reads. */
 export async function* formatDogsCsv(caller: Caller): AsyncGenerator<string> {
-  const { db, viewerId, language, clock, timeZone } = caller;
+  const { db, viewerId, language, today } = caller;
   const labels = DOG_LABELS[language];
-  const today = getToday(clock.now(), timeZone);
   const storedDogs = await loadStoredDogs(caller);
   const lineage = new Map(storedDogs.map((dog) => [dog.id, dog]));
   const references = assignReferences(storedDogs);

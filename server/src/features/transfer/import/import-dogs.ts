@@ -7,10 +7,10 @@ import { formatRowError } from '@kennel/domain/transfer/row-errors';
 import type { ImportOptions } from '@kennel/domain/transfer/schemas';
 import type { ImportPreview, ImportResult, PreviewRow } from '@kennel/domain/transfer/views';
 import { partition } from 'es-toolkit';
-import { runInTransaction } from '../../../db/database.ts';
+import { runWithAccountLock } from '../../../db/locks.ts';
 import { ApiError } from '../../../http/api-error.ts';
 import type { Caller } from '../../../services.ts';
-import { lockPack, requireDogCapacity } from '../../dogs/save-dog.ts';
+import { insertDogs } from '../../dogs/insert-dogs.ts';
 import { insertAncestors, linkParents } from '../../pedigree/graph.ts';
 import { loadStoredDogs } from '../stored-dogs.ts';
 import { parseDogFile } from './parse-file.ts';
@@ -51,12 +51,8 @@ function requireValidRows({ language }: Caller, { rows }: ImportPlan): void {
 
 async function writePlan(caller: Caller, { dogs, ancestors, links }: ImportPlan): Promise<void> {
   if (dogs.length === 0) return;
-  await requireDogCapacity(caller, dogs.length);
-  const values = dogs.map(({ row, sire, dam, reference, ...columns }) => ({
-    ...columns,
-    ownerId: caller.viewerId,
-  }));
-  await caller.db.insertInto('dogs').values(values).execute();
+  const dogColumns = dogs.map(({ row, sire, dam, reference, ...columns }) => columns);
+  await insertDogs(caller, dogColumns);
   await insertAncestors(caller, ancestors);
   const linksWithParent = links.filter(({ sireId, damId }) => sireId ?? damId);
   await linkParents(caller, linksWithParent);
@@ -69,9 +65,8 @@ export async function importDogs(
   options: ImportOptions,
 ): Promise<ImportResult> {
   const table = await parseDogFile(caller, bytes, options);
-  return runInTransaction(caller, async (transaction) => {
-    // Taken before the pack is read, so that a concurrent retry sees this import's dogs.
-    await lockPack(transaction);
+  // The pack is read under the lock, so that a concurrent retry sees this import's dogs.
+  return runWithAccountLock(caller, async (transaction) => {
     const plan = await createPlan(transaction, table);
     requireValidRows(transaction, plan);
     await writePlan(transaction, plan);

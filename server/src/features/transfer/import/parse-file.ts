@@ -1,4 +1,3 @@
-import { getToday } from '@kennel/domain/calendar';
 import { LIMITS } from '@kennel/domain/limits';
 import type { DogTable } from '@kennel/domain/transfer/read-table';
 import type { ImportOptions } from '@kennel/domain/transfer/schemas';
@@ -36,11 +35,11 @@ const parseTable = createWorkerTask<TableRequest, TableResult>({
 
 /** Reads the file in a worker thread, so that other requests are not delayed. */
 export async function parseDogFile(
-  { clock, timeZone }: Caller,
+  { today }: Caller,
   bytes: Uint8Array,
   options: ImportOptions,
 ): Promise<DogTable> {
-  const result = await parseTable({ bytes, options, today: getToday(clock.now(), timeZone) });
+  const result = await parseTable({ bytes, options, today });
   if ('problem' in result) throw toApiError(result.problem);
 
   const rowCount = result.table.rows.length;
