@@ -8,6 +8,12 @@ import { parseISO } from 'date-fns/parseISO';
 /** A calendar day as `YYYY-MM-DD`. It has no time zone, and sorts as a string. */
 export type Day = string;
 
+/** Both ends are included. */
+export interface DayRange {
+  from: Day;
+  to: Day;
+}
+
 /** Returns noon in the runtime's zone, which no daylight saving change moves to another day. */
 export function toLocalDate(day: Day): Date {
   return parseISO(`${day}T12:00`);

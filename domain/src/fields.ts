@@ -1,5 +1,6 @@
 import { type Out, type Type, type } from 'arktype';
 import { isDay } from './calendar.ts';
+import { LIMITS } from './limits.ts';
 import { rejectWith } from './validation.ts';
 
 // Lowercased so that an id from a request compares equal to the one PostgreSQL returns.
@@ -47,3 +48,6 @@ export function createNullableTextSchema(
     .or('null')
     .pipe((text) => text?.trim() || null);
 }
+
+export const nameSchema = createTextSchema(LIMITS.nameLength);
+export const nullableNameSchema = createNullableTextSchema(LIMITS.nameLength);

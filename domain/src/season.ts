@@ -1,7 +1,7 @@
-import type { Day } from './calendar.ts';
+import type { Day, DayRange } from './calendar.ts';
 
 /** A season runs from 1 July to 30 June and is identified by its start year. */
-export function getSeasonRange(season: number): { from: Day; to: Day } {
+export function getSeasonRange(season: number): DayRange {
   return { from: `${season}-07-01`, to: `${season + 1}-06-30` };
 }
 

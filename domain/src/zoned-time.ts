@@ -1,5 +1,6 @@
 import { TZDate } from '@date-fns/tz';
 import { type Day, toLocalDate } from './calendar.ts';
+import { parseTime } from './clock-time.ts';
 
 /**
  * Returns the instant at which clocks in `timeZone` show `time` (`HH:MM`) on `day`.
@@ -7,7 +8,7 @@ import { type Day, toLocalDate } from './calendar.ts';
  */
 export function toInstant(day: Day, time: string, timeZone: string): Date {
   const date = toLocalDate(day);
-  const [hours = 0, minutes = 0] = time.split(':').map(Number);
+  const { hours, minutes } = parseTime(time);
   const zonedDate = new TZDate(
     date.getFullYear(),
     date.getMonth(),

@@ -2,8 +2,8 @@ import { accountJobs } from './features/accounts/jobs.ts';
 import { mediaJobs } from './features/media/jobs.ts';
 import { notificationJobs } from './features/notifications/jobs.ts';
 import { outingJobs } from './features/outings/jobs.ts';
+import { removalJobs } from './features/removal/jobs.ts';
 import { socialJobs } from './features/social/jobs.ts';
-import { deleteExhaustedJobsJob } from './features/removal/jobs.ts';
 import type { Job } from './jobs/job.ts';
 
 export const JOBS: Job[] = [
@@ -12,5 +12,5 @@ export const JOBS: Job[] = [
   ...mediaJobs,
   ...outingJobs,
   ...socialJobs,
-  deleteExhaustedJobsJob,
+  ...removalJobs,
 ];

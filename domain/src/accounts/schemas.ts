@@ -1,8 +1,7 @@
 import { type } from 'arktype';
 import { isTimeZone } from '../calendar.ts';
-import { createTextSchema } from '../fields.ts';
+import { createTextSchema, nameSchema } from '../fields.ts';
 import { LANGUAGES } from '../language.ts';
-import { LIMITS } from '../limits.ts';
 import { rejectWith } from '../validation.ts';
 
 // Excludes the separators and quotes that would let one value name several recipients.
@@ -12,8 +11,12 @@ const emailSchema = createTextSchema(254)
   .pipe((text) => text.toLowerCase())
   .narrow((email, context) => EMAIL_PATTERN.test(email) || rejectWith(context, 'invalid_email'));
 
-export const handleSchema = createTextSchema(LIMITS.nameLength)
-  .pipe((text) => text.replace(/^@/, '').toLowerCase())
+export function normalizeHandle(text: string): string {
+  return text.trim().replace(/^@/, '').toLowerCase();
+}
+
+export const handleSchema = nameSchema
+  .pipe(normalizeHandle)
   .narrow(
     (handle, context) =>
       /^[a-z0-9._-]{3,20}$/.test(handle) || rejectWith(context, 'invalid_handle'),
@@ -25,14 +28,14 @@ const codeSchema = createTextSchema(20).pipe((text) => text.replace(/\s/g, ''));
 const languageSchema = type.enumerated(...LANGUAGES);
 const timeZoneSchema = type('string <= 64').narrow((name) => isTimeZone(name));
 
-export const signUpSchema = type({
+export const signUpInputSchema = type({
   '+': 'delete',
   email: emailSchema,
   password: newPasswordSchema,
   'language?': languageSchema,
   'timeZone?': timeZoneSchema,
 });
-export type SignUpInput = typeof signUpSchema.infer;
+export type SignUpInput = typeof signUpInputSchema.infer;
 
 /** The body of a sign-in, and of a change of address. */
 export const credentialsSchema = type({
@@ -50,25 +53,25 @@ export const passwordInputSchema = type({ '+': 'delete', password: passwordSchem
 
 export const passwordResetRequestSchema = type({ '+': 'delete', email: emailSchema });
 
-export const passwordResetSchema = type({
+export const passwordResetInputSchema = type({
   '+': 'delete',
   email: emailSchema,
   code: codeSchema,
   newPassword: newPasswordSchema,
 });
-export type PasswordResetInput = typeof passwordResetSchema.infer;
+export type PasswordResetInput = typeof passwordResetInputSchema.infer;
 
-export const passwordChangeSchema = type({
+export const passwordChangeInputSchema = type({
   '+': 'delete',
   password: passwordSchema,
   newPassword: newPasswordSchema,
 });
-export type PasswordChangeInput = typeof passwordChangeSchema.infer;
+export type PasswordChangeInput = typeof passwordChangeInputSchema.infer;
 
 export const profileSchema = type({
   '+': 'delete',
   handle: handleSchema,
-  displayName: createTextSchema(LIMITS.nameLength),
+  displayName: nameSchema,
 });
 
 export const accountUpdateSchema = profileSchema

@@ -10,11 +10,6 @@ export interface BreedingEvent {
   date: Day;
 }
 
-export interface DayRange {
-  from: Day;
-  to: Day;
-}
-
 /** No pregnancy lasts this long, even counted from the start of the heat. */
 export const MAX_DAYS_TO_WHELPING = 90;
 

@@ -1,5 +1,5 @@
-import { addDays, countDaysBetween, type Day } from '../calendar.ts';
-import { type BreedingEvent, type DayRange, getEventDates } from './events.ts';
+import { addDays, countDaysBetween, type Day, type DayRange } from '../calendar.ts';
+import { type BreedingEvent, getEventDates } from './events.ts';
 import { getHeatStarts, predictNextHeat } from './heats.ts';
 
 const FAVOURABLE_DAYS = { first: 10, last: 14 };

@@ -1,5 +1,5 @@
-import type { Day } from '../calendar.ts';
-import type { BreedingEvent, DayRange } from './events.ts';
+import type { Day, DayRange } from '../calendar.ts';
+import type { BreedingEvent } from './events.ts';
 import type { Band, BreedingAlert } from './periods.ts';
 import type { Puppy } from './schemas.ts';
 

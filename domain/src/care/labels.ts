@@ -1,3 +1,6 @@
+import type { Language } from '../language.ts';
+import type { CareType } from './care-types.ts';
+
 const en = {
   fields: {
     type: 'Type of care',
@@ -36,3 +39,22 @@ const fr: typeof en = {
 
 /** Shared by the screens and by the files that the server writes. */
 export const CARE_LABELS = { en, fr };
+
+export const CARE_TYPE_LABELS: Record<Language, Record<CareType, string>> = {
+  en: {
+    deworm: 'Dewormer',
+    antiparasitic: 'Antiparasitic',
+    vaccine: 'Vaccine',
+    vet: 'Vet visit',
+    disinfection: 'Disinfection',
+    food: 'Food',
+  },
+  fr: {
+    deworm: 'Vermifuge',
+    antiparasitic: 'Antiparasitaire',
+    vaccine: 'Vaccin',
+    vet: 'Visite vétérinaire',
+    disinfection: 'Désinfection',
+    food: 'Alimentation',
+  },
+};

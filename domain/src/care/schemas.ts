@@ -1,13 +1,12 @@
 import { type } from 'arktype';
-import { createNullableTextSchema, daySchema, uuidSchema } from '../fields.ts';
+import { createNullableTextSchema, daySchema, nullableNameSchema, uuidSchema } from '../fields.ts';
 import { LIMITS } from '../limits.ts';
 import { CARE_TYPES } from './care-types.ts';
 
 const MAX_AMOUNT = 1_000_000;
 
 const amountSchema = type.number.atLeast(0).atMost(MAX_AMOUNT).or('null');
-const optionalDaySchema = daySchema.or('null');
-const optionalNameSchema = createNullableTextSchema(LIMITS.nameLength);
+const nullableDaySchema = daySchema.or('null');
 
 export const careInputSchema = type({
   '+': 'delete',
@@ -15,12 +14,12 @@ export const careInputSchema = type({
   doneOn: daySchema,
   /** Null for the kennel. */
   'dogIds?': uuidSchema.array().atLeastLength(1).atMostLength(LIMITS.dogsPerAccount).or('null'),
-  'nextOn?': optionalDaySchema,
-  'product?': optionalNameSchema,
-  'batch?': optionalNameSchema,
+  'nextOn?': nullableDaySchema,
+  'product?': nullableNameSchema,
+  'batch?': nullableNameSchema,
   'cost?': amountSchema,
   'quantityKg?': amountSchema,
-  'restingUntil?': optionalDaySchema,
+  'restingUntil?': nullableDaySchema,
   'notes?': createNullableTextSchema(LIMITS.notesLength),
   /** The entry whose reminder this one marks as done. */
   'repeatedEntryId?': uuidSchema.or('null'),

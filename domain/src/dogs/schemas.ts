@@ -1,5 +1,5 @@
 import { type } from 'arktype';
-import { createNullableTextSchema, createTextSchema, daySchema, uuidSchema } from '../fields.ts';
+import { daySchema, nameSchema, nullableNameSchema, uuidSchema } from '../fields.ts';
 import { LIMITS } from '../limits.ts';
 import { rejectWith } from '../validation.ts';
 import { FIRST_RATED_SEASON, MAX_RATING } from './aptitudes.ts';
@@ -7,9 +7,6 @@ import { DOG_STATUSES } from './status.ts';
 
 export const sexSchema = type("'m' | 'f'");
 export type Sex = typeof sexSchema.infer;
-
-const nameSchema = createTextSchema(LIMITS.nameLength);
-const optionalTextSchema = createNullableTextSchema(LIMITS.nameLength);
 
 const chipSchema = type('string | null')
   .pipe((text) => text?.replace(/\s/g, '') || null)
@@ -22,12 +19,12 @@ export const dogInputSchema = type({
   '+': 'delete',
   name: nameSchema,
   sex: sexSchema,
-  'breed?': optionalTextSchema,
+  'breed?': nullableNameSchema,
   'birthDate?': daySchema.or('null'),
-  'specialty?': optionalTextSchema,
-  'studbookNo?': optionalTextSchema,
+  'specialty?': nullableNameSchema,
+  'studbookNo?': nullableNameSchema,
   'chip?': chipSchema,
-  'tattoo?': optionalTextSchema,
+  'tattoo?': nullableNameSchema,
   'status?': type.enumerated(...DOG_STATUSES),
   'restingUntil?': daySchema.or('null'),
 });

@@ -1,8 +1,8 @@
 import { type } from 'arktype';
 import {
   createNullableTextSchema,
-  createTextSchema,
   daySchema,
+  nameSchema,
   timeSchema,
   uuidSchema,
 } from '../fields.ts';
@@ -17,25 +17,25 @@ export type MeetAnswer = (typeof MEET_ANSWERS)[number];
 export const MEET_PERIODS = ['upcoming', 'past'] as const;
 export type MeetPeriod = (typeof MEET_PERIODS)[number];
 
-export const meetSchema = type({
+export const meetInputSchema = type({
   '+': 'delete',
   teamId: uuidSchema,
   date: daySchema,
   'time?': timeSchema.or('null'),
-  placeName: createTextSchema(LIMITS.nameLength),
+  placeName: nameSchema,
   ...locationFields,
   'note?': createNullableTextSchema(LIMITS.notesLength),
 }).narrow(
   (meet, context) => hasPairedCoordinates(meet) || rejectWith(context, 'required', ['lon']),
 );
-export type MeetInput = typeof meetSchema.infer;
+export type MeetInput = typeof meetInputSchema.infer;
 
-export const meetReplySchema = type({
+export const meetReplyInputSchema = type({
   '+': 'delete',
   answer: type.enumerated(...MEET_ANSWERS),
   'dogIds?': uuidSchema.array().atMostLength(LIMITS.dogsPerOuting),
 });
-export type MeetReplyInput = typeof meetReplySchema.infer;
+export type MeetReplyInput = typeof meetReplyInputSchema.infer;
 
 export const meetListQuerySchema = pageQuerySchema.merge({
   '+': 'delete',

@@ -5,7 +5,7 @@ const UNRATED_STAMINA = -1;
 
 /**
  * Returns the dog with the highest score. A tie goes to the higher stamina, then to the earlier
- * position in `dogs`, which is in tick order. Returns null when no dog has a score.
+ * position in `dogs`, which is in selection order. Returns null when no dog has a score.
  */
 export function findBestDogId(
   dogs: readonly ScoredDog[],

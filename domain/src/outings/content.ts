@@ -7,7 +7,7 @@ type OutingChanges = Omit<OutingInput, 'revision' | 'draftId'>;
 /** Everything that the author enters. */
 export interface OutingContent extends Required<OutingChanges> {
   bag: BagItem[];
-  /** In tick order. */
+  /** In selection order. */
   dogs: ScoredDog[];
 }
 

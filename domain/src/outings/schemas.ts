@@ -1,8 +1,9 @@
 import { type } from 'arktype';
 import {
   createNullableTextSchema,
-  createTextSchema,
   daySchema,
+  nameSchema,
+  nullableNameSchema,
   seasonSchema,
   timeSchema,
   uuidSchema,
@@ -20,8 +21,6 @@ export type OutingKind = (typeof OUTING_KINDS)[number];
 export const VISIBILITIES = ['private', 'followers', 'public'] as const;
 export type Visibility = (typeof VISIBILITIES)[number];
 
-const nameSchema = createTextSchema(LIMITS.nameLength);
-const optionalNameSchema = createNullableTextSchema(LIMITS.nameLength);
 const animalCountSchema = type('number.integer').atLeast(0).atMost(LIMITS.bagCount);
 
 const scoreSchema = type('number | null').narrow(
@@ -48,10 +47,10 @@ export const outingInputSchema = type({
   'start?': timeSchema.or('null'),
   'end?': timeSchema.or('null'),
   'kind?': type.enumerated(...OUTING_KINDS),
-  'huntName?': optionalNameSchema,
-  'placeName?': optionalNameSchema,
+  'huntName?': nullableNameSchema,
+  'placeName?': nullableNameSchema,
   ...locationFields,
-  'game?': optionalNameSchema,
+  'game?': nullableNameSchema,
   'bag?': bagItemSchema.array().atMostLength(LIMITS.bagRows).or('null'),
   'animalsStarted?': animalCountSchema.or('null'),
   'dogs?': scoredDogSchema.array().atMostLength(LIMITS.dogsPerOuting).or('null'),

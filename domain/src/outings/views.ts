@@ -76,7 +76,7 @@ interface AuthorOnlyView {
 
 export interface OutingView extends OutingSummary, Partial<AuthorOnlyView> {
   story: string | null;
-  /** In tick order. */
+  /** In selection order. */
   dogs: OutingDogView[];
   bestDogId: string | null;
 }

@@ -1,5 +1,10 @@
 import { type } from 'arktype';
-import { createNullableTextSchema, createRawTextSchema, createTextSchema } from '../fields.ts';
+import {
+  createNullableTextSchema,
+  createRawTextSchema,
+  nameSchema,
+  nullableNameSchema,
+} from '../fields.ts';
 import { LIMITS } from '../limits.ts';
 import { rejectWith } from '../validation.ts';
 
@@ -8,7 +13,7 @@ const longitudeSchema = type('-180 <= number <= 180');
 
 /** The fields that locate a named place. Pair them with `hasPairedCoordinates`. */
 export const locationFields = {
-  'commune?': createNullableTextSchema(LIMITS.nameLength),
+  'commune?': nullableNameSchema,
   'department?': createNullableTextSchema(3),
   'lat?': latitudeSchema.or('null'),
   'lon?': longitudeSchema.or('null'),
@@ -24,14 +29,14 @@ export function hasPairedCoordinates({
   return typeof lat === typeof lon;
 }
 
-export const savedPlaceSchema = type({
+export const savedPlaceInputSchema = type({
   '+': 'delete',
-  name: createTextSchema(LIMITS.nameLength),
+  name: nameSchema,
   ...locationFields,
 }).narrow(
   (place, context) => hasPairedCoordinates(place) || rejectWith(context, 'required', ['lon']),
 );
-export type SavedPlaceInput = typeof savedPlaceSchema.infer;
+export type SavedPlaceInput = typeof savedPlaceInputSchema.infer;
 
 export const placeQuerySchema = type({
   '+': 'delete',

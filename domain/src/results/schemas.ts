@@ -1,5 +1,11 @@
 import { type } from 'arktype';
-import { createNullableTextSchema, createTextSchema, daySchema, uuidSchema } from '../fields.ts';
+import {
+  createNullableTextSchema,
+  daySchema,
+  nameSchema,
+  nullableNameSchema,
+  uuidSchema,
+} from '../fields.ts';
 import { LIMITS } from '../limits.ts';
 
 export const RESULT_KINDS = ['hunt_trial', 'conformation', 'competition'] as const;
@@ -10,10 +16,10 @@ export const resultInputSchema = type({
   '+': 'delete',
   kind: type.enumerated(...RESULT_KINDS),
   date: daySchema,
-  event: createTextSchema(LIMITS.nameLength),
+  event: nameSchema,
   'points?': '0 <= number.integer <= 9999 | null',
   'placing?': '1 <= number.integer <= 999 | null',
-  'grade?': createNullableTextSchema(LIMITS.nameLength),
+  'grade?': nullableNameSchema,
   'judgeNotes?': createNullableTextSchema(LIMITS.notesLength),
 });
 export type ResultInput = typeof resultInputSchema.infer;

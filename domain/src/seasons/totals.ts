@@ -1,7 +1,7 @@
 import { addMonths, type Day } from '../calendar.ts';
+import { countMinutesBetween } from '../clock-time.ts';
 import { groupBy, sumBy } from '../collections.ts';
 import type { BagItem } from '../outings/schemas.ts';
-import { countMinutesBetween } from '../outings/times.ts';
 import { getSeasonRange } from '../season.ts';
 import { sortByName } from '../text.ts';
 import type { PeriodTotals, PlaceTotals, SeasonTotals } from './views.ts';

@@ -26,8 +26,11 @@ export const relationParamSchema = type({ kind: type.enumerated(...RELATION_KIND
 
 export const commentParamSchema = type({ id: uuidSchema, commentId: uuidSchema });
 
-export const commentSchema = type({ '+': 'delete', text: createTextSchema(LIMITS.commentLength) });
-export type CommentInput = typeof commentSchema.infer;
+export const commentInputSchema = type({
+  '+': 'delete',
+  text: createTextSchema(LIMITS.commentLength),
+});
+export type CommentInput = typeof commentInputSchema.infer;
 
 export const REPORT_REASONS = [
   'harassment',
@@ -38,12 +41,12 @@ export const REPORT_REASONS = [
   'other',
 ] as const;
 
-export const reportSchema = type({
+export const reportInputSchema = type({
   '+': 'delete',
   subject: "'outing' | 'comment' | 'hunter'",
   subjectId: uuidSchema,
   reason: type.enumerated(...REPORT_REASONS),
   'details?': createNullableTextSchema(LIMITS.commentLength),
 });
-export type ReportInput = typeof reportSchema.infer;
+export type ReportInput = typeof reportInputSchema.infer;
 export type ReportTarget = Pick<ReportInput, 'subject' | 'subjectId'>;

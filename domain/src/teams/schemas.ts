@@ -1,17 +1,17 @@
 import { type } from 'arktype';
 import { handleSchema } from '../accounts/schemas.ts';
-import { createTextSchema, uuidSchema } from '../fields.ts';
+import { nameSchema, uuidSchema } from '../fields.ts';
 import { LIMITS } from '../limits.ts';
 
-export const teamSchema = type({ '+': 'delete', name: createTextSchema(LIMITS.nameLength) });
-export type TeamInput = typeof teamSchema.infer;
+export const teamInputSchema = type({ '+': 'delete', name: nameSchema });
+export type TeamInput = typeof teamInputSchema.infer;
 
-export const invitationSchema = type({ '+': 'delete', handle: handleSchema });
-export type InvitationInput = typeof invitationSchema.infer;
+export const invitationInputSchema = type({ '+': 'delete', handle: handleSchema });
+export type InvitationInput = typeof invitationInputSchema.infer;
 
-export const handOverSchema = type({ '+': 'delete', userId: uuidSchema });
+export const handOverInputSchema = type({ '+': 'delete', userId: uuidSchema });
 
-export const sharedDogsSchema = type({
+export const sharedDogsInputSchema = type({
   '+': 'delete',
   dogIds: uuidSchema.array().atMostLength(LIMITS.dogsPerAccount),
 });

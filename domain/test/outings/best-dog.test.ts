@@ -46,7 +46,7 @@ test('a tie on score goes to the highest stamina', () => {
   );
 });
 
-test('a tie on score and stamina goes to the earliest tick', () => {
+test('a tie on score and stamina goes to the dog selected first', () => {
   fc.assert(
     fc.property(scoredDogsArbitrary, (dogs) => {
       const laterCopies = dogs.map((dog) => ({ ...dog, dogId: `${dog.dogId}-copy` }));

@@ -1,6 +1,6 @@
 import { type RawBuilder, sql } from 'kysely';
 import { canSeeDog } from './dogs.ts';
-import { canSeeOuting, getOutingDogDisplay } from './outings.ts';
+import { canSeeDogInOuting, canSeeOuting } from './outings.ts';
 
 /** Who sees a row of `media`. A certificate is its owner's alone. */
 export function canSeeMedia(viewerId: string): RawBuilder<boolean> {
@@ -8,8 +8,7 @@ export function canSeeMedia(viewerId: string): RawBuilder<boolean> {
     select from outings where outings.id = media.outing_id and ${canSeeOuting(viewerId)})`;
   const isDogNamedInOuting = sql`exists (
     select from outing_dogs join outings on outings.id = outing_dogs.outing_id
-    where outing_dogs.dog_id = dogs.id
-      and ${canSeeOuting(viewerId)} and ${getOutingDogDisplay(viewerId)} = 'named')`;
+    where outing_dogs.dog_id = dogs.id and ${canSeeDogInOuting(viewerId)})`;
   const isPhotoOfNamedDog = sql`(media.kind = 'photo' and exists (
     select from dogs
     where dogs.id = media.dog_id and (${canSeeDog(viewerId)} or ${isDogNamedInOuting})))`;

@@ -49,7 +49,7 @@ export function requireOuting(
 }
 
 /** Who may add a row of `dogs` to an outing signed by `teamId`. */
-export function canTickDog(viewerId: string, teamId: string | null): RawBuilder<boolean> {
+export function canSelectDog(viewerId: string, teamId: string | null): RawBuilder<boolean> {
   return sql<boolean>`(dogs.owner_id = ${viewerId} or exists (
     select from team_dog_shares share
     where share.team_id = ${teamId} and share.dog_id = dogs.id
@@ -73,4 +73,9 @@ export function getOutingDogDisplay(
     when (select owner.allows_dog_naming from users owner where owner.id = dogs.owner_id)
       and not ${isBlocked(viewerId, 'dogs.ownerId')} then 'named'
     else 'teammate' end`;
+}
+
+/** True when `viewerId` sees a row of `outings`, and a row of `dogs` by name in it. */
+export function canSeeDogInOuting(viewerId: string): RawBuilder<boolean> {
+  return sql<boolean>`(${canSeeOuting(viewerId)} and ${getOutingDogDisplay(viewerId)} = 'named')`;
 }

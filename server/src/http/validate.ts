@@ -1,3 +1,4 @@
+import { idParamSchema } from '@kennel/domain/fields';
 import { LIMITS } from '@kennel/domain/limits';
 import { toFieldErrors } from '@kennel/domain/validation';
 import type { ArkError, Type } from 'arktype';
@@ -36,7 +37,7 @@ export const limitJsonBody: MiddlewareHandler = (c, next) =>
   hasJsonBody(c) ? limitBodySize(c, next) : next();
 
 /** Validates a part of the request and adds its schema to the OpenAPI document. */
-export function validate<Key extends Target, Schema extends Type>(
+export function validateRequest<Key extends Target, Schema extends Type>(
   target: Key,
   schema: Schema,
 ): Validator<Key, Schema> {
@@ -50,7 +51,9 @@ export function validate<Key extends Target, Schema extends Type>(
   }) as MiddlewareHandler;
 }
 
+export const validateId = validateRequest('param', idParamSchema);
+
 /** Gives a route its summary in the OpenAPI document. */
-export function describe(summary: string): MiddlewareHandler {
+export function documentRoute(summary: string): MiddlewareHandler {
   return describeRoute({ summary });
 }

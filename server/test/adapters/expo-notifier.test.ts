@@ -159,7 +159,7 @@ test('a token whose late receipt says DeviceNotRegistered is dropped', async () 
   expect(await listDevices()).toEqual([]);
 });
 
-test('a reminder whose only token is dead goes by mail', async () => {
+test('a reminder whose only token is unregistered goes by mail', async () => {
   await confirmEmail(api, owner);
   expo.ticketErrors.set(pushToken, 'DeviceNotRegistered');
 

@@ -39,16 +39,21 @@ test('reminders are listed in date order, overdue ones included', async () => {
   expect(await getDueDates()).toEqual(['2027-01-05', '2027-02-01', '2027-03-01']);
 });
 
-const vaccine = (product: string | null) => ({ type: 'vaccine' as const, product });
+const createVaccineInput = (product: string | null) => ({ type: 'vaccine' as const, product });
 
 test.each<[string, object, Partial<CareInput>, boolean]>([
   ['a later entry of the same type', {}, {}, true],
   ['an entry logged later on the same day', { doneOn: '2027-01-08' }, {}, true],
   ['a dewormer of another brand', { product: 'Milbemax' }, { product: 'Drontal' }, true],
   ['a later kennel entry', { dogIds: null }, { dogIds: null }, true],
-  ['the same vaccine in another spelling', vaccine('Lépto 4'), vaccine('LEPTO4'), true],
-  ['another vaccine', vaccine('Rage'), vaccine('CHPPiL'), false],
-  ['a vaccine that names no product', vaccine(null), vaccine(null), false],
+  [
+    'the same vaccine in another spelling',
+    createVaccineInput('Lépto 4'),
+    createVaccineInput('LEPTO4'),
+    true,
+  ],
+  ['another vaccine', createVaccineInput('Rage'), createVaccineInput('CHPPiL'), false],
+  ['a vaccine that names no product', createVaccineInput(null), createVaccineInput(null), false],
   ['a vet visit', { type: 'vet' }, { type: 'vet' }, false],
   ['an entry of another type', {}, { type: 'antiparasitic' }, false],
   ['an entry dated earlier', {}, { doneOn: '2026-09-01' }, false],

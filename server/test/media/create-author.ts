@@ -11,18 +11,19 @@ export async function createAuthor(api: TestApi, outingFields: object = {}) {
   const outingId: string = (await createOuting(user, outingFields)).id;
   const getTarget = (kind: MediaKind) =>
     kind === 'certificate' ? { kind, dogId } : { kind, outingId };
-  const upload = (kind: MediaKind, file: Buffer) => uploadMedia(api, user, getTarget(kind), file);
+  const uploadFile = (kind: MediaKind, file: Buffer) =>
+    uploadMedia(api, user, getTarget(kind), file);
 
   return {
     ...user,
     dogId,
     outingId,
     getTarget,
-    upload,
+    uploadFile,
     attemptUpload: (kind: MediaKind, file: Buffer) =>
       attemptUpload(api, user, getTarget(kind), file),
     uploadAndDownload: async (kind: MediaKind, file: Buffer) =>
-      fetchSignedUrl(api, (await upload(kind, file)).url),
+      fetchSignedUrl(api, (await uploadFile(kind, file)).url),
     listStoredKeys: () => listStoredKeys(api, user.id),
     listMediaRows: () =>
       api.db.selectFrom('media').select('id').where('ownerId', '=', user.id).execute(),

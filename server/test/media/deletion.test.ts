@@ -11,9 +11,9 @@ afterEach(() => vi.restoreAllMocks());
 
 test('deleting one photo removes its files and leaves the others', async () => {
   const author = await createAuthor(api);
-  const kept = await author.upload('photo', PHOTO);
+  const kept = await author.uploadFile('photo', PHOTO);
   const keptKeys = await author.listStoredKeys();
-  const removed = await author.upload('photo', PHOTO);
+  const removed = await author.uploadFile('photo', PHOTO);
   await author.ok.delete(`/media/${removed.id}`);
   await api.runJobs();
 
@@ -23,7 +23,7 @@ test('deleting one photo removes its files and leaves the others', async () => {
 
 test('only the owner deletes a photo', async () => {
   const author = await createAuthor(api, { visibility: 'public' });
-  const { id } = await author.upload('photo', PHOTO);
+  const { id } = await author.uploadFile('photo', PHOTO);
   const stranger = await api.createUser();
 
   expect((await stranger.delete(`/media/${id}`)).status).toBe(404);
@@ -32,7 +32,7 @@ test('only the owner deletes a photo', async () => {
 
 test('files go with their outing', async () => {
   const author = await createAuthor(api);
-  await author.upload('photo', PHOTO);
+  await author.uploadFile('photo', PHOTO);
   await author.ok.delete(`/outings/${author.outingId}`);
   await api.runJobs();
 
@@ -42,7 +42,7 @@ test('files go with their outing', async () => {
 test('files go with their dog', async () => {
   const owner = await createAuthor(api);
   await uploadMedia(api, owner, { kind: 'photo', dogId: owner.dogId }, PHOTO);
-  await owner.upload('certificate', PDF);
+  await owner.uploadFile('certificate', PDF);
   await owner.ok.delete(`/dogs/${owner.dogId}`);
   await api.runJobs();
 
@@ -51,9 +51,9 @@ test('files go with their dog', async () => {
 
 test('every row and file goes with the account, unfinished uploads included', async () => {
   const author = await createAuthor(api);
-  await author.upload('photo', PHOTO);
-  await author.upload('video', readFixture('portrait.mp4'));
-  await author.upload('certificate', PDF);
+  await author.uploadFile('photo', PHOTO);
+  await author.uploadFile('video', readFixture('portrait.mp4'));
+  await author.uploadFile('certificate', PDF);
   await reserveMedia(author, author.getTarget('video'), 1000);
   await author.ok.post('/me/deletion', { password: author.password });
   await api.runJobs();
@@ -100,7 +100,7 @@ test('files written after their outing was deleted are removed too', async () =>
 
 test('a deletion completes when the store comes back', async () => {
   const author = await createAuthor(api);
-  const { id } = await author.upload('certificate', PDF);
+  const { id } = await author.uploadFile('certificate', PDF);
   const deleteFile = vi
     .spyOn(api.services.mediaStore, 'deleteFile')
     .mockRejectedValue(new Error('Store is down.'));
@@ -115,7 +115,7 @@ test('a deletion completes when the store comes back', async () => {
 
 test('the sweep removes uploads abandoned for two hours, and no others', async () => {
   const author = await createAuthor(api);
-  const finished = await author.upload('photo', PHOTO);
+  const finished = await author.uploadFile('photo', PHOTO);
   await reserveMedia(author, author.getTarget('photo'), 1000);
   api.clock.advanceMinutes(121);
   const recent = await reserveMedia(author, author.getTarget('photo'), 1000);

@@ -14,7 +14,7 @@ const getStatus = async (url: string) => (await fetchSignedUrl(api, url)).status
 
 async function publishPhoto() {
   const author = await createAuthor(api, { visibility: 'public' });
-  const { id } = await author.upload('photo', PHOTO);
+  const { id } = await author.uploadFile('photo', PHOTO);
   const viewer = await api.createUser();
   const url: string = (await viewer.ok.get(`/outings/${author.outingId}`)).media[0].url;
   expect(await getStatus(url)).toBe(200);
@@ -31,7 +31,7 @@ async function shareDogWithPhoto() {
   return { owner, teammate, teamId, dogId, photo };
 }
 
-test('a download URL dies when its outing turns private', async () => {
+test('a download URL is refused once its outing turns private', async () => {
   const { author, viewer, id, url } = await publishPhoto();
   await updateOuting(author, author.outingId, { visibility: 'private' });
 
@@ -39,14 +39,14 @@ test('a download URL dies when its outing turns private', async () => {
   expect((await viewer.get(`/media/${id}`)).status).toBe(404);
 });
 
-test('a download URL dies when its outing is deleted', async () => {
+test('a download URL is refused once its outing is deleted', async () => {
   const { author, url } = await publishPhoto();
   await author.ok.delete(`/outings/${author.outingId}`);
 
   expect(await getStatus(url)).toBe(404);
 });
 
-test('a download URL dies when its viewer signs out', async () => {
+test('a download URL is refused once its viewer signs out', async () => {
   const { viewer, url } = await publishPhoto();
   await api.anonymous.ok.post('/auth/sign-out', { refreshToken: viewer.refreshToken });
 
@@ -102,7 +102,7 @@ test("a stranger does not see the photo of a teammate's dog that is not named", 
 
 test('the owner gets a certificate back unchanged, as a PDF that is not cached or sniffed', async () => {
   const owner = await createAuthor(api);
-  await owner.upload('certificate', PDF);
+  await owner.uploadFile('certificate', PDF);
   const { certificateUrl } = await owner.ok.get(`/dogs/${owner.dogId}`);
   const { bytes, headers } = await fetchSignedUrl(api, certificateUrl);
 
@@ -124,7 +124,7 @@ test("a teammate does not see a shared dog's certificate", async () => {
 
 test("a player's probe of a video's first two bytes gets 206", async () => {
   const author = await createAuthor(api);
-  const { url } = await author.upload('video', readFixture('portrait.mp4'));
+  const { url } = await author.uploadFile('video', readFixture('portrait.mp4'));
   const { status, bytes, headers } = await fetchSignedUrl(api, url, {
     headers: { Range: 'bytes=0-1' },
   });
@@ -141,7 +141,7 @@ test.each([
   ['bytes=10-99999', 10, LAST_OFFSET],
 ])('Range %s returns bytes %i to %i', async (range, start, end) => {
   const author = await createAuthor(api);
-  const { url } = await author.upload('certificate', PDF);
+  const { url } = await author.uploadFile('certificate', PDF);
   const response = await fetchSignedUrl(api, url, { headers: { Range: range } });
 
   expect(response).toMatchObject({ status: 206, bytes: PDF.subarray(start, end + 1) });
@@ -150,7 +150,7 @@ test.each([
 
 test('a range past the end gets 416 with the size', async () => {
   const author = await createAuthor(api);
-  const { url } = await author.upload('certificate', PDF);
+  const { url } = await author.uploadFile('certificate', PDF);
   const { status, headers } = await fetchSignedUrl(api, url, { headers: { Range: 'bytes=9999-' } });
 
   expect([status, headers.get('Content-Range')]).toEqual([416, `bytes */${PDF.length}`]);

@@ -30,7 +30,7 @@ test.each(PHOTOS)('a $format photo is served upright', async ({ file }) => {
 
 test.each(PHOTOS)('a $format photo and its thumbnail lose all metadata', async ({ file }) => {
   const author = await createAuthor(api);
-  const { url } = await author.upload('photo', file);
+  const { url } = await author.uploadFile('photo', file);
 
   expect(file.includes(SECRET_PLACE)).toBe(true);
   for (const size of ['display', 'thumbnail']) {
@@ -43,7 +43,7 @@ test.each(PHOTOS)('a $format photo and its thumbnail lose all metadata', async (
 
 test('a large photo is reduced to a display size and a thumbnail', async () => {
   const author = await createAuthor(api);
-  const { url } = await author.upload('photo', await createPhoto('jpeg', 2400));
+  const { url } = await author.uploadFile('photo', await createPhoto('jpeg', 2400));
   const display = await fetchSignedUrl(api, url);
   const thumbnail = await fetchSignedUrl(api, `${url}&size=thumbnail`);
 
@@ -61,7 +61,7 @@ test('transparent areas become white', async () => {
 
 test('only the two cleaned sizes are stored, under the path of their user and outing', async () => {
   const author = await createAuthor(api);
-  const { id } = await author.upload('photo', await createPhoto());
+  const { id } = await author.uploadFile('photo', await createPhoto());
 
   const key = `users/${author.id}/outings/${author.outingId}/${id}`;
   expect(await author.listStoredKeys()).toEqual([key, `${key}-thumbnail`]);

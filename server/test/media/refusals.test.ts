@@ -46,11 +46,11 @@ test.each([
   ['certificate', 10],
 ] as const)('a %s may have %i MB and not one byte more', async (kind, limit) => {
   const author = await createAuthor(api);
-  const reserve = (bytes: number) =>
+  const reserveBytes = (bytes: number) =>
     author.put(`/media/${randomUUID()}`, { ...author.getTarget(kind), bytes });
 
-  expect((await reserve(limit * MEGABYTE)).status).toBe(200);
-  expect(await reserve(limit * MEGABYTE + 1)).toMatchObject({
+  expect((await reserveBytes(limit * MEGABYTE)).status).toBe(200);
+  expect(await reserveBytes(limit * MEGABYTE + 1)).toMatchObject({
     status: 413,
     body: { code: `${kind}_too_large`, limit },
   });

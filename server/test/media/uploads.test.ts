@@ -148,7 +148,7 @@ test.each(['photo', 'certificate'] as const)(
 test('adding media does not outdate a copy of the outing', async () => {
   const author = await createAuthor(api);
   const { revision } = await author.ok.get(`/outings/${author.outingId}`);
-  await author.upload('photo', PHOTO);
+  await author.uploadFile('photo', PHOTO);
 
   expect(
     (await author.put(`/outings/${author.outingId}`, { revision, story: 'Edited' })).status,

@@ -59,7 +59,7 @@ test('the index comes before the footage, so that playback starts early', async 
 
 test('the server measures the length and the displayed size', async () => {
   const author = await createAuthor(api);
-  const { id, url } = await author.upload('video', readFixture('portrait.mp4'));
+  const { id, url } = await author.uploadFile('video', readFixture('portrait.mp4'));
 
   const { media } = await author.ok.get(`/outings/${author.outingId}`);
   expect(media).toEqual([{ id, url, kind: 'video', width: 48, height: 64, durationSec: 2 }]);

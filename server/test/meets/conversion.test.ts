@@ -2,8 +2,8 @@ import { expect, test } from 'vitest';
 import { createDog } from '../support/dogs.ts';
 import { answerMeet, convertMeet, createMeet } from '../support/meets.ts';
 import { LES_VANS, TEST_DAY, updateOuting } from '../support/outings.ts';
+import { createTeamWithMember } from '../support/team-fixtures.ts';
 import { setUpTestApi } from '../support/test-api.ts';
-import { createTeamWithMember } from '../teams/team-fixture.ts';
 
 const api = setUpTestApi();
 

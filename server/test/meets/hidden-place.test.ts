@@ -2,8 +2,8 @@ import { expect, test } from 'vitest';
 import { convertMeet, createMeet } from '../support/meets.ts';
 import { registerDevice } from '../support/notifications.ts';
 import { TEST_DAY, updateOuting } from '../support/outings.ts';
+import { createTeamWithMember } from '../support/team-fixtures.ts';
 import { setUpTestApi, type TestUser } from '../support/test-api.ts';
-import { createTeamWithMember } from '../teams/team-fixture.ts';
 
 const api = setUpTestApi();
 

@@ -5,9 +5,9 @@ import { expect, test } from 'vitest';
 import { convertMeet, createMeet } from '../support/meets.ts';
 import { registerDevice } from '../support/notifications.ts';
 import { LES_VANS, TEST_DAY } from '../support/outings.ts';
+import { createTeamWithMember } from '../support/team-fixtures.ts';
 import { addMember, createTeam, inviteMember, removeMember } from '../support/teams.ts';
 import { setUpTestApi, type TestUser } from '../support/test-api.ts';
-import { createTeamWithMember } from '../teams/team-fixture.ts';
 
 const api = setUpTestApi();
 

@@ -6,9 +6,9 @@ import { createDog } from '../support/dogs.ts';
 import { answerMeet, createMeet } from '../support/meets.ts';
 import { createOuting, TEST_DAY } from '../support/outings.ts';
 import { blockHunter } from '../support/social.ts';
+import { createTeamWithMember } from '../support/team-fixtures.ts';
 import { addMember, removeMember, shareDog, unshareDog } from '../support/teams.ts';
 import { setUpTestApi } from '../support/test-api.ts';
-import { createTeamWithMember } from '../teams/team-fixture.ts';
 
 const api = setUpTestApi();
 

@@ -56,8 +56,8 @@ test.each<[string, () => Promise<unknown>, string, string]>([
     'You are invited to join Tanargue.',
     '/team',
   ],
-])('%s reaches the inbox and the phone', async (event, causeEvent, text, path) => {
-  await causeEvent();
+])('%s reaches the inbox and the phone', async (event, triggerEvent, text, path) => {
+  await triggerEvent();
 
   const expected = [
     { event, body: expect.stringContaining(text), path: expect.stringContaining(path) },

@@ -233,7 +233,7 @@ describe('best dog', () => {
     expect((await updateOuting(user, id, { dogs: rescoredDogs })).bestDogId).toBe(second.id);
   });
 
-  test('there is none once every dog is unticked', async () => {
+  test('there is none once every dog is deselected', async () => {
     const { user, dogs } = await createTiedDogs();
     const { id } = await createOuting(user, { dogs });
 

@@ -17,7 +17,7 @@ beforeAll(async () => {
 });
 
 /** Resolves to all that a stranger receives while an outing at the hidden `place` exists. */
-async function recordAnswers(place: object) {
+async function recordResponses(place: object) {
   const { owner } = scenario.users;
   const fields = { visibility: 'public', hidePlace: true, start: '08:30', end: '13:00', ...place };
   const { id } = await createOuting(owner, fields);
@@ -44,10 +44,10 @@ async function recordAnswers(place: object) {
 test('outings that differ only by a hidden place are the same to a stranger on every route', async () => {
   // Later than the scenario's outings, so that the order of the feed does not depend on ids.
   api.clock.advanceMinutes(1);
-  const expected = await recordAnswers(LES_VANS);
+  const expected = await recordResponses(LES_VANS);
   expect(expected).toContainEqual(expect.stringMatching(/^GET \/outings\/:id 200 .*"08:30"/));
 
   const overseasCommune = { placeName: 'Cilaos', department: '974', lat: -21.136, lon: 55.472 };
-  expect(await recordAnswers(overseasCommune)).toEqual(expected);
-  expect(await recordAnswers({ placeName: 'A wood without coordinates' })).toEqual(expected);
+  expect(await recordResponses(overseasCommune)).toEqual(expected);
+  expect(await recordResponses({ placeName: 'A wood without coordinates' })).toEqual(expected);
 });

@@ -49,7 +49,7 @@ async function signUp() {
   return email;
 }
 
-async function causePush() {
+async function triggerPush() {
   const recipient = await api.createUser();
   const pushToken = await registerDevice(recipient);
   await requestFollow(user, recipient);
@@ -94,7 +94,7 @@ describe.each(['down', 'hanging'] as const)('with a service %s', (state) => {
 
   test('a push is sent when the push service returns', async () => {
     proxies.push.setState(state);
-    const pushToken = await causePush();
+    const pushToken = await triggerPush();
     await expect.poll(proxies.push.hasBlockedTraffic).toBe(true);
 
     proxies.push.setState('up');
@@ -123,7 +123,7 @@ describe.each(['down', 'hanging'] as const)('with a service %s', (state) => {
     const saveFile = vi.spyOn(api.services.mediaStore, 'saveFile').mockClear();
     const reservations = await Promise.all(range(POOL_SIZE + 1).map(reservePhoto));
     const uploads = reservations.map(({ uploadUrl }) => sendFile(api, uploadUrl, photo));
-    await Promise.all([signUp(), causePush()]);
+    await Promise.all([signUp(), triggerPush()]);
     await expect.poll(() => saveFile.mock.calls).toHaveLength(uploads.length);
     for (const proxy of Object.values(proxies)) {
       await expect.poll(proxy.hasBlockedTraffic).toBe(true);

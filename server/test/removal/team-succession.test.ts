@@ -1,9 +1,9 @@
 import { expect, test } from 'vitest';
 import { convertMeet, createMeet } from '../support/meets.ts';
 import { updateOuting } from '../support/outings.ts';
+import { createTeamWithMember } from '../support/team-fixtures.ts';
 import { addMember, createTeam, inviteMember } from '../support/teams.ts';
 import { setUpTestApi } from '../support/test-api.ts';
-import { createTeamWithMember } from '../teams/team-fixture.ts';
 import { deleteAccount } from './account-fixture.ts';
 
 const api = setUpTestApi();

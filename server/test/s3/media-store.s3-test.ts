@@ -46,7 +46,7 @@ test('a service that ignores a range is an error, not the wrong bytes', async ()
 
 test('the API serves a range of a video from S3 with status 206', async () => {
   const author = await createAuthor(api);
-  const { url } = await author.upload('video', readFixture('portrait.mp4'));
+  const { url } = await author.uploadFile('video', readFixture('portrait.mp4'));
   const { status, bytes } = await fetchSignedUrl(api, url, { headers: { Range: 'bytes=4-7' } });
 
   expect([status, bytes.toString()]).toEqual([206, 'ftyp']);
@@ -56,7 +56,7 @@ test('deleting an outing removes its objects from S3', async () => {
   // Jobs run on the test clock, and S3 refuses a signature dated far from its own time.
   api.clock.setTime(new Date());
   const author = await createAuthor(api);
-  const { id } = await author.upload('photo', await createPhoto());
+  const { id } = await author.uploadFile('photo', await createPhoto());
   const key = `users/${author.id}/outings/${author.outingId}/${id}`;
   (await store.readFile(key)).destroy();
   await author.ok.delete(`/outings/${author.outingId}`);

@@ -6,8 +6,8 @@ import { createPhoto } from '../support/media-files.ts';
 import { uploadMedia } from '../support/media.ts';
 import { createOuting, LES_VANS } from '../support/outings.ts';
 import { countPdfImages, readPdfText, readPdfTextItems } from '../support/pdf.ts';
+import { createTeamWithDog } from '../support/team-fixtures.ts';
 import { setUpTestApi, type TestUser } from '../support/test-api.ts';
-import { createTeamWithDog } from './team-fixture.ts';
 
 const BOOK_PATH = '/seasons/2026/book';
 

@@ -2,9 +2,9 @@ import { describe, expect, test } from 'vitest';
 import { createDog } from '../support/dogs.ts';
 import { answerMeet, convertMeet, createMeet } from '../support/meets.ts';
 import { createOuting, LES_VANS, TEST_DAY, updateOuting } from '../support/outings.ts';
+import { createTeamWithDog } from '../support/team-fixtures.ts';
 import { inviteMember, removeMember, unshareDog } from '../support/teams.ts';
 import { setUpTestApi } from '../support/test-api.ts';
-import { createTeamWithDog } from './team-fixture.ts';
 
 const BAG = { bag: [{ species: 'wild_boar', count: 2 }], animalsStarted: 3 };
 

@@ -54,9 +54,12 @@ const outingArbitrary = fc.record({
   visibility: fc.constantFrom('private', 'private', 'public'),
   hidePlace: fc.boolean(),
   hideBag: fc.boolean(),
-  ticks: fc.uniqueArray(fc.record({ dog: fc.constantFrom(...DOGS), score: fc.option(fc.nat(5)) }), {
-    selector: ({ dog }) => dog.name,
-  }),
+  selections: fc.uniqueArray(
+    fc.record({ dog: fc.constantFrom(...DOGS), score: fc.option(fc.nat(5)) }),
+    {
+      selector: ({ dog }) => dog.name,
+    },
+  ),
 });
 
 /** Logs random outings of a team through the API, adds a draft, then ends a membership and shares. */
@@ -74,15 +77,17 @@ export async function createRandomLogbook(api: TestApi, seed: number) {
 
   const outings = [];
   for (const plan of fc.sample(outingArbitrary, { seed, numRuns: OUTING_COUNT, unbiased: true })) {
-    const ticks = plan.ticks.filter(({ dog }) => plan.isSigned || dog.owner === plan.author);
+    const selections = plan.selections.filter(
+      ({ dog }) => plan.isSigned || dog.owner === plan.author,
+    );
     const { id, bestDogId } = await createOuting(users[plan.author], {
       ...plan,
       ...plan.times,
       teamId: plan.isSigned ? teamId : null,
-      dogs: ticks.map(({ dog, score }) => ({ dogId: dogIds[dog.name], score })),
+      dogs: selections.map(({ dog, score }) => ({ dogId: dogIds[dog.name], score })),
     });
     const bestDog = DOGS.find(({ name }) => dogIds[name] === bestDogId);
-    outings.push({ ...plan, id: String(id), ticks, bestDog });
+    outings.push({ ...plan, id: String(id), selections, bestDog });
   }
 
   const meet = await createMeet(admin, teamId);

@@ -10,7 +10,7 @@ export function isVisible(outing: LoggedOuting, viewer: Hunter) {
 }
 
 export function isOwn(outing: LoggedOuting, viewer: Hunter) {
-  return outing.author === viewer || outing.ticks.some(({ dog }) => dog.owner === viewer);
+  return outing.author === viewer || outing.selections.some(({ dog }) => dog.owner === viewer);
 }
 
 export function recountTotals(outings: LoggedOuting[], viewer: Hunter) {
@@ -37,9 +37,11 @@ export function recountTotals(outings: LoggedOuting[], viewer: Hunter) {
 /** The outings of `dog` that `viewer` may count, oldest first, each with the dog's score. */
 export function listCountedOutings(outings: LoggedOuting[], dog: Dog, viewer: Hunter) {
   return outings.flatMap((outing) => {
-    const tick = outing.ticks.find((candidate) => candidate.dog === dog);
+    const selection = outing.selections.find((candidate) => candidate.dog === dog);
     const isNamed = isVisible(outing, viewer) && (dog.owner === outing.author || dog.isShared);
-    return tick && (dog.owner === viewer || isNamed) ? { ...outing, score: tick.score } : [];
+    return selection && (dog.owner === viewer || isNamed)
+      ? { ...outing, score: selection.score }
+      : [];
   });
 }
 

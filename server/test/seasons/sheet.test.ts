@@ -6,8 +6,8 @@ import { createPhoto } from '../support/media-files.ts';
 import { uploadMedia } from '../support/media.ts';
 import { countPdfImages, readPdfText } from '../support/pdf.ts';
 import { createAncestor, fillSlot } from '../support/pedigree.ts';
+import { createTeamWithDog } from '../support/team-fixtures.ts';
 import { setUpTestApi, type TestUser } from '../support/test-api.ts';
-import { createTeamWithDog } from './team-fixture.ts';
 
 const CHIP = '250 269 812 345 678';
 const TATTOO = '2ABC123';

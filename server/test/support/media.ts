@@ -6,7 +6,6 @@ import type { ApiClient } from './api-client.ts';
 import type { TestServer } from './test-server.ts';
 
 type Server = Pick<TestServer, 'origin'>;
-type Client = Pick<ApiClient, 'ok'>;
 type Target = Omit<MediaInput, 'bytes'>;
 
 export async function fetchSignedUrl({ origin }: Server, url: string, init?: RequestInit) {
@@ -20,14 +19,14 @@ export function sendFile(server: Server, uploadUrl: string, file: Buffer) {
   return fetchSignedUrl(server, uploadUrl, { method: 'PUT', body: file });
 }
 
-export async function reserveMedia(user: Client, target: Target, bytes: number) {
+export async function reserveMedia(user: ApiClient, target: Target, bytes: number) {
   const id = randomUUID();
   const { uploadUrl } = await user.ok.put(`/media/${id}`, { ...target, bytes });
   return { id, uploadUrl: String(uploadUrl) };
 }
 
 /** Resolves to the upload's response, whether or not the file was accepted. */
-export async function attemptUpload(server: Server, user: Client, target: Target, file: Buffer) {
+export async function attemptUpload(server: Server, user: ApiClient, target: Target, file: Buffer) {
   const reservation = await reserveMedia(user, target, file.length);
   return { ...reservation, ...(await sendFile(server, reservation.uploadUrl, file)) };
 }
@@ -35,7 +34,7 @@ export async function attemptUpload(server: Server, user: Client, target: Target
 /** Resolves to the media's id and the uploader's download URL, and rejects if the file is refused. */
 export async function uploadMedia(
   server: Server,
-  user: Client,
+  user: ApiClient,
   target: Target,
   file: Buffer,
 ): Promise<{ id: string; url: string }> {

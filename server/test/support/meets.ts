@@ -4,16 +4,18 @@ import type { MeetView } from '@kennel/domain/meets/views';
 import type { ApiClient } from './api-client.ts';
 import { LES_VANS, TEST_DAY } from './outings.ts';
 
-type Client = Pick<ApiClient, 'ok'>;
-
 /** Plans a meet for today on the test clock, unless `fields` say otherwise. */
-export function createMeet(member: Client, teamId: string, fields: object = {}): Promise<MeetView> {
+export function createMeet(
+  member: ApiClient,
+  teamId: string,
+  fields: object = {},
+): Promise<MeetView> {
   const meet = { teamId, date: TEST_DAY, ...LES_VANS, ...fields };
   return member.ok.put(`/meets/${randomUUID()}`, meet);
 }
 
 export function answerMeet(
-  member: Client,
+  member: ApiClient,
   meetId: string,
   answer: MeetAnswer,
   dogs: { id: string }[] = [],
@@ -22,6 +24,6 @@ export function answerMeet(
 }
 
 /** Resolves to the id of the draft outing. */
-export async function convertMeet(admin: Client, meetId: string): Promise<string> {
+export async function convertMeet(admin: ApiClient, meetId: string): Promise<string> {
   return (await admin.ok.post(`/meets/${meetId}/conversion`)).outingId;
 }

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { CommentView } from '@kennel/domain/social/views';
 import type { ApiClient } from './api-client.ts';
 
-type User = Pick<ApiClient, 'ok'> & { id: string };
+type User = ApiClient & { id: string };
 
 export async function requestFollow(follower: User, followee: User) {
   await follower.ok.put(`/hunters/${followee.id}/follow`);

@@ -1,8 +1,8 @@
 import { expect, test } from 'vitest';
 import { createDog } from '../support/dogs.ts';
+import { createTeamWithMember } from '../support/team-fixtures.ts';
 import { addMember, inviteMember, removeMember, shareDog, unshareDog } from '../support/teams.ts';
 import { setUpTestApi, type TestUser } from '../support/test-api.ts';
-import { createTeamWithMember } from './team-fixture.ts';
 
 const api = setUpTestApi();
 

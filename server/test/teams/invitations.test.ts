@@ -2,9 +2,9 @@ import { randomUUID } from 'node:crypto';
 import { LIMITS } from '@kennel/domain/limits';
 import { expect, test } from 'vitest';
 import { registerDevice } from '../support/notifications.ts';
+import { createTeamWithMember } from '../support/team-fixtures.ts';
 import { createTeam, inviteMember, removeMember } from '../support/teams.ts';
 import { setUpTestApi } from '../support/test-api.ts';
-import { createTeamWithMember } from './team-fixture.ts';
 
 const api = setUpTestApi();
 

@@ -3,9 +3,9 @@ import { LIMITS } from '@kennel/domain/limits';
 import { expect, test } from 'vitest';
 import { createDog } from '../support/dogs.ts';
 import { createOuting } from '../support/outings.ts';
+import { createTeamWithMember } from '../support/team-fixtures.ts';
 import { createTeam, inviteMember, removeMember, shareDog } from '../support/teams.ts';
 import { setUpTestApi } from '../support/test-api.ts';
-import { createTeamWithMember } from './team-fixture.ts';
 
 const api = setUpTestApi();
 

@@ -48,7 +48,7 @@ test('the export holds no password hash', async () => {
   expect(Object.values(files).join()).not.toContain('$argon2');
 });
 
-async function createAwkwardPack(user: TestUser) {
+async function createEdgeCasePack(user: TestUser) {
   const [elder, twin, otherTwin, formula, puppy] = await Promise.all([
     createDog(user, { birthDate: '2015-04-03', status: 'dead', studbookNo: '12/5' }),
     createDog(user, { breed: 'Inconnue' }),
@@ -85,7 +85,7 @@ test.each([
   ['fr', 'chiens.csv'],
 ])('in %s, %s gives the same pack in a new account', async (language, path) => {
   const [owner, newOwner] = await Promise.all([api.createUser({ language }), api.createUser()]);
-  await createAwkwardPack(owner);
+  await createEdgeCasePack(owner);
   const { body } = await importFile(newOwner, await exportText(owner, path));
 
   expect(body).toEqual({ importedCount: 7, skippedCount: 0 });

@@ -1,4 +1,4 @@
-import { passwordChangeSchema } from '@kennel/domain/accounts/schemas';
+import { passwordChangeInputSchema } from '@kennel/domain/accounts/schemas';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDevice } from '@/device/device-context.ts';
@@ -12,7 +12,7 @@ import { useChangePasswordMutation } from './queries.ts';
 export function PasswordChangeScreen(): ReactNode {
   const { t } = useTranslation();
   const { showToast } = useDevice();
-  const form = useSchemaForm(passwordChangeSchema, { password: '', newPassword: '' });
+  const form = useSchemaForm(passwordChangeInputSchema, { password: '', newPassword: '' });
   const changePassword = useChangePasswordMutation();
 
   function handleSaved(): void {

@@ -1,4 +1,7 @@
-import { passwordResetRequestSchema, passwordResetSchema } from '@kennel/domain/accounts/schemas';
+import {
+  passwordResetRequestSchema,
+  passwordResetInputSchema,
+} from '@kennel/domain/accounts/schemas';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PasswordField } from '@/ui/form/password-field.tsx';
@@ -37,7 +40,7 @@ function EmailStep({ onCodeSent }: { onCodeSent: (email: string) => void }): Rea
 
 function NewPasswordStep({ email, onBack }: { email: string; onBack: () => void }): ReactNode {
   const { t } = useTranslation();
-  const form = useSchemaForm(passwordResetSchema, { email, code: '', newPassword: '' });
+  const form = useSchemaForm(passwordResetInputSchema, { email, code: '', newPassword: '' });
   const requestCode = useRequestResetCodeMutation();
   const { mutateAsync: resetPassword } = useResetPasswordMutation();
   return (

@@ -1,4 +1,4 @@
-import { signUpSchema } from '@kennel/domain/accounts/schemas';
+import { signUpInputSchema } from '@kennel/domain/accounts/schemas';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,7 +7,7 @@ import { useSchemaForm } from '@/ui/form/use-schema-form.ts';
 import { CredentialsScreen } from './credentials-screen.tsx';
 import { useSignUpMutation } from './queries.ts';
 
-const newCredentialsSchema = signUpSchema.pick('email', 'password');
+const newCredentialsSchema = signUpInputSchema.pick('email', 'password');
 
 export function SignUpScreen(): ReactNode {
   const { t } = useTranslation();

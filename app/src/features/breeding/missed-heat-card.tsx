@@ -1,5 +1,4 @@
-import type { DayRange } from '@kennel/domain/breeding/events';
-import { addDays, countDaysBetween } from '@kennel/domain/calendar';
+import { addDays, countDaysBetween, type DayRange } from '@kennel/domain/calendar';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';

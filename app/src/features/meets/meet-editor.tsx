@@ -1,5 +1,5 @@
 import { toDay, toLocalDate } from '@kennel/domain/calendar';
-import { meetSchema } from '@kennel/domain/meets/schemas';
+import { meetInputSchema } from '@kennel/domain/meets/schemas';
 import type { MeetView } from '@kennel/domain/meets/views';
 import { nextSaturday } from 'date-fns/nextSaturday';
 import { nextSunday } from 'date-fns/nextSunday';
@@ -54,7 +54,7 @@ function MeetEditor({ teamId, teamName, meet }: Props): ReactNode {
   const saveMutation = useSaveMeetMutation(meetId);
   const usualTime = useRecentMeets(teamId)[0]?.time ?? undefined;
   // The schema drops the fields of `meet` that are not inputs.
-  const form = useSchemaForm(meetSchema, {
+  const form = useSchemaForm(meetInputSchema, {
     teamId,
     ...meet,
     placeName: meet?.placeName ?? '',

@@ -1,5 +1,5 @@
 import type { DogView } from '@kennel/domain/dogs/views';
-import { meetReplySchema, type MeetAnswer } from '@kennel/domain/meets/schemas';
+import { meetReplyInputSchema, type MeetAnswer } from '@kennel/domain/meets/schemas';
 import type { MeetView } from '@kennel/domain/meets/views';
 import { mdiAccountGroup } from '@mdi/js';
 import type { ReactNode } from 'react';
@@ -42,7 +42,10 @@ function ReplyForm(props: Props & { title: string; pack: DogView[] }): ReactNode
   const { t } = useTranslation();
   const me = useMe();
   const replyMutation = useReplyMutation(meet.id, { showsOwnError: true });
-  const form = useSchemaForm(meetReplySchema, { answer, dogIds: getInitialDogIds(meet, me.id) });
+  const form = useSchemaForm(meetReplyInputSchema, {
+    answer,
+    dogIds: getInitialDogIds(meet, me.id),
+  });
   const { field, fieldState } = useController({ control: form.control, name: 'dogIds' });
   const dogIds = field.value ?? [];
   const unsharedNames = pack

@@ -1,4 +1,4 @@
-import { savedPlaceSchema, type SavedPlaceInput } from '@kennel/domain/places/schemas';
+import { savedPlaceInputSchema, type SavedPlaceInput } from '@kennel/domain/places/schemas';
 import type { Place, SavedPlaceView } from '@kennel/domain/places/views';
 import { mdiMagnify } from '@mdi/js';
 import { useState, type ReactNode } from 'react';
@@ -26,7 +26,7 @@ export function SavedPlaceSheet({ place, onSaved, onClose }: Props): ReactNode {
   const [newId] = useState(useDevice().createUuid);
   const [isSearching, setIsSearching] = useState(false);
   const saveMutation = useSavePlaceMutation(place.id ?? newId);
-  const form = useSchemaForm(savedPlaceSchema, { name: '', ...place });
+  const form = useSchemaForm(savedPlaceInputSchema, { name: '', ...place });
   const communeName = useWatch({ control: form.control, name: 'commune' });
 
   function setCommune({ name, commune, ...location }: Place): void {

@@ -1,4 +1,4 @@
-import { commentSchema } from '@kennel/domain/social/schemas';
+import { commentInputSchema } from '@kennel/domain/social/schemas';
 import type { CommentView } from '@kennel/domain/social/views';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -22,7 +22,7 @@ export function CommentSheet({ outingId, comment, onSaved, onClose }: Props): Re
   // Kept across attempts, so that sending again after a lost reply adds no second comment.
   const [commentId] = useState(() => comment?.id ?? createUuid());
   const mutation = useSaveCommentMutation(outingId, commentId);
-  const form = useSchemaForm(commentSchema, { text: comment?.text ?? '' });
+  const form = useSchemaForm(commentInputSchema, { text: comment?.text ?? '' });
 
   return (
     <FormSheet

@@ -1,4 +1,4 @@
-import { REPORT_REASONS, reportSchema } from '@kennel/domain/social/schemas';
+import { REPORT_REASONS, reportInputSchema } from '@kennel/domain/social/schemas';
 import type { ReportInput, ReportTarget } from '@kennel/domain/social/schemas';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -17,7 +17,7 @@ export function ReportSheet({ subject, subjectId, onClose }: Props): ReactNode {
   const { t } = useTranslation();
   const { showToast } = useDevice();
   const mutation = useReportMutation();
-  const form = useSchemaForm(reportSchema, { subject, subjectId, details: '' });
+  const form = useSchemaForm(reportInputSchema, { subject, subjectId, details: '' });
 
   async function sendReport(report: ReportInput): Promise<void> {
     await mutation.mutateAsync(report);

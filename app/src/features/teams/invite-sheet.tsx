@@ -1,4 +1,4 @@
-import { invitationSchema, type InvitationInput } from '@kennel/domain/teams/schemas';
+import { invitationInputSchema, type InvitationInput } from '@kennel/domain/teams/schemas';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDevice } from '@/device/device-context.ts';
@@ -15,7 +15,7 @@ interface Props {
 export function InviteSheet({ teamId, onClose }: Props): ReactNode {
   const { t } = useTranslation();
   const { showToast } = useDevice();
-  const form = useSchemaForm(invitationSchema, { handle: '' });
+  const form = useSchemaForm(invitationInputSchema, { handle: '' });
   const inviteMutation = useInviteMutation(teamId);
 
   async function sendInvitation(input: InvitationInput): Promise<void> {

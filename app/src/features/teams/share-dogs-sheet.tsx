@@ -1,5 +1,5 @@
 import type { DogView } from '@kennel/domain/dogs/views';
-import { sharedDogsSchema } from '@kennel/domain/teams/schemas';
+import { sharedDogsInputSchema } from '@kennel/domain/teams/schemas';
 import type { TeamSummary } from '@kennel/domain/teams/views';
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
@@ -29,7 +29,7 @@ export function ShareDogsSheet({ team, onClose }: Props): ReactNode {
 function SharedDogsForm({ team, pack, onClose }: Props & { pack: DogView[] }): ReactNode {
   const { t } = useTranslation();
   const sharedDogs = pack.filter((dog) => dog.isOwn && dog.teamIds.includes(team.id));
-  const form = useSchemaForm(sharedDogsSchema, { dogIds: sharedDogs.map((dog) => dog.id) });
+  const form = useSchemaForm(sharedDogsInputSchema, { dogIds: sharedDogs.map((dog) => dog.id) });
   const { field } = useController({ control: form.control, name: 'dogIds' });
   const saveMutation = useSetSharedDogsMutation(team.id);
   return (

@@ -1,4 +1,4 @@
-import { teamSchema, type TeamInput } from '@kennel/domain/teams/schemas';
+import { teamInputSchema, type TeamInput } from '@kennel/domain/teams/schemas';
 import type { TeamSummary } from '@kennel/domain/teams/views';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -19,7 +19,7 @@ export function TeamNameSheet({ team, onSaved, onClose }: Props): ReactNode {
   const { t } = useTranslation();
   const { createUuid } = useDevice();
   const [teamId] = useState(() => team?.id ?? createUuid());
-  const form = useSchemaForm(teamSchema, { name: team?.name ?? '' });
+  const form = useSchemaForm(teamInputSchema, { name: team?.name ?? '' });
   const saveMutation = useSaveTeamMutation(teamId);
 
   async function saveTeam(input: TeamInput): Promise<void> {

@@ -1,5 +1,4 @@
-import { CARE_LABELS } from '@kennel/domain/care/labels';
-import { CARE_TYPE_LABELS } from '@kennel/domain/care/care-types';
+import { CARE_LABELS, CARE_TYPE_LABELS } from '@kennel/domain/care/labels';
 
 export const care = {
   ...CARE_LABELS.en,

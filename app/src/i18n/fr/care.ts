@@ -1,5 +1,4 @@
-import { CARE_LABELS } from '@kennel/domain/care/labels';
-import { CARE_TYPE_LABELS } from '@kennel/domain/care/care-types';
+import { CARE_LABELS, CARE_TYPE_LABELS } from '@kennel/domain/care/labels';
 import type { care as english } from '../en/care.ts';
 
 export const care: typeof english = {

@@ -4,6 +4,8 @@ import type { Users } from '../../db/schema.ts';
 
 type UserRow = Selectable<Users>;
 
+export type UserSummaryRow = Pick<UserRow, 'id' | 'handle' | 'displayName'>;
+
 export function toAccountView(user: UserRow): AccountView {
   return {
     id: user.id,
@@ -21,6 +23,6 @@ export function toAccountView(user: UserRow): AccountView {
   };
 }
 
-export function toUserSummary(user: Pick<UserRow, 'id' | 'handle' | 'displayName'>): UserSummary {
+export function toUserSummary(user: UserSummaryRow): UserSummary {
   return { id: user.id, handle: user.handle ?? '', displayName: user.displayName ?? '' };
 }

@@ -12,6 +12,10 @@ export interface CareEntryRow extends Selectable<CareEntries> {
 
 export const CENTS_PER_EURO = 100;
 
+export function toEuros(cents: number | null): number | null {
+  return cents === null ? null : cents / CENTS_PER_EURO;
+}
+
 function toDogIds(targetIds: TargetIds): string[] | null {
   return targetIds.every((id) => id !== null) ? targetIds : null;
 }
@@ -26,7 +30,7 @@ export function toCareEntryView(row: CareEntryRow): CareEntryView {
     dogIds: toDogIds(row.targetIds),
     product: row.product,
     batch: row.batch,
-    cost: row.costCents === null ? null : row.costCents / CENTS_PER_EURO,
+    cost: toEuros(row.costCents),
     quantityKg: row.quantityKg,
     restingUntil: row.restingUntil,
     notes: row.notes,

@@ -3,7 +3,7 @@ import { lockMeet } from '../../access/meets.ts';
 import { runInTransaction } from '../../db/database.ts';
 import { ApiError } from '../../http/api-error.ts';
 import type { Caller } from '../../services.ts';
-import { createDraftOuting } from '../outings/save.ts';
+import { createDraftOuting } from '../outings/create-draft.ts';
 import { selectAnnouncedDogs } from './announced-dogs.ts';
 import { requirePlanned } from './require-planned.ts';
 

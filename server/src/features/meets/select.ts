@@ -1,6 +1,6 @@
 import { type Selectable, type SelectQueryBuilder, sql } from 'kysely';
 import { canConvertMeet, canManageMeet, canSeeMeet } from '../../access/meets.ts';
-import { canSeeOuting } from '../../access/outings.ts';
+import { canSeeOuting, canSeeOutingPart } from '../../access/outings.ts';
 import type { Database } from '../../db/database.ts';
 import type { DB, MeetAnswer, Meets } from '../../db/schema.ts';
 import { createNotFoundError } from '../../http/api-error.ts';
@@ -36,7 +36,7 @@ export function selectVisibleMeets(
         select json_build_object(
           'isDraft', outings.status = 'draft',
           'isVisible', ${canSeeOuting(viewerId)},
-          'hidesPlace', outings.hide_place and outings.author_id <> ${viewerId})
+          'hidesPlace', not ${canSeeOutingPart(viewerId, 'place')})
         from outings where outings.id = meets.outing_id)`.as('report'),
       canConvertMeet(viewerId).as('viewerIsAdmin'),
       canManageMeet(viewerId).as('viewerCanManage'),

@@ -1,12 +1,11 @@
 import type { MeetPlaceView, MeetSummary, MeetView, RollEntry } from '@kennel/domain/meets/views';
 import { toInstant } from '@kennel/domain/zoned-time';
-import type { Selectable } from 'kysely';
-import type { MeetAnswer, Users } from '../../db/schema.ts';
-import { toUserSummary } from '../accounts/views.ts';
+import type { MeetAnswer } from '../../db/schema.ts';
+import { toUserSummary, type UserSummaryRow } from '../accounts/views.ts';
 import type { AnnouncedDog } from './announced-dogs.ts';
 import type { MeetRow } from './select.ts';
 
-interface RollRow extends Pick<Selectable<Users>, 'id' | 'handle' | 'displayName'> {
+interface RollRow extends UserSummaryRow {
   answer: MeetAnswer | null;
 }
 

@@ -1,4 +1,4 @@
-import { CARE_TYPE_LABELS } from '@kennel/domain/care/care-types';
+import { CARE_TYPE_LABELS } from '@kennel/domain/care/labels';
 import { formatDayInStyle } from '@kennel/domain/day-styles';
 import type { Language } from '@kennel/domain/language';
 import type { NotificationText } from '@kennel/domain/notifications/views';

@@ -29,7 +29,10 @@ function pairOutcomes(deliveries: Delivery[], outcomes: PushOutcome[]): Delivery
 }
 
 /** A reminder that lost its last device goes by mail. */
-async function dropDeadTokens({ db, clock }: Services, deliveries: Delivery[]): Promise<void> {
+async function deleteUnregisteredDevices(
+  { db, clock }: Services,
+  deliveries: Delivery[],
+): Promise<void> {
   if (deliveries.length === 0) return;
   const deviceIds = deliveries.map((delivery) => delivery.deviceId);
   await db.deleteFrom('devices').where('id', 'in', deviceIds).execute();
@@ -62,7 +65,7 @@ async function handleResults(
   const pending = results.filter((result) => result.status === 'pending');
   const failed = results.filter((result) => result.status === 'failed');
 
-  await dropDeadTokens(services, unregistered);
+  await deleteUnregisteredDevices(services, unregistered);
   await queueFollowUp(sendPushesJob, retryable, 0);
   await queueFollowUp(checkReceiptsJob, pending, RECEIPT_DELAY_MINUTES);
   for (const { reason } of failed) logger.error({ reason }, 'push rejected');
@@ -75,10 +78,10 @@ export const sendPushesJob: Job<Batch<Delivery>> = {
     const pushes = await loadPushes(services.db, deliveries);
     const outcomes = await services.notifier.sendPushes(pushes);
     const unsent = differenceWith(deliveries, pushes, isSameDelivery);
-    await runInTransaction(services, async (tx) => {
+    await runInTransaction(services, async (transaction) => {
       // Covers a user who signed out of their only device after the push was queued.
-      await queueMails(tx.db, getNotificationIds(unsent), tx.clock.now());
-      await handleResults(tx, pairOutcomes(pushes, outcomes), followUpCount);
+      await queueMails(transaction.db, getNotificationIds(unsent), transaction.clock.now());
+      await handleResults(transaction, pairOutcomes(pushes, outcomes), followUpCount);
     });
   },
 };
@@ -89,8 +92,8 @@ export const checkReceiptsJob: Job<Batch<Delivery & { receiptId: string }>> = {
   async run(services, { deliveries, followUpCount }) {
     const receiptIds = deliveries.map((delivery) => delivery.receiptId);
     const outcomes = await services.notifier.getReceipts(receiptIds);
-    await runInTransaction(services, (tx) =>
-      handleResults(tx, pairOutcomes(deliveries, outcomes), followUpCount),
+    await runInTransaction(services, (transaction) =>
+      handleResults(transaction, pairOutcomes(deliveries, outcomes), followUpCount),
     );
   },
 };

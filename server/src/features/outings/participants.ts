@@ -3,7 +3,7 @@ import { findBestDogId } from '@kennel/domain/outings/best-dog';
 import type { OutingContent } from '@kennel/domain/outings/content';
 import { getSeason } from '@kennel/domain/season';
 import { canSeeDog } from '../../access/dogs.ts';
-import { canTickDog } from '../../access/outings.ts';
+import { canSelectDog } from '../../access/outings.ts';
 import { isActiveMember } from '../../access/teams.ts';
 import { ApiError } from '../../http/api-error.ts';
 import type { Caller } from '../../services.ts';
@@ -19,7 +19,7 @@ async function canSignAsTeam({ db, viewerId }: Caller, teamId: string): Promise<
   return team !== undefined;
 }
 
-async function findTickableDogIds(
+async function findSelectableDogIds(
   { db, viewerId }: Caller,
   { dogs, teamId }: OutingContent,
 ): Promise<string[]> {
@@ -29,7 +29,7 @@ async function findTickableDogIds(
     .selectFrom('dogs')
     .select('id')
     .where('id', 'in', dogIds)
-    .where(canTickDog(viewerId, teamId))
+    .where(canSelectDog(viewerId, teamId))
     .execute();
   return rows.map((row) => row.id);
 }
@@ -51,7 +51,7 @@ export async function requireParticipants(
 
   const allowedDogIds = new Set([
     ...previous.dogs.map((dog) => dog.dogId),
-    ...(await findTickableDogIds(caller, content)),
+    ...(await findSelectableDogIds(caller, content)),
   ]);
   for (const [index, { dogId }] of content.dogs.entries()) {
     if (!allowedDogIds.has(dogId)) fields[`dogs.${index}.dogId`] = { code: 'dog_unavailable' };

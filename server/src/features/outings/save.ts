@@ -121,18 +121,3 @@ export function saveOuting(
 ): Promise<OutingView> {
   return runInTransaction(caller, (transaction) => applyInput(transaction, outingId, input));
 }
-
-/**
- * Creates an outing that only its author sees until it is saved. `outingId` must be new, and the
- * caller is responsible for checking the team and the dogs of `fields`.
- */
-export function createDraftOuting(
-  caller: Caller,
-  outingId: string,
-  fields: Partial<OutingContent> & Pick<OutingContent, 'date'>,
-): Promise<void> {
-  const content = applyChanges(createEmptyContent(fields.date), fields);
-  return runInTransaction(caller, (transaction) =>
-    writeOuting(transaction, outingId, content, { status: 'draft' }),
-  );
-}

@@ -12,3 +12,5 @@ export const deleteExhaustedJobsJob: Job = {
       ))`.execute(db);
   },
 };
+
+export const removalJobs: Job[] = [deleteExhaustedJobsJob];

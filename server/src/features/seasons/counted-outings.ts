@@ -1,13 +1,8 @@
-import type { Day } from '@kennel/domain/calendar';
+import type { DayRange } from '@kennel/domain/calendar';
 import { type RawBuilder, type SelectQueryBuilder, sql } from 'kysely';
-import { canSeeOuting, getOutingDogDisplay } from '../../access/outings.ts';
+import { canSeeOuting } from '../../access/outings.ts';
 import type { DB } from '../../db/schema.ts';
 import type { Caller } from '../../services.ts';
-
-export interface DayRange {
-  from: Day;
-  to: Day;
-}
 
 /** The rows of `outing_dogs` that count for a row of `dogs`. They come from one index. */
 export const FROM_DOG_OUTINGS = sql`
@@ -15,11 +10,6 @@ export const FROM_DOG_OUTINGS = sql`
 
 export function isInRange(dayColumn: string, { from, to }: DayRange): RawBuilder<boolean> {
   return sql<boolean>`${sql.ref(dayColumn)} between ${from} and ${to}`;
-}
-
-/** True when `viewerId` sees a row of `outings`, and a row of `dogs` by name in it. */
-export function canSeeDogInOuting(viewerId: string): RawBuilder<boolean> {
-  return sql<boolean>`(${canSeeOuting(viewerId)} and ${getOutingDogDisplay(viewerId)} = 'named')`;
 }
 
 /** The outings that the viewer wrote, and those in which one of their dogs ran. */

@@ -4,10 +4,10 @@ import { computeMeanScore } from '@kennel/domain/seasons/scores';
 import type { DogOutingView, DogSeasonFigures } from '@kennel/domain/seasons/views';
 import { type SelectQueryBuilder, sql } from 'kysely';
 import { requireDog } from '../../access/dogs.ts';
-import { canSeeOutingPart } from '../../access/outings.ts';
+import { canSeeDogInOuting, canSeeOutingPart } from '../../access/outings.ts';
 import type { DB } from '../../db/schema.ts';
 import type { Caller } from '../../services.ts';
-import { canSeeDogInOuting, isInRange } from './counted-outings.ts';
+import { isInRange } from './counted-outings.ts';
 
 const IS_BEST_DOG = sql`(outings.best_dog_id is not distinct from dogs.id)`;
 

@@ -1,3 +1,4 @@
+import type { DayRange } from '@kennel/domain/calendar';
 import { GONE_STATUSES } from '@kennel/domain/dogs/status';
 import { getSeasonRange } from '@kennel/domain/season';
 import type { SeasonScope } from '@kennel/domain/seasons/schemas';
@@ -5,16 +6,10 @@ import { FORM_SCORE_COUNT } from '@kennel/domain/seasons/scores';
 import type { PackDogFigures } from '@kennel/domain/seasons/views';
 import { sortByName } from '@kennel/domain/text';
 import { type RawBuilder, sql } from 'kysely';
-import { getOutingDogDisplay } from '../../access/outings.ts';
+import { canSeeDogInOuting, getOutingDogDisplay } from '../../access/outings.ts';
 import { requireTeam } from '../../access/teams.ts';
 import type { Caller } from '../../services.ts';
-import {
-  canSeeDogInOuting,
-  type DayRange,
-  FROM_DOG_OUTINGS,
-  isInRange,
-  selectCountedOutings,
-} from './counted-outings.ts';
+import { FROM_DOG_OUTINGS, isInRange, selectCountedOutings } from './counted-outings.ts';
 
 /** The latest scores of a row of `dogs`, oldest first, among the rows that meet `isCounted`. */
 function selectRecentScores(range: DayRange, isCounted = sql`true`): RawBuilder<number[]> {

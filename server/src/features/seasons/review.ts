@@ -1,4 +1,4 @@
-import type { Day } from '@kennel/domain/calendar';
+import type { Day, DayRange } from '@kennel/domain/calendar';
 import type { BagItem } from '@kennel/domain/outings/schemas';
 import { getSeason, getSeasonRange } from '@kennel/domain/season';
 import type { SeasonScope } from '@kennel/domain/seasons/schemas';
@@ -8,7 +8,7 @@ import { sql } from 'kysely';
 import { canSeeOuting, canSeeOutingPart } from '../../access/outings.ts';
 import { requireTeam } from '../../access/teams.ts';
 import type { Caller } from '../../services.ts';
-import { type DayRange, FROM_DOG_OUTINGS, selectCountedOutings } from './counted-outings.ts';
+import { FROM_DOG_OUTINGS, selectCountedOutings } from './counted-outings.ts';
 
 function listCountedOutings(
   caller: Caller,

@@ -1,3 +1,4 @@
+import { normalizeHandle } from '@kennel/domain/accounts/schemas';
 import { PAGE_SIZE } from '@kennel/domain/paging';
 import type { HunterView } from '@kennel/domain/social/views';
 import { normalizeSearchText } from '@kennel/domain/text';
@@ -50,7 +51,7 @@ export async function getHunter(caller: Caller, hunterId: string): Promise<Hunte
 /** Returns the hunter whose handle is `query`, then those with a word that starts with it. */
 export async function searchHunters(caller: Caller, query: string): Promise<HunterView[]> {
   const otherHunters = selectVisibleHunters(caller).where('users.id', '<>', caller.viewerId);
-  const handle = query.trim().replace(/^@/, '').toLowerCase();
+  const handle = normalizeHandle(query);
   const handleMatches = await otherHunters.where('users.handle', '=', handle).execute();
 
   const prefix = normalizeSearchText(query);

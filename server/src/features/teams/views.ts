@@ -1,9 +1,9 @@
 import type { InvitationView, TeamMemberView, TeamSummary } from '@kennel/domain/teams/views';
 import type { Selectable } from 'kysely';
-import type { MemberStatus, Teams, Users } from '../../db/schema.ts';
-import { toUserSummary } from '../accounts/views.ts';
+import type { MemberStatus, Teams } from '../../db/schema.ts';
+import { toUserSummary, type UserSummaryRow } from '../accounts/views.ts';
 
-interface MemberRow extends Pick<Selectable<Users>, 'id' | 'handle' | 'displayName'> {
+interface MemberRow extends UserSummaryRow {
   status: MemberStatus;
 }
 

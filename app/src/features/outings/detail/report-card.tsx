@@ -1,4 +1,4 @@
-import { countMinutesBetween } from '@kennel/domain/outings/times';
+import { countMinutesBetween } from '@kennel/domain/clock-time';
 import type { OutingView } from '@kennel/domain/outings/views';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';

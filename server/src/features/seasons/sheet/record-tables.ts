@@ -1,5 +1,4 @@
-import { CARE_TYPE_LABELS } from '@kennel/domain/care/care-types';
-import { CARE_LABELS } from '@kennel/domain/care/labels';
+import { CARE_LABELS, CARE_TYPE_LABELS } from '@kennel/domain/care/labels';
 import { DOG_LABELS } from '@kennel/domain/dogs/labels';
 import { RESULT_LABELS } from '@kennel/domain/results/labels';
 import type { PrintOptions } from '@kennel/domain/seasons/schemas';

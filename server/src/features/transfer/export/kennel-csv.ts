@@ -1,12 +1,12 @@
 import { BREEDING_KIND_LABELS } from '@kennel/domain/breeding/labels';
-import { CARE_TYPE_LABELS } from '@kennel/domain/care/care-types';
-import { CARE_LABELS } from '@kennel/domain/care/labels';
+import { CARE_LABELS, CARE_TYPE_LABELS } from '@kennel/domain/care/labels';
 import { APTITUDES, type Ratings } from '@kennel/domain/dogs/aptitudes';
 import { DOG_LABELS } from '@kennel/domain/dogs/labels';
 import { PEDIGREE_LABELS } from '@kennel/domain/pedigree/labels';
 import { RESULT_LABELS } from '@kennel/domain/results/labels';
 import { sql } from 'kysely';
 import type { Caller } from '../../../services.ts';
+import { toEuros } from '../../care/views.ts';
 import { CSV_LABELS } from './csv-labels.ts';
 import { type CsvColumn, formatCsvTable } from './csv-table.ts';
 import { readBatches } from './read-batches.ts';
@@ -66,7 +66,7 @@ export function formatCareCsv({ db, viewerId, language }: Caller): AsyncIterable
     [fields.dogs, (row) => row.dogNames],
     [fields.product, (row) => row.product],
     [fields.batch, (row) => row.batch],
-    [fields.cost, (row) => (row.costCents === null ? null : row.costCents / 100)],
+    [fields.cost, (row) => toEuros(row.costCents)],
     [fields.quantityKg, (row) => row.quantityKg],
     [fields.nextOn, (row) => ({ temporal: row.nextOn })],
     [fields.restingUntil, (row) => ({ temporal: row.restingUntil })],

@@ -1,5 +1,5 @@
 /** Splits a wall-clock time given as `HH:MM`. */
-function parseTime(time: string): { hours: number; minutes: number } {
+export function parseTime(time: string): { hours: number; minutes: number } {
   const [hours = 0, minutes = 0] = time.split(':').map(Number);
   return { hours, minutes };
 }
