@@ -4,6 +4,7 @@ import type { AddressInfo } from 'node:net';
 import { getRequestListener } from '@hono/node-server';
 import type { Hono } from 'hono';
 import type { PublicEnv } from './api-env.ts';
+import { handleClientError } from './handle-client-error.ts';
 
 // Node's default of five minutes would cut off a video upload on a weak signal.
 const REQUEST_TIMEOUT_MS = 60 * 60_000;
@@ -20,6 +21,7 @@ export async function startHttpServer(
     getRequestListener(app.fetch),
   );
   httpServer.setTimeout(IDLE_SOCKET_TIMEOUT_MS);
+  httpServer.on('clientError', handleClientError);
   await once(httpServer.listen(port, host), 'listening');
   return { httpServer, port: (httpServer.address() as AddressInfo).port };
 }

@@ -45,6 +45,8 @@ export function validateRequest<Key extends Target, Schema extends Type>(
     if (target === 'json' && !hasJsonBody(c)) {
       throw new ApiError(415, 'invalid_request', 'Content-Type must be application/json.');
     }
+    // To arktype, an array is an object that lacks every optional field.
+    if (Array.isArray(result.data)) throw createValidationError({ '': { code: 'invalid' } });
     if (result.success) return;
     // The validator's default response would echo the body, password included.
     throw createValidationError(toFieldErrors(result.error as ArkError[]));

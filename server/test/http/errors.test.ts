@@ -32,6 +32,13 @@ describe('request handling', () => {
     });
   });
 
+  test('a URL over 16 KB gets 431 with a code', async () => {
+    expect(await api.anonymous.get(`/places?q=${'a'.repeat(20_000)}`)).toMatchObject({
+      status: 431,
+      body: { code: 'invalid_request' },
+    });
+  });
+
   test('an unknown route gets 404', async () => {
     const user = await api.createUser();
 

@@ -40,10 +40,13 @@ export async function callEveryRoute(
     const exchanges: Exchange[] = [];
     for (const call of listCalls(scenario, role).filter(({ request }) => isSelected(request))) {
       const send = () => sendRequest(call.request, call.routeCase);
-      const { result: response, changes } =
+      const { response, changes } =
         call.request.method === 'GET' && !call.routeCase.opensTransaction
-          ? { result: await send(), changes: [] }
-          : await database.runAndRollBack(send);
+          ? { response: await send(), changes: [] }
+          : await database.runAndRollBack(async () => ({
+              response: await send(),
+              changes: await database.listChanges(),
+            }));
       exchanges.push({ ...call, response, changes });
     }
     return exchanges;

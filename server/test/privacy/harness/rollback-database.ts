@@ -62,6 +62,7 @@ export async function openRollbackDatabase(databaseUrl: string) {
   dialect.createDriver = () => new SavepointDriver({ pool });
   await createChangeView(pool);
 
+  /** Compares every table with its initial rows. */
   async function listChanges(): Promise<RowChange[]> {
     // A transaction gets its id at its first write.
     const { rows } = await pool.query('select pg_current_xact_id_if_assigned() as id');
@@ -72,12 +73,12 @@ export async function openRollbackDatabase(databaseUrl: string) {
   return {
     db: new Kysely<DB>({ dialect, plugins: [new CamelCasePlugin()] }),
     close: () => pool.end(),
+    listChanges,
 
-    /** Runs `work`, compares every table with its initial rows, then undoes the changes. */
     async runAndRollBack<Result>(work: () => Promise<Result>) {
       await pool.query('begin');
       try {
-        return { result: await work(), changes: await listChanges() };
+        return await work();
       } finally {
         await pool.query('rollback');
       }

@@ -18,7 +18,7 @@ async function readText(response: Response, { decode }: RouteCase) {
   return decode(Buffer.from(await response.arrayBuffer()));
 }
 
-async function getCredentials({ api, users }: Scenario, role: Role) {
+export async function getCredentials({ api, users }: Scenario, role: Role) {
   if (role === 'signed out') return { headers: {} };
   const { id, refreshToken, getAccessToken } = users[role];
   const { sessionId } = api.services.tokenSigner.verifyRefreshToken(refreshToken);
