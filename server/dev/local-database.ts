@@ -32,7 +32,7 @@ function quoteDatabaseName(databaseUrl: string): string {
   return pg.escapeIdentifier(getDatabaseName(databaseUrl));
 }
 
-async function runStatement(databaseUrl: string, statement: string): Promise<void> {
+export async function runStatement(databaseUrl: string, statement: string): Promise<void> {
   const client = new pg.Client({ connectionString: databaseUrl, connectionTimeoutMillis: 10_000 });
   await client.connect();
   try {
