@@ -23,7 +23,7 @@ function toSettings(environment: Environment): Settings {
   };
 }
 
-function requireWebApp(webDirectory: string): void {
+export function requireWebApp(webDirectory: string): void {
   const indexPath = resolve(webDirectory, 'index.html');
   if (existsSync(indexPath)) return;
   throw new EnvironmentError(

@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
 import { EnvironmentError, parseEnvironment } from '../../production/environment.ts';
+import { requireWebApp } from '../../production/start-process.ts';
 
 const variables = {
   DATABASE_URL: 'postgres://127.0.0.1/kennel',
@@ -45,4 +46,10 @@ test('by default one process does everything and trusts no proxy', () => {
     PORT: 3000,
     TRUSTED_PROXY_COUNT: 0,
   });
+});
+
+test('a missing browser app is reported with the command that builds it', () => {
+  expect(() => requireWebApp(import.meta.dirname)).toThrow(
+    `${import.meta.dirname}/index.html does not exist. Run "npm run build"`,
+  );
 });

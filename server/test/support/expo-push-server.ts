@@ -3,6 +3,7 @@ import { createServer, type IncomingMessage } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { json } from 'node:stream/consumers';
 import { createGunzip } from 'node:zlib';
+import type { PushData } from '@kennel/domain/notifications/views';
 import { groupBy } from 'es-toolkit';
 
 const MAX_MESSAGES_PER_REQUEST = 100;
@@ -12,6 +13,7 @@ type Reply = [status: number, body: object];
 
 interface Message {
   to: string;
+  data: PushData;
 }
 
 function createState() {
