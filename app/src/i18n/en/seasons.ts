@@ -3,7 +3,7 @@ import { SEASON_LABELS } from '@kennel/domain/seasons/labels';
 export const seasons = {
   ...SEASON_LABELS.en,
   review: 'Season review',
-  reviewHint: 'Figures, the pack and the book to print',
+  reviewHint: 'Figures and a book to print',
   title: 'Season {{season}}',
   outingCount_one: '{{count, number}} outing',
   outingCount_other: '{{count, number}} outings',

@@ -4,7 +4,7 @@ import type { seasons as english } from '../en/seasons.ts';
 export const seasons: typeof english = {
   ...SEASON_LABELS.fr,
   review: 'Bilan de saison',
-  reviewHint: 'Chiffres, meute et carnet à imprimer',
+  reviewHint: 'Chiffres et carnet à imprimer',
   title: 'Saison {{season}}',
   outingCount_one: '{{count, number}} sortie',
   outingCount_other: '{{count, number}} sorties',

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Row } from '@/ui/layout.tsx';
 import { Text } from '@/ui/text.tsx';
-import { radius, spacing, useAppTheme, type ColorName } from '@/ui/theme.ts';
+import { radius, useAppTheme, type ColorName } from '@/ui/theme.ts';
 
 interface LegendEntry {
   label: string;
@@ -13,7 +13,7 @@ interface LegendEntry {
 export function Legend({ entries }: { entries: LegendEntry[] }): ReactNode {
   const { colors } = useAppTheme();
   return (
-    <Row wrap style={styles.legend}>
+    <Row wrap gap="lg" style={styles.legend}>
       {entries.map(({ label, color, mark }) => (
         <Row key={label}>
           <View style={[marks[mark], { backgroundColor: colors[color] }]} />
@@ -30,4 +30,4 @@ const marks = StyleSheet.create({
   line: { width: 16, height: 3, borderRadius: radius.full },
 });
 
-const styles = StyleSheet.create({ legend: { justifyContent: 'center', columnGap: spacing.lg } });
+const styles = StyleSheet.create({ legend: { justifyContent: 'center' } });

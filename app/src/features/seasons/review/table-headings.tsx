@@ -61,7 +61,12 @@ export function TableHeadings({ order, onChange }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  headings: { paddingLeft: spacing.lg, paddingRight: spacing.sm, borderBottomWidth: 1 },
+  headings: {
+    paddingTop: spacing.xs,
+    paddingLeft: spacing.lg,
+    paddingRight: spacing.sm,
+    borderBottomWidth: 1,
+  },
   heading: { minHeight: TOUCH_TARGET, alignItems: 'flex-start', justifyContent: 'flex-end' },
   figureHeading: { flex: 1, alignItems: 'center' },
   label: { textAlign: 'center', fontWeight: '500' },

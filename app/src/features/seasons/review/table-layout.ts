@@ -1,6 +1,5 @@
 import { FIGURE_COLUMNS } from '@kennel/domain/seasons/pack-order';
 import { StyleSheet, useWindowDimensions, type ViewStyle } from 'react-native';
-import { TOUCH_TARGET } from '@/ui/theme.ts';
 
 /** Five figures share one line, so their text grows less than the rest. */
 export const MAX_FIGURE_FONT_SCALE = 1.35;
@@ -12,8 +11,8 @@ type TableLayout = Record<'row' | 'name' | 'figures', ViewStyle>;
 
 const inlineLayout = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
-  name: { flex: 1 },
-  figures: { flexDirection: 'row', flexGrow: 1, flexBasis: FIGURE_COLUMNS.length * TOUCH_TARGET },
+  name: { flex: 2 },
+  figures: { flexDirection: 'row', flex: FIGURE_COLUMNS.length },
 });
 
 const stackedLayout = StyleSheet.create({ row: {}, name: {}, figures: { flexDirection: 'row' } });

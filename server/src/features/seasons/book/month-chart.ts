@@ -39,7 +39,7 @@ export function writeMonthChart(pdf: PdfWriter, review: SeasonReview): void {
   ];
   if (previous.outingCount > 0) {
     const values = months.map(({ previousValue }) => previousValue);
-    allSeries.push({ season: previous.season, color: COLORS.comparison, values });
+    allSeries.unshift({ season: previous.season, color: COLORS.comparison, values });
   }
   const maxValue = Math.max(1, ...allSeries.flatMap(({ values }) => values));
   const monthWidth = BODY.width / months.length;

@@ -6,7 +6,7 @@ import { formatPlace } from '@kennel/domain/seasons/format';
 import { SEASON_LABELS } from '@kennel/domain/seasons/labels';
 import { countSpecies } from '@kennel/domain/seasons/totals';
 import type { PlaceTotals, SeasonReview } from '@kennel/domain/seasons/views';
-import { formatDay, joinLabelledValues } from '../pdf/format.ts';
+import { formatDay } from '../pdf/format.ts';
 import type { PdfWriter } from '../pdf/pdf-writer.ts';
 import { PRINT_PHRASES } from '../pdf/phrases.ts';
 import { type TableColumn, writeTable } from '../pdf/table.ts';
@@ -21,6 +21,7 @@ function writeFigureTiles(pdf: PdfWriter, review: SeasonReview): void {
   const { formatNumber, formatSeason } = NUMBER_FORMATS[language];
   const comparisons = compareSeasons(review);
   const hasPrevious = review.previous.outingCount > 0;
+  const inPreviousSeason = `${PRINT_PHRASES[language].in} ${formatSeason(review.previous.season)}`;
   const width = (BODY.width + TILE_GAP) / comparisons.length - TILE_GAP;
   const height = hasPrevious ? 74 : 62;
 
@@ -33,9 +34,7 @@ function writeFigureTiles(pdf: PdfWriter, review: SeasonReview): void {
       y,
     });
     if (!hasPrevious) continue;
-    const comparison = joinLabelledValues(language, [
-      [formatSeason(review.previous.season), formatNumber(previousValue)],
-    ]);
+    const comparison = `${formatNumber(previousValue)} ${inPreviousSeason}`;
     drawText(document, comparison, TEXT_STYLES.caption, { ...box, y });
   }
   pdf.y += height;

@@ -8,10 +8,9 @@ const COLUMN_COUNT = 3;
 const COLUMN_GAP = 18;
 const COLUMN_WIDTH = (BODY.width + COLUMN_GAP) / COLUMN_COUNT - COLUMN_GAP;
 const ROW_HEIGHT = 15;
-const BAR_WIDTH = 36;
-const SCORE_WIDTH = 11;
-const BAR_OFFSET = COLUMN_WIDTH - BAR_WIDTH - SCORE_WIDTH;
-const ELLIPSIS_WIDTH = 10;
+const BAR_WIDTH = 30;
+const BAR_HEIGHT = 4;
+const TEXT_OFFSET = BAR_WIDTH + 6;
 const BEST_STYLE = { ...TEXT_STYLES.strong, color: COLORS.goldInk };
 
 interface GridEntry {
@@ -25,31 +24,31 @@ function drawEntry(
   { label, score, isBest }: GridEntry,
   x: number,
 ): void {
-  drawText(document, label, isBest ? BEST_STYLE : TEXT_STYLES.body, {
-    x,
-    y,
-    width: BAR_OFFSET - ELLIPSIS_WIDTH,
-    maxLineCount: 1,
-  });
-  document.rect(x + BAR_OFFSET, y + 5.5, BAR_WIDTH, 4).fill(COLORS.rule);
+  const barY = y + (ROW_HEIGHT - BAR_HEIGHT) / 2;
+  document.rect(x, barY, BAR_WIDTH, BAR_HEIGHT).fill(COLORS.rule);
   if (score) {
     document
-      .rect(x + BAR_OFFSET, y + 5.5, (BAR_WIDTH * score) / MAX_SCORE, 4)
+      .rect(x, barY, (BAR_WIDTH * score) / MAX_SCORE, BAR_HEIGHT)
       .fill(isBest ? COLORS.gold : COLORS.green);
   }
-  drawText(document, String(score ?? '–'), TEXT_STYLES.strong, {
-    x,
-    y,
-    width: COLUMN_WIDTH,
-    align: 'right',
-  });
+  drawText(
+    document,
+    `${score ?? '–'}\u00a0\u00a0\u00a0${label}`,
+    isBest ? BEST_STYLE : TEXT_STYLES.body,
+    {
+      x: x + TEXT_OFFSET,
+      y,
+      width: COLUMN_WIDTH - TEXT_OFFSET,
+      maxLineCount: 1,
+    },
+  );
 }
 
 export function measureScoreGrid(entryCount: number): number {
   return Math.ceil(entryCount / COLUMN_COUNT) * ROW_HEIGHT;
 }
 
-/** Labels in columns, each with its score from 0 to 5 as a bar and as a digit. */
+/** Labels in columns, each after its score from 0 to 5 as a bar and as a digit. */
 export function writeScoreGrid(pdf: PdfWriter, entries: GridEntry[]): void {
   for (const row of chunk(entries, COLUMN_COUNT)) {
     pdf.ensureSpace(ROW_HEIGHT);
