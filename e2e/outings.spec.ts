@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { Page } from '@playwright/test';
 import { createOuting, LES_VANS } from '../server/test/support/outings.ts';
+import { createTeam } from '../server/test/support/teams.ts';
 import { signIn, startInputCounter } from './support/actions.ts';
 import { expect, test } from './support/fixtures.ts';
 import {
@@ -96,6 +97,22 @@ test('a usual outing takes at most 8 taps and no keyboard', async ({ page, user 
     ...LES_VANS,
     bag: [{ species: 'wild_boar', count: 1 }],
     dogs: [2, 3, 3, 5, 3, 3, 3, 3].map((score, index) => ({ name: names[index], score })),
+  });
+});
+
+test('three dogs can be scored without scrolling after "Same as last time"', async ({
+  page,
+  user,
+}) => {
+  const dogIds = await createDogs(user, ['Ravageot', 'Sonate', 'Tambour', 'Vénus']);
+  await createTeam(user);
+  await createOuting(user, { ...LAST_OUTING, dogs: dogIds.map((dogId) => ({ dogId })) });
+  await signIn(page, user, '/outings/new');
+
+  await page.getByRole('button', { name: /Same as last time.*4 dogs/ }).click();
+
+  await expect(page.getByRole('radiogroup', { name: 'Score of Tambour' })).toBeInViewport({
+    ratio: 1,
   });
 });
 

@@ -2,11 +2,12 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Icon } from './icon.tsx';
 import { Text } from './text.tsx';
-import { radius, TOUCH_TARGET, useAppTheme } from './theme.ts';
+import { radius, spacing, TOUCH_TARGET, useAppTheme } from './theme.ts';
 import { Touchable } from './touchable.tsx';
 
 interface Props {
-  label: string;
+  /** Without one, the chip shows only its `icon` and needs an `aria-label`. */
+  label?: string;
   onPress: () => void;
   selected?: boolean;
   /** `radio` for one choice of several, `checkbox` for a toggle, `button` to run or open something. */
@@ -35,10 +36,14 @@ export function Chip({
       aria-checked={role === 'button' ? undefined : selected}
       style={[styles.chip, chipColors]}
     >
-      {icon !== undefined && <Icon path={icon} size={18} color={foreground} />}
-      <Text color={foreground} style={styles.label}>
-        {label}
-      </Text>
+      {icon !== undefined && (
+        <Icon path={icon} size={label === undefined ? 22 : 18} color={foreground} />
+      )}
+      {label !== undefined && (
+        <Text color={foreground} style={styles.label}>
+          {label}
+        </Text>
+      )}
     </Touchable>
   );
 }
@@ -48,7 +53,7 @@ const styles = StyleSheet.create({
     minHeight: TOUCH_TARGET,
     minWidth: TOUCH_TARGET,
     maxWidth: '100%',
-    paddingHorizontal: 14,
+    paddingHorizontal: spacing.md,
     borderWidth: 1,
     borderRadius: radius.md,
     flexDirection: 'row',

@@ -25,7 +25,7 @@ export function Header(props: Props): ReactNode {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   return (
-    <Column style={[readableColumn, { paddingTop: insets.top }]}>
+    <Column style={[readableColumn, { paddingTop: Math.max(insets.top, spacing.sm) }]}>
       <Row gap="xs" style={styles.bar}>
         <IconButton
           icon={leading === 'close' ? mdiClose : mdiArrowLeft}

@@ -53,7 +53,7 @@ const styles = StyleSheet.create({
   footerContent: {
     ...readableColumn,
     paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.md,
+    paddingVertical: spacing.sm,
     gap: spacing.sm,
   },
 });

@@ -39,5 +39,6 @@ export function TabHeader({ title, subtitle, actions, children }: Props): ReactN
 
 const styles = StyleSheet.create({
   header: { ...readableColumn, paddingHorizontal: spacing.lg, paddingBottom: spacing.xs },
-  titleRow: { minHeight: 52, gap: 0, marginRight: -spacing.sm },
+  // Aligned to the top, so that the title is at one height with or without a subtitle.
+  titleRow: { minHeight: 52, alignItems: 'flex-start', gap: 0, marginRight: -spacing.sm },
 });

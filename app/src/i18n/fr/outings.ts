@@ -34,10 +34,11 @@ export const outings: typeof english = {
     recentHunts: 'Équipages récents',
     otherGame: 'Autre gibier',
     otherSpecies: 'Autre espèce',
-    species: 'Espèce',
-    addToBag: 'Ajouter une espèce au tableau',
+    addToBag: 'Ajouter au tableau',
+    countStarted: 'Compter les animaux lancés',
+    showSelection: 'Équipe et groupes',
     signAsTeam: 'Signer au nom de l’équipe',
-    signedHint: 'Les membres de « {{team}} » voient cette sortie.',
+    signedHint: 'Montre la sortie à « {{team}} »',
     untickTitle_one: 'Décocher le chien de votre équipier ?',
     untickTitle_other: 'Décocher {{count, number}} chiens de vos équipiers ?',
     untickMessage:
@@ -46,8 +47,8 @@ export const outings: typeof english = {
     myDogs: 'Mes chiens',
     noDogs:
       'Une sortie peut se passer de chiens. Pour noter les vôtres, ajoutez-les dans l’onglet Meute.',
-    scoreAll: 'Même note pour tous',
-    scoreOthers: 'Même note pour les autres',
+    scoreAll: 'Note pour tous',
+    scoreOthers: 'Note des autres',
     scoreOf: 'Note pour {{name}}',
     hints: {
       story: 'Visible par ceux qui voient la sortie.',

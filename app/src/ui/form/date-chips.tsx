@@ -21,13 +21,15 @@ interface Props extends DateChoices {
   value: Day | null | undefined;
   onChange: (day: Day) => void;
   onClear?: () => void;
+  /** Keeps to one scrolling line, with the calendar as an icon until it holds a day. */
+  compact?: boolean;
   /** More chips for the same row. */
   children?: ReactNode;
 }
 
 /** A day chosen from shortcuts or a calendar, not bound to a form. */
 export function DateChips(props: Props): ReactNode {
-  const { label, value, onChange, onClear, minDay, maxDay, children } = props;
+  const { label, value, onChange, onClear, minDay, maxDay, compact, children } = props;
   const { t } = useTranslation();
   const { formatDay } = useFormat();
   const today = useToday();
@@ -41,7 +43,7 @@ export function DateChips(props: Props): ReactNode {
   const calendarLabel = otherDay ? formatDay(otherDay) : prompt;
 
   return (
-    <ChipRow role="group" aria-label={label}>
+    <ChipRow scroll={compact} role="group" aria-label={label}>
       {shortcuts.map((shortcut) => (
         <Chip
           key={shortcut.label}
@@ -53,7 +55,7 @@ export function DateChips(props: Props): ReactNode {
       ))}
       <Chip
         icon={mdiCalendarBlankOutline}
-        label={calendarLabel}
+        label={compact && !otherDay ? undefined : calendarLabel}
         aria-label={t('common.form.fieldValue', { label, value: calendarLabel })}
         selected={Boolean(otherDay)}
         onPress={() => setIsCalendarOpen(true)}

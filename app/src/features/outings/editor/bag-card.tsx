@@ -1,12 +1,14 @@
 import { LIMITS } from '@kennel/domain/limits';
 import type { BagItem } from '@kennel/domain/outings/schemas';
-import { mdiPlus } from '@mdi/js';
+import { mdiPaw, mdiPlus } from '@mdi/js';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import type { Action } from '@/ui/action-sheet.tsx';
 import { Button } from '@/ui/button.tsx';
 import { Card } from '@/ui/card.tsx';
 import { Column, Row } from '@/ui/layout.tsx';
+import { OverflowMenu } from '@/ui/overflow-menu.tsx';
 import { Stepper } from '@/ui/stepper.tsx';
 import { Text } from '@/ui/text.tsx';
 import { spacing } from '@/ui/theme.ts';
@@ -23,7 +25,7 @@ interface CountRowProps {
 
 function CountRow({ caption, label, count, onChange }: CountRowProps): ReactNode {
   return (
-    <Row style={styles.row}>
+    <Row>
       <Column fill>
         {caption ? <Text variant="caption">{caption}</Text> : null}
         <Text variant="strong">{label}</Text>
@@ -57,44 +59,43 @@ export function BagCard({ editor }: EditorProps): ReactNode {
     else updateContent(editor, { bag: [...rows, { species, count: 1 }] });
   }
 
+  const addSpecies: Action = {
+    icon: mdiPlus,
+    label: t('outings.editor.addToBag'),
+    onPress: () => setIsAddingSpecies(true),
+  };
+  const countStarted: Action = {
+    icon: mdiPaw,
+    label: t('outings.editor.countStarted'),
+    onPress: () => updateContent(editor, { animalsStarted: 1 }),
+  };
+  const actions = [
+    ...(rows.length < LIMITS.bagRows ? [addSpecies] : []),
+    ...(animalsStarted === null ? [countStarted] : []),
+  ];
+
   return (
     <Card aria-label={t('outings.fields.bag')} style={styles.card}>
-      {rows.map((row, index) => (
-        <CountRow
-          key={index}
-          caption={t('outings.fields.bag')}
-          label={getSpeciesLabel(row.species)}
-          count={row.count}
-          onChange={(count) => setCount(row, count)}
-        />
-      ))}
-      {animalsStarted !== null && (
-        <CountRow
-          label={t('outings.fields.animalsStarted')}
-          count={animalsStarted}
-          onChange={(count) => updateContent(editor, { animalsStarted: count })}
-        />
-      )}
-      <Row wrap style={styles.actions}>
-        <Button
-          variant="text"
-          icon={mdiPlus}
-          label={t(rows.length > 0 ? 'outings.editor.species' : 'outings.fields.bag')}
-          aria-label={t('outings.editor.addToBag')}
-          disabled={rows.length >= LIMITS.bagRows}
-          onPress={() => setIsAddingSpecies(true)}
-          style={styles.action}
-        />
-        {animalsStarted === null && (
-          <Button
-            variant="text"
-            icon={mdiPlus}
+      <Column fill gap="xs">
+        {rows.length === 0 && <Button variant="text" {...addSpecies} style={styles.addButton} />}
+        {rows.map((row, index) => (
+          <CountRow
+            key={index}
+            caption={t('outings.fields.bag')}
+            label={getSpeciesLabel(row.species)}
+            count={row.count}
+            onChange={(count) => setCount(row, count)}
+          />
+        ))}
+        {animalsStarted !== null && (
+          <CountRow
             label={t('outings.fields.animalsStarted')}
-            onPress={() => updateContent(editor, { animalsStarted: 1 })}
-            style={styles.action}
+            count={animalsStarted}
+            onChange={(count) => updateContent(editor, { animalsStarted: count })}
           />
         )}
-      </Row>
+      </Column>
+      <OverflowMenu title={t('outings.fields.bag')} actions={actions} />
       {isAddingSpecies && (
         <SpeciesSheet
           title={t('outings.editor.addToBag')}
@@ -107,8 +108,6 @@ export function BagCard({ editor }: EditorProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  card: { padding: 0, gap: 0 },
-  row: { paddingHorizontal: spacing.md, paddingTop: spacing.sm },
-  actions: { gap: 0 },
-  action: { paddingHorizontal: spacing.sm, gap: spacing.xs },
+  card: { flexDirection: 'row', gap: 0, padding: spacing.xs, paddingLeft: spacing.md },
+  addButton: { justifyContent: 'flex-start', paddingHorizontal: 0 },
 });

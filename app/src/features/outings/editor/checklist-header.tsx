@@ -1,27 +1,51 @@
 import type { DogView } from '@kennel/domain/dogs/views';
 import { LIMITS } from '@kennel/domain/limits';
+import { mdiChevronDown } from '@mdi/js';
 import { memo, useCallback, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { GroupChips } from '@/features/dogs/group-chips.tsx';
 import { usePackQuery } from '@/features/dogs/queries.ts';
 import { ChipRow } from '@/ui/chip-row.tsx';
-import { Field } from '@/ui/form/field.tsx';
-import { Column } from '@/ui/layout.tsx';
+import { IconButton } from '@/ui/icon-button.tsx';
+import { Column, Row } from '@/ui/layout.tsx';
 import { QueryFallback } from '@/ui/query-view.tsx';
 import { Text } from '@/ui/text.tsx';
-import { spacing } from '@/ui/theme.ts';
+import { spacing, TOUCH_TARGET } from '@/ui/theme.ts';
 import { useDogsById } from '../dogs-by-id.ts';
 import { getBulkScoreTargets, scoreInBulk, selectDogs } from './dog-actions.ts';
 import { getTickedDogIds, useEditorState, type EditorProps } from './editor-store.ts';
 import { ScoreKeys } from './score-keys.tsx';
+import { TeamSignature } from './team-signature.tsx';
 
-const BulkScore = memo(function BulkScore({ editor }: EditorProps): ReactNode {
+const Title = memo(function Title({ editor }: EditorProps): ReactNode {
   const { t } = useTranslation();
-  const { coversAllDogs, sharedScore } = useEditorState(editor, (state) => {
+  const count = useEditorState(editor, ({ draft }) => draft.content.dogs.length);
+  const isCollapsed = useEditorState(editor, (state) => state.isSelectionCollapsed);
+  return (
+    <Row style={styles.title}>
+      <Text variant="heading" role="heading" aria-level={2}>
+        {count > 0 ? t('dogs.dogCount', { count }) : t('outings.fields.dogs')}
+      </Text>
+      {isCollapsed && (
+        <IconButton
+          icon={mdiChevronDown}
+          label={t('outings.editor.showSelection')}
+          onPress={() => editor.setState({ isSelectionCollapsed: false })}
+        />
+      )}
+    </Row>
+  );
+});
+
+/** The keys are shown before any dog is ticked, so that a tick moves no row under the thumb. */
+const TitleWithBulkScore = memo(function TitleWithBulkScore({ editor }: EditorProps): ReactNode {
+  const { t } = useTranslation();
+  const { hasTargets, coversAllDogs, sharedScore } = useEditorState(editor, (state) => {
     const targets = getBulkScoreTargets(state);
     const firstScore = targets[0]?.score ?? null;
     return {
+      hasTargets: targets.length > 0,
       coversAllDogs: targets.length === state.draft.content.dogs.length,
       sharedScore: targets.every((dog) => dog.score === firstScore) ? firstScore : null,
     };
@@ -29,9 +53,15 @@ const BulkScore = memo(function BulkScore({ editor }: EditorProps): ReactNode {
   const changeScore = useCallback((score: number | null) => scoreInBulk(editor, score), [editor]);
   const label = t(coversAllDogs ? 'outings.editor.scoreAll' : 'outings.editor.scoreOthers');
   return (
-    <Field label={label}>
-      <ScoreKeys label={label} score={sharedScore} onChange={changeScore} />
-    </Field>
+    <Column>
+      <Row>
+        <Title editor={editor} />
+        <Text variant="caption" style={styles.bulkLabel}>
+          {label}
+        </Text>
+      </Row>
+      <ScoreKeys label={label} score={sharedScore} disabled={!hasTargets} onChange={changeScore} />
+    </Column>
   );
 });
 
@@ -44,14 +74,17 @@ export const ChecklistHeader = memo(function ChecklistHeader({
   const packQuery = usePackQuery();
   const dogsById = useDogsById();
   const tickedIds = useEditorState(editor, ({ draft }) => getTickedDogIds(draft.content));
+  const isCollapsed = useEditorState(editor, (state) => state.isSelectionCollapsed);
   const count = tickedIds.length;
   const availableDogs = dogs.filter((dog) => dog.isAvailable);
 
   return (
     <Column gap="sm" style={styles.header}>
-      <Text variant="heading" role="heading" aria-level={2}>
-        {count > 0 ? t('dogs.dogCount', { count }) : t('outings.fields.dogs')}
-      </Text>
+      {Math.max(dogs.length, count) > 1 ? (
+        <TitleWithBulkScore editor={editor} />
+      ) : (
+        <Title editor={editor} />
+      )}
       {count > LIMITS.dogsPerOuting && (
         <Text variant="caption" color="error" role="alert">
           {t('errors.too_many', { limit: LIMITS.dogsPerOuting })}
@@ -61,7 +94,7 @@ export const ChecklistHeader = memo(function ChecklistHeader({
       {packQuery.data && dogs.length + count === 0 && (
         <Text variant="caption">{t('outings.editor.noDogs')}</Text>
       )}
-      {availableDogs.length > 1 && (
+      {!isCollapsed && availableDogs.length > 1 && (
         <ChipRow scroll>
           <GroupChips
             dogs={availableDogs}
@@ -70,9 +103,13 @@ export const ChecklistHeader = memo(function ChecklistHeader({
           />
         </ChipRow>
       )}
-      {count > 1 && <BulkScore editor={editor} />}
+      {!isCollapsed && <TeamSignature editor={editor} />}
     </Column>
   );
 });
 
-const styles = StyleSheet.create({ header: { padding: spacing.md, overflow: 'hidden' } });
+const styles = StyleSheet.create({
+  header: { paddingHorizontal: spacing.md, paddingBottom: spacing.sm, overflow: 'hidden' },
+  title: { minHeight: TOUCH_TARGET, gap: 0 },
+  bulkLabel: { flex: 1, textAlign: 'right' },
+});

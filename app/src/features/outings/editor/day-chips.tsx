@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { useToday } from '@/lib/use-today.ts';
 import { DateChips } from '@/ui/form/date-chips.tsx';
 import { updateContent, useContentField, type EditorProps } from './editor-store.ts';
-import { KindChip } from './kind-chip.tsx';
 import { StoryChip } from './story-chip.tsx';
 import { TimesChip, TimesError } from './times-chip.tsx';
 
@@ -14,13 +13,13 @@ export function DayChips({ editor }: EditorProps): ReactNode {
   return (
     <>
       <DateChips
+        compact
         label={t('outings.fields.date')}
         value={date}
         maxDay={today}
         onChange={(day) => updateContent(editor, { date: day })}
       >
         <TimesChip editor={editor} />
-        <KindChip editor={editor} />
         <StoryChip editor={editor} />
       </DateChips>
       <TimesError editor={editor} />

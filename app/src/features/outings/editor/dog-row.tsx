@@ -6,7 +6,7 @@ import { StatusBadge } from '@/features/dogs/status-badge.tsx';
 import { Icon } from '@/ui/icon.tsx';
 import { Row } from '@/ui/layout.tsx';
 import { Text } from '@/ui/text.tsx';
-import { spacing } from '@/ui/theme.ts';
+import { spacing, TOUCH_TARGET } from '@/ui/theme.ts';
 import { Touchable } from '@/ui/touchable.tsx';
 import type { DogsById } from '../dogs-by-id.ts';
 import { predictBestDogId } from '../drafts/draft-best-dog.ts';
@@ -60,7 +60,13 @@ export const DogRow = memo(function DogRow({ editor, dogId, dogsById }: Props): 
 
 const styles = StyleSheet.create({
   row: { gap: 0, paddingHorizontal: spacing.md },
-  checkbox: { flex: 1, minHeight: 52, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  checkbox: {
+    flex: 1,
+    minHeight: TOUCH_TARGET,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+  },
   identity: { rowGap: 0, paddingVertical: spacing.xs },
   name: { flexShrink: 1 },
 });

@@ -2,7 +2,7 @@ import { memo, useCallback, useDeferredValue, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { Text } from '@/ui/text.tsx';
-import { spacing, TOUCH_TARGET, useAppTheme } from '@/ui/theme.ts';
+import { spacing, TITLE_FONT, TOUCH_TARGET, useAppTheme } from '@/ui/theme.ts';
 import { scoreDog, typeScore } from './dog-actions.ts';
 import { useEditorState, type EditorProps } from './editor-store.ts';
 import { ScoreKeys } from './score-keys.tsx';
@@ -30,24 +30,26 @@ export const DogScore = memo(function DogScore({ editor, dogId, name }: Props): 
 
   const isInvalid = invalidText !== undefined;
   const label = t('outings.editor.scoreOf', { name });
-  const inputColors = isInvalid
-    ? { color: colors.error, borderColor: colors.error }
-    : { color: colors.onSurface, borderColor: colors.outline };
 
   return (
     <>
-      <TextInput
-        // A recycled row must not carry the focus over to another dog.
-        key={dogId}
-        aria-label={label}
-        aria-invalid={isInvalid}
-        inputMode="numeric"
-        maxLength={3}
-        selectTextOnFocus
-        value={invalidText ?? String(score ?? '')}
-        onChangeText={(text) => typeScore(editor, dogId, text.trim())}
-        style={[styles.input, inputColors]}
-      />
+      <View>
+        <TextInput
+          // A recycled row must not carry the focus over to another dog.
+          key={dogId}
+          aria-label={label}
+          aria-invalid={isInvalid}
+          inputMode="numeric"
+          maxLength={3}
+          selectTextOnFocus
+          value={invalidText ?? String(score ?? '')}
+          onChangeText={(text) => typeScore(editor, dogId, text.trim())}
+          style={[styles.input, { color: isInvalid ? colors.error : colors.onSurface }]}
+        />
+        <View
+          style={[styles.underline, { borderColor: isInvalid ? colors.error : colors.outline }]}
+        />
+      </View>
       <View style={styles.keys}>
         {isInvalid && (
           <Text variant="caption" color="error" role="alert" style={styles.error}>
@@ -64,17 +66,17 @@ const styles = StyleSheet.create({
   input: {
     width: TOUCH_TARGET,
     minHeight: TOUCH_TARGET,
-    borderBottomWidth: 1,
     textAlign: 'center',
-    fontSize: 16,
-    fontWeight: '600',
+    fontFamily: TITLE_FONT,
+    fontSize: 18,
   },
+  // Drawn inside the touch target, whose own edge touches the keys.
+  underline: { position: 'absolute', left: 6, right: 6, bottom: 9, borderBottomWidth: 1 },
   keys: {
     width: '100%',
-    minHeight: 62,
+    minHeight: 54,
     gap: spacing.sm,
-    paddingTop: spacing.xs,
-    paddingBottom: spacing.md,
+    paddingBottom: spacing.sm,
   },
   error: { textAlign: 'right' },
 });

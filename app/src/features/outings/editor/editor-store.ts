@@ -9,6 +9,8 @@ export interface EditorState {
   draft: Draft;
   /** Listed first. Ticking one dog leaves it unchanged, so that no row moves under the thumb. */
   leadingDogIds: readonly string[];
+  /** Hides the team switch and the group chips, once "Same as last time" has answered both. */
+  isSelectionCollapsed: boolean;
   /** "Score them all" leaves these dogs alone. */
   individuallyScoredIds: readonly string[];
   /** Restored if the dog is ticked again, so that a stray tap loses no score. */
@@ -32,6 +34,7 @@ export function createEditor(draft: Draft): Editor {
   return createStore<EditorState>(() => ({
     draft,
     leadingDogIds: getTickedDogIds(draft.content),
+    isSelectionCollapsed: false,
     individuallyScoredIds: [],
     untickedDogs: [],
     invalidScoreTexts: {},

@@ -5,6 +5,7 @@ import { ChipRow } from '@/ui/chip-row.tsx';
 import { Chip } from '@/ui/chip.tsx';
 import { useOutingText } from '../use-outing-text.ts';
 import { updateContent, useContentField, type EditorProps } from './editor-store.ts';
+import { KindChip } from './kind-chip.tsx';
 import { SpeciesSheet } from './species-sheet.tsx';
 import { useSuggestions } from './use-suggestions.ts';
 
@@ -29,6 +30,7 @@ export function GameChips({ editor }: EditorProps): ReactNode {
   return (
     <>
       <ChipRow scroll role="group" aria-label={t('outings.fields.game')}>
+        <KindChip editor={editor} />
         {shownGames.map((species) => (
           <Chip
             key={species}

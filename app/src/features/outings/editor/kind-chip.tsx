@@ -51,11 +51,10 @@ export function KindChip({ editor }: EditorProps): ReactNode {
   const { t } = useTranslation();
   const { huntNames } = useSuggestions();
   const kind = useContentField(editor, 'kind');
-  const huntName = useContentField(editor, 'huntName');
   return (
     <SheetChip
       title={t('outings.fields.kind')}
-      value={[t(`outings.kinds.${kind}`), huntName].filter(Boolean).join(' · ')}
+      value={t(`outings.kinds.${kind}`)}
       icon={mdiBugle}
       selected={kind !== 'hunt'}
     >

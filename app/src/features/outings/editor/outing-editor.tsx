@@ -1,4 +1,5 @@
 import { useEffect, useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { Column } from '@/ui/layout.tsx';
 import { Screen } from '@/ui/screen.tsx';
 import type { Draft } from '../drafts/draft.ts';
@@ -15,7 +16,6 @@ import { GameChips } from './game-chips.tsx';
 import { NotesFields } from './notes-fields.tsx';
 import { PlaceChips } from './place-chips.tsx';
 import { RepeatCard } from './repeat-card.tsx';
-import { TeamSignature } from './team-signature.tsx';
 
 interface Props {
   /** Called once. From then on the editor owns the draft, and stores every change to it. */
@@ -38,7 +38,7 @@ export function OutingEditor({ getInitialDraft, notice }: Props): ReactNode {
   );
 
   const fieldsAbove = (
-    <Column gap="sm">
+    <Column style={styles.fields}>
       <EditorNotices outingId={outingId} />
       {notice}
       {isNew && <RepeatCard editor={editor} />}
@@ -46,7 +46,6 @@ export function OutingEditor({ getInitialDraft, notice }: Props): ReactNode {
       <PlaceChips editor={editor} />
       <GameChips editor={editor} />
       <BagCard editor={editor} />
-      <TeamSignature editor={editor} />
     </Column>
   );
   const fieldsBelow = (
@@ -62,3 +61,5 @@ export function OutingEditor({ getInitialDraft, notice }: Props): ReactNode {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ fields: { gap: 6 } });

@@ -51,6 +51,7 @@ export function RepeatCard({ editor }: EditorProps): ReactNode {
       ...(!content.start && !content.end && { start: last.start, end: last.end }),
     });
     selectDogs(editor, [...new Set([...getTickedDogIds(content), ...dogIds])], dogsById);
+    editor.setState({ isSelectionCollapsed: dogIds.length > 1 });
   }
 
   return (
@@ -59,11 +60,13 @@ export function RepeatCard({ editor }: EditorProps): ReactNode {
         <Icon path={mdiHistory} color="onPrimaryContainer" />
         <Column fill>
           <Text variant="strong">{t('outings.editor.sameAsLastTime')}</Text>
-          <Text variant="caption">{summary.join(' · ')}</Text>
+          <Text variant="caption" numberOfLines={1}>
+            {summary.join(' · ')}
+          </Text>
         </Column>
       </Row>
     </Card>
   );
 }
 
-const styles = StyleSheet.create({ card: { padding: spacing.md } });
+const styles = StyleSheet.create({ card: { paddingHorizontal: spacing.md, paddingVertical: 6 } });

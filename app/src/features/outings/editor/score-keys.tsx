@@ -8,10 +8,11 @@ interface Props {
   label: string;
   score: number | null;
   onChange: (score: number | null) => void;
+  disabled?: boolean;
 }
 
 /** Pressing the selected key clears the score. */
-export function ScoreKeys({ label, score, onChange }: Props): ReactNode {
+export function ScoreKeys({ label, score, onChange, disabled }: Props): ReactNode {
   const pressKey = useCallback(
     (value: string, wasSelected: boolean) => onChange(wasSelected ? null : Number(value)),
     [onChange],
@@ -21,6 +22,7 @@ export function ScoreKeys({ label, score, onChange }: Props): ReactNode {
       label={label}
       values={SCORES}
       selectedValue={score?.toString() ?? null}
+      disabled={disabled}
       onPress={pressKey}
     />
   );

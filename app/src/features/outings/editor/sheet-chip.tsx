@@ -8,7 +8,7 @@ interface Props {
   title: string;
   /** Shown on the chip in place of `title`. */
   value: string | null;
-  icon: string;
+  icon?: string;
   selected?: boolean;
   /** The content of the sheet, which applies each change as it is made. */
   children: ReactNode;

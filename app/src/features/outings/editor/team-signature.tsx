@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { useTeamsQuery } from '@/features/teams/queries.ts';
 import { ChipGroup } from '@/ui/chip-group.tsx';
-import { RowGroup } from '@/ui/row-group.tsx';
 import { SwitchRow } from '@/ui/switch-row.tsx';
+import { spacing } from '@/ui/theme.ts';
 import { useConfirm } from '@/ui/use-confirm.tsx';
 import { useDogsById } from '../dogs-by-id.ts';
 import { findDogsOutsideTeam, signAsTeam } from './dog-actions.ts';
@@ -16,7 +17,7 @@ export function TeamSignature({ editor }: EditorProps): ReactNode {
   const dogsById = useDogsById();
   const teamId = useContentField(editor, 'teamId');
   if (teams.length === 0 && teamId === null) return null;
-  const team = teams.find(({ id }) => id === teamId);
+  const team = teamId === null ? teams[0] : teams.find(({ id }) => id === teamId);
 
   async function changeTeam(nextTeamId: string | null): Promise<void> {
     const count = findDogsOutsideTeam(editor, nextTeamId, dogsById).length;
@@ -30,14 +31,14 @@ export function TeamSignature({ editor }: EditorProps): ReactNode {
 
   return (
     <>
-      <RowGroup>
+      <View style={styles.switchRow}>
         <SwitchRow
           label={t('outings.editor.signAsTeam')}
           hint={team && t('outings.editor.signedHint', { team: team.name })}
           value={teamId !== null}
-          onChange={(isSigned) => void changeTeam(isSigned ? (teams[0]?.id ?? null) : null)}
+          onChange={(isSigned) => void changeTeam(isSigned ? (team?.id ?? null) : null)}
         />
-      </RowGroup>
+      </View>
       {teamId !== null && teams.some(({ id }) => id !== teamId) && (
         <ChipGroup
           scroll
@@ -50,3 +51,8 @@ export function TeamSignature({ editor }: EditorProps): ReactNode {
     </>
   );
 }
+
+// Cancels the row's own padding, which the checklist's header already has.
+const styles = StyleSheet.create({
+  switchRow: { marginHorizontal: -spacing.lg, marginVertical: -spacing.sm },
+});

@@ -96,7 +96,7 @@ export function TimesChip({ editor }: EditorProps): ReactNode {
     <SheetChip
       title={t('outings.times.title')}
       value={times}
-      icon={mdiClockOutline}
+      icon={times === null ? mdiClockOutline : undefined}
       selected={times !== null}
     >
       <TimesPanel editor={editor} />
