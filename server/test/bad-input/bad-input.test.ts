@@ -1,7 +1,7 @@
 import { isErrorCode } from '@kennel/domain/errors';
 import { asyncNoop, uniq } from 'es-toolkit';
 import { generateSpecs } from 'hono-openapi';
-import { beforeAll, expect, test } from 'vitest';
+import { afterAll, beforeAll, expect, test } from 'vitest';
 import { api as apiRoutes } from '../../src/api.ts';
 import { openRollbackDatabase } from '../privacy/harness/rollback-database.ts';
 import { createScenario } from '../privacy/scenario/create-scenario.ts';
@@ -29,8 +29,8 @@ beforeAll(async () => {
   api.services.db = database.db;
   // A 429 would hide the route's own answer.
   api.services.rateLimiter = { countRequest: asyncNoop, resetCount: asyncNoop };
-  return database.close;
 });
+afterAll(() => database.close());
 
 function getOperation(route: string) {
   const [method = '', path = ''] = route.split(' ');
