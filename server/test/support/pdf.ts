@@ -1,6 +1,12 @@
 import { range } from 'es-toolkit';
 import { extractText, getDocumentProxy } from 'unpdf';
 
+interface TextItem {
+  str: string;
+  width: number;
+  transform: [a: number, b: number, c: number, d: number, x: number, y: number];
+}
+
 function openPdf(bytes: Buffer) {
   return getDocumentProxy(new Uint8Array(bytes));
 }
@@ -17,10 +23,13 @@ export async function readPdfTextItems(bytes: Buffer) {
   return Promise.all(
     range(pdf.numPages).map(async (pageIndex) => {
       const page = await pdf.getPage(pageIndex + 1);
-      const { items } = await page.getTextContent();
-      return items
-        .filter((item) => 'str' in item)
-        .map(({ str, width, transform }) => ({ str, width, x: transform[4], y: transform[5] }));
+      const { items } = (await page.getTextContent()) as { items: TextItem[] };
+      return items.map(({ str, width, transform }) => ({
+        str,
+        width,
+        x: transform[4],
+        y: transform[5],
+      }));
     }),
   );
 }

@@ -2,12 +2,15 @@ import { groupBy } from '@kennel/domain/collections';
 import { getSeason, getSeasonRange } from '@kennel/domain/season';
 import { computeMeanScore } from '@kennel/domain/seasons/scores';
 import type { DogOutingView, DogSeasonFigures } from '@kennel/domain/seasons/views';
-import { type SelectQueryBuilder, sql } from 'kysely';
+import { type Selectable, type SelectQueryBuilder, sql } from 'kysely';
 import { requireDog } from '../../access/dogs.ts';
 import { canSeeDogInOuting, canSeeOutingPart } from '../../access/outings.ts';
-import type { DB } from '../../db/schema.ts';
+import type { DB, Outings } from '../../db/schema.ts';
 import type { Caller } from '../../services.ts';
 import { isInRange } from './counted-outings.ts';
+import { selectRowById } from './row-lookup.ts';
+
+type JoinedTables = Omit<DB, 'outings'> & { outings: Selectable<Outings> };
 
 const IS_BEST_DOG = sql`(outings.best_dog_id is not distinct from dogs.id)`;
 
@@ -15,11 +18,11 @@ const IS_BEST_DOG = sql`(outings.best_dog_id is not distinct from dogs.id)`;
 function selectDogOutings(
   { db, viewerId }: Caller,
   dogId: string,
-): SelectQueryBuilder<DB, 'dogs' | 'outingDogs' | 'outings', object> {
+): SelectQueryBuilder<JoinedTables, 'dogs' | 'outingDogs' | 'outings', object> {
   return db
     .selectFrom('dogs')
     .innerJoin('outingDogs', 'outingDogs.dogId', 'dogs.id')
-    .innerJoin('outings', 'outings.id', 'outingDogs.outingId')
+    .crossJoinLateral(selectRowById('outings', 'outingDogs.outingId'))
     .where('dogs.id', '=', dogId)
     .where('isDraft', '=', false)
     .where((eb) => eb.or([eb('dogs.ownerId', '=', viewerId), canSeeDogInOuting(viewerId)]))

@@ -10,6 +10,7 @@ import { canSeeDogInOuting, getOutingDogDisplay } from '../../access/outings.ts'
 import { requireTeam } from '../../access/teams.ts';
 import type { Caller } from '../../services.ts';
 import { FROM_DOG_OUTINGS, isInRange, selectCountedOutings } from './counted-outings.ts';
+import { selectRowById } from './row-lookup.ts';
 
 /** The latest scores of a row of `dogs`, oldest first, among the rows that meet `isCounted`. */
 function selectRecentScores(range: DayRange, isCounted = sql`true`): RawBuilder<number[]> {
@@ -72,14 +73,14 @@ function selectTeamPack(
         sum(score_sum)::float8 / sum(score_count) as mean_score,
         sum(best_dog_count)::int as best_dog_count,
         ${selectRecentScores(range, isCounted)} as recent_scores, max(last_out_on) as last_out_on
-      from author_totals outings join dogs on dogs.id = outings.dog_id
+      from author_totals outings, lateral ${selectRowById('dogs', 'outings.dogId')}
       where ${getOutingDogDisplay(viewerId)} = 'named'
-      group by dogs.id
+      group by dogs.id, dogs.name, dogs.owner_id
     )
     select * from totals
     union all
     select dogs.id, dogs.name, 0, null, 0, '{}', null
-    from team_dog_shares share join dogs on dogs.id = share.dog_id
+    from team_dog_shares share, lateral ${selectRowById('dogs', 'share.dogId')}
     where share.team_id = ${teamId} and dogs.status <> all(${GONE_STATUSES})
       and dogs.id not in (select dog_id from totals)`;
 }

@@ -1,13 +1,12 @@
-import { readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import { mapValues } from 'es-toolkit';
-import { create, type Font } from 'fontkit';
+import { type Font, openSync } from 'fontkit';
 
 const require = createRequire(import.meta.url);
 
 // pdfkit's built-in fonts cover Western Europe only. These add the rest of Latin, Greek, Cyrillic
-// and emoji.
-const FONT_FILES = mapValues(
+// and emoji. Every document shares them, since parsing their tables takes longer than a page.
+const FONTS = mapValues(
   {
     regular:
       require.resolve('@expo-google-fonts/source-sans-3/400Regular/SourceSans3_400Regular.ttf'),
@@ -16,10 +15,10 @@ const FONT_FILES = mapValues(
     title: require.resolve('@expo-google-fonts/bitter/600SemiBold/Bitter_600SemiBold.ttf'),
     emoji: require.resolve('@expo-google-fonts/noto-emoji/400Regular/NotoEmoji_400Regular.ttf'),
   },
-  (path) => readFileSync(path),
+  (path) => openSync(path) as Font,
 );
 
-export type FontName = keyof typeof FONT_FILES;
+export type FontName = keyof typeof FONTS;
 
 const FALLBACK_FONTS: Record<FontName, FontName[]> = {
   regular: ['emoji'],
@@ -28,12 +27,15 @@ const FALLBACK_FONTS: Record<FontName, FontName[]> = {
   emoji: [],
 };
 
-const CODE_POINTS = mapValues(FONT_FILES, (file) => new Set((create(file) as Font).characterSet));
+const CODE_POINTS = mapValues(FONTS, (font) => new Set(font.characterSet));
 
 const graphemeSegmenter = new Intl.Segmenter();
 
 export function registerFonts(document: PDFKit.PDFDocument): void {
-  for (const [name, file] of Object.entries(FONT_FILES)) document.registerFont(name, file);
+  for (const [name, font] of Object.entries(FONTS)) {
+    // @ts-expect-error pdfkit accepts a fontkit font, which @types/pdfkit does not declare.
+    document.registerFont(name, font);
+  }
 }
 
 export function splitGraphemes(text: string): string[] {

@@ -44,20 +44,19 @@ function wrapParagraph(
   // A word that is wider than the line is broken between any two characters.
   const fragments = text
     .split(/(?<=[ -])/)
-    .flatMap((word) =>
-      measureWidth(document, word.trimEnd(), style) > width ? splitGraphemes(word) : word,
-    );
+    .flatMap((word) => (measureWidth(document, word, style) > width ? splitGraphemes(word) : word));
   const lines: string[] = [];
   let line = '';
   let lineWidth = 0;
   for (const fragment of fragments) {
-    if (line !== '' && lineWidth + measureWidth(document, fragment.trimEnd(), style) > width) {
+    const fragmentWidth = measureWidth(document, fragment, style);
+    if (line !== '' && lineWidth + fragmentWidth > width) {
       lines.push(line.trimEnd());
       line = '';
       lineWidth = 0;
     }
     line += fragment;
-    lineWidth += measureWidth(document, fragment, style);
+    lineWidth += fragmentWidth;
   }
   return [...lines, line.trimEnd()];
 }
