@@ -1,7 +1,25 @@
 import { randomUUID } from 'node:crypto';
-import { mkdir, open, readdir, rename, rm, rmdir, writeFile } from 'node:fs/promises';
+import {
+  type FileHandle,
+  mkdir,
+  open,
+  readdir,
+  rename,
+  rm,
+  rmdir,
+  writeFile,
+} from 'node:fs/promises';
 import { basename, dirname, join } from 'node:path';
-import type { MediaStore } from '../src/ports.ts';
+import { Readable } from 'node:stream';
+import pLimit from 'p-limit';
+import type { ByteRange, MediaStore } from '../src/ports.ts';
+
+const CHUNK_BYTES = 64 * 1024;
+
+// A call to a hanging volume blocks one of Node's four pool threads, which password hashing,
+// compression and name resolution also need. These limits leave one thread free.
+const limitReads = pLimit(2);
+const limitWrites = pLimit(1);
 
 function hasErrorCode(error: unknown, ...codes: string[]): boolean {
   return error instanceof Error && 'code' in error && codes.includes(String(error.code));
@@ -14,6 +32,30 @@ async function listFileNames(directory: string): Promise<string[]> {
     if (hasErrorCode(error, 'ENOENT')) return [];
     throw error;
   }
+}
+
+/** Like `file.createReadStream`, within the limit on reads. */
+function createFileStream(file: FileHandle, { start, end }: ByteRange): Readable {
+  let position = start;
+
+  async function readChunk(): Promise<Buffer | null> {
+    const buffer = Buffer.alloc(Math.min(CHUNK_BYTES, end + 1 - position));
+    const { bytesRead } = await file.read({ buffer, position });
+    position += bytesRead;
+    return bytesRead === 0 ? null : buffer.subarray(0, bytesRead);
+  }
+
+  return new Readable({
+    read() {
+      limitReads(readChunk).then(
+        (chunk) => this.push(chunk),
+        (error) => this.destroy(error),
+      );
+    },
+    destroy(error, callback) {
+      limitReads(() => file.close()).then(() => callback(error), callback);
+    },
+  });
 }
 
 /** Keeps files under `rootDirectory`, which every API and worker process must share. */
@@ -29,34 +71,35 @@ export function createDiskMediaStore(rootDirectory: string): MediaStore {
     }
   }
 
+  async function saveFile(key: string, content: Readable): Promise<void> {
+    const path = join(rootDirectory, key);
+    const partialPath = `${path}.${randomUUID()}.partial`;
+    await mkdir(dirname(path), { recursive: true });
+    try {
+      await writeFile(partialPath, content, { flush: true });
+      await rename(partialPath, path);
+    } finally {
+      await rm(partialPath, { force: true });
+    }
+  }
+
+  async function deleteFile(key: string): Promise<void> {
+    const directory = join(rootDirectory, dirname(key));
+    const fileName = basename(key);
+    for (const name of await listFileNames(directory)) {
+      // The prefix matches partial files left by a process that was killed while saving.
+      if (name === fileName || name.startsWith(`${fileName}.`)) {
+        await rm(join(directory, name), { force: true });
+      }
+    }
+    await removeEmptyParents(key);
+  }
+
   return {
-    async saveFile(key, content) {
-      const path = join(rootDirectory, key);
-      const partialPath = `${path}.${randomUUID()}.partial`;
-      await mkdir(dirname(path), { recursive: true });
-      try {
-        await writeFile(partialPath, content, { flush: true });
-        await rename(partialPath, path);
-      } finally {
-        await rm(partialPath, { force: true });
-      }
-    },
-
-    async readFile(key, range) {
-      const file = await open(join(rootDirectory, key));
-      return file.createReadStream(range);
-    },
-
-    async deleteFile(key) {
-      const directory = join(rootDirectory, dirname(key));
-      const fileName = basename(key);
-      for (const name of await listFileNames(directory)) {
-        // The prefix matches partial files left by a process that was killed while saving.
-        if (name === fileName || name.startsWith(`${fileName}.`)) {
-          await rm(join(directory, name), { force: true });
-        }
-      }
-      await removeEmptyParents(key);
+    saveFile: (key, content) => limitWrites(saveFile, key, content),
+    deleteFile: (key) => limitWrites(deleteFile, key),
+    async readFile(key, range = { start: 0, end: Infinity }) {
+      return createFileStream(await limitReads(open, join(rootDirectory, key)), range);
     },
   };
 }
