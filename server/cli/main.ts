@@ -18,8 +18,7 @@ async function runCli(args: string[], databaseUrl: string | undefined): Promise<
     const lines = await runCommand(args, createContext);
     console.log(lines.join('\n'));
   } catch (error) {
-    if (!(error instanceof CommandError)) throw error;
-    console.error(error.message);
+    console.error(error instanceof CommandError ? error.message : `The command failed. ${error}`);
     process.exitCode = 1;
   } finally {
     await connection?.pool.end();

@@ -1,7 +1,6 @@
-import { parseDecimal } from '@kennel/domain/numbers';
 import { getDistanceKm } from '@kennel/domain/places/distance';
 import type { Coordinates } from '@kennel/domain/places/views';
-import type { SheetRow } from '@kennel/domain/transfer/sheet';
+import { isFilled, type SheetRow } from '@kennel/domain/transfer/sheet';
 import { isEqual } from 'es-toolkit';
 import { CommandError } from '../command.ts';
 import { findTable, type Table } from './columns.ts';
@@ -21,8 +20,9 @@ export interface Centre extends Coordinates {
 }
 
 function parseDegrees(cell: string, columnName: string, limit: number): number {
-  const degrees = parseDecimal(cell);
-  if (degrees !== null && Math.abs(degrees) <= limit) return degrees;
+  // Not `parseDecimal`: some tools write a longitude near zero with an exponent.
+  const degrees = Number(cell.replace(',', '.'));
+  if (isFilled(cell) && Math.abs(degrees) <= limit) return degrees;
   throw new CommandError(
     `the ${columnName} ${JSON.stringify(cell)} is not in decimal degrees from -${limit} to ${limit}.`,
   );

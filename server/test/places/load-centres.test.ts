@@ -58,6 +58,7 @@ test.each([
   ['no headings', '07334,44.39,4.11\n29019,48.4,-4.5'],
   ['semicolons and decimal commas', '07334;44,39;4,11\r\n29019;48,4;-4,5\r\n;;\r\n'],
   ['quoted decimal commas', '07334,"44,39","4,11"\n29019,"48,4","-4,5"'],
+  ['exponents', '07334,4.439e1,4.11\n29019,48.4,-4.5E+00'],
   ['a lost leading zero', '7334,44.39,4.11\n29019,48.4,-4.5'],
   ['a title and no headings', 'Centres 2026;;\n07334;44,39;4,11\n29019;48,4;-4,5'],
   [
