@@ -1,14 +1,13 @@
 import type { RunnerOptions } from 'graphile-worker';
 import { Hono } from 'hono';
 import { openAPIRouteHandler } from 'hono-openapi';
-import { compress } from 'hono/compress';
-import { cors } from 'hono/cors';
 import { sql } from 'kysely';
 import type { Logger } from 'pino';
 import { api } from './api.ts';
 import type { DatabaseConnection } from './db/database.ts';
 import type { PublicEnv } from './http/api-env.ts';
 import { createNotFoundError } from './http/api-error.ts';
+import { allowAnyOrigin } from './http/cross-origin.ts';
 import { handleError } from './http/handle-error.ts';
 import { logRequest } from './http/log-request.ts';
 import { createRateLimiter } from './http/rate-limiter.ts';
@@ -60,8 +59,7 @@ export function createServer({
   app.onError(handleError);
   app.notFound((c) => handleError(createNotFoundError(), c));
 
-  // Any origin may call: credentials are bearer tokens, which a browser never adds by itself.
-  app.use('/api/*', cors({ maxAge: 86_400, exposeHeaders: ['*'] }), compress(), limitJsonBody);
+  app.use('/api/*', allowAnyOrigin, limitJsonBody);
   app.get('/api/health', async (c) => {
     await sql`select`.execute(db);
     return c.json({ status: 'ok' });

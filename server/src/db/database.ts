@@ -1,6 +1,7 @@
 import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
 import pg from 'pg';
 import type { Logger } from 'pino';
+import { addStatementNames } from './naming-pool.ts';
 import type { DB } from './schema.ts';
 
 /** The pool or a transaction. */
@@ -50,8 +51,9 @@ export function connectDatabase(
   pool.on('connect', (client) => client.on('error', logConnectionError));
 
   const db = new Kysely<DB>({
-    dialect: new PostgresDialect({ pool }),
-    plugins: [new CamelCasePlugin()],
+    dialect: new PostgresDialect({ pool: addStatementNames(pool) }),
+    // Queries name the keys of their JSON values themselves.
+    plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
   });
   return { db, pool };
 }

@@ -44,3 +44,20 @@ test('the page may run only its own scripts', async () => {
 test('a large JSON response is compressed', async () => {
   expect((await fetchPath('/api/openapi.json')).headers.get('Content-Encoding')).toBe('gzip');
 });
+
+test('a small JSON response is not compressed', async () => {
+  expect((await fetchPath('/api/health')).headers.get('Content-Encoding')).toBeNull();
+});
+
+test.each(['/api/health', '/api/v1/me'])('another origin may read the answer of %s', async (path) => {
+  expect((await fetchPath(path)).headers.get('Access-Control-Allow-Origin')).toBe('*');
+});
+
+test('another origin may send a bearer token', async () => {
+  const preflight = await fetch(`${api.origin}/api/v1/me`, {
+    method: 'OPTIONS',
+    headers: { 'Access-Control-Request-Headers': 'authorization' },
+  });
+
+  expect(preflight.headers.get('Access-Control-Allow-Headers')).toBe('authorization');
+});
