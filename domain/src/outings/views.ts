@@ -25,7 +25,6 @@ export interface WhereaboutsView {
   lat: number | null;
   lon: number | null;
   weather: Weather | null;
-  daylight: Daylight | null;
   /** The zone of `start` and `end`, in which `daylight` is displayed. */
   timeZone: string;
 }
@@ -75,6 +74,8 @@ interface AuthorOnlyView {
 }
 
 export interface OutingView extends OutingSummary, Partial<AuthorOnlyView> {
+  /** Absent when the place is hidden. */
+  daylight?: Daylight | null;
   story: string | null;
   /** In selection order. */
   dogs: OutingDogView[];

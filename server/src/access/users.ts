@@ -26,9 +26,10 @@ export function isApprovedFollower(
 }
 
 export function isSuspended(userIdColumn: string): RawBuilder<boolean> {
+  // `offset 0` keeps one index probe per row. As a join, this would read every suspended user.
   return sql<boolean>`exists (
     select from users suspended
-    where suspended.id = ${sql.ref(userIdColumn)} and suspended.suspended_at is not null)`;
+    where suspended.id = ${sql.ref(userIdColumn)} and suspended.suspended_at is not null offset 0)`;
 }
 
 /** Who sees the profile, likes and comments of the user in `userIdColumn`, which must not be null. */

@@ -21,6 +21,14 @@ export interface ConnectionOptions {
 // Lets PostgreSQL cancel a slow query itself, which keeps the connection usable.
 const RESPONSE_MARGIN_MS = 2_000;
 
+export const PLANNER_OPTIONS = [
+  // Compiling the access predicates, or starting workers, takes longer than the queries themselves.
+  '-c jit=off',
+  '-c max_parallel_workers_per_gather=0',
+  // The default assumes a spinning disk, and scans a whole table to find a few hundred rows.
+  '-c random_page_cost=1.1',
+].join(' ');
+
 // By default pg turns a date into an instant in the server's time zone.
 pg.types.setTypeParser(pg.types.builtins.DATE, (text) => text);
 
@@ -41,8 +49,7 @@ export function connectDatabase(
     // Releases the locks of a process that lost its network in the middle of a transaction.
     idle_in_transaction_session_timeout: 60_000,
     keepAlive: true,
-    // JIT compilation of the access predicates takes longer than the queries themselves.
-    options: '-c jit=off',
+    options: PLANNER_OPTIONS,
   });
   // A dropped connection emits an error on the pool when idle and on the client when in use.
   // Either would end the process if unhandled.

@@ -8,7 +8,7 @@ type QueryFactory<Name extends string, Row> = (
 
 export type PreparedQuery<Name extends string, Row> = (
   db: Kysely<DB>,
-  values: Record<Name, string | string[] | Date>,
+  values: Record<Name, unknown>,
 ) => Promise<Row[]>;
 
 const statementNames = new Map<string, string>();

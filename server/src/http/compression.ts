@@ -1,7 +1,11 @@
 import type { IncomingMessage, RequestListener, ServerResponse } from 'node:http';
 import compression from 'compression';
 
-type NodeMiddleware = (request: IncomingMessage, response: ServerResponse, next: () => void) => void;
+type NodeMiddleware = (
+  request: IncomingMessage,
+  response: ServerResponse,
+  next: () => void,
+) => void;
 
 // Its types name Express, but it needs only Node's request and response.
 const compressJson = compression({

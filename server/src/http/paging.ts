@@ -37,7 +37,7 @@ export function createNewestFirstOrder<Row>(
   return { columns, direction: 'desc', keySchema: type([cursorInstantSchema, uuidSchema]), getKey };
 }
 
-function decodeCursor({ keySchema }: SortOrder<never>, cursor: string): unknown[] {
+export function decodeCursor({ keySchema }: SortOrder<never>, cursor: string): unknown[] {
   try {
     return keySchema.assert(JSON.parse(Buffer.from(cursor, 'base64url').toString()));
   } catch {
@@ -45,11 +45,14 @@ function decodeCursor({ keySchema }: SortOrder<never>, cursor: string): unknown[
   }
 }
 
+export function isAfterKey(order: SortOrder<never>, key: unknown[]): RawBuilder<boolean> {
+  const operator = order.direction === 'asc' ? sql`>` : sql`<`;
+  return sql`(${sql.join(order.columns)}) ${operator} (${sql.join(key)})`;
+}
+
 /** True for every row when there is no `cursor`. */
 export function isAfterCursor(order: SortOrder<never>, cursor?: string): RawBuilder<boolean> {
-  if (!cursor) return sql`true`;
-  const operator = order.direction === 'asc' ? sql`>` : sql`<`;
-  return sql`(${sql.join(order.columns)}) ${operator} (${sql.join(decodeCursor(order, cursor))})`;
+  return cursor ? isAfterKey(order, decodeCursor(order, cursor)) : sql`true`;
 }
 
 export function toOrderBy({ columns, direction }: SortOrder<never>): RawBuilder<unknown> {

@@ -1,5 +1,6 @@
 import { getToday } from '@kennel/domain/calendar';
 import type { MiddlewareHandler } from 'hono';
+import { findSessionUser } from '../access/sessions.ts';
 import type { ApiEnv } from './api-env.ts';
 import { createUnauthorizedError } from './token-signer.ts';
 
@@ -7,16 +8,10 @@ export const requireSession: MiddlewareHandler<ApiEnv> = async (c, next) => {
   const { services } = c.var;
   const token = /^Bearer (.+)$/i.exec(c.req.header('Authorization') ?? '')?.[1] ?? '';
   const { userId, sessionId } = await services.tokenSigner.verifyAccessToken(token);
+  const user = await findSessionUser(services.db, sessionId);
+  if (!user) throw createUnauthorizedError();
 
-  // Read on every request, so that sign-out, suspension and deletion take effect immediately.
-  const { language, timeZone } = await services.db
-    .selectFrom('sessions')
-    .innerJoin('users', 'users.id', 'sessions.userId')
-    .select(['users.language', 'users.timeZone'])
-    .where('sessions.id', '=', sessionId)
-    .where('users.suspendedAt', 'is', null)
-    .executeTakeFirstOrThrow(createUnauthorizedError);
-
+  const { language, timeZone } = user;
   const today = getToday(services.clock.now(), timeZone);
   c.set('caller', { ...services, viewerId: userId, sessionId, language, timeZone, today });
   // A browser would otherwise keep private responses on disk after sign-out.

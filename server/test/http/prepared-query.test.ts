@@ -8,7 +8,9 @@ const api = setUpTestApi();
 const joinWords = prepareQuery(
   ['first', 'second'],
   (_db, { first, second }) =>
-    sql<{ joinedWords: string }>`select ${first}::text || ${'-'} || ${second} || ${first} as joined_words`,
+    sql<{
+      joinedWords: string;
+    }>`select ${first}::text || ${'-'} || ${second} || ${first} as joined_words`,
 );
 
 test('each call binds its own values', async () => {

@@ -49,9 +49,12 @@ test('a small JSON response is not compressed', async () => {
   expect((await fetchPath('/api/health')).headers.get('Content-Encoding')).toBeNull();
 });
 
-test.each(['/api/health', '/api/v1/me'])('another origin may read the answer of %s', async (path) => {
-  expect((await fetchPath(path)).headers.get('Access-Control-Allow-Origin')).toBe('*');
-});
+test.each(['/api/health', '/api/v1/me'])(
+  'another origin may read the answer of %s',
+  async (path) => {
+    expect((await fetchPath(path)).headers.get('Access-Control-Allow-Origin')).toBe('*');
+  },
+);
 
 test('another origin may send a bearer token', async () => {
   const preflight = await fetch(`${api.origin}/api/v1/me`, {

@@ -1,5 +1,6 @@
 import { getMediaFilePath } from '@kennel/domain/media/urls';
 import { type } from 'arktype';
+import { findSessionUser } from '../../access/sessions.ts';
 import { computeHmac, verifyHmac } from '../../hmac.ts';
 import { ApiError, createNotFoundError } from '../../http/api-error.ts';
 import type { Caller, Services } from '../../services.ts';
@@ -22,7 +23,8 @@ export function createSignedUrl(caller: Caller, purpose: Purpose, mediaId: strin
   const { clock, settings, viewerId: viewer, sessionId: session } = caller;
   const expires = String((Math.floor(clock.now().getTime() / WINDOW_MS) + 2) * WINDOW_MS);
   const signature = computeHmac(settings.secret, [purpose, mediaId, viewer, session, expires]);
-  const query = new URLSearchParams({ viewer, session, expires, signature });
+  // UUIDs, digits and base64url need no escaping.
+  const query = `viewer=${viewer}&session=${session}&expires=${expires}&signature=${signature}`;
   return `${getMediaFilePath(mediaId)}?${query}`;
 }
 
@@ -39,12 +41,6 @@ export async function verifySignedUrl(
   if (Number(expires) <= clock.now().getTime()) {
     throw new ApiError(403, 'url_expired', 'The URL has expired. Request a new one.');
   }
-  await db
-    .selectFrom('sessions')
-    .innerJoin('users', 'users.id', 'sessions.userId')
-    .select('users.id')
-    .where('sessions.id', '=', session)
-    .where('users.suspendedAt', 'is', null)
-    .executeTakeFirstOrThrow(createNotFoundError);
+  if (!(await findSessionUser(db, session))) throw createNotFoundError();
   return viewer;
 }

@@ -15,8 +15,40 @@ export interface OutingDogRow {
   score: number | null;
 }
 
+export const STORY_EXCERPT_LENGTH = 280;
+
+const SUMMARY_COLUMNS = [
+  'id',
+  'authorId',
+  'teamId',
+  'status',
+  'kind',
+  'huntName',
+  'date',
+  'startTime',
+  'endTime',
+  'timeZone',
+  'placeName',
+  'commune',
+  'department',
+  'lat',
+  'lon',
+  'weather',
+  'game',
+  'animalsStarted',
+  'bestDogId',
+  'visibility',
+  'hidePlace',
+  'hideBag',
+  'publishedAt',
+] as const;
+
+const DETAIL_COLUMNS = ['story', 'privateNotes', 'revision', 'draftId', 'takenDownAt'] as const;
+
+type Columns<Names extends readonly (keyof Outings)[]> = Pick<Selectable<Outings>, Names[number]>;
+
 /** Holds hidden fields too: only the mappers of `views.ts` may turn it into a response. */
-export interface OutingRow extends Selectable<Outings> {
+export interface OutingRow extends Columns<typeof SUMMARY_COLUMNS> {
   author: Pick<Selectable<Users>, 'id' | 'handle' | 'displayName'>;
   teamName: string | null;
   bag: BagItem[];
@@ -24,11 +56,13 @@ export interface OutingRow extends Selectable<Outings> {
 }
 
 export interface OutingCardRow extends OutingRow {
+  /** One character more than an excerpt, which shows whether the story goes on. */
+  storyStart: string | null;
   dogCount: number;
   bestDog: OutingDogRow | null;
 }
 
-export interface OutingDetailRow extends OutingRow {
+export interface OutingDetailRow extends OutingRow, Columns<typeof DETAIL_COLUMNS> {
   dogs: OutingDogRow[];
 }
 
@@ -48,7 +82,7 @@ function buildDogJson(viewerId: string): RawBuilder<OutingDogRow> {
 function selectVisibleOutings(db: Database, viewerId: string): OutingQuery<OutingRow> {
   return db
     .selectFrom('outings')
-    .selectAll('outings')
+    .select(SUMMARY_COLUMNS)
     .select([
       sql<OutingRow['author']>`(
         select json_build_object('id', id, 'handle', handle, 'displayName', display_name)
@@ -65,6 +99,7 @@ function selectVisibleOutings(db: Database, viewerId: string): OutingQuery<Outin
 /** Selects the outings that `viewerId` may see, for `toOutingCard`. Add a filter and an order. */
 export function selectOutingCards(db: Database, viewerId: string): OutingQuery<OutingCardRow> {
   return selectVisibleOutings(db, viewerId).select([
+    sql<string | null>`left(story, ${sql.lit(STORY_EXCERPT_LENGTH + 1)})`.as('storyStart'),
     sql<number>`(select count(*)::int from outing_dogs where outing_id = outings.id)`.as(
       'dogCount',
     ),
@@ -80,9 +115,11 @@ export function selectOutingDetails(
   viewerId: string,
   audienceId = viewerId,
 ): OutingQuery<OutingDetailRow> {
-  return selectVisibleOutings(db, viewerId).select(
-    sql<OutingDogRow[]>`to_json(array(
+  return selectVisibleOutings(db, viewerId)
+    .select(DETAIL_COLUMNS)
+    .select(
+      sql<OutingDogRow[]>`to_json(array(
       select ${buildDogJson(audienceId)} ${FROM_OUTING_DOGS}
       order by outing_dogs.tick_index))`.as('dogs'),
-  );
+    );
 }

@@ -1,3 +1,4 @@
+import { getOutingDaylight } from '@kennel/domain/outings/daylight';
 import type {
   OutingCardView,
   OutingDogView,
@@ -5,26 +6,29 @@ import type {
   OutingView,
   WhereaboutsView,
 } from '@kennel/domain/outings/views';
-import { computeDaylight } from '@kennel/domain/places/daylight';
 import type { Weather } from '@kennel/domain/weather';
 import type { Caller } from '../../services.ts';
 import { toUserSummary } from '../accounts/views.ts';
 import { toMediaUrl, toMediaViews } from '../media/views.ts';
-import type { OutingCardRow, OutingDetailRow, OutingDogRow, OutingRow } from './select.ts';
+import {
+  type OutingCardRow,
+  type OutingDetailRow,
+  type OutingDogRow,
+  type OutingRow,
+  STORY_EXCERPT_LENGTH,
+} from './select.ts';
 
 // Counts code points, so that the excerpt never ends in half of a surrogate pair.
-const STORY_OVERFLOW = /^(.{280}).+$/su;
+const STORY_OVERFLOW = new RegExp(`^(.{${STORY_EXCERPT_LENGTH}}).$`, 'su');
 
 function toWhereaboutsView(outing: OutingRow): WhereaboutsView {
-  const { lat, lon } = outing;
   return {
     placeName: outing.placeName,
     commune: outing.commune,
     department: outing.department,
-    lat,
-    lon,
+    lat: outing.lat,
+    lon: outing.lon,
     weather: outing.weather as Weather | null,
-    daylight: lat === null || lon === null ? null : computeDaylight(outing.date, { lat, lon }),
     timeZone: outing.timeZone,
   };
 }
@@ -48,9 +52,7 @@ function toDogView(
 }
 
 function toSummary(caller: Caller, outing: OutingRow, isAuthor: boolean): OutingSummary {
-  const showsPlace = isAuthor || !outing.hidePlace;
-  const showsBag = isAuthor || !outing.hideBag;
-  return {
+  const summary: OutingSummary = {
     id: outing.id,
     authorId: outing.authorId,
     author: toUserSummary(outing.author),
@@ -68,21 +70,24 @@ function toSummary(caller: Caller, outing: OutingRow, isAuthor: boolean): Outing
     hideBag: outing.hideBag,
     publishedAt: outing.publishedAt?.toISOString() ?? null,
     media: toMediaViews(caller, outing.media),
-    // Sun times and weather would give the place away, so they are hidden with it.
-    ...(showsPlace && toWhereaboutsView(outing)),
-    ...(showsBag && { bag: outing.bag, animalsStarted: outing.animalsStarted }),
-    ...(isAuthor && { status: outing.status }),
   };
+  // The weather would give the place away, so it is hidden with it.
+  if (isAuthor || !outing.hidePlace) Object.assign(summary, toWhereaboutsView(outing));
+  if (isAuthor || !outing.hideBag) {
+    summary.bag = outing.bag;
+    summary.animalsStarted = outing.animalsStarted;
+  }
+  if (isAuthor) summary.status = outing.status;
+  return summary;
 }
 
 export function toOutingCard(caller: Caller, outing: OutingCardRow): OutingCardView {
   const isAuthor = outing.authorId === caller.viewerId;
-  return {
-    ...toSummary(caller, outing, isAuthor),
-    storyExcerpt: outing.story?.replace(STORY_OVERFLOW, '$1…') ?? null,
+  return Object.assign(toSummary(caller, outing, isAuthor), {
+    storyExcerpt: outing.storyStart?.replace(STORY_OVERFLOW, '$1…') ?? null,
     dogCount: outing.dogCount,
     bestDog: outing.bestDog && toDogView(caller, outing.bestDog, outing, isAuthor),
-  };
+  });
 }
 
 export function toOutingView(
@@ -91,8 +96,11 @@ export function toOutingView(
   { isAuthor } = { isAuthor: outing.authorId === caller.viewerId },
 ): OutingView {
   const dogs = outing.dogs.map((dog) => toDogView(caller, dog, outing, isAuthor));
+  const summary = toSummary(caller, outing, isAuthor);
   return {
-    ...toSummary(caller, outing, isAuthor),
+    ...summary,
+    // From the summary's coordinates, so that sun times are hidden with the place.
+    daylight: getOutingDaylight(summary),
     story: outing.story,
     dogs,
     bestDogId: dogs.find((dog) => dog.isBest)?.dogId ?? null,

@@ -52,5 +52,5 @@ export function toFeedItem(
   outing: OutingCardRow & { reactionCounts: ReactionCounts },
 ): FeedItemView {
   const { likeCount, commentCount, liked } = outing.reactionCounts;
-  return { ...toOutingCard(caller, outing), likeCount, commentCount, liked };
+  return Object.assign(toOutingCard(caller, outing), { likeCount, commentCount, liked });
 }

@@ -1,3 +1,4 @@
+import { getOutingDaylight } from '@kennel/domain/outings/daylight';
 import type { OutingCardView, OutingView } from '@kennel/domain/outings/views';
 import { mdiCloudOffOutline } from '@mdi/js';
 import type { ReactNode } from 'react';
@@ -18,6 +19,7 @@ export function OfflineSummary({ card, onRetry }: Props): ReactNode {
   const { t } = useTranslation();
   const outing: OutingView = {
     ...card,
+    daylight: getOutingDaylight(card),
     story: card.storyExcerpt,
     dogs: card.bestDog ? [card.bestDog] : [],
     bestDogId: card.bestDog?.dogId ?? null,

@@ -1,6 +1,6 @@
+import { getOutingDaylight } from '@kennel/domain/outings/daylight';
 import type { OutingDogView, OutingView, WhereaboutsView } from '@kennel/domain/outings/views';
 import { canGetWeather, invalidatesWeather } from '@kennel/domain/outings/weather-rules';
-import { computeDaylight } from '@kennel/domain/places/daylight';
 import { useTeamsQuery } from '@/features/teams/queries.ts';
 import { useMe } from '@/lib/use-me.ts';
 import { useToday } from '@/lib/use-today.ts';
@@ -39,7 +39,6 @@ export function useDraftView(draft: Draft, viewer: 'author' | 'others'): OutingV
     lat,
     lon,
     weather: keepsWeather ? (savedOuting.weather ?? null) : null,
-    daylight: lat === null || lon === null ? null : computeDaylight(content.date, { lat, lon }),
     timeZone: savedOuting?.timeZone ?? me.timeZone,
   };
 
@@ -55,7 +54,10 @@ export function useDraftView(draft: Draft, viewer: 'author' | 'others'): OutingV
     media: savedOuting?.media ?? [],
     dogs: dogViews,
     bestDogId,
-    ...((isAuthor || !content.hidePlace) && whereabouts),
+    ...((isAuthor || !content.hidePlace) && {
+      ...whereabouts,
+      daylight: getOutingDaylight(content),
+    }),
     ...((isAuthor || !content.hideBag) && { bag, animalsStarted }),
     ...(isAuthor && { privateNotes }),
   };
