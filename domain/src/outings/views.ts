@@ -29,38 +29,47 @@ export interface WhereaboutsView {
   timeZone: string;
 }
 
-/** With `hideBag`, these keys are absent for everyone but the author. */
-interface BagView {
-  bag: BagItem[];
-  animalsStarted: number | null;
-}
-
-export interface OutingSummary extends Partial<WhereaboutsView>, Partial<BagView> {
+/** What every view of an outing holds. */
+export interface OutingOverview {
   id: string;
   authorId: string;
   author: UserSummary;
   isAuthor: boolean;
-  teamId: string | null;
   teamName: string | null;
   kind: OutingKind;
-  huntName: string | null;
   date: Day;
-  start: string | null;
-  end: string | null;
   game: string | null;
   visibility: Visibility;
+  media: MediaView[];
+  /** With `hidePlace`, absent for everyone but the author. */
+  placeName?: string | null;
+  /** With `hideBag`, absent for everyone but the author. */
+  bag?: BagItem[];
+}
+
+export interface OutingSummary extends OutingOverview, Partial<WhereaboutsView> {
+  teamId: string | null;
+  huntName: string | null;
+  start: string | null;
+  end: string | null;
   hidePlace: boolean;
   hideBag: boolean;
   publishedAt: string | null;
-  media: MediaView[];
+  /** Absent when `bag` is. */
+  animalsStarted?: number | null;
   /** For the author only: `weatherPending` would reveal that a hidden place has coordinates. */
   status?: 'draft' | 'saved' | 'weatherPending';
 }
 
-/** An outing in a list. */
-export interface OutingCardView extends OutingSummary {
+/** An outing in a feed, with only what its card displays. */
+export interface FeedCardView extends OutingOverview {
   storyExcerpt: string | null;
   dogCount: number;
+  bestDog: Pick<OutingDogView, 'display' | 'name'> | null;
+}
+
+/** An outing in the logbook, with enough to replace its detail when offline. */
+export interface OutingCardView extends FeedCardView, OutingSummary {
   bestDog: OutingDogView | null;
 }
 

@@ -1,5 +1,5 @@
 import type { UserSummary } from '../accounts/views.ts';
-import type { OutingCardView } from '../outings/views.ts';
+import type { FeedCardView } from '../outings/views.ts';
 import type { RelationKind } from './schemas.ts';
 
 type FollowStatus = 'pending' | 'approved';
@@ -26,7 +26,7 @@ export interface ReactionsView extends ReactionCounts {
   canReact: boolean;
 }
 
-export interface FeedItemView extends OutingCardView, ReactionCounts {}
+export interface FeedItemView extends FeedCardView, ReactionCounts {}
 
 export interface CommentView {
   id: string;

@@ -1,4 +1,4 @@
-import type { OutingCardView } from '@kennel/domain/outings/views';
+import type { FeedCardView } from '@kennel/domain/outings/views';
 import { mdiAccountGroup, mdiBugle, mdiPaw, mdiTrophy } from '@mdi/js';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,7 +8,7 @@ import { Text } from '@/ui/text.tsx';
 import { MediaPreview } from '../media/media-preview.tsx';
 import { useOutingText } from '../outings/use-outing-text.ts';
 
-export function FeedCardContent({ outing }: { outing: OutingCardView }): ReactNode {
+export function FeedCardContent({ outing }: { outing: FeedCardView }): ReactNode {
   const { t } = useTranslation();
   const { getTitle, getDogLabel, formatBag } = useOutingText();
   const { bestDog, dogCount, storyExcerpt, teamName } = outing;

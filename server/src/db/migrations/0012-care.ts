@@ -41,7 +41,8 @@ create index care_targets_open_idx on care_targets (entry_id) where not is_repla
 create function delete_untargeted_care_entry() returns trigger language plpgsql as $$
 begin
   delete from care_entries
-  where id = old.entry_id and not exists (select from care_targets where entry_id = old.entry_id);
+  where id = old.entry_id
+    and not exists (select from care_targets where entry_id = care_entries.id offset 0);
   return null;
 end $$;
 create constraint trigger delete_untargeted_care_entry after delete on care_targets

@@ -18,7 +18,7 @@ import type { Caller } from '../../services.ts';
 import { type OutingRow, selectOutingCards } from './select.ts';
 import { toOutingCard } from './views.ts';
 
-const NEWEST_FIRST: SortOrder<OutingRow & { createdAt: Date }> = {
+const NEWEST_FIRST: SortOrder<OutingRow> = {
   columns: [sql`date`, sql`created_at`, sql`id`],
   direction: 'desc',
   keySchema: type([daySchema, cursorInstantSchema, uuidSchema]),
@@ -71,7 +71,6 @@ export async function listOutings(
   const { db, viewerId } = caller;
   const page = selectLogbook(viewerId, buildConditions(viewerId, query), PAGE_QUERY_LIMIT);
   const rows = await selectOutingCards(db, viewerId)
-    .select('createdAt')
     .where(sql<boolean>`outings.id = any(array(select id from (${page}) page))`)
     .orderBy(toOrderBy(NEWEST_FIRST))
     .execute();

@@ -17,30 +17,33 @@ export interface OutingDogRow {
 
 export const STORY_EXCERPT_LENGTH = 280;
 
-const SUMMARY_COLUMNS = [
+const OVERVIEW_COLUMNS = [
   'id',
-  'authorId',
+  'kind',
+  'date',
+  'placeName',
+  'game',
+  'visibility',
+  'hidePlace',
+  'hideBag',
+] as const;
+
+const SUMMARY_COLUMNS = [
   'teamId',
   'status',
-  'kind',
   'huntName',
-  'date',
   'startTime',
   'endTime',
   'timeZone',
-  'placeName',
   'commune',
   'department',
   'lat',
   'lon',
   'weather',
-  'game',
   'animalsStarted',
   'bestDogId',
-  'visibility',
-  'hidePlace',
-  'hideBag',
   'publishedAt',
+  'createdAt',
 ] as const;
 
 const DETAIL_COLUMNS = ['story', 'privateNotes', 'revision', 'draftId', 'takenDownAt'] as const;
@@ -48,19 +51,23 @@ const DETAIL_COLUMNS = ['story', 'privateNotes', 'revision', 'draftId', 'takenDo
 type Columns<Names extends readonly (keyof Outings)[]> = Pick<Selectable<Outings>, Names[number]>;
 
 /** Holds hidden fields too: only the mappers of `views.ts` may turn it into a response. */
-export interface OutingRow extends Columns<typeof SUMMARY_COLUMNS> {
+export interface OverviewRow extends Columns<typeof OVERVIEW_COLUMNS> {
   author: Pick<Selectable<Users>, 'id' | 'handle' | 'displayName'>;
   teamName: string | null;
   bag: BagItem[];
   media: OutingMediaRow[];
 }
 
-export interface OutingCardRow extends OutingRow {
+export type OutingRow = OverviewRow & Columns<typeof SUMMARY_COLUMNS>;
+
+export interface FeedCardRow extends OverviewRow {
   /** One character more than an excerpt, which shows whether the story goes on. */
   storyStart: string | null;
   dogCount: number;
   bestDog: OutingDogRow | null;
 }
+
+export type OutingCardRow = FeedCardRow & OutingRow;
 
 export interface OutingDetailRow extends OutingRow, Columns<typeof DETAIL_COLUMNS> {
   dogs: OutingDogRow[];
@@ -79,12 +86,12 @@ function buildDogJson(viewerId: string): RawBuilder<OutingDogRow> {
     'score', outing_dogs.score)`;
 }
 
-function selectVisibleOutings(db: Database, viewerId: string): OutingQuery<OutingRow> {
+function selectVisibleOutings(db: Database, viewerId: string): OutingQuery<OverviewRow> {
   return db
     .selectFrom('outings')
-    .select(SUMMARY_COLUMNS)
+    .select(OVERVIEW_COLUMNS)
     .select([
-      sql<OutingRow['author']>`(
+      sql<OverviewRow['author']>`(
         select json_build_object('id', id, 'handle', handle, 'displayName', display_name)
         from users where id = outings.author_id)`.as('author'),
       sql<string | null>`(select name from teams where id = outings.team_id)`.as('teamName'),
@@ -96,8 +103,8 @@ function selectVisibleOutings(db: Database, viewerId: string): OutingQuery<Outin
     .where(canSeeOuting(viewerId));
 }
 
-/** Selects the outings that `viewerId` may see, for `toOutingCard`. Add a filter and an order. */
-export function selectOutingCards(db: Database, viewerId: string): OutingQuery<OutingCardRow> {
+/** Selects the outings that `viewerId` may see, for `toFeedCard`. Add a filter and an order. */
+export function selectFeedCards(db: Database, viewerId: string): OutingQuery<FeedCardRow> {
   return selectVisibleOutings(db, viewerId).select([
     sql<string | null>`left(story, ${sql.lit(STORY_EXCERPT_LENGTH + 1)})`.as('storyStart'),
     sql<number>`(select count(*)::int from outing_dogs where outing_id = outings.id)`.as(
@@ -109,6 +116,11 @@ export function selectOutingCards(db: Database, viewerId: string): OutingQuery<O
   ]);
 }
 
+/** The same, for `toOutingCard`. */
+export function selectOutingCards(db: Database, viewerId: string): OutingQuery<OutingCardRow> {
+  return selectFeedCards(db, viewerId).select(SUMMARY_COLUMNS);
+}
+
 /** Selects the outings that `viewerId` may see, with their dogs as displayed to `audienceId`. */
 export function selectOutingDetails(
   db: Database,
@@ -116,7 +128,7 @@ export function selectOutingDetails(
   audienceId = viewerId,
 ): OutingQuery<OutingDetailRow> {
   return selectVisibleOutings(db, viewerId)
-    .select(DETAIL_COLUMNS)
+    .select([...SUMMARY_COLUMNS, ...DETAIL_COLUMNS])
     .select(
       sql<OutingDogRow[]>`to_json(array(
       select ${buildDogJson(audienceId)} ${FROM_OUTING_DOGS}

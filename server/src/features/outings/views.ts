@@ -1,7 +1,9 @@
 import { getOutingDaylight } from '@kennel/domain/outings/daylight';
 import type {
+  FeedCardView,
   OutingCardView,
   OutingDogView,
+  OutingOverview,
   OutingSummary,
   OutingView,
   WhereaboutsView,
@@ -11,26 +13,30 @@ import type { Caller } from '../../services.ts';
 import { toUserSummary } from '../accounts/views.ts';
 import { toMediaUrl, toMediaViews } from '../media/views.ts';
 import {
+  type FeedCardRow,
   type OutingCardRow,
   type OutingDetailRow,
   type OutingDogRow,
   type OutingRow,
+  type OverviewRow,
   STORY_EXCERPT_LENGTH,
 } from './select.ts';
 
 // Counts code points, so that the excerpt never ends in half of a surrogate pair.
 const STORY_OVERFLOW = new RegExp(`^(.{${STORY_EXCERPT_LENGTH}}).$`, 'su');
 
+const showsPlace = (outing: OverviewRow, isAuthor: boolean): boolean =>
+  isAuthor || !outing.hidePlace;
+const showsBag = (outing: OverviewRow, isAuthor: boolean): boolean => isAuthor || !outing.hideBag;
+
 function toWhereaboutsView(outing: OutingRow): WhereaboutsView {
-  return {
-    placeName: outing.placeName,
-    commune: outing.commune,
-    department: outing.department,
-    lat: outing.lat,
-    lon: outing.lon,
-    weather: outing.weather as Weather | null,
-    timeZone: outing.timeZone,
-  };
+  const { placeName, commune, department, lat, lon, timeZone } = outing;
+  const weather = outing.weather as Weather | null;
+  return { placeName, commune, department, lat, lon, weather, timeZone };
+}
+
+function toDogName({ display, name }: OutingDogRow): Pick<OutingDogView, 'display' | 'name'> {
+  return { display, name: display === 'named' ? name : null };
 }
 
 function toDogView(
@@ -41,9 +47,8 @@ function toDogView(
 ): OutingDogView {
   const isNamed = dog.display === 'named';
   return {
-    display: dog.display,
+    ...toDogName(dog),
     dogId: isNamed || isAuthor ? dog.dogId : null,
-    name: isNamed ? dog.name : null,
     breed: isNamed ? dog.breed : null,
     photoUrl: isNamed ? toMediaUrl(caller, dog.photoId) : null,
     score: dog.score,
@@ -51,52 +56,63 @@ function toDogView(
   };
 }
 
-function toSummary(caller: Caller, outing: OutingRow, isAuthor: boolean): OutingSummary {
-  const summary: OutingSummary = {
+function toOverview(caller: Caller, outing: OverviewRow, isAuthor: boolean): OutingOverview {
+  const overview: OutingOverview = {
     id: outing.id,
-    authorId: outing.authorId,
+    authorId: outing.author.id,
     author: toUserSummary(outing.author),
     isAuthor,
-    teamId: outing.teamId,
     teamName: outing.teamName,
     kind: outing.kind,
-    huntName: outing.huntName,
     date: outing.date,
-    start: outing.startTime,
-    end: outing.endTime,
     game: outing.game,
     visibility: outing.visibility,
+    media: toMediaViews(caller, outing.media),
+  };
+  if (showsPlace(outing, isAuthor)) overview.placeName = outing.placeName;
+  if (showsBag(outing, isAuthor)) overview.bag = outing.bag;
+  return overview;
+}
+
+function toSummary(overview: OutingOverview, outing: OutingRow): OutingSummary {
+  const { isAuthor } = overview;
+  return {
+    ...overview,
+    teamId: outing.teamId,
+    huntName: outing.huntName,
+    start: outing.startTime,
+    end: outing.endTime,
     hidePlace: outing.hidePlace,
     hideBag: outing.hideBag,
     publishedAt: outing.publishedAt?.toISOString() ?? null,
-    media: toMediaViews(caller, outing.media),
+    // The weather would give the place away, so it is hidden with it.
+    ...(showsPlace(outing, isAuthor) && toWhereaboutsView(outing)),
+    ...(showsBag(outing, isAuthor) && { animalsStarted: outing.animalsStarted }),
+    ...(isAuthor && { status: outing.status }),
   };
-  // The weather would give the place away, so it is hidden with it.
-  if (isAuthor || !outing.hidePlace) Object.assign(summary, toWhereaboutsView(outing));
-  if (isAuthor || !outing.hideBag) {
-    summary.bag = outing.bag;
-    summary.animalsStarted = outing.animalsStarted;
-  }
-  if (isAuthor) summary.status = outing.status;
-  return summary;
+}
+
+export function toFeedCard(caller: Caller, outing: FeedCardRow): FeedCardView {
+  return Object.assign(toOverview(caller, outing, outing.author.id === caller.viewerId), {
+    storyExcerpt: outing.storyStart?.replace(STORY_OVERFLOW, '$1…') ?? null,
+    dogCount: outing.dogCount,
+    bestDog: outing.bestDog && toDogName(outing.bestDog),
+  });
 }
 
 export function toOutingCard(caller: Caller, outing: OutingCardRow): OutingCardView {
-  const isAuthor = outing.authorId === caller.viewerId;
-  return Object.assign(toSummary(caller, outing, isAuthor), {
-    storyExcerpt: outing.storyStart?.replace(STORY_OVERFLOW, '$1…') ?? null,
-    dogCount: outing.dogCount,
-    bestDog: outing.bestDog && toDogView(caller, outing.bestDog, outing, isAuthor),
-  });
+  const card = toFeedCard(caller, outing);
+  const bestDog = outing.bestDog && toDogView(caller, outing.bestDog, outing, card.isAuthor);
+  return { ...card, ...toSummary(card, outing), bestDog };
 }
 
 export function toOutingView(
   caller: Caller,
   outing: OutingDetailRow,
-  { isAuthor } = { isAuthor: outing.authorId === caller.viewerId },
+  { isAuthor } = { isAuthor: outing.author.id === caller.viewerId },
 ): OutingView {
   const dogs = outing.dogs.map((dog) => toDogView(caller, dog, outing, isAuthor));
-  const summary = toSummary(caller, outing, isAuthor);
+  const summary = toSummary(toOverview(caller, outing, isAuthor), outing);
   return {
     ...summary,
     // From the summary's coordinates, so that sun times are hidden with the place.

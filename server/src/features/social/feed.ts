@@ -6,20 +6,20 @@ import { requireHunter } from '../../access/users.ts';
 import { prepareQuery } from '../../db/prepared-query.ts';
 import { createPage, toOrderBy } from '../../http/paging.ts';
 import type { Caller } from '../../services.ts';
-import { selectOutingCards } from '../outings/select.ts';
+import { selectFeedCards } from '../outings/select.ts';
 import { FEED_ORDER, type FeedKey, loadAuthorKeys, loadFeedKeys } from './feed-keys.ts';
 import { selectReactionCounts } from './reactions.ts';
 import { toFeedItem } from './views.ts';
 
 const loadCards = prepareQuery(['viewerId', 'outingIds'], (db, { viewerId, outingIds }) =>
-  selectOutingCards(db, viewerId)
+  selectFeedCards(db, viewerId)
     .select(selectReactionCounts(viewerId).as('reactionCounts'))
     .where(sql<boolean>`outings.id = any(${outingIds})`)
     .orderBy(toOrderBy(FEED_ORDER)),
 );
 
 /**
- * `selectOutingCards` applies the access rule. The cursor comes from the keys, so an outing that
+ * `selectFeedCards` applies the access rule. The cursor comes from the keys, so an outing that
  * turns private between the two queries shortens its page without ending the list.
  */
 async function loadFeedPage(caller: Caller, keys: FeedKey[]): Promise<Page<FeedItemView>> {

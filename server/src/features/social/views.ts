@@ -8,8 +8,8 @@ import type { Selectable } from 'kysely';
 import type { Comments, FollowStatus, Users } from '../../db/schema.ts';
 import type { Caller } from '../../services.ts';
 import { toUserSummary } from '../accounts/views.ts';
-import type { OutingCardRow } from '../outings/select.ts';
-import { toOutingCard } from '../outings/views.ts';
+import type { FeedCardRow } from '../outings/select.ts';
+import { toFeedCard } from '../outings/views.ts';
 
 type NameColumns = Pick<Selectable<Users>, 'handle' | 'displayName'>;
 
@@ -49,8 +49,8 @@ export function toCommentView(comment: CommentRow, viewerId: string): CommentVie
 
 export function toFeedItem(
   caller: Caller,
-  outing: OutingCardRow & { reactionCounts: ReactionCounts },
+  outing: FeedCardRow & { reactionCounts: ReactionCounts },
 ): FeedItemView {
   const { likeCount, commentCount, liked } = outing.reactionCounts;
-  return Object.assign(toOutingCard(caller, outing), { likeCount, commentCount, liked });
+  return Object.assign(toFeedCard(caller, outing), { likeCount, commentCount, liked });
 }
