@@ -42,7 +42,7 @@ export type BagItem = typeof bagItemSchema.infer;
 export const outingInputSchema = type({
   '+': 'delete',
   'revision?': 'number.integer | null',
-  'draftId?': uuidSchema,
+  'draftId?': uuidSchema.or('null'),
   'date?': daySchema,
   'start?': timeSchema.or('null'),
   'end?': timeSchema.or('null'),

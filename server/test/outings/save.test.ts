@@ -45,6 +45,15 @@ describe('fields', () => {
     expect(outing).toMatchObject({ visibility: 'private', status: 'saved', revision: 1, dogs: [] });
   });
 
+  test('an outing as returned is accepted as the body of an edit', async () => {
+    const author = await api.createUser();
+    const outing = await createOuting(author, { dogs: [{ dogId: (await createDog(author)).id }] });
+
+    const edited = await author.ok.put(`/outings/${outing.id}`, { ...outing, game: 'fox' });
+
+    expect(edited).toEqual({ ...outing, game: 'fox', revision: 2 });
+  });
+
   test('an update keeps the fields left out and clears those set to null', async () => {
     const user = await api.createUser();
     const bag = [{ species: 'hare', count: 1 }];
