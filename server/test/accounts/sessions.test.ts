@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { waitForLockWaiters } from '../support/lock-waiters.ts';
 import { setUpTestApi, type TestUser } from '../support/test-api.ts';
 
 const api = setUpTestApi();
@@ -98,4 +99,15 @@ test('a password change needs the current password', async () => {
   });
 
   expect(response).toMatchObject({ status: 403, body: { code: 'wrong_password' } });
+});
+
+test('a sign-in with the old password that overlaps a password change is refused', async () => {
+  const { id, email, password } = await api.createUser();
+  const change = await api.db.startTransaction().execute();
+  await change.updateTable('users').set({ passwordHash: 'new' }).where('id', '=', id).execute();
+
+  const response = api.anonymous.post('/auth/sign-in', { email, password });
+  await waitForLockWaiters(api, 1).finally(() => change.commit().execute());
+
+  expect((await response).status).toBe(401);
 });

@@ -34,6 +34,10 @@ export async function signUp(
   });
 }
 
+function createCredentialsError(): ApiError {
+  return new ApiError(401, 'invalid_credentials', 'email or password is incorrect.');
+}
+
 export async function signIn(
   services: Services,
   { email, password }: Credentials,
@@ -52,10 +56,19 @@ export async function signIn(
   // Makes an unknown address take as long as a wrong password.
   if (!user) await hashPassword(password);
   if (!user || !(await verifyPassword(user.passwordHash, password))) {
-    throw new ApiError(401, 'invalid_credentials', 'email or password is incorrect.');
+    throw createCredentialsError();
   }
   if (user.suspendedAt) throw new ApiError(403, 'account_suspended', 'The account is suspended.');
 
   await rateLimiter.resetCount(CLIENT_SIGN_IN_LIMIT, client);
-  return startSession(services, user.id);
+  return runInTransaction(services, async (transaction) => {
+    // A password change that overlaps the verification would not end a session started after it.
+    await transaction.db
+      .selectFrom('users')
+      .select('id')
+      .where((eb) => eb.and({ id: user.id, passwordHash: user.passwordHash }))
+      .forShare()
+      .executeTakeFirstOrThrow(createCredentialsError);
+    return startSession(transaction, user.id);
+  });
 }
