@@ -142,6 +142,14 @@ describe('a vet visit', () => {
     expect((await getDog()).status).toBe('hunting');
   });
 
+  test("leaves another visit's rest in force when deleted", async () => {
+    await logVisit('2027-01-20');
+
+    await owner.ok.delete(`/care/${(await logVisit('2027-01-30')).id}`);
+
+    expect(await getDog()).toMatchObject({ status: 'resting', restingUntil: '2027-01-20' });
+  });
+
   test('does not rest the dog again when its notes are edited', async () => {
     const visit = await logVisit();
     await setStatus({ status: 'hunting' });

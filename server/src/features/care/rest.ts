@@ -1,5 +1,7 @@
+import type { Day } from '@kennel/domain/calendar';
 import type { CareInput } from '@kennel/domain/care/schemas';
 import { difference } from 'es-toolkit';
+import { sql } from 'kysely';
 import type { Caller } from '../../services.ts';
 
 type Rest = Pick<CareInput, 'dogIds' | 'restingUntil'>;
@@ -11,8 +13,8 @@ function getChangedDogIds(rest: Rest, otherRest: Rest): string[] {
 }
 
 /**
- * Applies the change of a vet visit's rest to its dogs. It never shortens a rest that was set
- * elsewhere, and leaves a retired or gone dog as it is.
+ * Applies the stored change of a vet visit's rest to its dogs. It never shortens a rest that was
+ * set elsewhere, and leaves a retired or gone dog as it is.
  */
 export async function updateRest(
   { db, viewerId, today }: Caller,
@@ -23,8 +25,16 @@ export async function updateRest(
 
   const releasedIds = getChangedDogIds(previous, next);
   if (previous.restingUntil && releasedIds.length > 0) {
+    const remainingRestEnd = sql<Day | null>`(
+      select max(entry.resting_until)
+      from care_targets target join care_entries entry on entry.id = target.entry_id
+      where target.owner_id = dogs.owner_id and target.dog_id = dogs.id
+        and entry.resting_until >= ${today})`;
     await ownDogs
-      .set({ status: 'hunting', restingUntil: null })
+      .set({
+        status: sql`case when ${remainingRestEnd} is null then 'hunting' else status end`,
+        restingUntil: remainingRestEnd,
+      })
       .where('id', 'in', releasedIds)
       .where('status', '=', 'resting')
       .where('restingUntil', '=', previous.restingUntil)
