@@ -1,4 +1,7 @@
-import type { ColumnFields } from './fields.ts';
+import type { Day } from '../calendar.ts';
+import { readCellText } from './cell-text.ts';
+import { parseDate } from './dates.ts';
+import type { ColumnFields, ImportField } from './fields.ts';
 import { recognizeHeading } from './headings.ts';
 import { isFilled, type Sheet, type SheetRow } from './sheet.ts';
 import { parseSex } from './values.ts';
@@ -46,10 +49,30 @@ export function findHeader(sheet: Sheet): SheetRow | undefined {
   return isTitle ? undefined : rowAbove;
 }
 
-/** A field that several headings name is assigned to none of them: the user chooses. */
-export function assignColumns(header: SheetRow | undefined): ColumnFields {
-  const fields = header?.cells.map(recognizeHeading) ?? [];
+/** A field that fits several columns is assigned to none of them: the user chooses. */
+function clearRepeatedFields(fields: ColumnFields): ColumnFields {
   return fields.map((field) =>
     fields.indexOf(field) === fields.lastIndexOf(field) ? field : null,
   );
+}
+
+export function assignColumns(header: SheetRow): ColumnFields {
+  return clearRepeatedFields(header.cells.map(recognizeHeading));
+}
+
+function inferField(texts: string[], today: Day): ImportField | null {
+  if (texts.length === 0) return null;
+  if (texts.every(parseSex)) return 'sex';
+  return texts.every((text) => parseDate(text, 'dayFirst', today)) ? 'birthDate' : 'name';
+}
+
+/** Finds the name, the sex and the birth date of a sheet with no header from their values. */
+export function inferColumns({ rows }: Sheet, today: Day): ColumnFields {
+  const dogRows = rows.filter(hasSex);
+  const columnCount = Math.max(0, ...dogRows.map(({ cells }) => cells.length));
+  const fields = Array.from({ length: columnCount }, (_, index) => {
+    const texts = dogRows.flatMap(({ cells }) => readCellText(cells[index] ?? '') ?? []);
+    return inferField(texts, today);
+  });
+  return clearRepeatedFields(fields);
 }

@@ -1,3 +1,4 @@
+import { addToGroup } from '../collections.ts';
 import type { Sex } from '../dogs/schemas.ts';
 import { normalizeSearchText } from '../text.ts';
 import type { ImportedDog } from './views.ts';
@@ -17,8 +18,13 @@ export function getNameKey(name: string): string {
   return normalizeSearchText(name) || name;
 }
 
+function getQualifiedKey(name: string, qualifier: string): string {
+  return JSON.stringify([getNameKey(name), getNameKey(qualifier).replaceAll(' ', '')]);
+}
+
 export class DogIndex<Dog extends KnownDog> {
   private readonly dogsByName = new Map<string, Dog[]>();
+  private readonly dogsByQualifiedName = new Map<string, Dog[]>();
   private readonly dogsByChip = new Map<string, Dog>();
 
   constructor(dogs: Dog[] = []) {
@@ -26,12 +32,21 @@ export class DogIndex<Dog extends KnownDog> {
   }
 
   addDog(dog: Dog): void {
-    this.dogsByName.set(getNameKey(dog.name), [...this.listNamesakes(dog.name), dog]);
+    addToGroup(this.dogsByName, getNameKey(dog.name), dog);
+    for (const qualifier of [dog.birthDate?.slice(0, 4), dog.studbookNo, dog.chip, dog.tattoo]) {
+      if (qualifier)
+        addToGroup(this.dogsByQualifiedName, getQualifiedKey(dog.name, qualifier), dog);
+    }
     if (dog.chip) this.dogsByChip.set(dog.chip, dog);
   }
 
   listNamesakes(name: string): Dog[] {
     return this.dogsByName.get(getNameKey(name)) ?? [];
+  }
+
+  /** `qualifier` is a birth year, a studbook number, a chip or a tattoo. */
+  listQualifiedNamesakes(name: string, qualifier: string): Dog[] {
+    return this.dogsByQualifiedName.get(getQualifiedKey(name, qualifier)) ?? [];
   }
 
   /** Matches the chip, else name, sex and birth date. Two chips or two references mean two dogs. */

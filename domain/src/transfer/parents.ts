@@ -1,5 +1,5 @@
 import type { Sex } from '../dogs/schemas.ts';
-import { type DogIndex, getNameKey, type KnownDog } from './known-dogs.ts';
+import type { DogIndex, KnownDog } from './known-dogs.ts';
 import type { RowErrorCode } from './row-errors.ts';
 
 interface ParentQuery {
@@ -26,17 +26,11 @@ export function isBornAfter(
   return birthDate !== null && other.birthDate !== null && birthDate > other.birthDate;
 }
 
-function hasQualifier(dog: KnownDog, qualifier: string): boolean {
-  const toKey = (text: string): string => getNameKey(text).replaceAll(' ', '');
-  const qualifiers = [dog.birthDate?.slice(0, 4), dog.studbookNo, dog.chip, dog.tattoo];
-  return qualifiers.some((text) => text && toKey(text) === toKey(qualifier));
-}
-
 function listCandidates(dogs: DogIndex<KnownDog>, text: string): KnownDog[] {
   const namesakes = dogs.listNamesakes(text);
   const [, name, qualifier] = NAME_WITH_QUALIFIER.exec(text) ?? [];
   if (namesakes.length > 0 || !name || !qualifier) return namesakes;
-  return dogs.listNamesakes(name.trim()).filter((dog) => hasQualifier(dog, qualifier));
+  return dogs.listQualifiedNamesakes(name.trim(), qualifier);
 }
 
 export function matchParent(

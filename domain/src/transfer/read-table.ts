@@ -3,7 +3,7 @@ import { readCellText } from './cell-text.ts';
 import { detectDateOrder } from './dates.ts';
 import { getCell, isDogRow, type Layout } from './dog-rows.ts';
 import { REQUIRED_FIELDS } from './fields.ts';
-import { assignColumns, findHeader, findSheetIndex } from './header.ts';
+import { assignColumns, findHeader, findSheetIndex, inferColumns } from './header.ts';
 import { readRow } from './read-row.ts';
 import type { ImportOptions } from './schemas.ts';
 import { isFilled, type Sheet, type SheetRow } from './sheet.ts';
@@ -41,7 +41,8 @@ export function readDogTable(allSheets: Sheet[], options: ImportOptions, today: 
   const sheetIndex = options.sheetIndex ?? findSheetIndex(sheets);
   const sheet = sheets[sheetIndex] ?? { name: '', rows: [] };
   const header = findHeader(sheet);
-  const layout = { header, columns: options.columns ?? assignColumns(header) };
+  const columns = options.columns ?? (header ? assignColumns(header) : inferColumns(sheet, today));
+  const layout = { header, columns };
 
   const otherRows = sheet.rows.filter((row) => row !== header);
   const dogRows = selectDogRows(otherRows, layout);

@@ -141,6 +141,18 @@ test.each([
   ]);
 });
 
+test('a name, a sex and a date are read without headings', async () => {
+  expect(await previewRows('Cœur d’Or;F;03/04/2021')).toMatchObject([
+    { dog: { name: 'Cœur d’Or', sex: 'f', birthDate: '2021-04-03' }, errors: [] },
+  ]);
+});
+
+test('without headings, two columns of text leave the choice of the name to the user', async () => {
+  const { columns } = await previewFile(user, 'Néron;fauve;chien');
+
+  expect(columns).toMatchObject([{ field: null }, { field: null }, { field: 'sex' }]);
+});
+
 test.each(['name,name', 'name,colour'])('the assignment %s is refused', async (columns) => {
   expect((await importFile(user, CLEAN_FILE, `columns=${columns}`)).status).toBe(400);
 });
