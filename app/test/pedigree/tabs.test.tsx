@@ -224,6 +224,22 @@ describe('breeding', () => {
     await waitFor(() => expect(api.getRequests(route)).toMatchObject([{ body: { puppies } }]));
   });
 
+  test('a corrected litter names the other pedigrees that it changes', async () => {
+    await renderForFemale(
+      <EditEventScreen />,
+      { eventId: '2027-01-02' },
+      {
+        'GET /dogs/:id/breeding': createBreeding(['whelping', '2027-01-02']),
+        'PUT /dogs/:id/breeding/:eventId': () =>
+          createErrorResponse(409, 'changes_other_pedigrees', { dogNames: ['Domino'] }),
+      },
+    );
+
+    await pressButton('Save');
+
+    expect(await screen.findByText(/also applies to: Domino/)).toBeOnTheScreen();
+  });
+
   test('the notification permission is requested once there is an alert', async () => {
     const requestPermission = jest.fn().mockResolvedValue('granted');
     const getPermission = jest.fn().mockResolvedValue('askable');

@@ -56,6 +56,26 @@ test('a corrected date and sire reach the puppies', async () => {
   expect(await getSlotNames(owner, puppy.id)).toEqual({ 1: 'Orage', 2: 'Sonate' });
 });
 
+test('a scoped correction of the sire names the puppies and their descendants first', async () => {
+  const { owner, female, puppy, whelping, path } = await createPregnancy();
+  await owner.ok.put(path, whelping);
+  await fillSlot(owner, (await createDog(owner, { name: 'Domino' })).id, 1, { dogId: puppy.id });
+
+  const response = await owner.put(`${path}?onlyFor=${female.id}`, { ...whelping, sireId: null });
+
+  expect(response.body.dogNames).toEqual(['Clairon', 'Comète', 'Domino']);
+  expect(await getSlotNames(owner, puppy.id)).toMatchObject({ 1: 'Tambour' });
+});
+
+test('a scoped correction of the date alone is applied', async () => {
+  const { owner, female, puppy, whelping, path } = await createPregnancy();
+  await owner.ok.put(path, whelping);
+
+  await owner.ok.put(`${path}?onlyFor=${female.id}`, { ...whelping, date: '2027-01-03' });
+
+  expect((await owner.ok.get(`/dogs/${puppy.id}`)).birthDate).toBe('2027-01-03');
+});
+
 test('a puppy is refused as the sire of its own litter', async () => {
   const { owner, puppy, whelping, path } = await createPregnancy();
   await owner.ok.put(path, whelping);

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 import { createDog } from '../support/dogs.ts';
 import { createAncestor, fillSlot, getSlotNames } from '../support/pedigree.ts';
@@ -181,4 +182,21 @@ test('an ancestor past the limit of the account is refused', async () => {
   const response = await owner.put(`/dogs/${dog.id}/pedigree/1`, { name: 'Néron' });
 
   expect(response.body).toMatchObject({ code: 'too_many_ancestors', limit: 5000 });
+});
+
+test('a line of 400 generations of full siblings has an inbreeding of 100 %', async () => {
+  const owner = await api.createUser();
+  const dog = await createDog(owner);
+  const [sireIds, damIds] = [1, 2].map(() => Array.from({ length: 400 }, () => randomUUID()));
+  await api.pool.query(
+    `insert into ancestors (id, owner_id, name, sex, sire_id, dam_id)
+     select ids[number], $1, 'Ancestor', sex::sex, ($2::uuid[])[number + 1], ($3::uuid[])[number + 1]
+     from (values ('m', $2::uuid[]), ('f', $3::uuid[])) side (sex, ids), generate_series(1, 400) number`,
+    [owner.id, sireIds, damIds],
+  );
+  await fillSlot(owner, dog.id, 1, { ancestorId: sireIds[0] });
+
+  const pedigree = await fillSlot(owner, dog.id, 2, { ancestorId: damIds[0] });
+
+  expect(pedigree).toMatchObject({ inbreeding: expect.closeTo(1, 9), generationCount: 400 });
 });

@@ -4,6 +4,8 @@ import type { InbreedingView } from '@kennel/domain/pedigree/views';
 import { skipToken, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import type { UseMutationResult, UseQueryResult } from '@tanstack/react-query';
 import { PEDIGREE_KEY } from '@/features/pedigree/queries.ts';
+import { useScopedEdit } from '@/features/pedigree/use-scoped-edit.ts';
+import { ApiError } from '@/lib/api-error.ts';
 import { readJson } from '@/lib/api.ts';
 import { useApi } from '@/lib/session-context.ts';
 
@@ -43,9 +45,21 @@ export function useSaveEventMutation(param: EventParams): BreedingMutation<Breed
   const route = useApi().dogs[':id'].breeding[':eventId'];
   const queryClient = useQueryClient();
   const cacheBreeding = useCacheBreeding(param.id);
+  const sendScopedEdit = useScopedEdit(param.id);
   return useMutation({
     meta: { showsOwnError: true },
-    mutationFn: (json) => readJson(route.$put({ param, json })),
+    mutationFn: async (json) => {
+      const breeding = await sendScopedEdit((query) =>
+        readJson(route.$put({ param, query, json })),
+      );
+      // Nothing was saved if the user declined, so the form must stay open.
+      if (!breeding)
+        throw new ApiError(409, {
+          code: 'changes_other_pedigrees',
+          message: 'The user declined the edit.',
+        });
+      return breeding;
+    },
     onSuccess: (breeding, { kind }) => {
       cacheBreeding(breeding);
       if (kind === 'whelping') void queryClient.invalidateQueries({ queryKey: ['dogs'] });

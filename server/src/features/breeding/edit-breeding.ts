@@ -1,13 +1,14 @@
 import { findLitterSireId } from '@kennel/domain/breeding/events';
 import type { BreedingEventInput, BreedingSettingsInput } from '@kennel/domain/breeding/schemas';
 import type { BreedingEventView, BreedingView } from '@kennel/domain/breeding/views';
+import type { EditScope } from '@kennel/domain/pedigree/schemas';
 import { deleteOwnRow, upsertOwnRow } from '../../access/own-rows.ts';
 import { requireWithinLimit } from '../../count-limits.ts';
 import { runWithAccountLock } from '../../db/locks.ts';
 import type { Caller } from '../../services.ts';
 import { scheduleBreedingAlerts } from '../notifications/schedule.ts';
 import { requireParent } from '../pedigree/graph.ts';
-import { saveLitter } from './litter.ts';
+import { addNewPuppies, correctLitter } from './litter.ts';
 import { getBreeding, loadEvents, requireOwnFemale } from './read-breeding.ts';
 
 /** Applies `edit` to a female's records, and reschedules her alerts in the same transaction. */
@@ -42,6 +43,7 @@ async function upsertEvent(
   dogId: string,
   eventId: string,
   input: BreedingEventInput,
+  scope: EditScope,
 ): Promise<void> {
   const { db, viewerId } = caller;
   const { kind, date, puppies = [] } = input;
@@ -56,7 +58,9 @@ async function upsertEvent(
   await requireWithinLimit('too_many_breeding_events', dogEvents);
 
   if (kind === 'whelping') {
-    await saveLitter(caller, { eventId, birthDate: date, damId: dogId, sireId }, puppies, previous);
+    const litter = { eventId, birthDate: date, damId: dogId, sireId };
+    await addNewPuppies(caller, litter, puppies, previous);
+    if (previous) await correctLitter(caller, litter, previous, scope);
   } else {
     await db.deleteFrom('litterPuppies').where('eventId', '=', eventId).execute();
   }
@@ -67,9 +71,10 @@ export function saveBreedingEvent(
   dogId: string,
   eventId: string,
   input: BreedingEventInput,
+  scope: EditScope = {},
 ): Promise<BreedingView> {
   return editBreeding(caller, dogId, (transaction) =>
-    upsertEvent(transaction, dogId, eventId, input),
+    upsertEvent(transaction, dogId, eventId, input, scope),
   );
 }
 

@@ -2,9 +2,11 @@ import type { Puppy } from '@kennel/domain/breeding/schemas';
 import type { BreedingEventView } from '@kennel/domain/breeding/views';
 import type { Day } from '@kennel/domain/calendar';
 import { LIMITS } from '@kennel/domain/limits';
+import type { EditScope } from '@kennel/domain/pedigree/schemas';
 import { createValidationError } from '../../http/api-error.ts';
 import type { Caller } from '../../services.ts';
 import { insertDogs } from '../dogs/insert-dogs.ts';
+import { requireWithinScope } from '../pedigree/edit-scope.ts';
 import { linkParents } from '../pedigree/graph.ts';
 
 interface Litter {
@@ -26,7 +28,7 @@ async function findBreed({ db }: Caller, { damId, sireId }: Litter): Promise<str
   return first && !second ? first.breed : null;
 }
 
-async function addPuppies(caller: Caller, litter: Litter, puppies: Puppy[]): Promise<void> {
+async function insertPuppies(caller: Caller, litter: Litter, puppies: Puppy[]): Promise<void> {
   const { eventId, birthDate, sireId, damId } = litter;
   const breed = await findBreed(caller, litter);
   const dogs = puppies.map((puppy) => ({ ...puppy, birthDate, breed }));
@@ -38,18 +40,22 @@ async function addPuppies(caller: Caller, litter: Litter, puppies: Puppy[]): Pro
 }
 
 /** Passes a corrected date or sire on to the puppies that still have the previous one. */
-async function correctPuppies(
+export async function correctLitter(
   caller: Caller,
   { birthDate, sireId }: Litter,
   previous: BreedingEventView,
+  scope: EditScope,
 ): Promise<void> {
   const puppyIds = previous.puppies.map(({ id }) => id);
+  if (puppyIds.length === 0) return;
   await caller.db
     .updateTable('dogs')
     .set({ birthDate })
     .where('id', 'in', puppyIds)
     .where('birthDate', '=', previous.date)
     .execute();
+  if (sireId === previous.sireId) return;
+
   const puppies = await caller.db
     .selectFrom('ancestors')
     .select(['id', 'damId'])
@@ -58,10 +64,12 @@ async function correctPuppies(
     .execute();
   const links = puppies.map((puppy) => ({ ...puppy, sireId }));
   await linkParents(caller, links);
+  const changedIds = links.map(({ id }) => id);
+  await requireWithinScope(caller.db, changedIds, scope);
 }
 
-/** Call it in the transaction that saved the whelping. `previous` is the event before that. */
-export async function saveLitter(
+/** Adds those of `puppies` that `previous`, the whelping before this edit, does not have. */
+export async function addNewPuppies(
   caller: Caller,
   litter: Litter,
   puppies: Puppy[],
@@ -76,6 +84,5 @@ export async function saveLitter(
   if (puppyCount > 0 && litter.birthDate > caller.today) {
     throw createValidationError({ date: { code: 'date_in_future' } });
   }
-  if (previous && storedIds.size > 0) await correctPuppies(caller, litter, previous);
-  if (newPuppies.length > 0) await addPuppies(caller, litter, newPuppies);
+  if (newPuppies.length > 0) await insertPuppies(caller, litter, newPuppies);
 }

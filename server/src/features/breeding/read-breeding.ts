@@ -1,5 +1,4 @@
 import type { BreedingEventView, BreedingView } from '@kennel/domain/breeding/views';
-import { summarizeInbreeding } from '@kennel/domain/pedigree/ancestry';
 import type { InbreedingView } from '@kennel/domain/pedigree/views';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import { requireDog } from '../../access/dogs.ts';
@@ -7,6 +6,7 @@ import type { Database } from '../../db/database.ts';
 import { ApiError } from '../../http/api-error.ts';
 import type { Caller } from '../../services.ts';
 import { loadLineage, requireParent } from '../pedigree/graph.ts';
+import { getInbreeding } from '../pedigree/inbreeding.ts';
 import { toBreedingView } from './views.ts';
 
 export async function requireOwnFemale({ db, viewerId }: Caller, dogId: string): Promise<void> {
@@ -54,5 +54,5 @@ export async function getPlannedMating(
 ): Promise<InbreedingView> {
   await requireOwnFemale(caller, damId);
   await requireParent(caller, sireId, 'm');
-  return summarizeInbreeding(await loadLineage(caller.db, [sireId, damId]), { sireId, damId });
+  return getInbreeding(await loadLineage(caller.db, [sireId, damId]), { sireId, damId });
 }

@@ -1,7 +1,12 @@
-import { findRepeatedAncestorIds, summarizeInbreeding } from '@kennel/domain/pedigree/ancestry';
+import { findRepeatedAncestorIds } from '@kennel/domain/pedigree/ancestry';
 import type { Lineage } from '@kennel/domain/pedigree/lineage';
 import { resolveSlots, SLOTS } from '@kennel/domain/pedigree/slots';
-import type { OwnPedigreeView, OwnSlotView, PedigreeView } from '@kennel/domain/pedigree/views';
+import type {
+  InbreedingView,
+  OwnPedigreeView,
+  OwnSlotView,
+  PedigreeView,
+} from '@kennel/domain/pedigree/views';
 import type { AncestorRow } from '../../access/ancestors.ts';
 
 function toSlotViews(lineage: Lineage<AncestorRow>, root: AncestorRow): OwnSlotView[] {
@@ -24,8 +29,9 @@ function toSlotViews(lineage: Lineage<AncestorRow>, root: AncestorRow): OwnSlotV
 export function toOwnPedigreeView(
   lineage: Lineage<AncestorRow>,
   root: AncestorRow,
+  inbreeding: InbreedingView,
 ): OwnPedigreeView {
-  return { isOwn: true, slots: toSlotViews(lineage, root), ...summarizeInbreeding(lineage, root) };
+  return { isOwn: true, slots: toSlotViews(lineage, root), ...inbreeding };
 }
 
 export function toSharedPedigreeView(
