@@ -100,6 +100,7 @@ export const ERROR_CODES = [
   'meet_not_held',
   'meet_not_cancelled',
   'too_many_meet_dogs',
+  'admin_changed',
 
   // Transfer
   'import_too_large',

@@ -3,7 +3,13 @@ import type { Database } from '../db/database.ts';
 import type { Outings } from '../db/schema.ts';
 import { createNotFoundError } from '../http/api-error.ts';
 import { isActiveMember } from './teams.ts';
-import { isApprovedFollower, isBlocked, isSuspended, type ViewerId } from './users.ts';
+import {
+  canSeeHunter,
+  isApprovedFollower,
+  isBlocked,
+  isSuspended,
+  type ViewerId,
+} from './users.ts';
 
 /** Who sees a row of `outings`. Every query that returns an outing or a part of one uses it. */
 export function canSeeOuting(viewerId: ViewerId): RawBuilder<boolean> {
@@ -71,7 +77,7 @@ export function getOutingDogDisplay(
     ) then 'former'
     when ${isActiveMember(viewerId, 'outings.teamId')} then 'named'
     when (select owner.allows_dog_naming from users owner where owner.id = dogs.owner_id)
-      and not ${isBlocked(viewerId, 'dogs.ownerId')} then 'named'
+      and ${canSeeHunter(viewerId, 'dogs.ownerId')} then 'named'
     else 'teammate' end`;
 }
 

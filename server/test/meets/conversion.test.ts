@@ -121,6 +121,34 @@ test('a change of admin makes a meet with a draft report planned again', async (
   expect(await member.ok.get(path)).toMatchObject({ status: 'planned', hasDraftReport: false });
 });
 
+test("the former admin's draft cannot become a second report of the meet", async () => {
+  const { admin, member, teamId, meetId } = await planMeet();
+  const outingId = await convertMeet(admin, meetId);
+  await admin.ok.put(`/teams/${teamId}/admin`, { userId: member.id });
+
+  const response = await admin.put(`/outings/${outingId}`, { story: 'Belle menée' });
+
+  expect(response.body.fields).toEqual({ teamId: { code: 'admin_changed' } });
+});
+
+test('the former admin can keep their draft as an outing of their own', async () => {
+  const { admin, member, teamId, meetId } = await planMeet();
+  const outingId = await convertMeet(admin, meetId);
+  await admin.ok.put(`/teams/${teamId}/admin`, { userId: member.id });
+
+  expect(await updateOuting(admin, outingId, { teamId: null })).toMatchObject(LES_VANS);
+});
+
+test("a draft saved without the team's signature cannot keep a teammate's dog", async () => {
+  const { admin, member, meetId } = await planMeet();
+  await answerMeet(member, meetId, 'yes', [await createDog(member)]);
+  const outingId = await convertMeet(admin, meetId);
+
+  const response = await admin.put(`/outings/${outingId}`, { teamId: null });
+
+  expect(response.body.fields).toEqual({ 'dogs.0.dogId': { code: 'dog_unavailable' } });
+});
+
 test('a change of admin leaves a meet with a saved report converted', async () => {
   const { admin, member, teamId, meetId, path } = await planMeet();
   const outingId = await convertMeet(admin, meetId);

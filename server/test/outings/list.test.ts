@@ -2,15 +2,13 @@ import { describe, expect, test } from 'vitest';
 import { createDog } from '../support/dogs.ts';
 import { createOuting, LES_VANS } from '../support/outings.ts';
 import { listIds, listPageIds } from '../support/social.ts';
-import { addMember, createTeam } from '../support/teams.ts';
+import { createTeamWithMember } from '../support/team-fixtures.ts';
 import { setUpTestApi } from '../support/test-api.ts';
 
 const api = setUpTestApi();
 
 async function createTeammates() {
-  const [user, teammate] = [await api.createUser(), await api.createUser()];
-  const { id: teamId } = await createTeam(user);
-  await addMember(user, teamId, teammate);
+  const { admin: user, member: teammate, teamId } = await createTeamWithMember(api);
   return { user, teammate, teamId };
 }
 

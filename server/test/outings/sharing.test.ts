@@ -193,6 +193,17 @@ describe('team outings', () => {
     expect(outing.dogs[1]).toMatchObject({ name: 'Sultan', breed: 'Poitevin' });
   });
 
+  test("outside the team, a suspended owner's dog is not named", async () => {
+    const { admin, author, fields } = await createSharedPack();
+    const { id } = await createOuting(author, { ...fields, visibility: 'public' });
+    await admin.ok.patch('/me', { allowsDogNaming: true });
+    await api.pool.query('update users set suspended_at = now() where id = $1', [admin.id]);
+
+    const outing = await (await api.createUser()).ok.get(`/outings/${id}`);
+
+    expect(outing.dogs[1]).toMatchObject({ display: 'teammate', name: null });
+  });
+
   test('a meet report is listed for the team only once it is saved, even unchanged', async () => {
     const { admin, author: member, teamId } = await createSharedPack();
     const meet = await createMeet(admin, teamId, { date: TEST_DAY });

@@ -102,6 +102,8 @@ export const errors: Record<ErrorCode | 'offline', string> = {
   meet_converted: 'This meet has already become a report.',
   meet_not_held: 'A meet can become a report on its day or later.',
   meet_not_cancelled: 'Cancel the meet first, so that the team is told.',
+  admin_changed:
+    'The team’s new admin now writes this meet’s report. Turn off “Sign as team” to keep yours as your own outing.',
   too_many_meet_dogs: 'A meet takes at most {{limit, number}} dogs in all.',
 
   // Transfer

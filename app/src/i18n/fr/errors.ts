@@ -104,6 +104,8 @@ export const errors: typeof english = {
   meet_converted: 'Ce rendez-vous a déjà son compte rendu.',
   meet_not_held: 'Le compte rendu se rédige à partir du jour du rendez-vous.',
   meet_not_cancelled: 'Annulez d’abord le rendez-vous, pour que l’équipe soit prévenue.',
+  admin_changed:
+    'Le compte rendu revient désormais au nouveau responsable. Désactivez « Signer au nom de l’équipe » pour garder le vôtre comme sortie personnelle.',
   too_many_meet_dogs: 'Un rendez-vous réunit au plus {{limit, number}} chiens en tout.',
 
   // Transfer

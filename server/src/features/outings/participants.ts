@@ -4,8 +4,8 @@ import type { OutingContent } from '@kennel/domain/outings/content';
 import { getSeason } from '@kennel/domain/season';
 import { canSeeDog } from '../../access/dogs.ts';
 import { canSelectDog } from '../../access/outings.ts';
-import { isActiveMember } from '../../access/teams.ts';
-import { ApiError } from '../../http/api-error.ts';
+import { isActiveMember, lockTeam } from '../../access/teams.ts';
+import { ApiError, createFieldError } from '../../http/api-error.ts';
 import type { Caller } from '../../services.ts';
 
 async function canSignAsTeam({ db, viewerId }: Caller, teamId: string): Promise<boolean> {
@@ -41,7 +41,7 @@ async function findSelectableDogIds(
 export async function requireParticipants(
   caller: Caller,
   content: OutingContent,
-  previous: OutingContent,
+  previous: Pick<OutingContent, 'teamId' | 'dogs'>,
 ): Promise<void> {
   const fields: FieldErrors = {};
   const { teamId } = content;
@@ -61,6 +61,23 @@ export async function requireParticipants(
   if (!firstError) return;
   const message = `Not available to the author: ${Object.keys(fields).join(', ')}.`;
   throw new ApiError(422, firstError.code, message, { fields });
+}
+
+/**
+ * For the first save of a draft converted from a meet of `meetTeamId`. Shares, membership and admin
+ * may all have changed since, and a new admin can convert the meet again.
+ */
+export async function requireReportParticipants(
+  caller: Caller,
+  content: OutingContent,
+  meetTeamId: string | null,
+): Promise<void> {
+  await requireParticipants(caller, content, { teamId: null, dogs: [] });
+  if (meetTeamId === null || content.teamId !== meetTeamId) return;
+  const { adminId } = await lockTeam(caller.db, caller.viewerId, meetTeamId, 'member');
+  if (adminId !== caller.viewerId) {
+    throw createFieldError(422, 'teamId', 'admin_changed', "Only the admin signs a meet's report.");
+  }
 }
 
 export async function computeBestDogId(

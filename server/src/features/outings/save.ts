@@ -12,7 +12,11 @@ import { invalidatesWeather } from '@kennel/domain/outings/weather-rules';
 import { runInTransaction } from '../../db/database.ts';
 import { ApiError, createNotFoundError, createValidationError } from '../../http/api-error.ts';
 import type { Caller } from '../../services.ts';
-import { computeBestDogId, requireParticipants } from './participants.ts';
+import {
+  computeBestDogId,
+  requireParticipants,
+  requireReportParticipants,
+} from './participants.ts';
 import { getOuting } from './read.ts';
 import { type OutingDetailRow, selectOutingDetails } from './select.ts';
 import { type DerivedColumns, lockOutingId, toContent, writeOuting } from './store.ts';
@@ -96,9 +100,8 @@ async function applyInput(
     }
   }
   requireValidContent(caller, content, stored);
-  // A meet report is signed when it is first saved, by which time its author may have left the team.
-  const signedTeamId = stored?.status === 'draft' ? null : previous.teamId;
-  await requireParticipants(caller, content, { ...previous, teamId: signedTeamId });
+  if (stored?.status === 'draft') await requireReportParticipants(caller, content, stored.teamId);
+  else await requireParticipants(caller, content, previous);
 
   const keepsBestDog = stored && haveSameScores(content.dogs, previous.dogs);
   const isPublished = content.visibility !== 'private';
