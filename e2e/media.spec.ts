@@ -9,7 +9,7 @@ import { createOuting } from '../server/test/support/outings.ts';
 import { goOffline, signIn } from './support/actions.ts';
 import { startCuttingProxy } from './support/cutting-proxy.ts';
 import { expect, test } from './support/fixtures.ts';
-import { getSavedOutings, pressButton } from './support/outings.ts';
+import { dropSaveResponses, getSavedOutings, pressButton } from './support/outings.ts';
 
 const ADD_MEDIA = /^Add photos or videos/;
 const PAST_OUTING = { date: '2024-11-09' };
@@ -73,6 +73,27 @@ test('an upload cut by the network is retried and ends with one copy', async ({
   await expect(page.getByRole('button', { name: 'Photo 1 of 1' })).toBeVisible();
   expect((await user.ok.get(`/outings/${outing.id}`)).media).toHaveLength(1);
   expect(await listStoredKeys(server, user.id)).toHaveLength(2);
+});
+
+test('an outing whose response is lost twice ends with one set of media', async ({
+  page,
+  user,
+  server,
+}) => {
+  let saveCount = 0;
+  await dropSaveResponses(page, () => ++saveCount <= 2);
+  await signIn(page, user, '/outings/new');
+  await pickFiles(page, ADD_MEDIA, 'jpg', [await createPhoto(), await createPhoto()]);
+
+  await pressButton(page, 'Save');
+
+  await expectLoadedPhoto(page.getByRole('button', { name: 'Photo 2 of 2' }));
+  expect(saveCount).toBe(3);
+  expect(await getSavedOutings(user)).toMatchObject([
+    { media: [{ kind: 'photo' }, { kind: 'photo' }] },
+  ]);
+  // Each photo is stored with its thumbnail.
+  expect(await listStoredKeys(server, user.id)).toHaveLength(4);
 });
 
 test.describe('offline', () => {

@@ -1,17 +1,13 @@
-import type { Page } from '@playwright/test';
 import { addMember, createTeam, removeMember, shareDog } from '../server/test/support/teams.ts';
 import { goOffline, signIn } from './support/actions.ts';
 import { expect, test } from './support/fixtures.ts';
-import { createDogs, getSavedOutings, pressButton, tickAndScoreDog } from './support/outings.ts';
-
-/** Lets each save reach the server, and drops its response while `shouldDrop` returns true. */
-async function dropSaveResponses(page: Page, shouldDrop: () => boolean) {
-  await page.route('**/api/v1/outings/*', async (route) => {
-    if (route.request().method() !== 'PUT' || !shouldDrop()) return route.continue();
-    await route.fetch();
-    await route.abort();
-  });
-}
+import {
+  createDogs,
+  dropSaveResponses,
+  getSavedOutings,
+  pressButton,
+  tickAndScoreDog,
+} from './support/outings.ts';
 
 test.describe('in airplane mode', () => {
   test.use({ serviceWorkers: 'allow' });

@@ -27,3 +27,12 @@ export async function tickAndScoreDog(page: Page, name: string, score: number) {
   await page.getByRole('checkbox', { name }).click();
   await pressScore(page, `Score of ${name}`, score);
 }
+
+/** Lets each save reach the server, and drops its response while `shouldDrop` returns true. */
+export async function dropSaveResponses(page: Page, shouldDrop: () => boolean) {
+  await page.route('**/api/v1/outings/*', async (route) => {
+    if (route.request().method() !== 'PUT' || !shouldDrop()) return route.continue();
+    await route.fetch();
+    await route.abort();
+  });
+}
