@@ -1,8 +1,8 @@
 /** On the server, a feature may import only the features listed before it. */
 const FEATURE_ORDER = [
+  'notifications',
   'accounts',
   'places',
-  'notifications',
   'media',
   'dogs',
   'pedigree',

@@ -1,6 +1,6 @@
 import type { Day } from '@kennel/domain/calendar';
 import type { CareType } from '@kennel/domain/care/care-types';
-import type { FollowEvent, MeetEvent } from '@kennel/domain/notifications/views';
+import type { FollowEvent, MeetEvent, TeamEvent } from '@kennel/domain/notifications/views';
 import type { BreedingAlertKind } from './db/schema.ts';
 
 export interface DueCare {
@@ -24,9 +24,10 @@ export type NotificationContent =
   | { event: 'breeding-alert'; payload: DueBreedingAlert[] }
   | {
       event: MeetEvent;
-      payload: { meetId: string; teamName: string; date: Day; time: string | null };
+      /** `meetId` is null for a meet that was cancelled and then deleted. */
+      payload: { meetId: string | null; teamName: string; date: Day; time: string | null };
     }
-  | { event: 'team-invite'; payload: { teamName: string } }
+  | { event: TeamEvent; payload: { teamId: string; teamName: string } }
   | { event: FollowEvent; payload: { actorId: string; actorName: string } }
   | { event: 'like'; payload: { actorName: string; outingId: string; date: Day } }
   | { event: 'comment'; payload: { actorName: string; outingId: string; excerpt: string } };

@@ -1,9 +1,10 @@
 export type ReminderEvent = 'care-reminder' | 'breeding-alert';
 export type MeetEvent = 'meet-invite' | 'meet-changed' | 'meet-cancelled';
+export type TeamEvent = 'team-invite' | 'team-admin';
 export type FollowEvent = 'follow-request' | 'new-follower' | 'follow-approved';
 
 export type NotificationEvent =
-  ReminderEvent | MeetEvent | FollowEvent | 'team-invite' | 'like' | 'comment';
+  ReminderEvent | MeetEvent | TeamEvent | FollowEvent | 'like' | 'comment';
 
 /** In the language of the account. */
 export interface NotificationText {

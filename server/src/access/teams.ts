@@ -13,7 +13,7 @@ export function isActiveMember(viewerId: ViewerId, teamIdColumn: string): RawBui
 }
 
 /** True for a row of `teams` that invites `viewerId`. A block with its admin voids the invitation. */
-export function isInvited(viewerId: string): RawBuilder<boolean> {
+export function isInvited(viewerId: ViewerId): RawBuilder<boolean> {
   return sql<boolean>`(not ${isBlocked(viewerId, 'teams.adminId')} and exists (
     select from team_members invitation
     where invitation.team_id = teams.id

@@ -59,6 +59,16 @@ test('a mating recorded on the day of an alert does not repeat it', async () => 
   expect(await collectAlerts('2027-03-11')).toHaveLength(1);
 });
 
+test('an announced alert whose date is moved away and back is not repeated', async () => {
+  const { owner, heatPath, collectAlerts } = await createFemaleInHeat();
+  await collectAlerts('2027-03-11');
+
+  await owner.ok.put(heatPath, { kind: 'heat', date: '2027-03-03' });
+  await owner.ok.put(heatPath, { kind: 'heat', date: '2027-03-01' });
+
+  expect(await collectAlerts('2027-03-11', '2027-03-13')).toMatchObject([{ date: '2027-03-11' }]);
+});
+
 test('a muted female gives no alert', async () => {
   const { owner, female, collectAlerts } = await createFemaleInHeat();
 

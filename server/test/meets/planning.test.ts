@@ -3,7 +3,7 @@ import { addDays } from '@kennel/domain/calendar';
 import { PAGE_SIZE } from '@kennel/domain/paging';
 import { expect, test } from 'vitest';
 import { convertMeet, createMeet } from '../support/meets.ts';
-import { registerDevice } from '../support/notifications.ts';
+import { listInbox, registerDevice } from '../support/notifications.ts';
 import { LES_VANS, TEST_DAY } from '../support/outings.ts';
 import { createTeamWithMember } from '../support/team-fixtures.ts';
 import { addMember, createTeam, inviteMember, removeMember } from '../support/teams.ts';
@@ -131,6 +131,18 @@ test('an upcoming meet is deleted only after its cancellation', async () => {
   await admin.ok.delete(path);
 
   expect((await admin.get(path)).status).toBe(404);
+});
+
+test('members still learn of a cancellation when the meet is deleted at once', async () => {
+  const { admin, member, path } = await planMeet();
+  await admin.ok.post(`${path}/cancellation`);
+
+  await admin.ok.delete(path);
+
+  expect(await getPushedEvents(member)).toEqual(['meet-cancelled']);
+  expect(await listInbox(member)).toMatchObject([
+    { body: expect.stringContaining('8 January'), path: '/team' },
+  ]);
 });
 
 test('an invited user, a removed member and a member of another team get 404 on every route', async () => {

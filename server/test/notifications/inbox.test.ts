@@ -32,6 +32,12 @@ async function planMeet() {
   return { teamId: team.id, meetId: meet.id };
 }
 
+async function handOverTeam() {
+  const team = await createTeam(actor, { name: 'Tanargue' });
+  await addMember(actor, team.id, recipient);
+  await actor.ok.put(`/teams/${team.id}/admin`, { userId: recipient.id });
+}
+
 const getUnreadCount = async () => (await recipient.ok.get('/notifications/unread')).count;
 
 async function expectNothingVisible() {
@@ -56,6 +62,7 @@ test.each<[string, () => Promise<unknown>, string, string]>([
     'You are invited to join Tanargue.',
     '/team',
   ],
+  ['team-admin', handOverTeam, 'You are now the admin of Tanargue.', '/teams/'],
 ])('%s reaches the inbox and the phone', async (event, triggerEvent, text, path) => {
   await triggerEvent();
 

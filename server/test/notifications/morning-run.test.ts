@@ -1,7 +1,8 @@
-import { beforeEach, describe, expect, test, vi } from 'vitest';
+import { beforeEach, describe, expect, test } from 'vitest';
 import { announceRemindersJob } from '../../src/features/notifications/announce-reminders.ts';
 import { createCareEntry, updateCareEntry } from '../support/care.ts';
 import { createDog } from '../support/dogs.ts';
+import { waitForLockWaiters } from '../support/lock-waiters.ts';
 import { listInbox, registerDevice, runReminderJob } from '../support/notifications.ts';
 import { setUpTestApi, type TestUser } from '../support/test-api.ts';
 
@@ -103,14 +104,12 @@ test('two workers and a change of time zone at noon yield one push', async () =>
 });
 
 test('two runs that overlap queue a reminder once', async () => {
-  const waitingQueries = `select from pg_stat_activity
-    where datname = current_database() and wait_event_type = 'Lock'`;
   await createCareEntry(owner, { nextOn: TODAY });
   // The row lock holds both runs until each has read the reminder as pending.
   const barrier = await api.db.startTransaction().execute();
   await barrier.selectFrom('reminders').select('id').forUpdate().execute();
   const runs = [1, 2].map(() => announceRemindersJob.run(api.services, {}));
-  await vi.waitUntil(async () => (await api.pool.query(waitingQueries)).rowCount === 2, 10_000);
+  await waitForLockWaiters(api, 2);
 
   await barrier.commit().execute();
   await Promise.all(runs);
@@ -179,6 +178,19 @@ test('a postponed reminder is announced again on its new day', async () => {
     { payload: [{ date: TODAY }] },
     { payload: [{ date: TOMORROW }] },
   ]);
+});
+
+test('an announced reminder that is postponed and moved back returns to the inbox only', async () => {
+  const { id } = await createCareEntry(owner, { nextOn: TODAY });
+  await runReminderJob(api);
+  await owner.ok.put(`/care/${id}/reminder`, { dueOn: TOMORROW });
+  expect(await listInbox(owner)).toEqual([]);
+
+  await owner.ok.put(`/care/${id}/reminder`, { dueOn: TODAY });
+  await runReminderJob(api);
+
+  expect(getPushes()).toHaveLength(1);
+  expect(await listInbox(owner)).toHaveLength(1);
 });
 
 test('a reminder that was replaced and brought back is announced', async () => {

@@ -74,3 +74,20 @@ test('the list continues after 50 places', async () => {
     next: null,
   });
 });
+
+test('concurrent requests cannot exceed 500 saved places', async () => {
+  const owner = await api.createUser();
+  await api.pool.query(
+    `insert into saved_places (id, owner_id, name, search_name)
+     select gen_random_uuid(), $1, number, number from generate_series(1, 499) number`,
+    [owner.id],
+  );
+
+  const responses = await Promise.all(
+    ['Combe', 'Serre'].map((name) => owner.put(`/saved-places/${randomUUID()}`, { name })),
+  );
+
+  expect(responses.filter(({ status }) => status !== 200)).toMatchObject([
+    { status: 409, body: { code: 'too_many_places', limit: 500 } },
+  ]);
+});

@@ -69,7 +69,8 @@ export async function createFullAccount(api: TestApi) {
   const { dogId, chip } = await addKennel(api, user, marker);
   const { id: teamId } = await createTeam(user);
   await addMember(user, teamId, teammate);
-  await answerMeet(user, (await createMeet(user, teamId)).id, 'yes', [{ id: dogId }]);
+  const meet = await createMeet(user, teamId, { note: marker });
+  await answerMeet(user, meet.id, 'yes', [{ id: dogId }]);
 
   const teamOuting = { teamId, dogs: [{ dogId, score: 5 }] };
   const outingId = await addLogbook(api, user, marker, teamOuting);

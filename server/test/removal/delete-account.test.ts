@@ -6,6 +6,9 @@ import { expect, test } from 'vitest';
 import { deleteExhaustedJobsJob } from '../../src/features/removal/jobs.ts';
 import { getFirstHalf, readFixture } from '../support/media-files.ts';
 import { fetchSignedUrl, listStoredKeys, reserveMedia } from '../support/media.ts';
+import { createMeet } from '../support/meets.ts';
+import { LES_VANS, TEST_DAY } from '../support/outings.ts';
+import { createTeamWithMember } from '../support/team-fixtures.ts';
 import { setUpTestApi, type TestUser } from '../support/test-api.ts';
 import { dumpTables, findTablesContaining } from './database-dump.ts';
 import { createFullAccount, deleteAccount } from './account-fixture.ts';
@@ -82,6 +85,20 @@ test("a teammate's outing still opens, and shows the deleted user's dog as delet
 
   const outing = await teammate.ok.get(`/outings/${teammateOutingId}`);
   expect(outing.dogs).toMatchObject([{ display: 'deleted', score: 5 }]);
+});
+
+test("a team's meets stay, without the notes that the deleted user wrote", async () => {
+  const { admin, member, teamId } = await createTeamWithMember(api);
+  const input = { teamId, date: TEST_DAY, ...LES_VANS };
+  const editedMeet = await createMeet(member, teamId, { time: '08:00', note: 'At the bridge' });
+  const movedMeet = await createMeet(member, teamId, { time: '09:00', note: 'At the mill' });
+  await admin.ok.put(`/meets/${editedMeet.id}`, { ...input, note: 'At my house' });
+  await admin.ok.put(`/meets/${movedMeet.id}`, { ...input, time: '10:00', note: 'At the mill' });
+
+  await deleteAccount(admin);
+
+  const { items } = await member.ok.get(`/teams/${teamId}/meets`);
+  expect(items).toMatchObject([{ note: null }, { note: 'At the mill' }]);
 });
 
 test('the tokens and the password of a deleted account are refused', async () => {

@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
 import { convertMeet, createMeet } from '../support/meets.ts';
+import { listInbox } from '../support/notifications.ts';
 import { updateOuting } from '../support/outings.ts';
 import { createTeamWithMember } from '../support/team-fixtures.ts';
 import { addMember, createTeam, inviteMember } from '../support/teams.ts';
@@ -21,6 +22,16 @@ test("a deleted admin's team passes to the member who joined first, not who was 
   await deleteAccount(admin);
 
   expect((await lateMember.ok.get(`/teams/${teamId}`)).adminId).toBe(earlyMember.id);
+});
+
+test('the successor of a deleted admin is told', async () => {
+  const { admin, member, teamId } = await createTeamWithMember(api);
+
+  await deleteAccount(admin);
+
+  expect(await listInbox(member)).toMatchObject([
+    { event: 'team-admin', path: `/teams/${teamId}` },
+  ]);
 });
 
 test('a team with no other active member goes with its admin', async () => {

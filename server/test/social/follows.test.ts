@@ -1,4 +1,5 @@
 import { beforeEach, expect, test } from 'vitest';
+import { listInbox } from '../support/notifications.ts';
 import { createOuting } from '../support/outings.ts';
 import { addFollower, listIds, requestFollow } from '../support/social.ts';
 import { setUpTestApi, type TestUser } from '../support/test-api.ts';
@@ -52,6 +53,15 @@ test('a hunter who accepts everyone is followed at once', async () => {
   await requestFollow(follower, hunter);
 
   expect((await follower.get(outingPath)).status).toBe(200);
+});
+
+test('accepting everyone approves the waiting requests, and tells their senders', async () => {
+  await requestFollow(follower, hunter);
+
+  await hunter.ok.patch('/me', { acceptsAllFollowers: true });
+
+  expect((await follower.get(outingPath)).status).toBe(200);
+  expect(await listInbox(follower)).toMatchObject([{ event: 'follow-approved' }]);
 });
 
 test('a requester cannot approve their own request', async () => {

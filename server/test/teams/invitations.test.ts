@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { LIMITS } from '@kennel/domain/limits';
 import { expect, test } from 'vitest';
-import { registerDevice } from '../support/notifications.ts';
+import { listInbox, registerDevice } from '../support/notifications.ts';
 import { createTeamWithMember } from '../support/team-fixtures.ts';
 import { createTeam, inviteMember, removeMember } from '../support/teams.ts';
 import { setUpTestApi } from '../support/test-api.ts';
@@ -105,6 +105,7 @@ test('an invitation is void once the team passes to an admin whom the invitee bl
   await admin.ok.put(`/teams/${teamId}/admin`, { userId: member.id });
 
   expect((await invitee.ok.get('/team-invitations')).items).toEqual([]);
+  expect(await listInbox(invitee)).toEqual([]);
   expect((await invitee.put(`/teams/${teamId}/membership`)).status).toBe(404);
   expect((await member.ok.get(`/teams/${teamId}`)).members).toHaveLength(2);
 });

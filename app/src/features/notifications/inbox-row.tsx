@@ -28,6 +28,7 @@ const EVENT_ICONS: Record<NotificationEvent, string> = {
   'meet-changed': mdiCalendarEdit,
   'meet-cancelled': mdiCalendarRemove,
   'team-invite': mdiAccountGroup,
+  'team-admin': mdiAccountGroup,
   'follow-request': mdiAccountPlus,
   'new-follower': mdiAccountPlus,
   'follow-approved': mdiAccountCheck,

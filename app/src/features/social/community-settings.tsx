@@ -1,5 +1,6 @@
 import { RELATION_KINDS } from '@kennel/domain/social/schemas';
 import { mdiNewspaperVariantOutline, mdiScaleBalance } from '@mdi/js';
+import { useQueryClient } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -17,10 +18,17 @@ export function CommunitySettings(): ReactNode {
   const { t } = useTranslation();
   const { formatNumber } = useFormat();
   const me = useMe();
+  const queryClient = useQueryClient();
   const updateMutation = useUpdateMeMutation();
   const { data: counts } = useRelationCountsQuery();
   useRefetchOnFocus(HUNTERS_KEY);
   const pendingUpdate = updateMutation.isPending ? updateMutation.variables : {};
+
+  function setAcceptsAllFollowers(acceptsAllFollowers: boolean): void {
+    // Pending requests become followers.
+    const onSuccess = (): void => void queryClient.invalidateQueries({ queryKey: HUNTERS_KEY });
+    updateMutation.mutate({ acceptsAllFollowers }, { onSuccess });
+  }
 
   return (
     <>
@@ -39,7 +47,7 @@ export function CommunitySettings(): ReactNode {
           label={t('social.settings.acceptAll')}
           hint={t('social.settings.acceptAllHint')}
           value={pendingUpdate.acceptsAllFollowers ?? me.acceptsAllFollowers}
-          onChange={(acceptsAllFollowers) => updateMutation.mutate({ acceptsAllFollowers })}
+          onChange={setAcceptsAllFollowers}
         />
         <SettingsRow
           icon={mdiNewspaperVariantOutline}

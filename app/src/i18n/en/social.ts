@@ -91,7 +91,8 @@ export const social = {
     title: 'Community',
     profile: 'My published outings',
     acceptAll: 'Accept every new follower',
-    acceptAllHint: 'Anyone can then follow you, and see the outings kept for your followers.',
+    acceptAllHint:
+      'Anyone can then follow you, and see the outings kept for your followers. Waiting requests are accepted too.',
   },
   likes: {
     title: 'Likes',

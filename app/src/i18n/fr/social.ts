@@ -94,7 +94,8 @@ export const social: typeof english = {
     title: 'Communauté',
     profile: 'Mes sorties publiées',
     acceptAll: 'Accepter tout nouvel abonné',
-    acceptAllHint: 'N’importe qui pourra vous suivre et voir les sorties réservées à vos abonnés.',
+    acceptAllHint:
+      'N’importe qui pourra vous suivre et voir les sorties réservées à vos abonnés. Les demandes en attente seront acceptées.',
   },
   likes: {
     title: 'Mentions « J’aime »',

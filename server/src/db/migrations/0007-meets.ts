@@ -18,6 +18,7 @@ create table meets (
   lat double precision check (lat between -90 and 90),
   lon double precision check (lon between -180 and 180),
   note text,
+  note_author_id uuid references users on delete set null,
   outing_id uuid unique references outings on delete set null,
   unique (id, team_id),
   check ((lat is null) = (lon is null)),
@@ -25,6 +26,7 @@ create table meets (
 );
 create index on meets (team_id, date, coalesce(time, ''), id);
 create index on meets (planner_id);
+create index on meets (note_author_id);
 
 create table meet_replies (
   meet_id uuid not null,

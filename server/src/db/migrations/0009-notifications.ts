@@ -10,7 +10,8 @@ create index on devices (user_id);
 
 create type notification_event as enum (
   'care-reminder', 'breeding-alert', 'meet-invite', 'meet-changed', 'meet-cancelled',
-  'team-invite', 'follow-request', 'new-follower', 'follow-approved', 'like', 'comment'
+  'team-invite', 'team-admin', 'follow-request', 'new-follower', 'follow-approved',
+  'like', 'comment'
 );
 
 -- A row holds references and no text, so that it shows nothing that its user can no longer see.
@@ -23,6 +24,8 @@ create table notifications (
   comment_id uuid references comments on delete cascade,
   team_id uuid references teams on delete cascade,
   meet_id uuid references meets on delete cascade,
+  -- With team_id, replaces meet_id once a cancelled meet is deleted.
+  meet_date date,
   sent_at timestamptz(3) not null,
   is_read boolean not null default false
 );
@@ -45,6 +48,8 @@ create table reminders (
   dog_id uuid,
   alert_kind breeding_alert_kind,
   notification_id uuid references notifications on delete cascade,
+  -- Announced, then moved or cancelled. The row stays so that moving it back repeats nothing.
+  is_withdrawn boolean not null default false,
   foreign key (dog_id, owner_id) references dogs (id, owner_id) on delete cascade,
   unique (dog_id, alert_kind, due_on)
 );

@@ -50,6 +50,6 @@ create constraint trigger delete_untargeted_care_entry after delete on care_targ
 
 alter table reminders
   add care_entry_id uuid references care_entries on delete cascade,
-  add unique (care_entry_id),
+  add unique (care_entry_id, due_on),
   add check ((care_entry_id is null) <> (dog_id is null));
 `;

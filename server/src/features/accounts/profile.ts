@@ -1,10 +1,12 @@
 import type { AccountUpdate } from '@kennel/domain/accounts/schemas';
 import type { AccountView } from '@kennel/domain/accounts/views';
 import { normalizeSearchText } from '@kennel/domain/text';
+import { runInTransaction } from '../../db/database.ts';
 import { violatesConstraint } from '../../db/errors.ts';
 import { createFieldError } from '../../http/api-error.ts';
 import { createUnauthorizedError } from '../../http/token-signer.ts';
 import type { Caller } from '../../services.ts';
+import { notifyUsers } from '../notifications/notify.ts';
 import { toAccountView } from './views.ts';
 
 export async function getAccount({ db, viewerId }: Caller): Promise<AccountView> {
@@ -16,18 +18,29 @@ export async function getAccount({ db, viewerId }: Caller): Promise<AccountView>
   return toAccountView(user);
 }
 
-export async function updateAccount(
-  { db, viewerId }: Caller,
-  update: AccountUpdate,
-): Promise<void> {
+async function approveFollowRequests(caller: Caller): Promise<void> {
+  const follows = await caller.db
+    .updateTable('follows')
+    .set({ status: 'approved' })
+    .where((eb) => eb.and({ followeeId: caller.viewerId, status: 'pending' }))
+    .returning('followerId')
+    .execute();
+  const followerIds = follows.map(({ followerId }) => followerId);
+  await notifyUsers(caller, followerIds, { event: 'follow-approved' });
+}
+
+export async function updateAccount(caller: Caller, update: AccountUpdate): Promise<void> {
   if (Object.keys(update).length === 0) return;
   const searchName = update.displayName && normalizeSearchText(update.displayName);
   try {
-    await db
-      .updateTable('users')
-      .set({ ...update, searchName })
-      .where('id', '=', viewerId)
-      .execute();
+    await runInTransaction(caller, async (transaction) => {
+      await transaction.db
+        .updateTable('users')
+        .set({ ...update, searchName })
+        .where('id', '=', caller.viewerId)
+        .execute();
+      if (update.acceptsAllFollowers) await approveFollowRequests(transaction);
+    });
   } catch (error) {
     if (!violatesConstraint(error, 'users_handle_key')) throw error;
     throw createFieldError(409, 'handle', 'handle_taken', 'handle belongs to another account.');

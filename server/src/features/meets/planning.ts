@@ -37,13 +37,15 @@ async function updateMeet(caller: Caller, meetId: string, input: MeetInput): Pro
   if (input.teamId !== meet.teamId) throw createValidationError({ teamId: { code: 'invalid' } });
   // Before the comparison, which would otherwise confirm a guess at a hidden place.
   requirePlanned(meet);
+  const editedMeet = { ...meet, ...input };
   // A retried request must not notify the members again.
-  if (isEqual({ ...meet, ...input }, meet)) return;
+  if (isEqual(editedMeet, meet)) return;
   if (input.date !== meet.date) requireUpcomingDate(caller, input.date);
 
+  const noteAuthorId = editedMeet.note === meet.note ? meet.noteAuthorId : caller.viewerId;
   await caller.db
     .updateTable('meets')
-    .set({ ...input, revision: meet.revision + 1 })
+    .set({ ...input, noteAuthorId, revision: meet.revision + 1 })
     .where('id', '=', meetId)
     .execute();
   await notifyMembers(caller, meet, 'meet-changed');
@@ -56,7 +58,7 @@ export function saveMeet(caller: Caller, meetId: string, input: MeetInput): Prom
     await lockTeam(db, viewerId, input.teamId, 'member');
     const createdMeet = await db
       .insertInto('meets')
-      .values({ ...input, id: meetId, plannerId: viewerId, timeZone })
+      .values({ ...input, id: meetId, plannerId: viewerId, noteAuthorId: viewerId, timeZone })
       .onConflict((conflict) => conflict.doNothing())
       .returning(['id', 'teamId'])
       .executeTakeFirst();
@@ -89,6 +91,12 @@ export function deleteMeet(caller: Caller, meetId: string): Promise<void> {
       const message = 'An upcoming meet must be cancelled first, so that members are notified.';
       throw new ApiError(409, 'meet_not_cancelled', message);
     }
+    // Detached, or they would cascade before the members have read them.
+    await db
+      .updateTable('notifications')
+      .set({ meetId: null, teamId: meet.teamId, meetDate: meet.date })
+      .where((eb) => eb.and({ meetId, event: 'meet-cancelled' }))
+      .execute();
     await db.deleteFrom('meets').where('id', '=', meetId).execute();
   });
 }

@@ -2,6 +2,7 @@ import { CARE_TYPE_LABELS } from '@kennel/domain/care/labels';
 import { formatDayInStyle } from '@kennel/domain/day-styles';
 import type { Language } from '@kennel/domain/language';
 import type { NotificationText } from '@kennel/domain/notifications/views';
+import { NUMBER_FORMATS } from '@kennel/domain/number-format';
 import { uniq } from 'es-toolkit';
 import type { DueCare, NotificationContent } from '../../notification-content.ts';
 import { PHRASES } from './phrases.ts';
@@ -22,6 +23,7 @@ function describeCare({ type, product, dogNames }: DueCare, language: Language):
 
 function composeMessage({ event, payload }: NotificationContent, language: Language): Message {
   const phrases = PHRASES[language];
+  const { locale } = NUMBER_FORMATS[language];
   switch (event) {
     case 'care-reminder':
       return { lines: payload.map((care) => describeCare(care, language)), path: '/care' };
@@ -37,12 +39,18 @@ function composeMessage({ event, payload }: NotificationContent, language: Langu
     case 'meet-invite':
     case 'meet-changed':
     case 'meet-cancelled': {
-      const day = formatDayInStyle(phrases.locale, payload.date, 'weekday');
+      const day = formatDayInStyle(locale, payload.date, 'weekday');
       const start = payload.time ? phrases.describeTime(day, payload.time) : day;
-      return { lines: [`${payload.teamName} · ${start}`], path: `/meets/${payload.meetId}` };
+      const path = payload.meetId ? `/meets/${payload.meetId}` : '/team';
+      return { lines: [`${payload.teamName} · ${start}`], path };
     }
     case 'team-invite':
       return { lines: [phrases.describeTeamInvite(payload.teamName)], path: '/team' };
+    case 'team-admin':
+      return {
+        lines: [phrases.describeTeamAdmin(payload.teamName)],
+        path: `/teams/${payload.teamId}`,
+      };
     case 'follow-request':
       return { lines: [phrases.follows[event](payload.actorName)], path: '/relations/requests' };
     case 'new-follower':
@@ -52,7 +60,7 @@ function composeMessage({ event, payload }: NotificationContent, language: Langu
         path: `/hunters/${payload.actorId}`,
       };
     case 'like': {
-      const day = formatDayInStyle(phrases.locale, payload.date, 'long');
+      const day = formatDayInStyle(locale, payload.date, 'long');
       return {
         lines: [phrases.describeLike(payload.actorName, day)],
         path: `/outings/${payload.outingId}`,

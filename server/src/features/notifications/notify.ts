@@ -1,11 +1,11 @@
-import type { FollowEvent, MeetEvent } from '@kennel/domain/notifications/views';
+import type { FollowEvent, MeetEvent, TeamEvent } from '@kennel/domain/notifications/views';
 import { uniq, without } from 'es-toolkit';
 import type { Caller } from '../../services.ts';
 import { queuePushes } from './push-delivery.ts';
 
 type NotificationSubject =
   | { event: MeetEvent; meetId: string }
-  | { event: 'team-invite'; teamId: string }
+  | { event: TeamEvent; teamId: string }
   | { event: FollowEvent }
   | { event: 'like'; outingId: string }
   | { event: 'comment'; outingId: string; commentId: string };
@@ -22,8 +22,9 @@ export async function notifyUsers(
   const recipientIds = without(uniq(userIds), viewerId);
   if (recipientIds.length === 0) return;
   const sentAt = clock.now();
-  // A meet has no actor: inside a team, a block stops only likes and comments.
-  const columns = 'meetId' in subject ? subject : { ...subject, actorId: viewerId };
+  // These have no actor: inside a team, a block stops only likes and comments.
+  const isInsideTeam = 'meetId' in subject || subject.event === 'team-admin';
+  const columns = isInsideTeam ? subject : { ...subject, actorId: viewerId };
   const subjectKey = 'meetId' in subject ? { meetId: subject.meetId } : columns;
 
   await db

@@ -1,7 +1,7 @@
 import type { NotificationEvent } from '@kennel/domain/notifications/views';
 import { type RawBuilder, sql } from 'kysely';
 import { canSeeOuting } from '../../access/outings.ts';
-import { isActiveMember } from '../../access/teams.ts';
+import { isActiveMember, isInvited } from '../../access/teams.ts';
 import { canSeeHunter } from '../../access/users.ts';
 import type { FollowStatus } from '../../db/schema.ts';
 import type { NotificationContent } from '../../notification-content.ts';
@@ -12,6 +12,7 @@ const EXCERPT_LENGTH = 140;
 const recipientId = sql.ref<string>('notifications.userId');
 const actorId = sql.ref<string>('notifications.actorId');
 const actorName = sql`(select coalesce(display_name, '') from users actor where actor.id = ${actorId})`;
+const isAnnouncedReminder = sql`reminders.notification_id = notifications.id and not is_withdrawn`;
 
 const careReminderPayload = sql`
   select json_agg(
@@ -20,7 +21,7 @@ const careReminderPayload = sql`
       'dogNames', array(select dogs.name ${FROM_OPEN_TARGETS} and dogs.id is not null order by dogs.name))
     order by reminders.due_on, reminders.id)
   from reminders join care_entries on care_entries.id = reminders.care_entry_id
-  where reminders.notification_id = notifications.id and exists (select ${FROM_OPEN_TARGETS})`;
+  where ${isAnnouncedReminder} and exists (select ${FROM_OPEN_TARGETS})`;
 
 const breedingAlertPayload = sql`
   select json_agg(
@@ -28,7 +29,7 @@ const breedingAlertPayload = sql`
       'type', reminders.alert_kind, 'dogId', dogs.id, 'dogName', dogs.name, 'date', reminders.due_on)
     order by reminders.due_on, reminders.id)
   from reminders join dogs on dogs.id = reminders.dog_id
-  where reminders.notification_id = notifications.id and ${IS_DOG_IN_PACK}`;
+  where ${isAnnouncedReminder} and ${IS_DOG_IN_PACK}`;
 
 const meetPayload = sql`
   select json_build_object(
@@ -36,11 +37,16 @@ const meetPayload = sql`
   from meets join teams on teams.id = meets.team_id
   where meets.id = notifications.meet_id and ${isActiveMember(recipientId, 'teams.id')}`;
 
-const teamInvitePayload = sql`
-  select json_build_object('teamName', teams.name)
-  from teams join team_members on team_members.team_id = teams.id
-  where teams.id = notifications.team_id
-    and team_members.user_id = ${recipientId} and team_members.status = 'invited'`;
+const deletedMeetPayload = sql`
+  select json_build_object(
+    'meetId', null, 'teamName', teams.name, 'date', notifications.meet_date, 'time', null)
+  from teams where teams.id = notifications.team_id and ${isActiveMember(recipientId, 'teams.id')}`;
+
+function selectTeamPayload(isCurrent: RawBuilder<boolean>): RawBuilder<unknown> {
+  return sql`
+    select json_build_object('teamId', teams.id, 'teamName', teams.name)
+    from teams where teams.id = notifications.team_id and ${isCurrent}`;
+}
 
 function selectFollowPayload(
   followerId: RawBuilder<string>,
@@ -74,8 +80,9 @@ const PAYLOAD_QUERIES: Record<NotificationEvent, RawBuilder<unknown>> = {
   'breeding-alert': breedingAlertPayload,
   'meet-invite': meetPayload,
   'meet-changed': meetPayload,
-  'meet-cancelled': meetPayload,
-  'team-invite': teamInvitePayload,
+  'meet-cancelled': sql`${meetPayload} union all ${deletedMeetPayload}`,
+  'team-invite': selectTeamPayload(isInvited(recipientId)),
+  'team-admin': selectTeamPayload(sql`teams.admin_id = ${recipientId}`),
   'follow-request': selectFollowPayload(actorId, recipientId, 'pending'),
   'new-follower': selectFollowPayload(actorId, recipientId, 'approved'),
   'follow-approved': selectFollowPayload(recipientId, actorId, 'approved'),

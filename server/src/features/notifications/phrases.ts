@@ -3,7 +3,6 @@ import type { FollowEvent, NotificationEvent } from '@kennel/domain/notification
 import type { BreedingAlertKind } from '../../db/schema.ts';
 
 export interface Phrases {
-  locale: string;
   titles: Record<NotificationEvent, string>;
   colon: string;
   kennel: string;
@@ -13,13 +12,13 @@ export interface Phrases {
   countOmitted(omittedCount: number): string;
   describeTime(day: string, time: string): string;
   describeTeamInvite(teamName: string): string;
+  describeTeamAdmin(teamName: string): string;
   describeLike(actorName: string, day: string): string;
   mailFooter: string;
 }
 
 export const PHRASES: Record<Language, Phrases> = {
   en: {
-    locale: 'en-GB',
     titles: {
       'care-reminder': 'Care due',
       'breeding-alert': 'Breeding',
@@ -27,6 +26,7 @@ export const PHRASES: Record<Language, Phrases> = {
       'meet-changed': 'Meet changed',
       'meet-cancelled': 'Meet cancelled',
       'team-invite': 'Team invitation',
+      'team-admin': 'Team handed over',
       'follow-request': 'Follow request',
       'new-follower': 'New follower',
       'follow-approved': 'Request accepted',
@@ -49,12 +49,12 @@ export const PHRASES: Record<Language, Phrases> = {
     countOmitted: (omittedCount) => `and ${omittedCount} more`,
     describeTime: (day, time) => `${day} at ${time}`,
     describeTeamInvite: (teamName) => `You are invited to join ${teamName}.`,
+    describeTeamAdmin: (teamName) => `You are now the admin of ${teamName}.`,
     describeLike: (actorName, day) => `${actorName} liked your outing of ${day}.`,
     mailFooter:
       'You get this reminder by e-mail because notifications are not turned on for your account on any phone.',
   },
   fr: {
-    locale: 'fr-FR',
     titles: {
       'care-reminder': 'Soins à faire',
       'breeding-alert': 'Reproduction',
@@ -62,6 +62,7 @@ export const PHRASES: Record<Language, Phrases> = {
       'meet-changed': 'Rendez-vous modifié',
       'meet-cancelled': 'Rendez-vous annulé',
       'team-invite': 'Invitation dans une équipe',
+      'team-admin': 'L’équipe vous est confiée',
       'follow-request': 'Demande d’abonnement',
       'new-follower': 'Nouvel abonné',
       'follow-approved': 'Demande acceptée',
@@ -84,6 +85,8 @@ export const PHRASES: Record<Language, Phrases> = {
     countOmitted: (omittedCount) => `et ${omittedCount} de plus`,
     describeTime: (day, time) => `${day} à ${time}`,
     describeTeamInvite: (teamName) => `On vous invite à rejoindre «\u00a0${teamName}\u00a0».`,
+    describeTeamAdmin: (teamName) =>
+      `Vous êtes désormais responsable de «\u00a0${teamName}\u00a0».`,
     describeLike: (actorName, day) => `${actorName} a aimé votre sortie du ${day}.`,
     mailFooter:
       'Vous recevez ce rappel par e-mail car les notifications de votre compte ne sont activées sur aucun téléphone.',

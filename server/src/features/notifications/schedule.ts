@@ -1,5 +1,6 @@
 import type { Day } from '@kennel/domain/calendar';
-import type { BreedingAlertKind } from '../../db/schema.ts';
+import { expressionBuilder } from 'kysely';
+import type { BreedingAlertKind, DB } from '../../db/schema.ts';
 import type { Caller } from '../../services.ts';
 
 type ReminderSubject =
@@ -11,18 +12,26 @@ interface ReminderKey {
 }
 
 /**
- * An unchanged reminder keeps its row, so that it is neither announced twice nor lost while it
- * awaits a late run. A new reminder that is already overdue is never announced.
+ * An announced reminder keeps its row, so that it is never announced twice. So does an unchanged
+ * one, which may await a late run. A new reminder that is already overdue is never announced.
  */
 async function replaceReminders(
   { db, viewerId, today }: Caller,
   subject: ReminderSubject,
   keys: ReminderKey[],
 ): Promise<void> {
+  const eb = expressionBuilder<DB, 'reminders'>();
+  const isObsolete = eb.not(eb.or(keys.map((key) => eb.and(key)))).$castTo<boolean>();
   await db
     .deleteFrom('reminders')
-    .where((eb) => eb.and(subject))
-    .where((eb) => eb.not(eb.or(keys.map((key) => eb.and(key)))))
+    .where(eb.and(subject))
+    .where('notificationId', 'is', null)
+    .where(isObsolete)
+    .execute();
+  await db
+    .updateTable('reminders')
+    .set({ isWithdrawn: isObsolete })
+    .where(eb.and(subject))
     .execute();
 
   const upcomingKeys = keys.filter((key) => key.dueOn >= today);

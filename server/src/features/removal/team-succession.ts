@@ -1,4 +1,6 @@
 import type { Database } from '../../db/database.ts';
+import type { Caller } from '../../services.ts';
+import { setAdmin } from '../teams/members.ts';
 
 async function findSuccessorId(
   db: Database,
@@ -23,8 +25,9 @@ async function findSuccessorId(
   return successor?.id;
 }
 
-/** Passes each team of `adminId` to its longest-standing member, or deletes it if there is none. */
-export async function reassignTeams(db: Database, adminId: string): Promise<void> {
+/** Passes each team of the caller to its longest-standing member, or deletes it if there is none. */
+export async function reassignTeams(caller: Caller): Promise<void> {
+  const { db, viewerId: adminId } = caller;
   const teams = await db
     .selectFrom('teams')
     .select('id')
@@ -34,10 +37,7 @@ export async function reassignTeams(db: Database, adminId: string): Promise<void
 
   for (const { id } of teams) {
     const successorId = await findSuccessorId(db, id, adminId);
-    if (successorId) {
-      await db.updateTable('teams').set({ adminId: successorId }).where('id', '=', id).execute();
-    } else {
-      await db.deleteFrom('teams').where('id', '=', id).execute();
-    }
+    if (successorId) await setAdmin(caller, id, successorId);
+    else await db.deleteFrom('teams').where('id', '=', id).execute();
   }
 }

@@ -2,6 +2,7 @@ import { lockTeam, requireTeam } from '../../access/teams.ts';
 import { runInTransaction } from '../../db/database.ts';
 import { ApiError } from '../../http/api-error.ts';
 import type { Caller } from '../../services.ts';
+import { notifyUsers } from '../notifications/notify.ts';
 
 /**
  * Ends a membership or an invitation: the caller's own, or anyone's if the caller is the admin.
@@ -21,10 +22,16 @@ export function removeMember(caller: Caller, teamId: string, userId: string): Pr
   });
 }
 
+/** Call it in a transaction that holds the team's lock. */
+export async function setAdmin(caller: Caller, teamId: string, adminId: string): Promise<void> {
+  await caller.db.updateTable('teams').set({ adminId }).where('id', '=', teamId).execute();
+  await notifyUsers(caller, [adminId], { event: 'team-admin', teamId });
+}
+
 export function handOverTeam(caller: Caller, teamId: string, userId: string): Promise<void> {
-  return runInTransaction(caller, async ({ db, viewerId }) => {
-    await lockTeam(db, viewerId, teamId, 'admin');
-    await requireTeam(db, userId, teamId, 'member');
-    await db.updateTable('teams').set({ adminId: userId }).where('id', '=', teamId).execute();
+  return runInTransaction(caller, async (transaction) => {
+    await lockTeam(transaction.db, caller.viewerId, teamId, 'admin');
+    await requireTeam(transaction.db, userId, teamId, 'member');
+    await setAdmin(transaction, teamId, userId);
   });
 }
