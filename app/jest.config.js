@@ -18,7 +18,10 @@ module.exports = {
     preset: `jest-expo/${platform}`,
     roots: ['<rootDir>/test'],
     testMatch: ['**/*.test.{ts,tsx}'],
-    setupFilesAfterEnv: ['<rootDir>/test/support/setup.ts'],
+    setupFilesAfterEnv: [
+      '<rootDir>/test/support/hermes-gaps.ts',
+      '<rootDir>/test/support/setup.ts',
+    ],
     moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
     transformIgnorePatterns: [
       `/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`,

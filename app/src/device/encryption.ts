@@ -3,10 +3,13 @@ import { ACCESSIBLE, getGenericPassword, setGenericPassword } from 'react-native
 
 const KEYCHAIN_SERVICE = 'session-key';
 
-async function getOrCreateKey(): Promise<AESEncryptionKey> {
+async function readKey(): Promise<AESEncryptionKey> {
   const stored = await getGenericPassword({ service: KEYCHAIN_SERVICE });
-  if (stored) return AESEncryptionKey.import(stored.password, 'hex');
+  if (!stored) throw new Error(`The key store has no entry for ${KEYCHAIN_SERVICE}`);
+  return AESEncryptionKey.import(stored.password, 'hex');
+}
 
+async function createKey(): Promise<AESEncryptionKey> {
   const key = await AESEncryptionKey.generate();
   await setGenericPassword(KEYCHAIN_SERVICE, await key.encoded('hex'), {
     service: KEYCHAIN_SERVICE,
@@ -17,11 +20,14 @@ async function getOrCreateKey(): Promise<AESEncryptionKey> {
 
 /** Encrypts with AES-256-GCM under a key kept in the phone's key store. */
 export async function encryptText(plaintext: string): Promise<Uint8Array> {
-  const sealed = await aesEncryptAsync(new TextEncoder().encode(plaintext), await getOrCreateKey());
+  // An unreadable entry is replaced too: a transfer to a new Android phone copies the entry without
+  // the hardware key that decrypts it.
+  const key = await readKey().catch(createKey);
+  const sealed = await aesEncryptAsync(new TextEncoder().encode(plaintext), key);
   return sealed.combined();
 }
 
 export async function decryptText(ciphertext: Uint8Array): Promise<string> {
   const sealed = AESSealedData.fromCombined(ciphertext);
-  return new TextDecoder().decode(await aesDecryptAsync(sealed, await getOrCreateKey()));
+  return new TextDecoder().decode(await aesDecryptAsync(sealed, await readKey()));
 }

@@ -1,4 +1,4 @@
-import { getToday, type Day } from '@kennel/domain/calendar';
+import { getToday, isTimeZone, toDay, type Day } from '@kennel/domain/calendar';
 import { focusManager } from '@tanstack/react-query';
 import { createContext, use, useSyncExternalStore } from 'react';
 
@@ -23,7 +23,12 @@ function subscribeToClock(listener: () => void): () => void {
   };
 }
 
+/** The account's zone may come from another device, under a name that this one does not know. */
+function getCurrentDay(timeZone: string): Day {
+  return isTimeZone(timeZone) ? getToday(new Date(), timeZone) : toDay(new Date());
+}
+
 /** The value of `TodayContext`: one timer serves every row that shows a date. */
 export function useCurrentDay(timeZone: string | undefined): Day | undefined {
-  return useSyncExternalStore(subscribeToClock, () => timeZone && getToday(new Date(), timeZone));
+  return useSyncExternalStore(subscribeToClock, () => timeZone && getCurrentDay(timeZone));
 }

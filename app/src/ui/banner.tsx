@@ -6,6 +6,7 @@ import { Icon } from './icon.tsx';
 import { Column, Row } from './layout.tsx';
 import { Text } from './text.tsx';
 import { radius, spacing, tones, useAppTheme, type Tone } from './theme.ts';
+import { useAnnouncement } from './use-announcement.ts';
 
 interface Props {
   message: string;
@@ -19,6 +20,7 @@ export function Banner({ message, title, tone = 'info', icon, action }: Props): 
   const { colors } = useAppTheme();
   const { background, foreground } = tones[tone];
   const isError = tone === 'danger';
+  useAnnouncement(isError ? message : undefined);
   return (
     <Row wrap style={[styles.banner, { backgroundColor: colors[background] }]}>
       <Row gap="md" style={styles.content}>

@@ -1,6 +1,6 @@
 import { mdiClose } from '@mdi/js';
 import { useIsFocused } from 'expo-router';
-import type { ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -9,6 +9,7 @@ import { Column, Row } from './layout.tsx';
 import { Overlay } from './overlay.tsx';
 import { Text } from './text.tsx';
 import { radius, readableColumn, spacing } from './theme.ts';
+import { useScrollToFocusedInput } from './use-scroll-to-focused-input.ts';
 
 interface Props {
   visible: boolean;
@@ -22,6 +23,20 @@ interface Props {
   footer?: ReactNode;
   /** Mounted only while visible, in a portal: route hooks and local contexts are not available. */
   children: ReactNode;
+}
+
+function SheetBody({ children }: { children: ReactNode }): ReactNode {
+  const scrollRef = useRef<ScrollView>(null);
+  useScrollToFocusedInput(() => scrollRef.current);
+  return (
+    <ScrollView
+      ref={scrollRef}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+    >
+      {children}
+    </ScrollView>
+  );
 }
 
 export function BottomSheet(props: Props): ReactNode {
@@ -46,13 +61,7 @@ export function BottomSheet(props: Props): ReactNode {
         <IconButton icon={mdiClose} label={t('common.close')} onPress={onClose} />
       </Row>
       {controls ? <Column style={styles.controls}>{controls}</Column> : null}
-      {layout === 'list' ? (
-        <Column fill>{children}</Column>
-      ) : (
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-          {children}
-        </ScrollView>
-      )}
+      {layout === 'list' ? <Column fill>{children}</Column> : <SheetBody>{children}</SheetBody>}
       {footer ? <Column style={styles.footer}>{footer}</Column> : null}
     </Overlay>
   );

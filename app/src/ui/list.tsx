@@ -1,10 +1,16 @@
-import { FlashList, type FlashListProps, type ListRenderItemInfo } from '@shopify/flash-list';
-import type { ReactElement, ReactNode } from 'react';
+import {
+  FlashList,
+  type FlashListProps,
+  type FlashListRef,
+  type ListRenderItemInfo,
+} from '@shopify/flash-list';
+import { useRef, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { CardRow } from './card-row.tsx';
 import { FLOATING_ACTION_CLEARANCE } from './floating-action.tsx';
 import { spacing } from './theme.ts';
 import { useRefreshControl } from './use-refresh-control.tsx';
+import { useScrollToFocusedInput } from './use-scroll-to-focused-input.ts';
 
 export interface ListProps<Item> extends Pick<
   FlashListProps<Item>,
@@ -30,6 +36,8 @@ const withoutScrollAnchor = { disabled: true };
 export function List<Item>(props: ListProps<Item>): ReactNode {
   const { items, getKey, renderItem, variant = 'rows', header, footer, empty, onRefresh } = props;
   const refreshControl = useRefreshControl(onRefresh);
+  const listRef = useRef<FlashListRef<Item>>(null);
+  useScrollToFocusedInput(() => listRef.current?.getNativeScrollRef());
 
   function renderCell({ item, index }: ListRenderItemInfo<Item>): ReactElement {
     const content = renderItem(item, index);
@@ -44,6 +52,7 @@ export function List<Item>(props: ListProps<Item>): ReactNode {
 
   return (
     <FlashList
+      ref={listRef}
       data={items}
       keyExtractor={getKey}
       renderItem={renderCell}

@@ -1,4 +1,5 @@
 import type { MediaView } from '@kennel/domain/media/views';
+import { useIsFocused } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Portal } from 'react-native-paper';
@@ -7,27 +8,22 @@ import { MediaThumbnail } from './media-thumbnail.tsx';
 import { tileContentStyle, TileGrid } from './tile-grid.tsx';
 import { MediaViewer } from './viewer/media-viewer.tsx';
 
-/** An outing's photos and videos, each of which opens full screen. */
-export function MediaGallery({
-  media,
-  canDelete,
-}: {
+interface Props {
   media: MediaView[];
   canDelete: boolean;
-}): ReactNode {
+}
+
+/** An outing's photos and videos, each of which opens full screen. */
+export function MediaGallery({ media, canDelete }: Props): ReactNode {
   return media.length > 0 && <GalleryContent media={media} canDelete={canDelete} />;
 }
 
 // Unmounted with the last item, so that the viewer does not reopen when another is added.
-function GalleryContent({
-  media,
-  canDelete,
-}: {
-  media: MediaView[];
-  canDelete: boolean;
-}): ReactNode {
+function GalleryContent({ media, canDelete }: Props): ReactNode {
   const { t } = useTranslation();
   const [openedIndex, setOpenedIndex] = useState<number | null>(null);
+  // The viewer's portal would otherwise cover a screen that a notification opens.
+  const isScreenFocused = useIsFocused();
   return (
     <>
       <TileGrid>
@@ -45,7 +41,7 @@ function GalleryContent({
           </Touchable>
         ))}
       </TileGrid>
-      {openedIndex !== null && (
+      {openedIndex !== null && isScreenFocused && (
         <Portal>
           <MediaViewer
             media={media}

@@ -25,6 +25,8 @@ export function TextBox({ label, hint, error, ...inputProps }: TextBoxProps): Re
         error={error !== undefined}
         outlineStyle={styles.outline}
         style={{ backgroundColor: colors.surface }}
+        // On iOS, a growing input then scrolls its parent to keep the caret in view.
+        scrollEnabled={false}
         contentStyle={inputProps.multiline && styles.multiline}
         {...inputProps}
       />

@@ -1,7 +1,7 @@
 import type { OutingView } from '@kennel/domain/outings/views';
 import { mdiEyeOutline, mdiThermometer } from '@mdi/js';
 import { useQueryClient } from '@tanstack/react-query';
-import { useState, type ReactNode, type Ref } from 'react';
+import { useState, type ReactNode, type RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScrollView } from 'react-native';
 import type { Action } from '@/ui/action-sheet.tsx';
@@ -17,7 +17,7 @@ import { WeatherSheet } from './weather-sheet.tsx';
 
 /** What features that depend on outings add to the screen. */
 export interface OutingSlots {
-  scrollRef?: Ref<ScrollView>;
+  scrollRef?: RefObject<ScrollView | null>;
   getExtraActions?: (outing: OutingView) => Action[];
   renderStart?: (outing: OutingView) => ReactNode;
   renderEnd?: (outing: OutingView) => ReactNode;

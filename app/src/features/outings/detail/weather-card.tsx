@@ -1,3 +1,4 @@
+import { isTimeZone } from '@kennel/domain/calendar';
 import type { OutingView } from '@kennel/domain/outings/views';
 import type { Daylight } from '@kennel/domain/places/daylight';
 import type { Weather } from '@kennel/domain/weather';
@@ -44,7 +45,7 @@ function SunTimes({ daylight, timeZone }: { daylight: Daylight; timeZone?: strin
   const timeFormat = useMemo(
     () =>
       new Intl.DateTimeFormat(locale, {
-        timeZone,
+        timeZone: timeZone && isTimeZone(timeZone) ? timeZone : undefined,
         hour: '2-digit',
         minute: '2-digit',
         hour12: false,
