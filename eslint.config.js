@@ -5,9 +5,14 @@ import tseslint from 'typescript-eslint';
 
 const TEST_FILES = ['**/test/**', 'e2e/**'];
 
-// Jest and Chromium provide these, so only this list keeps them out of the phone bundle.
+// Node and Chromium provide these, so tests would not reveal them.
 const MISSING_IN_HERMES = [
   { property: 'toSorted' },
+  { property: 'formatRange' },
+  { property: 'formatToParts' },
+  { property: 'throwIfAborted' },
+  { object: 'Promise', property: 'try' },
+  { object: 'RegExp', property: 'escape' },
   { object: 'Object', property: 'groupBy' },
   { object: 'Map', property: 'groupBy' },
   { object: 'Array', property: 'fromAsync' },
@@ -16,10 +21,31 @@ const MISSING_IN_HERMES = [
     'RelativeTimeFormat',
     'ListFormat',
     'DisplayNames',
+    'DurationFormat',
+    'Locale',
     'Segmenter',
     'supportedValuesOf',
   ].map((property) => ({ object: 'Intl', property })),
-].map((restriction) => ({ ...restriction, message: 'Hermes does not provide it.' }));
+].map((restriction) => ({ ...restriction, message: 'It is missing or incomplete on a phone.' }));
+
+// The DOM's types declare these everywhere, but React Native lacks them or most of their members.
+const BROWSER_GLOBALS = [
+  'addEventListener',
+  'BroadcastChannel',
+  'caches',
+  'confirm',
+  'crypto',
+  'document',
+  'history',
+  'indexedDB',
+  'Iterator',
+  'localStorage',
+  'location',
+  'navigator',
+  'open',
+  'sessionStorage',
+  'window',
+].map((name) => ({ name, message: 'Use it in a .web.ts file of app/src/device.' }));
 
 export default defineConfig(
   globalIgnores([
@@ -66,7 +92,23 @@ export default defineConfig(
   { files: TEST_FILES, rules: { '@typescript-eslint/explicit-function-return-type': 'off' } },
   {
     files: ['app/src/**', 'domain/src/**'],
-    rules: { 'no-restricted-properties': ['error', ...MISSING_IN_HERMES] },
+    ignores: ['**/*.web.{ts,tsx}'],
+    rules: {
+      'no-restricted-globals': ['error', ...BROWSER_GLOBALS],
+      'no-restricted-properties': ['error', ...MISSING_IN_HERMES],
+    },
+  },
+  {
+    files: ['app/src/**'],
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        ...['@date-fns/tz', '@kennel/domain/zoned-time'].map((name) => ({
+          name,
+          message: 'It needs Intl options that Hermes lacks.',
+        })),
+      ],
+    },
   },
   {
     files: ['domain/src/**', 'server/src/**'],

@@ -1,6 +1,7 @@
 import { cp, readFile, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { createDog } from '../server/test/support/dogs.ts';
+import { createOuting } from '../server/test/support/outings.ts';
 import { goOffline, signIn } from './support/actions.ts';
 import { expect, test } from './support/fixtures.ts';
 import { startAppServer, WEB_DIRECTORY } from './support/server.ts';
@@ -38,6 +39,18 @@ test('the app opens and shows the pack with no network, six months later', async
   await page.getByText('Tambour').click();
 
   await expect(page.getByRole('heading', { name: 'Tambour' })).toBeVisible();
+});
+
+test('a tab that was never opened online shows its list offline', async ({ page, user }) => {
+  await createOuting(user, { game: 'hare', placeName: 'Païolive' });
+  const outingsResponse = page.waitForResponse(/api\/v1\/outings\??$/);
+  await signIn(page, user);
+  await (await outingsResponse).finished();
+  await goOffline(page);
+
+  await page.goto('/outings');
+
+  await expect(page.getByText('Hare at Païolive')).toBeVisible();
 });
 
 test('a second tab takes the logbook over with "Use here"', async ({ page, context, user }) => {

@@ -1,11 +1,11 @@
 // A module with a `.web.ts` twin is imported without its extension, so Metro picks the platform's.
 import { randomUUID } from 'expo-crypto';
 import { openCalendarForm } from './calendar';
+import { setContentLanguage } from './content-language';
 import { getServerUrl, getWebAppUrl } from './server-url';
 import { decryptText, encryptText } from './encryption';
 import { openDatabase } from './database.ts';
-import { clearImageCache } from './image-cache.ts';
-import { getLanguageCodes, getTimeZone, setContentLanguage } from './locale.ts';
+import { getLanguageCodes, getTimeZone } from './locale.ts';
 import { getCoarseLocation, requestLocationPermission } from './location.ts';
 import { subscribeToNetwork } from './network';
 import { push } from './push';
@@ -22,7 +22,6 @@ import { deleteUploadFile, getUploadFileUri, keepUploadFile, sendUploadFile } fr
 import { VideoPlayer } from './video-player';
 
 export const device = {
-  clearImageCache,
   clearPhotoCache,
   createUuid: (): string => randomUUID(),
   decryptText,

@@ -1,5 +1,4 @@
 import { getCalendars, getLocales } from 'expo-localization';
-import { Platform } from 'react-native';
 
 /** The phone's ISO 639 language codes, most preferred first. */
 export function getLanguageCodes(): string[] {
@@ -8,9 +7,4 @@ export function getLanguageCodes(): string[] {
 
 export function getTimeZone(): string | null {
   return getCalendars()[0].timeZone;
-}
-
-/** Tells the browser's screen reader and translator which language the page is in. */
-export function setContentLanguage(language: string): void {
-  if (Platform.OS === 'web') document.documentElement.lang = language;
 }

@@ -41,3 +41,12 @@ export function isRetryableError(error: unknown): boolean {
 export function isNotFoundError(error: unknown): boolean {
   return error instanceof ApiError && error.status === 404;
 }
+
+/** For a DELETE: another device, or an attempt whose response was lost, may have done it already. */
+export async function ignoreNotFound(request: Promise<unknown>): Promise<void> {
+  try {
+    await request;
+  } catch (error) {
+    if (!isNotFoundError(error)) throw error;
+  }
+}

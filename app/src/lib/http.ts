@@ -2,7 +2,8 @@ import type { Device } from '@/device/device.ts';
 import { ApiError, createOfflineError, type ApiErrorBody } from './api-error.ts';
 
 // Longer than the server's 10 s query limit, so that its 503 arrives before the client gives up.
-const REQUEST_TIMEOUT_MS = 20_000;
+const BASE_TIMEOUT_MS = 20_000;
+const MIN_UPLOAD_BYTES_PER_MS = 10;
 
 export type SendRequest = (url: string, init: RequestInit) => Promise<Response>;
 
@@ -17,15 +18,27 @@ async function readApiError(response: Response): Promise<ApiError> {
   });
 }
 
+/** A large body, such as an imported file, gets the time that it takes on a slow connection. */
+function getTimeoutMs({ body }: RequestInit): number {
+  const bodyLength = typeof body === 'string' || body instanceof Uint8Array ? body.length : 0;
+  return BASE_TIMEOUT_MS + Math.ceil(bodyLength / MIN_UPLOAD_BYTES_PER_MS);
+}
+
+/** A captive portal or a proxy's maintenance page can respond with status 200 too. */
+function isApiSuccess({ ok, status, headers }: Response): boolean {
+  const isJson = headers.get('Content-Type')?.startsWith('application/json') ?? false;
+  return status === 204 || (ok && isJson);
+}
+
 /** Wraps `fetch` so that a request times out and every failure rejects with an `ApiError`. */
 export function createRequestSender(fetch: Device['fetch']): SendRequest {
   return async (url, init) => {
-    const timeoutSignal = AbortSignal.timeout(REQUEST_TIMEOUT_MS);
+    const timeoutSignal = AbortSignal.timeout(getTimeoutMs(init));
     const signal = init.signal ? AbortSignal.any([init.signal, timeoutSignal]) : timeoutSignal;
     const response = await fetch(url, { ...init, signal }).catch(() => {
       throw createOfflineError();
     });
-    if (!response.ok) throw await readApiError(response);
+    if (!isApiSuccess(response)) throw await readApiError(response);
     return response;
   };
 }

@@ -19,6 +19,7 @@ declare module '@tanstack/react-query' {
 }
 
 const STALE_TIME_MS = 5000;
+const FAILED_QUERY_INTERVAL_MS = 30_000;
 
 /** Makes queries refetch when the network returns and when the app comes to the foreground. */
 export function connectQueryManagers(device: Device): void {
@@ -43,6 +44,9 @@ export function createQueryClient(showError: (error: Error) => void): QueryClien
         retry: (failureCount, error) =>
           failureCount === 0 && onlineManager.isOnline() && isRetryableError(error),
         retryDelay: 300,
+        // A poor signal can recover without any network event.
+        refetchInterval: ({ state }) =>
+          onlineManager.isOnline() && isRetryableError(state.error) && FAILED_QUERY_INTERVAL_MS,
       },
       mutations: { networkMode: 'always', gcTime: 0 },
     },
@@ -53,7 +57,7 @@ export function createQueryClient(showError: (error: Error) => void): QueryClien
       },
     }),
     mutationCache: new MutationCache({
-      // Any write can change any list or total, so a screen opened after it fetches again.
+      // Any write can change any list or total, so `RefetchOnNavigation` fetches them again.
       onSuccess: () => void queryClient.invalidateQueries({ refetchType: 'none' }),
       onError: (error, _variables, _result, mutation) => {
         if (!mutation.meta?.showsOwnError) showError(error);

@@ -8,6 +8,7 @@ import {
   type QueryClient,
 } from '@tanstack/react-query';
 import type { LocalDatabase } from '@/device/database.ts';
+import { createCollectionWriter } from './collection-writer.ts';
 import { createLocalCollection, type LocalCollection } from './local-collection.ts';
 
 // Start-up parses every stored row, so these bound its cost. Age alone never evicts a row.
@@ -59,34 +60,18 @@ export function persistQueries(
   database: LocalDatabase,
   accountId: string,
 ): () => void {
-  const collection = getCollection(database, accountId);
   const queryCache = queryClient.getQueryCache();
-  const changedHashes = new Set<string>();
-  let isWriting = false;
-
-  // One write at a time, so that saving a draft never queues behind a burst of cache writes.
-  async function writeChangedQueries(): Promise<void> {
-    isWriting = true;
-    try {
-      for (const queryHash of changedHashes) {
-        changedHashes.delete(queryHash);
-        const query = queryCache.get(queryHash);
-        if (query?.state.data === undefined) await collection.delete(queryHash);
-        else await collection.set(queryHash, toPersistedQuery(query));
-      }
-    } finally {
-      isWriting = false;
-    }
-  }
-
+  const writer = createCollectionWriter(getCollection(database, accountId), (queryHash) => {
+    const query = queryCache.get(queryHash);
+    return query?.state.data === undefined ? undefined : toPersistedQuery(query);
+  });
   const unsubscribe = queryCache.subscribe((event) => {
     if (!isDataChange(event) || event.query.meta?.isTransient) return;
-    changedHashes.add(event.query.queryHash);
-    if (!isWriting) void writeChangedQueries();
+    void writer.writeKey(event.query.queryHash);
   });
   return () => {
     unsubscribe();
-    changedHashes.clear();
+    writer.stop();
   };
 }
 

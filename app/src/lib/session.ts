@@ -21,8 +21,14 @@ export interface Session {
   signOut(): Promise<void>;
 }
 
+interface SessionState {
+  session: Session | null;
+  /** Whether the server ended the last session, as it does after a password change. */
+  wasRevoked: boolean;
+}
+
 export interface SessionManager {
-  store: StoreApi<{ session: Session | null }>;
+  store: StoreApi<SessionState>;
   /** For the routes that take no token. */
   publicApi: ApiClient;
   startSession: (tokens: TokenPair) => Promise<void>;
@@ -42,7 +48,7 @@ export async function createSessionManager(
   database: LocalDatabase,
   device: Device,
 ): Promise<SessionManager> {
-  const store = createStore<{ session: Session | null }>(() => ({ session: null }));
+  const store = createStore<SessionState>(() => ({ session: null, wasRevoked: false }));
   const tokenStore = createTokenStore(database, device);
   const serverUrl = device.getServerUrl();
   const sendRequest = createRequestSender(device.fetch);
@@ -57,23 +63,36 @@ export async function createSessionManager(
     async function end(): Promise<void> {
       if (isEnded) return;
       isEnded = true;
-      await tokenStore.clear();
+      // The server has revoked the tokens, so a row that a full disk keeps is harmless.
+      await tokenStore.clear().catch(() => undefined);
       store.setState({ session: null });
-      await clearPersistedQueries(database, accountId);
-      await device.clearPhotoCache();
-      await device.clearImageCache();
+      await Promise.allSettled([
+        clearPersistedQueries(database, accountId),
+        device.clearPhotoCache(),
+      ]);
+    }
+
+    /** Returns the pair to use. Using a refresh token revokes its predecessor, so it must be on disk. */
+    async function storeRotatedTokens(nextTokens: TokenPair): Promise<TokenPair> {
+      try {
+        if (!isEnded) await tokenStore.write(nextTokens);
+        return nextTokens;
+      } catch {
+        return { ...tokens, accessToken: nextTokens.accessToken };
+      }
     }
 
     async function rotateTokens(): Promise<string> {
       try {
         const json = { refreshToken: tokens.refreshToken };
         const nextTokens = await readJson(publicApi.auth.refresh.$post({ json }));
-        // Stored before use: using a successor revokes the token that a restart would load.
-        if (!isEnded) await tokenStore.write(nextTokens);
-        tokens = nextTokens;
+        tokens = await storeRotatedTokens(nextTokens);
         return tokens.accessToken;
       } catch (error) {
-        if (isTokenRefusal(error)) await end();
+        if (isTokenRefusal(error) && !isEnded) {
+          store.setState({ wasRevoked: true });
+          await end();
+        }
         throw error;
       }
     }
@@ -112,7 +131,7 @@ export async function createSessionManager(
     publicApi,
     async startSession(tokens) {
       await tokenStore.write(tokens);
-      store.setState({ session: createSession(tokens) });
+      store.setState({ session: createSession(tokens), wasRevoked: false });
     },
   };
 }

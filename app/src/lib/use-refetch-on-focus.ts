@@ -3,8 +3,8 @@ import { useFocusEffect } from 'expo-router';
 import { useCallback } from 'react';
 
 /**
- * Refetches the stale queries under `queryKey`, a constant, whenever the screen is shown again.
- * A tab, or a screen under another, stays mounted, so react-query would not do it by itself.
+ * Refetches the stale queries under `queryKey`, a constant, whenever a tab is shown again: other
+ * users and devices may have changed its data.
  */
 export function useRefetchOnFocus(queryKey: QueryKey): void {
   const queryClient = useQueryClient();

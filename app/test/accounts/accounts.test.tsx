@@ -15,21 +15,13 @@ import { SettingsScreen } from '@/features/settings/settings-screen.tsx';
 import { NotFoundScreen } from '@/features/startup/not-found-screen.tsx';
 import { toReturnPath } from '@/features/startup/return-path.ts';
 import { createTokenStore } from '@/lib/token-store.ts';
+import { fillField, pressButton } from '../support/actions.ts';
 import { createErrorResponse } from '../support/canned-api.ts';
 import { renderScreen } from '../support/render-screen.tsx';
 import { createTokens, TEST_ACCOUNT } from '../support/test-account.ts';
 import { openTestDatabase } from '../support/test-database.ts';
 
 const CREDENTIALS = { email: 'hunter@example.org', password: 'chestnut wood at dawn' };
-
-async function fillField(label: string, text: string) {
-  fireEvent.changeText(await screen.findByLabelText(label), text);
-}
-
-async function pressButton(name: string | RegExp) {
-  const button = await screen.findByRole('button', { name });
-  await act(async () => fireEvent.press(button));
-}
 
 async function submitCredentials(buttonName: string) {
   await fillField('E-mail', CREDENTIALS.email);

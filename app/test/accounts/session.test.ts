@@ -8,6 +8,7 @@ import { persistQueries, restoreQueries } from '@/lib/query-persistence.ts';
 import { createSessionManager } from '@/lib/session.ts';
 import { createErrorResponse } from '../support/canned-api.ts';
 import { createTokens, TEST_ACCOUNT } from '../support/test-account.ts';
+import { simulateFullDisk } from '../support/test-database.ts';
 import { createTestDevice } from '../support/test-device.ts';
 
 const REFRESH_ROUTE = 'POST /auth/refresh';
@@ -80,13 +81,34 @@ describe('session', () => {
     expect(api.getRequests(REFRESH_ROUTE)).toHaveLength(1);
   });
 
+  test('with a full disk, requests succeed and only the stored refresh token is sent', async () => {
+    const { api, database, session, oldTokens } = await startExpiredSession();
+    simulateFullDisk(database);
+
+    expect(await readJson(session.api.me.$get())).toEqual(TEST_ACCOUNT);
+    await session.refreshAccessToken();
+
+    expect(api.getRequests(REFRESH_ROUTE)[1].body).toEqual({
+      refreshToken: oldTokens.refreshToken,
+    });
+  });
+
+  test('a full disk does not prevent signing out', async () => {
+    const { database, manager, session } = await startExpiredSession();
+    simulateFullDisk(database);
+
+    await session.signOut();
+
+    expect(manager.store.getState()).toEqual({ session: null, wasRevoked: false });
+  });
+
   test('a refused refresh token ends the session', async () => {
     const { api, manager, session, loadStoredSession } = await startExpiredSession();
     api.answers[REFRESH_ROUTE] = () => createErrorResponse(401, 'unauthorized');
 
     await expect(session.api.me.$get()).rejects.toMatchObject({ status: 401 });
 
-    expect(manager.store.getState().session).toBeNull();
+    expect(manager.store.getState()).toEqual({ session: null, wasRevoked: true });
     expect(await loadStoredSession()).toBeNull();
   });
 

@@ -1,7 +1,7 @@
 import type { CareReminderView } from '@kennel/domain/care/views';
 import type { OwnDogView } from '@kennel/domain/dogs/views';
 import type { NotificationView, PushData } from '@kennel/domain/notifications/views';
-import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import type { ReactElement } from 'react';
 import type { PushPermission, PushService } from '@/device/push.ts';
 import { CareScreen } from '@/features/care/care-screen.tsx';
@@ -16,6 +16,8 @@ import { InboxScreen } from '@/features/notifications/inbox-screen.tsx';
 import { NotificationSettingsScreen } from '@/features/notifications/notification-settings-screen.tsx';
 import { PushConnection } from '@/features/notifications/push-connection.tsx';
 import { lightTheme } from '@/ui/theme.ts';
+import { pressButton, pressByRole } from '../support/actions.ts';
+import { createPage } from '../support/canned-api.ts';
 import { renderScreen } from '../support/render-screen.tsx';
 import { TEST_ACCOUNT } from '../support/test-account.ts';
 
@@ -53,8 +55,6 @@ const comment: NotificationView = {
   isRead: false,
 };
 
-const createPage = (...items: object[]) => ({ items, next: null });
-
 function createPushService(permission: PushPermission, launchPush?: PushData): PushService {
   return {
     getPermission: async () => permission,
@@ -91,11 +91,6 @@ function renderWithCare(element: ReactElement, push = createPushService('granted
   });
 }
 
-async function pressByRole(role: string, name: string | RegExp) {
-  const element = await screen.findByRole(role, { name });
-  await act(async () => fireEvent.press(element));
-}
-
 async function waitForRequest({ api }: Awaited<ReturnType<typeof renderScreen>>, route: string) {
   await waitFor(() => expect(api.getRequests(route)).toHaveLength(1));
   return api.getRequests(route)[0];
@@ -111,7 +106,7 @@ describe('the Care tab', () => {
   test('puts off an overdue reminder counting from today', async () => {
     const view = await renderWithCare(<CareScreen />);
 
-    await pressByRole('button', /Sonate, Ulysse/);
+    await pressButton(/Sonate, Ulysse/);
     await pressByRole('radio', '+1 week');
 
     expect(await waitForRequest(view, 'PUT /care/:id/reminder')).toMatchObject({
@@ -123,7 +118,7 @@ describe('the Care tab', () => {
     const { getPath } = await renderWithCare(<CareScreen />);
 
     await pressByRole('radio', 'By dog');
-    await pressByRole('button', /Ulysse/);
+    await pressButton(/Ulysse/);
 
     expect(getPath()).toBe(`/dogs/${ULYSSE_ID}?tab=care`);
   });
@@ -139,7 +134,7 @@ describe('the Care tab', () => {
   test("offers the phone's settings when notifications are denied", async () => {
     const { device } = await renderWithCare(<CareScreen />, createPushService('denied'));
 
-    await pressByRole('button', 'Open settings');
+    await pressButton('Open settings');
 
     expect(device.openSystemSettings).toHaveBeenCalled();
   });
@@ -148,7 +143,7 @@ describe('the Care tab', () => {
 test('"Done" on a profile applies to that dog alone', async () => {
   const { getPath } = await renderWithCare(<DogCareTab dog={sonate} />);
 
-  await pressByRole('button', /^Done/);
+  await pressButton(/^Done/);
 
   expect(getPath()).toBe(`/care/${dewormer.id}/repeat?dogId=${SONATE_ID}`);
 });
@@ -157,7 +152,7 @@ describe('the care form', () => {
   test('repeats a care today with its product and interval, but not its batch', async () => {
     const view = await renderWithCare(<RepeatCareScreen />);
 
-    await pressByRole('button', 'Save');
+    await pressButton('Save');
 
     expect((await waitForRequest(view, SAVE_ROUTE))?.body).toMatchObject({
       repeatedEntryId: dewormer.id,
@@ -189,7 +184,7 @@ describe('the care form', () => {
   test('asks for a dog when none is ticked', async () => {
     await renderWithCare(<NewCareScreen />);
 
-    await pressByRole('button', 'Save');
+    await pressButton('Save');
 
     expect(await screen.findByText('Tick at least one dog.')).toBeOnTheScreen();
   });
@@ -199,7 +194,7 @@ describe('the care form', () => {
 
     await pressByRole('radio', 'Food');
     fireEvent.changeText(await screen.findByLabelText('Quantity (kg)'), '12,5');
-    await pressByRole('button', 'Save');
+    await pressButton('Save');
 
     expect(await waitForRequest(view, SAVE_ROUTE)).toMatchObject({
       body: { type: 'food', dogIds: null, quantityKg: 12.5 },
@@ -209,7 +204,7 @@ describe('the care form', () => {
   test('deletes an entry after asking, naming how many dogs lose it', async () => {
     const view = await renderWithCare(<EditCareScreen />);
 
-    await pressByRole('button', 'Delete');
+    await pressButton('Delete');
     const dialog = await screen.findByLabelText('Delete this care for all 2 dogs?');
     fireEvent.press(within(dialog).getByRole('button', { name: 'Delete' }));
 
@@ -227,7 +222,7 @@ describe('the care form', () => {
 
     await pressByRole('checkbox', 'Sonate');
     await pressByRole('radio', chip);
-    await pressByRole('button', 'Save');
+    await pressButton('Save');
 
     await waitFor(() => expect(getPath()).toBe('/'));
     expect(push.requestPermission).toHaveBeenCalledTimes(promptCount);
@@ -238,7 +233,7 @@ describe('notifications', () => {
   test('the bell names the unread count and opens the inbox', async () => {
     const { getPath } = await renderWithCare(<InboxBell />);
 
-    await pressByRole('button', 'Notifications, 2 unread');
+    await pressButton('Notifications, 2 unread');
 
     expect(getPath()).toBe('/inbox');
   });

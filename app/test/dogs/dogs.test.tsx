@@ -5,7 +5,8 @@ import { EditDogScreen } from '@/features/dogs/edit-dog-screen.tsx';
 import { GroupScreen } from '@/features/dogs/group-screen.tsx';
 import { GroupsScreen } from '@/features/dogs/groups-screen.tsx';
 import { PackScreen } from '@/features/dogs/pack-screen.tsx';
-import { createErrorResponse, type CannedAnswers } from '../support/canned-api.ts';
+import { pressButton, pressByRole } from '../support/actions.ts';
+import { createErrorResponse, createPage, type CannedAnswers } from '../support/canned-api.ts';
 import { createDogView } from '../support/dog-views.ts';
 import { renderScreen } from '../support/render-screen.tsx';
 
@@ -28,20 +29,20 @@ const ratings = {
   stamina: null,
 };
 
-const toPage = (items: object[]) => ({ items, next: null });
 const packApi = {
-  'GET /dogs': toPage([tambour, ulysse, venus, sultan]),
-  'GET /dog-groups': toPage([]),
+  'GET /dogs': createPage(tambour, ulysse, venus, sultan),
+  'GET /dog-groups': createPage(),
 };
-
-async function press(role: string, name: string | RegExp) {
-  fireEvent.press(await screen.findByRole(role, { name }));
-}
 
 function renderProfile(dog: { id: string }, tab: string, api: CannedAnswers = {}) {
   return renderScreen(<DogScreen />, {
     params: { id: dog.id, tab },
-    api: { ...packApi, 'GET /dogs/:id': dog, 'GET /dogs/:id/aptitudes': toPage([ratings]), ...api },
+    api: {
+      ...packApi,
+      'GET /dogs/:id': dog,
+      'GET /dogs/:id/aptitudes': createPage(ratings),
+      ...api,
+    },
   });
 }
 
@@ -57,7 +58,7 @@ describe('Pack', () => {
     ['Retired', /Rehomed/],
   ])('the %s chip lists only its dogs', async (chip, expectedText) => {
     await renderScreen(<PackScreen />, { api: packApi });
-    await press('radio', chip);
+    await pressByRole('radio', chip);
     expect(await screen.findByText(expectedText)).toBeOnTheScreen();
     expect(screen.queryByText(/Tambour/)).toBeNull();
   });
@@ -75,10 +76,10 @@ describe('dog editor', () => {
       api: { ...packApi, 'PUT /dogs/:id': tambour },
     });
     fireEvent.changeText(await screen.findByLabelText('Name'), 'Sonate');
-    await press('radio', 'Female');
+    await pressByRole('radio', 'Female');
     fireEvent.changeText(screen.getByLabelText('Breed'), 'arieg');
-    await press('button', 'Ariégeois');
-    await press('button', 'Save');
+    await pressButton('Ariégeois');
+    await pressButton('Save');
 
     await waitFor(() => expect(getPath()).toMatch(/^\/dogs\//));
     expect(api.getRequests('PUT /dogs/:id')[0].body).toMatchObject({
@@ -103,21 +104,21 @@ describe('dog profile', () => {
     await renderProfile(tambour, 'details', {
       'PUT /dogs/:id': ({ body }) => ({ ...tambour, ...(body as object) }),
     });
-    await press('button', 'Change the status');
-    await press('radio', 'Resting');
-    await press('radio', '2 weeks');
-    await press('button', 'Save');
+    await pressButton('Change the status');
+    await pressByRole('radio', 'Resting');
+    await pressByRole('radio', '2 weeks');
+    await pressButton('Save');
     expect(await screen.findByText('Resting until 22 Jan')).toBeOnTheScreen();
   });
 
   test('deletes a dog only after confirmation', async () => {
     const { api } = await renderProfile(tambour, 'details', { 'DELETE /dogs/:id': null });
-    await press('button', 'More actions');
-    await press('button', 'Delete this dog');
+    await pressButton('More actions');
+    await pressButton('Delete this dog');
     await screen.findByText('Delete Tambour?');
     expect(api.getRequests('DELETE /dogs/:id')).toHaveLength(0);
 
-    await press('button', 'Delete');
+    await pressButton('Delete');
     await waitFor(() => expect(api.getRequests('DELETE /dogs/:id')).toHaveLength(1));
   });
 
@@ -134,7 +135,7 @@ describe('aptitudes', () => {
 
   test('the chart describes both seasons in words', async () => {
     await renderProfile(tambour, 'aptitudes', {
-      'GET /dogs/:id/aptitudes': toPage([ratings, { ...ratings, season: 2025, speed: 0 }]),
+      'GET /dogs/:id/aptitudes': createPage(ratings, { ...ratings, season: 2025, speed: 0 }),
     });
     expect(
       await screen.findByRole('img', {
@@ -148,10 +149,10 @@ describe('aptitudes', () => {
     const { api } = await renderProfile(tambour, 'aptitudes', {
       [RATING_ROUTE]: ({ body }) =>
         new Promise((resolve) =>
-          responders.push(() => resolve(toPage([{ ...ratings, ...(body as object) }]))),
+          responders.push(() => resolve(createPage({ ...ratings, ...(body as object) }))),
         ),
     });
-    for (let tapCount = 0; tapCount < 3; tapCount++) await press('button', 'Increase Speed');
+    for (let tapCount = 0; tapCount < 3; tapCount++) await pressButton('Increase Speed');
 
     for (let requestCount = 1; requestCount <= 3; requestCount++) {
       await waitFor(() => expect(responders).toHaveLength(requestCount));
@@ -169,15 +170,15 @@ describe('aptitudes', () => {
     const { device } = await renderProfile(tambour, 'aptitudes', {
       [RATING_ROUTE]: () => createErrorResponse(503, 'service_unavailable'),
     });
-    await press('button', 'Increase Speed');
+    await pressButton('Increase Speed');
     await waitFor(() => expect(device.showToast).toHaveBeenCalledWith(expect.any(String), 'error'));
     await waitFor(() => expect(getSpeed()).toHaveTextContent('1'));
   });
 
   test('a past season can be rated', async () => {
-    const { api } = await renderProfile(tambour, 'aptitudes', { [RATING_ROUTE]: toPage([]) });
-    await press('radio', '2024–25');
-    await press('button', 'Increase Stamina');
+    const { api } = await renderProfile(tambour, 'aptitudes', { [RATING_ROUTE]: createPage() });
+    await pressByRole('radio', '2024–25');
+    await pressButton('Increase Stamina');
     await waitFor(() =>
       expect(api.getRequests(RATING_ROUTE)).toMatchObject([
         { params: { season: '2024' }, body: { stamina: 1 } },
@@ -189,7 +190,7 @@ describe('aptitudes', () => {
 describe('groups', () => {
   async function saveGroup(api: Awaited<ReturnType<typeof renderScreen>>['api']) {
     fireEvent.changeText(await screen.findByLabelText('Name'), 'Boar pack');
-    await press('button', 'Save');
+    await pressButton('Save');
     await waitFor(() => expect(api.getRequests('PUT /dog-groups/:id')).toHaveLength(1));
     return api.getRequests('PUT /dog-groups/:id')[0].body;
   }
@@ -198,14 +199,14 @@ describe('groups', () => {
 
   test('a group does not count a dog that is gone', async () => {
     await renderScreen(<GroupsScreen />, {
-      api: { ...packApi, 'GET /dog-groups': toPage([group]) },
+      api: { ...packApi, 'GET /dog-groups': createPage(group) },
     });
     expect(await screen.findByText('1 dog')).toBeOnTheScreen();
   });
 
   test('"all" ticks the own dogs that are not gone', async () => {
     const { api } = await renderScreen(<GroupScreen />, { api: groupApi });
-    await press('checkbox', 'All 2 dogs');
+    await pressByRole('checkbox', 'All 2 dogs');
     expect(await saveGroup(api)).toMatchObject({ dogIds: [tambour.id, ulysse.id] });
   });
 
@@ -217,13 +218,15 @@ describe('groups', () => {
       api: {
         ...groupApi,
         'GET /dogs': ({ query }) =>
-          query.cursor ? toPage(hounds.slice(50)) : { items: hounds.slice(0, 50), next: 'second' },
+          query.cursor
+            ? createPage(...hounds.slice(50))
+            : { items: hounds.slice(0, 50), next: 'second' },
       },
     });
-    await press('button', 'Choose dogs');
+    await pressButton('Choose dogs');
     fireEvent.changeText(await screen.findByLabelText('Search by name'), '69');
-    await press('checkbox', 'Hound 69');
-    await press('button', 'Done');
+    await pressByRole('checkbox', 'Hound 69');
+    await pressButton('Done');
     expect(await saveGroup(api)).toMatchObject({ dogIds: [hounds[69].id] });
   });
 });

@@ -1,10 +1,10 @@
 import type { MediaView } from '@kennel/domain/media/views';
-import { act, fireEvent, screen } from '@testing-library/react-native';
 import type { PickedFile } from '@/device/picked-file.ts';
 import { AddMediaButton } from '@/features/media/add-media-button.tsx';
 import { UploadList } from '@/features/media/upload-list.tsx';
 import { useUploadQueue } from '@/features/media/uploads/use-upload-queue.ts';
 import { Button } from '@/ui/button.tsx';
+import { pressButton } from '../support/actions.ts';
 
 export const OUTING_ID = 'outing-1';
 
@@ -44,11 +44,6 @@ export function DraftMedia({ placement = 'editor' }: { placement?: 'editor' | 'd
       <Button label="Discard draft" onPress={() => queue.discardUploads(OUTING_ID)} />
     </>
   );
-}
-
-export async function pressButton(name: string | RegExp) {
-  const button = await screen.findByRole('button', { name });
-  await act(async () => fireEvent.press(button));
 }
 
 export async function pickFromLibrary() {

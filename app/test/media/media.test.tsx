@@ -6,6 +6,7 @@ import { DogAvatar } from '@/features/dogs/dog-avatar.tsx';
 import { CertificateCard } from '@/features/media/certificate-card.tsx';
 import { MediaGallery } from '@/features/media/media-gallery.tsx';
 import { Button } from '@/ui/button.tsx';
+import { pressButton } from '../support/actions.ts';
 import { createErrorResponse, type CannedAnswers } from '../support/canned-api.ts';
 import { renderScreen } from '../support/render-screen.tsx';
 import {
@@ -15,7 +16,6 @@ import {
   OUTING_ID,
   PICKED_PHOTO,
   pickFromLibrary,
-  pressButton,
   TICKET,
 } from './fixtures.tsx';
 

@@ -26,7 +26,7 @@ async function setUpOutbox(answerSave: CannedAnswers[string]) {
   const startOutbox = async () =>
     createOutbox({
       api: createApiClient('https://kennel.example', createRequestSender(server.fetch)),
-      drafts: await loadDraftStore(createLocalCollection(database, 'account', 'drafts'), jest.fn()),
+      drafts: await loadDraftStore(createLocalCollection(database, 'account', 'drafts')),
       pendingDeletions: createLocalCollection(database, 'account', 'deletions'),
       onAccepted: jest.fn(),
       onDiscarded: jest.fn(),
@@ -40,7 +40,7 @@ async function setUpOutbox(answerSave: CannedAnswers[string]) {
   }
 
   const getSentBodies = () => server.getRequests(SAVE_ROUTE).map(({ body }) => body);
-  return { server, outbox, startOutbox, submitAndSend, getSentBodies };
+  return { server, database, outbox, startOutbox, submitAndSend, getSentBodies };
 }
 
 test('a draft that was not saved is never sent', async () => {
@@ -177,4 +177,30 @@ test('discarding a draft in conflict leaves the outing on the server', async () 
   await outbox.sender.run();
 
   expect(server.getRequests(DELETE_ROUTE)).toEqual([]);
+});
+
+test('the page of a captive portal does not count as a deletion', async () => {
+  const { server, outbox, submitAndSend } = await setUpOutbox(failSave);
+  const portalPage = new Response('<html>', { headers: { 'Content-Type': 'text/html' } });
+  server.answers[DELETE_ROUTE] = jest.fn().mockReturnValueOnce(portalPage);
+  const draft = createDraft();
+  await submitAndSend(draft);
+
+  await outbox.discardDraft(draft.outingId);
+  await jest.advanceTimersByTimeAsync(60_000);
+
+  expect(server.getRequests(DELETE_ROUTE)).toHaveLength(2);
+});
+
+test('an outing whose discard was interrupted is not sent after a restart', async () => {
+  const { database, outbox, startOutbox, submitAndSend, getSentBodies } =
+    await setUpOutbox(failSave);
+  const draft = createDraft();
+  await submitAndSend(draft);
+  outbox.sender.stop();
+  await createLocalCollection(database, 'account', 'deletions').set(draft.outingId, draft.outingId);
+
+  await (await startOutbox()).sender.run();
+
+  expect(getSentBodies()).toHaveLength(1);
 });

@@ -7,6 +7,7 @@ import { NewOutingScreen } from '@/features/outings/editor/new-outing-screen.tsx
 import { OutingsScreen } from '@/features/outings/list/outings-screen.tsx';
 import { createLocalCollection } from '@/lib/local-collection.ts';
 import { migrateLocalDatabase } from '@/lib/local-schema.ts';
+import { pressButton, pressByRole } from '../support/actions.ts';
 import { createErrorResponse } from '../support/canned-api.ts';
 import { createDogView } from '../support/dog-views.ts';
 import { renderScreen } from '../support/render-screen.tsx';
@@ -43,10 +44,6 @@ const answers = {
   [DELETE_ROUTE]: null,
 };
 
-async function press(role: string, name: string | RegExp) {
-  fireEvent.press(await screen.findByRole(role, { name }));
-}
-
 function pressScore(label: string, score: number) {
   const keys = screen.getAllByLabelText(label).at(-1);
   fireEvent.press(within(keys).getByRole('radio', { name: String(score) }));
@@ -65,8 +62,8 @@ describe('list', () => {
 
   test('asks the server for the chosen game', async () => {
     const { api } = await renderScreen(<OutingsScreen />, { api: answers });
-    await press('button', 'Game: All');
-    await press('radio', 'Wild boar');
+    await pressButton('Game: All');
+    await pressByRole('radio', 'Wild boar');
     await waitFor(() =>
       expect(api.getRequests('GET /outings').at(-1).query.game).toBe('wild_boar'),
     );
@@ -82,7 +79,7 @@ describe('editor', () => {
 
   test('"Same as last time" copies no visibility, story, score or resting dog', async () => {
     const { api } = await repeatLastOuting();
-    await press('button', 'Save');
+    await pressButton('Save');
     expect(await waitForSave(api)).toMatchObject({
       placeName: 'Les Vans',
       visibility: 'private',
@@ -102,23 +99,23 @@ describe('editor', () => {
     const { api } = await repeatLastOuting();
     pressScore('Score of Sonate', 0);
     pressScore('Score the others', 3);
-    await press('button', 'Save');
+    await pressButton('Save');
     expect((await waitForSave(api)).dogs).toMatchObject([{ score: 0 }, { score: 3 }]);
   });
 
   test('a dog that is unticked and ticked again keeps its score', async () => {
     await repeatLastOuting();
     pressScore('Score of Sonate', 4);
-    await press('checkbox', /Sonate/);
+    await pressByRole('checkbox', /Sonate/);
     expect(screen.queryByDisplayValue('4')).toBeNull();
-    await press('checkbox', /Sonate/);
+    await pressByRole('checkbox', /Sonate/);
     expect(screen.getByDisplayValue('4')).toBeOnTheScreen();
   });
 
   test('at 22:30 UTC on 30 June, a new outing in Paris is dated 1 July', async () => {
     const now = '2027-06-30T22:30:00Z';
     const { api } = await renderScreen(<NewOutingScreen />, { api: answers, now });
-    await press('button', 'Save');
+    await pressButton('Save');
     expect((await waitForSave(api)).date).toBe('2027-07-01');
   });
 
@@ -127,17 +124,17 @@ describe('editor', () => {
       api: answers,
       me: { language: 'fr' },
     });
-    await press('button', 'Autre gibier');
+    await pressButton('Autre gibier');
     fireEvent.changeText(await screen.findByLabelText('Autre espèce'), ' LIEVRE');
-    await press('button', 'Ajouter');
-    await press('button', 'Enregistrer');
+    await pressButton('Ajouter');
+    await pressButton('Enregistrer');
     expect((await waitForSave(api)).game).toBe('hare');
   });
 
   test('an end time before the start time is flagged', async () => {
     await renderScreen(<NewOutingScreen />, { api: answers });
-    await press('button', 'Times');
-    for (const key of ['14', '30', '09']) await press('radio', key);
+    await pressButton('Times');
+    for (const key of ['14', '30', '09']) await pressByRole('radio', key);
     expect(await screen.findByText('End time must be after start time.')).toBeOnTheScreen();
   });
 
@@ -152,7 +149,7 @@ describe('editor', () => {
 
   test('the preview omits a hidden place', async () => {
     await renderScreen(<EditOutingScreen />, { api: answers, params });
-    await press('button', 'Visibility: Public');
+    await pressButton('Visibility: Public');
     const preview = await screen.findByLabelText('What others see');
     expect(preview).toHaveTextContent(/Les Vans/);
     fireEvent.press(screen.getByText('Hide the place'));
@@ -171,10 +168,10 @@ describe('detail', () => {
 
   test('deleting asks first, then leaves the screen', async () => {
     const { api, getPath } = await renderScreen(<OutingDetailScreen />, { api: answers, params });
-    await press('button', 'More actions');
-    await press('button', 'Delete the outing');
+    await pressButton('More actions');
+    await pressButton('Delete the outing');
     expect(api.getRequests(DELETE_ROUTE)).toEqual([]);
-    await press('button', 'Delete');
+    await pressButton('Delete');
     await waitFor(() => expect(getPath()).toBe('/'));
     expect(api.getRequests(DELETE_ROUTE)).toHaveLength(1);
   });
@@ -216,7 +213,7 @@ describe('refused draft', () => {
       createErrorResponse(422, 'dog_unavailable', { fields }),
     );
     await screen.findByText('Tambour was deleted or is no longer shared with you.');
-    await press('button', 'Save the rest');
+    await pressButton('Save the rest');
     expect(await waitForSave(api, 2)).toMatchObject({
       story: 'Belle menée',
       dogs: [sonate, restingDog].map(({ id }) => ({ dogId: id, score: 3 })),
@@ -225,24 +222,24 @@ describe('refused draft', () => {
 
   test("in a conflict, the phone's version can replace the server's", async () => {
     const { api } = await renderRefusedDraft(createConflict());
-    await press('button', 'Choose a version');
-    await press('button', 'Keep this version');
+    await pressButton('Choose a version');
+    await pressButton('Keep this version');
     expect(await waitForSave(api, 2)).toMatchObject({ story: 'Belle menée', revision: 5 });
   });
 
   test("in a conflict, the server's version can be kept", async () => {
     const { api } = await renderRefusedDraft(createConflict());
     api.answers['GET /outings/:id'] = current;
-    await press('button', 'Choose a version');
-    await press('radio', 'Other device');
-    await press('button', 'Keep this version');
+    await pressButton('Choose a version');
+    await pressByRole('radio', 'Other device');
+    await pressButton('Keep this version');
     await waitFor(() => expect(screen.queryByText('Not sent yet')).toBeNull());
     expect(await screen.findByText('Autre récit')).toBeOnTheScreen();
   });
 
   test('an edit of a deleted outing can be saved as a new one', async () => {
     const { api } = await renderRefusedDraft(createErrorResponse(404, 'not_found'));
-    await press('button', 'Save as a new outing');
+    await pressButton('Save as a new outing');
     expect(await waitForSave(api, 2)).toMatchObject({ story: 'Belle menée' });
     expect(api.getRequests(SAVE_ROUTE)[1].params.id).not.toBe(outing.id);
   });

@@ -5,6 +5,7 @@ import { PlannedMatingScreen } from '@/features/breeding/planned-mating-screen.t
 import { DogScreen } from '@/features/dogs/dog-screen.tsx';
 import { AncestorScreen } from '@/features/pedigree/ancestor-screen.tsx';
 import { EditResultScreen, NewResultScreen } from '@/features/results/result-screens.tsx';
+import { pressButton } from '../support/actions.ts';
 import { type CannedAnswers, createErrorResponse } from '../support/canned-api.ts';
 import { renderScreen } from '../support/render-screen.tsx';
 
@@ -64,10 +65,6 @@ function renderForFemale(element: ReactElement, params: object = {}, answers: Ca
       ...answers,
     },
   });
-}
-
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 async function confirmDeletion(question: string) {

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { CommunitySettings } from '@/features/social/community-settings.tsx';
 import { FeedScreen } from '@/features/social/feed-screen.tsx';
 import { HunterScreen } from '@/features/social/hunter-screen.tsx';
@@ -7,21 +7,13 @@ import { LikesScreen } from '@/features/social/likes-screen.tsx';
 import { RelationsScreen } from '@/features/social/relations-screen.tsx';
 import { RulesScreen } from '@/features/social/rules-screen.tsx';
 import { SocialOutingScreen } from '@/features/social/social-outing-screen.tsx';
-import { createErrorResponse, type CannedAnswers } from '../support/canned-api.ts';
+import { pressButton } from '../support/actions.ts';
+import { createErrorResponse, createPage, type CannedAnswers } from '../support/canned-api.ts';
 import { renderScreen } from '../support/render-screen.tsx';
 import { TEST_ACCOUNT } from '../support/test-account.ts';
 import { COMMENT, FEED_ITEM, HUNTER, OUTING, REACTIONS } from './fixtures.ts';
 
 const COMMENT_ROUTE = 'PUT /outings/:id/comments/:commentId';
-
-function createPage(...items: object[]) {
-  return { items, next: null };
-}
-
-async function pressButton(name: string) {
-  const button = await screen.findByRole('button', { name });
-  await act(async () => void fireEvent.press(button));
-}
 
 function renderOuting(answers: CannedAnswers = {}, rulesAccepted = true) {
   return renderScreen(<SocialOutingScreen />, {

@@ -15,6 +15,10 @@ export interface RecordedRequest {
  */
 export type CannedAnswers = Record<string, object | null | ((request: RecordedRequest) => unknown)>;
 
+export function createPage(...items: object[]) {
+  return { items, next: null };
+}
+
 export function createErrorResponse(status: number, code: string, details: object = {}) {
   return Response.json({ code, message: code, ...details }, { status });
 }
@@ -23,7 +27,7 @@ export function createErrorResponse(status: number, code: string, details: objec
 export function createCannedApi(answers: CannedAnswers) {
   const requests: RecordedRequest[] = [];
 
-  async function fetch(url: string, { method, headers, body }: RequestInit) {
+  async function fetch(url: string, { method, headers, body, signal }: RequestInit) {
     const app = new Hono().basePath('/api/v1');
     for (const [route, answer] of Object.entries(answers)) {
       const [routeMethod, path] = route.split(' ');
@@ -43,7 +47,10 @@ export function createCannedApi(answers: CannedAnswers) {
     }
     app.all('*', () => createErrorResponse(404, 'not_found'));
     app.onError((error) => Promise.reject(error));
-    return app.request(url, { method, headers });
+    const abortRejection = new Promise<never>((_resolve, reject) =>
+      signal?.addEventListener('abort', reject),
+    );
+    return Promise.race([app.request(url, { method, headers }), abortRejection]);
   }
 
   return {

@@ -14,3 +14,11 @@ export async function openTestDatabase(): Promise<LocalDatabase> {
     },
   };
 }
+
+/** Makes every write fail until the returned function is called. */
+export function simulateFullDisk(database: LocalDatabase) {
+  const spy = jest
+    .spyOn(database, 'runAsync')
+    .mockRejectedValue(new Error('database or disk is full'));
+  return () => spy.mockRestore();
+}

@@ -16,7 +16,6 @@ export async function createTestDevice(answers: CannedAnswers, overrides?: Parti
   }
 
   const device: Device = {
-    clearImageCache: jest.fn(async () => undefined),
     createUuid: randomUUID,
     decryptText: async (bytes) => Buffer.from(bytes).toString(),
     encryptText: async (text) => Buffer.from(text),

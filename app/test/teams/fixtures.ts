@@ -59,7 +59,3 @@ export const MEET: MeetView = {
   ],
   usualDogIds: [DOG.id],
 };
-
-export function toPage(...items: object[]) {
-  return { items, next: null };
-}

@@ -4,27 +4,29 @@ import { EditMeetScreen, NewMeetScreen } from '@/features/meets/meet-editor.tsx'
 import { MeetScreen } from '@/features/meets/meet-screen.tsx';
 import { TeamScreen } from '@/features/teams/team-screen.tsx';
 import { TeamTabScreen } from '@/features/teams/team-tab-screen.tsx';
+import { pressButton } from '../support/actions.ts';
 import {
   createErrorResponse,
+  createPage,
   type CannedAnswers,
   type RecordedRequest,
 } from '../support/canned-api.ts';
 import { renderScreen } from '../support/render-screen.tsx';
 import { TEST_ACCOUNT } from '../support/test-account.ts';
-import { DOG, MEET, TEAM, TEAMMATE, toPage } from './fixtures.ts';
+import { DOG, MEET, TEAM, TEAMMATE } from './fixtures.ts';
 
 async function renderInTeam(element: ReactElement, answers: CannedAnswers = {}, params = {}) {
   const view = await renderScreen(element, {
     params,
     api: {
-      'GET /teams': toPage(TEAM),
+      'GET /teams': createPage(TEAM),
       'GET /teams/:id': TEAM,
       'GET /teams/:id/meets': ({ query }: RecordedRequest) =>
-        query.period === 'upcoming' ? toPage(MEET) : toPage(),
-      'GET /team-invitations': toPage(),
+        query.period === 'upcoming' ? createPage(MEET) : createPage(),
+      'GET /team-invitations': createPage(),
       'GET /meets/:id': MEET,
-      'GET /dogs': toPage(DOG),
-      'GET /dog-groups': toPage(),
+      'GET /dogs': createPage(DOG),
+      'GET /dog-groups': createPage(),
       ...answers,
     },
   });
@@ -45,23 +47,19 @@ function renderMeet(fields: object, answers: CannedAnswers = {}) {
   );
 }
 
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
-
 describe('Team tab', () => {
   test('a user with no team is told the handle to be invited by', async () => {
-    await renderInTeam(<TeamTabScreen />, { 'GET /teams': toPage() });
+    await renderInTeam(<TeamTabScreen />, { 'GET /teams': createPage() });
 
     expect(await screen.findByText(/your handle: @hunter/)).toBeOnTheScreen();
   });
 
   test('accepting an invitation shows the meets of that team', async () => {
     const { api } = await renderInTeam(<TeamTabScreen />, {
-      'GET /teams': toPage(),
-      'GET /team-invitations': toPage({ teamId: TEAM.id, teamName: TEAM.name }),
+      'GET /teams': createPage(),
+      'GET /team-invitations': createPage({ teamId: TEAM.id, teamName: TEAM.name }),
       'PUT /teams/:id/membership': () => {
-        api.answers['GET /teams'] = toPage(TEAM);
+        api.answers['GET /teams'] = createPage(TEAM);
       },
     });
 
@@ -73,7 +71,7 @@ describe('Team tab', () => {
   test('with several teams, a meet is planned for the chosen one', async () => {
     const otherTeam = { ...TEAM, id: 'other', name: 'Mercoire' };
     const { getPath } = await renderInTeam(<TeamTabScreen />, {
-      'GET /teams': toPage(TEAM, otherTeam),
+      'GET /teams': createPage(TEAM, otherTeam),
     });
 
     fireEvent.press(await screen.findByRole('radio', { name: 'Mercoire' }));
@@ -121,7 +119,7 @@ describe('team screen', () => {
     const { waitForRequest } = await renderInTeam(
       <TeamScreen />,
       {
-        'GET /dogs': toPage({ ...DOG, teamIds: [TEAM.id] }),
+        'GET /dogs': createPage({ ...DOG, teamIds: [TEAM.id] }),
         'PATCH /me': { ...TEST_ACCOUNT, allowsDogNaming: true },
       },
       { id: TEAM.id, tab: 'dogs' },

@@ -12,6 +12,7 @@ import { TextField } from '@/ui/form/text-field.tsx';
 import { useSchemaForm } from '@/ui/form/use-schema-form.ts';
 import { QueryView } from '@/ui/query-view.tsx';
 import { Text } from '@/ui/text.tsx';
+import { pressButton } from '../support/actions.ts';
 import { renderScreen } from '../support/render-screen.tsx';
 
 const schema = type({
@@ -35,11 +36,6 @@ async function renderFilledForm(onSubmit = jest.fn()) {
   const { getPath } = await renderScreen(<ExampleForm onSubmit={onSubmit} />);
   fireEvent.changeText(await screen.findByLabelText('Name'), 'Tambour');
   return { getPath, onSubmit };
-}
-
-async function pressButton(name: string) {
-  const button = await screen.findByRole('button', { name });
-  await act(async () => fireEvent.press(button));
 }
 
 describe('form', () => {

@@ -5,6 +5,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
+import { useAppServices } from '@/lib/app-services.ts';
 import { Banner } from '@/ui/banner.tsx';
 import { Button } from '@/ui/button.tsx';
 import { PasswordField } from '@/ui/form/password-field.tsx';
@@ -31,6 +33,7 @@ export function CredentialsScreen({ mode, form, onSubmit, children }: Props): Re
   const { colors } = useAppTheme();
   const insets = useSafeAreaInsets();
   const { submit, isUnavailable } = useRetryingSubmit(form, onSubmit);
+  const wasRevoked = useStore(useAppServices().sessionManager.store, (state) => state.wasRevoked);
   const isSignUp = mode === 'signUp';
 
   const footer = (
@@ -60,6 +63,7 @@ export function CredentialsScreen({ mode, form, onSubmit, children }: Props): Re
         <WelcomeHeader />
         <Column gap="md" style={styles.form}>
           <SectionTitle title={t(`accounts.${mode}.title`)} />
+          {wasRevoked && !isSignUp && <Banner message={t('accounts.signIn.sessionEnded')} />}
           <EmailField
             control={form.control}
             name="email"

@@ -7,7 +7,6 @@ import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { isGone } from '@/features/dogs/pack-filters.ts';
 import { useFormat } from '@/i18n/use-format.ts';
-import { useRefetchOnFocus } from '@/lib/use-refetch-on-focus.ts';
 import { useToday } from '@/lib/use-today.ts';
 import { Banner } from '@/ui/banner.tsx';
 import { Card } from '@/ui/card.tsx';
@@ -23,7 +22,7 @@ import { CycleRows } from './cycle-rows.tsx';
 import { CycleTimeline } from './cycle-timeline.tsx';
 import { HeadlineCard } from './headline-card.tsx';
 import { MissedHeatCard } from './missed-heat-card.tsx';
-import { BREEDING_KEY, useBreedingQuery } from './queries.ts';
+import { useBreedingQuery } from './queries.ts';
 
 interface Props {
   dog: DogView;
@@ -33,7 +32,6 @@ interface Props {
 
 export function BreedingTab({ dog }: { dog: DogView }): ReactNode {
   const query = useBreedingQuery(dog.id);
-  useRefetchOnFocus(BREEDING_KEY);
   return (
     <QueryView query={query}>
       {(breeding) => <CycleList dog={dog} breeding={breeding} onRefresh={query.refetch} />}

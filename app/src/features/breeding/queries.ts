@@ -9,7 +9,7 @@ import { ApiError } from '@/lib/api-error.ts';
 import { readJson } from '@/lib/api.ts';
 import { useApi } from '@/lib/session-context.ts';
 
-export const BREEDING_KEY = ['breeding'];
+const BREEDING_KEY = ['breeding'];
 
 /** `id` is the female's. */
 export type EventParams = Record<'id' | 'eventId', string>;

@@ -8,6 +8,7 @@ import type {
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import type { UseMutationResult, UseQueryResult } from '@tanstack/react-query';
 import { NOTIFICATIONS_KEY } from '@/features/notifications/queries.ts';
+import { ignoreNotFound } from '@/lib/api-error.ts';
 import { readJson } from '@/lib/api.ts';
 import { fetchAllPages, usePagedQuery, type PagedQuery } from '@/lib/paging.ts';
 import { useApi } from '@/lib/session-context.ts';
@@ -83,7 +84,7 @@ export function useDeleteCareMutation(id: string): UseMutationResult<unknown, Er
   const api = useApi();
   return useMutation({
     meta: { showsOwnError: true },
-    mutationFn: () => api.care[':id'].$delete({ param: { id } }),
+    mutationFn: () => ignoreNotFound(api.care[':id'].$delete({ param: { id } })),
     onSuccess: useRefreshCare(),
   });
 }

@@ -3,6 +3,7 @@ import type { DogGroupView, DogView } from '@kennel/domain/dogs/views';
 import { sortByName } from '@kennel/domain/text';
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import type { QueryClient, UseMutationResult, UseQueryResult } from '@tanstack/react-query';
+import { ignoreNotFound } from '@/lib/api-error.ts';
 import { readJson } from '@/lib/api.ts';
 import { fetchAllPages } from '@/lib/paging.ts';
 import { useApi } from '@/lib/session-context.ts';
@@ -70,7 +71,7 @@ export function useDeleteDogMutation(id: string): UseMutationResult<unknown, Err
   const api = useApi();
   const queryClient = useQueryClient();
   return useMutation({
-    mutationFn: () => api.dogs[':id'].$delete({ param: { id } }),
+    mutationFn: () => ignoreNotFound(api.dogs[':id'].$delete({ param: { id } })),
     onSuccess: () => {
       setCachedItem(queryClient, PACK_KEY, id, null);
       void queryClient.invalidateQueries({ queryKey: GROUPS_KEY });
@@ -103,7 +104,7 @@ export function useDeleteDogGroupMutation(id: string): UseMutationResult<unknown
   const queryClient = useQueryClient();
   return useMutation({
     meta: { showsOwnError: true },
-    mutationFn: () => api['dog-groups'][':id'].$delete({ param: { id } }),
+    mutationFn: () => ignoreNotFound(api['dog-groups'][':id'].$delete({ param: { id } })),
     onSuccess: () => setCachedItem(queryClient, GROUPS_KEY, id, null),
   });
 }

@@ -19,6 +19,7 @@ export function MediaProvider({ children }: { children: ReactNode }): ReactNode 
   const queryClient = useQueryClient();
   const collection = useLocalCollection<PendingUpload>('uploads');
   const [store, setStore] = useState<UploadStore | null>(null);
+  const [loadError, setLoadError] = useState<unknown>(null);
   const queue = useMemo(() => store && createUploadQueue(store, device), [store, device]);
 
   useEffect(() => {
@@ -26,7 +27,7 @@ export function MediaProvider({ children }: { children: ReactNode }): ReactNode 
   }, [device]);
 
   useEffect(() => {
-    void loadUploadStore(collection, device).then(setStore);
+    loadUploadStore(collection, device).then(setStore, setLoadError);
   }, [collection, device]);
 
   useEffect(() => {
@@ -41,5 +42,6 @@ export function MediaProvider({ children }: { children: ReactNode }): ReactNode 
     });
   }, [store, api, device, queryClient]);
 
+  if (loadError) throw loadError;
   return queue && <UploadQueueContext value={queue}>{children}</UploadQueueContext>;
 }

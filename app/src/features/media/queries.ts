@@ -2,7 +2,7 @@ import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import type { QueryClient, UseMutationResult, UseQueryResult } from '@tanstack/react-query';
 import { useDevice } from '@/device/device-context.ts';
 import type { Device } from '@/device/device.ts';
-import { isNotFoundError } from '@/lib/api-error.ts';
+import { ignoreNotFound } from '@/lib/api-error.ts';
 import { readJson, type ApiClient } from '@/lib/api.ts';
 import { useApi } from '@/lib/session-context.ts';
 import type { UploadParent } from './uploads/pending-upload.ts';
@@ -44,14 +44,7 @@ export function useDeleteMediaMutation(
   const api = useApi();
   const queryClient = useQueryClient();
   return useMutation({
-    async mutationFn(id) {
-      try {
-        await api.media[':id'].$delete({ param: { id } });
-      } catch (error) {
-        // Another device, or an attempt whose reply was lost, has already deleted it.
-        if (!isNotFoundError(error)) throw error;
-      }
-    },
+    mutationFn: (id) => ignoreNotFound(api.media[':id'].$delete({ param: { id } })),
     onSuccess: () => refreshParentQueries(queryClient, parentType),
   });
 }

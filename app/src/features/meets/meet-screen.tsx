@@ -3,14 +3,13 @@ import { mdiAccountGroup, mdiMapMarker } from '@mdi/js';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useRefetchOnFocus } from '@/lib/use-refetch-on-focus.ts';
 import { Badge } from '@/ui/badge.tsx';
 import { HeroHeader } from '@/ui/hero-header.tsx';
 import { QueryView } from '@/ui/query-view.tsx';
 import { Screen } from '@/ui/screen.tsx';
 import { AnswerBar } from './answer-bar.tsx';
 import { MeetOverview } from './meet-overview.tsx';
-import { MEETS_KEY, useMeetQuery } from './queries.ts';
+import { useMeetQuery } from './queries.ts';
 import { ReportButton } from './report-button.tsx';
 import { RollList } from './roll-list.tsx';
 import { useMeetActions } from './use-meet-actions.ts';
@@ -20,8 +19,6 @@ export function MeetScreen(): ReactNode {
   const { t } = useTranslation();
   const { id } = useLocalSearchParams<{ id: string }>();
   const meetQuery = useMeetQuery(id);
-  // Saving or discarding the report changes the meet.
-  useRefetchOnFocus(MEETS_KEY);
   return (
     <QueryView query={meetQuery} screenTitle={t('meets.meet')}>
       {(meet) => <MeetDetail key={meet.id} meet={meet} onRefresh={meetQuery.refetch} />}

@@ -2,6 +2,7 @@ import type { MeetInput, MeetPeriod, MeetReplyInput } from '@kennel/domain/meets
 import type { MeetSummary, MeetView } from '@kennel/domain/meets/views';
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import type { UseMutationOptions, UseMutationResult, UseQueryResult } from '@tanstack/react-query';
+import { ignoreNotFound } from '@/lib/api-error.ts';
 import { readJson } from '@/lib/api.ts';
 import { usePagedQuery, type PagedQuery } from '@/lib/paging.ts';
 import { useApi } from '@/lib/session-context.ts';
@@ -96,7 +97,7 @@ export function useDeleteMeetMutation(id: string): UseMutationResult<unknown, Er
   const api = useApi();
   const queryClient = useQueryClient();
   return useMutation({
-    mutationFn: () => api.meets[':id'].$delete({ param: { id } }),
+    mutationFn: () => ignoreNotFound(api.meets[':id'].$delete({ param: { id } })),
     onSuccess: () => queryClient.invalidateQueries({ queryKey: MEET_LISTS_KEY }),
   });
 }

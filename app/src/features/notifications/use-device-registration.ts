@@ -24,7 +24,8 @@ export function useDeviceRegistration(): UseQueryResult {
     queryKey: ['push', 'registration', isGranted],
     queryFn: syncDevice,
     enabled: permission !== undefined,
-    staleTime: Infinity,
+    // `static` ignores the invalidation that follows every write.
+    staleTime: ({ state }) => (state.status === 'success' ? 'static' : 0),
     gcTime: 0,
     meta: { isTransient: true },
   });

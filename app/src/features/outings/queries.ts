@@ -7,6 +7,7 @@ import type {
 } from '@kennel/domain/outings/views';
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import type { UseMutationResult, UseQueryResult } from '@tanstack/react-query';
+import { ignoreNotFound } from '@/lib/api-error.ts';
 import { readJson } from '@/lib/api.ts';
 import { usePagedQuery, type PagedQuery } from '@/lib/paging.ts';
 import { useApi } from '@/lib/session-context.ts';
@@ -66,7 +67,7 @@ export function useDeleteOutingMutation(id: string): UseMutationResult<unknown, 
   const api = useApi();
   const queryClient = useQueryClient();
   return useMutation({
-    mutationFn: () => api.outings[':id'].$delete({ param: { id } }),
+    mutationFn: () => ignoreNotFound(api.outings[':id'].$delete({ param: { id } })),
     onSuccess: () => cacheDeletion(queryClient, id),
   });
 }

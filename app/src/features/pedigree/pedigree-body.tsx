@@ -3,7 +3,6 @@ import type { OwnPedigreeView, SlotView } from '@kennel/domain/pedigree/views';
 import { mdiFamilyTree } from '@mdi/js';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useRefetchOnFocus } from '@/lib/use-refetch-on-focus.ts';
 import { Banner } from '@/ui/banner.tsx';
 import { EmptyState } from '@/ui/empty-state.tsx';
 import { FloatingAction } from '@/ui/floating-action.tsx';
@@ -11,12 +10,7 @@ import { QueryView } from '@/ui/query-view.tsx';
 import { ScrollBody } from '@/ui/scroll-body.tsx';
 import { InbreedingCard } from './inbreeding-card.tsx';
 import { PedigreeTree } from './pedigree-tree.tsx';
-import {
-  PEDIGREE_KEY,
-  type PedigreeRoot,
-  usePedigreeQuery,
-  useSetSlotMutation,
-} from './queries.ts';
+import { type PedigreeRoot, usePedigreeQuery, useSetSlotMutation } from './queries.ts';
 import { SlotSheet, type SlotSheetState } from './slot-sheet.tsx';
 
 interface Props {
@@ -32,7 +26,6 @@ interface Refreshable {
 /** The body of a screen that shows a pedigree, which its owner can edit. */
 export function PedigreeBody(props: Props): ReactNode {
   const query = usePedigreeQuery(props.root);
-  useRefetchOnFocus(PEDIGREE_KEY);
   return (
     <QueryView query={query}>
       {(pedigree) =>

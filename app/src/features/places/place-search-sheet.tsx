@@ -67,6 +67,10 @@ export function PlaceSearchSheet({
       approximate: false,
     }));
 
+  // The matches of an earlier text stay while a request is pending, which can take until it times out.
+  const prefersSavedMatches = searchQuery.isPlaceholderData && savedMatches.length > 0;
+  const matches = prefersSavedMatches ? savedMatches : (searchQuery.data ?? savedMatches);
+
   function selectMatch({ name, commune, department, lat, lon }: PlaceMatch): void {
     onSelect({ name, commune, department, lat, lon });
   }
@@ -90,7 +94,7 @@ export function PlaceSearchSheet({
       }
     >
       <List
-        items={searchQuery.data ?? savedMatches}
+        items={matches}
         getKey={({ name, commune, lat, lon }) => [name, commune, lat, lon].join()}
         header={searchQuery.isError && <Banner message={t('places.searchUnavailable')} />}
         footer={text !== '' && renderOtherChoices?.(text)}

@@ -3,6 +3,7 @@ import type { Coordinates, PlaceMatch, SavedPlaceView } from '@kennel/domain/pla
 import { keepPreviousData, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import type { UseMutationResult, UseQueryResult } from '@tanstack/react-query';
 import { useDevice } from '@/device/device-context.ts';
+import { ignoreNotFound } from '@/lib/api-error.ts';
 import { readJson } from '@/lib/api.ts';
 import { fetchAllPages } from '@/lib/paging.ts';
 import { useApi } from '@/lib/session-context.ts';
@@ -61,7 +62,7 @@ export function useDeletePlaceMutation(): UseMutationResult<unknown, Error, stri
   const api = useApi();
   const queryClient = useQueryClient();
   return useMutation({
-    mutationFn: (id) => readJson(api['saved-places'][':id'].$delete({ param: { id } })),
+    mutationFn: (id) => ignoreNotFound(api['saved-places'][':id'].$delete({ param: { id } })),
     onSuccess: () => queryClient.invalidateQueries({ queryKey: PLACES_KEY }),
   });
 }

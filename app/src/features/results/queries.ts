@@ -2,6 +2,7 @@ import type { ResultInput } from '@kennel/domain/results/schemas';
 import type { ResultView } from '@kennel/domain/results/views';
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import type { UseMutationResult, UseQueryResult } from '@tanstack/react-query';
+import { ignoreNotFound } from '@/lib/api-error.ts';
 import { readJson } from '@/lib/api.ts';
 import { type PagedQuery, usePagedQuery } from '@/lib/paging.ts';
 import { useApi } from '@/lib/session-context.ts';
@@ -47,7 +48,7 @@ export function useDeleteResultMutation(
   const queryClient = useQueryClient();
   return useMutation({
     meta: { showsOwnError: true },
-    mutationFn: () => results[':resultId'].$delete({ param }),
+    mutationFn: () => ignoreNotFound(results[':resultId'].$delete({ param })),
     onSuccess: () => queryClient.invalidateQueries({ queryKey: ['results', param.id] }),
   });
 }

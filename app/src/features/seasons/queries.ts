@@ -13,7 +13,7 @@ import { useApi } from '@/lib/session-context.ts';
 import { useRefetchOnFocus } from '@/lib/use-refetch-on-focus.ts';
 import { useToday } from '@/lib/use-today.ts';
 
-export const SEASONS_KEY = ['seasons'];
+const SEASONS_KEY = ['seasons'];
 
 export function useSeasonReviewQuery({
   season,

@@ -2,7 +2,6 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useErrorMessage } from '@/i18n/error-message.ts';
-import { useRefetchOnFocus } from '@/lib/use-refetch-on-focus.ts';
 import { Banner } from '@/ui/banner.tsx';
 import { Button } from '@/ui/button.tsx';
 import { QueryView } from '@/ui/query-view.tsx';
@@ -10,7 +9,7 @@ import { RowGroup } from '@/ui/row-group.tsx';
 import { SectionTitle } from '@/ui/section-title.tsx';
 import { Text } from '@/ui/text.tsx';
 import { CommentRow } from './comment-row.tsx';
-import { REACTIONS_KEY, useCommentsQuery, useReactionsQuery } from './reaction-queries.ts';
+import { useCommentsQuery, useReactionsQuery } from './reaction-queries.ts';
 
 interface Props {
   outingId: string;
@@ -24,7 +23,6 @@ export function CommentSection({ outingId, children }: Props): ReactNode {
   const getErrorMessage = useErrorMessage();
   const query = useCommentsQuery(outingId);
   const likeCount = useReactionsQuery(outingId).data?.likeCount ?? 0;
-  useRefetchOnFocus(REACTIONS_KEY);
 
   const likesButton = likeCount > 0 && (
     <Button

@@ -6,12 +6,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '@/i18n/use-format.ts';
 import { useMe, useUpdateMeMutation } from '@/lib/use-me.ts';
-import { useRefetchOnFocus } from '@/lib/use-refetch-on-focus.ts';
 import { RowGroup } from '@/ui/row-group.tsx';
 import { SectionTitle } from '@/ui/section-title.tsx';
 import { SettingsRow } from '@/ui/settings-row.tsx';
 import { SwitchRow } from '@/ui/switch-row.tsx';
-import { HUNTERS_KEY, useRelationCountsQuery } from './hunter-queries.ts';
+import { useRelationCountsQuery } from './hunter-queries.ts';
 import { RELATION_ICONS } from './relation-icons.ts';
 
 export function CommunitySettings(): ReactNode {
@@ -21,7 +20,6 @@ export function CommunitySettings(): ReactNode {
   const queryClient = useQueryClient();
   const updateMutation = useUpdateMeMutation();
   const { data: counts } = useRelationCountsQuery();
-  useRefetchOnFocus(HUNTERS_KEY);
   const pendingUpdate = updateMutation.isPending ? updateMutation.variables : {};
 
   function setAcceptsAllFollowers(acceptsAllFollowers: boolean): void {

@@ -76,7 +76,7 @@ export function useRelationMutation(
   return useMutation<unknown, Error, RelationChange>({
     mutationFn: (change) => RELATION_REQUESTS[change](api, hunterId),
     onSuccess: async (_response, change) => {
-      // A block closes the profile, and the screen under it refetches when it gains the focus.
+      // A block closes the profile, which a refetch would first turn into "Not available".
       if (change === 'block') return;
       void queryClient.invalidateQueries({ queryKey: FEED_KEY });
       // Awaited, so that the button stays busy until it can show its new state.

@@ -4,7 +4,6 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useMe } from '@/lib/use-me.ts';
-import { useRefetchOnFocus } from '@/lib/use-refetch-on-focus.ts';
 import { Card } from '@/ui/card.tsx';
 import { EmptyState } from '@/ui/empty-state.tsx';
 import { PagedList } from '@/ui/paged-list.tsx';
@@ -12,17 +11,15 @@ import { QueryView } from '@/ui/query-view.tsx';
 import { Screen } from '@/ui/screen.tsx';
 import { Text } from '@/ui/text.tsx';
 import { FeedCard } from './feed-card.tsx';
-import { FEED_KEY, useHunterOutingsQuery } from './feed-queries.ts';
+import { useHunterOutingsQuery } from './feed-queries.ts';
 import { HunterHeader } from './hunter-header.tsx';
-import { HUNTERS_KEY, useHunterQuery } from './hunter-queries.ts';
+import { useHunterQuery } from './hunter-queries.ts';
 import { RelationButton } from './relation-button.tsx';
 import { RequestButtons } from './request-buttons.tsx';
 
 export function HunterScreen(): ReactNode {
   const { t } = useTranslation();
   const { id } = useLocalSearchParams<{ id: string }>();
-  useRefetchOnFocus(HUNTERS_KEY);
-  useRefetchOnFocus(FEED_KEY);
   return (
     <QueryView query={useHunterQuery(id)} screenTitle={t('social.hunter.title')}>
       {(hunter) => <HunterProfile hunter={hunter} />}

@@ -2,7 +2,6 @@ import { LIMITS } from '@kennel/domain/limits';
 import { mdiAccountQuestionOutline, mdiAccountSearchOutline } from '@mdi/js';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useRefetchOnFocus } from '@/lib/use-refetch-on-focus.ts';
 import { EmptyState } from '@/ui/empty-state.tsx';
 import { Header } from '@/ui/header.tsx';
 import { List } from '@/ui/list.tsx';
@@ -11,7 +10,7 @@ import { Screen } from '@/ui/screen.tsx';
 import { ScrollBody } from '@/ui/scroll-body.tsx';
 import { SearchField } from '@/ui/search-field.tsx';
 import { FollowButton } from './follow-button.tsx';
-import { HUNTERS_KEY, useHunterSearchQuery } from './hunter-queries.ts';
+import { useHunterSearchQuery } from './hunter-queries.ts';
 import { HunterRow } from './hunter-row.tsx';
 
 export function HunterSearchScreen(): ReactNode {
@@ -45,7 +44,6 @@ export function HunterSearchScreen(): ReactNode {
 function SearchResults({ text }: { text: string }): ReactNode {
   const { t } = useTranslation();
   const query = useHunterSearchQuery(text);
-  useRefetchOnFocus(HUNTERS_KEY);
 
   return (
     <QueryView query={query}>

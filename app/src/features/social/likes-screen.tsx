@@ -2,18 +2,16 @@ import { mdiHeartOutline } from '@mdi/js';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useRefetchOnFocus } from '@/lib/use-refetch-on-focus.ts';
 import { EmptyState } from '@/ui/empty-state.tsx';
 import { Header } from '@/ui/header.tsx';
 import { PagedList } from '@/ui/paged-list.tsx';
 import { Screen } from '@/ui/screen.tsx';
-import { HUNTERS_KEY, useLikesQuery } from './hunter-queries.ts';
+import { useLikesQuery } from './hunter-queries.ts';
 import { HunterRow } from './hunter-row.tsx';
 
 export function LikesScreen(): ReactNode {
   const { t } = useTranslation();
   const { id } = useLocalSearchParams<{ id: string }>();
-  useRefetchOnFocus(HUNTERS_KEY);
   return (
     <Screen header={<Header title={t('social.likes.title')} />}>
       <PagedList

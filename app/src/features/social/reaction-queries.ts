@@ -9,7 +9,7 @@ import { usePagedQuery, type PagedQuery } from '@/lib/paging.ts';
 import { useApi } from '@/lib/session-context.ts';
 import { FEED_KEY } from './feed-queries.ts';
 
-export const REACTIONS_KEY = ['reactions'];
+const REACTIONS_KEY = ['reactions'];
 
 export function useReactionsQuery(id: string): UseQueryResult<ReactionsView> {
   const api = useApi();

@@ -5,7 +5,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useMe } from '@/lib/use-me.ts';
-import { useRefetchOnFocus } from '@/lib/use-refetch-on-focus.ts';
 import { EmptyState } from '@/ui/empty-state.tsx';
 import { Header } from '@/ui/header.tsx';
 import { Column } from '@/ui/layout.tsx';
@@ -13,7 +12,7 @@ import { PagedList } from '@/ui/paged-list.tsx';
 import { Screen } from '@/ui/screen.tsx';
 import { spacing } from '@/ui/theme.ts';
 import { FollowButton } from './follow-button.tsx';
-import { HUNTERS_KEY, useRelationsQuery } from './hunter-queries.ts';
+import { useRelationsQuery } from './hunter-queries.ts';
 import { HunterRow } from './hunter-row.tsx';
 import { RelationButton } from './relation-button.tsx';
 import { RELATION_ICONS } from './relation-icons.ts';
@@ -29,7 +28,6 @@ function RelationList({ kind }: { kind: RelationKind }): ReactNode {
   const { t } = useTranslation();
   const { handle } = useMe();
   const query = useRelationsQuery(kind);
-  useRefetchOnFocus(HUNTERS_KEY);
   const searchAction = { label: t('social.search.title'), onPress: () => router.push('/hunters') };
 
   return (

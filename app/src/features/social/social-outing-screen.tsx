@@ -1,15 +1,13 @@
 import type { OutingView } from '@kennel/domain/outings/views';
 import { mdiFlagOutline, mdiShareVariantOutline } from '@mdi/js';
 import { useLocalSearchParams } from 'expo-router';
-import { useMemo, useRef, useState, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type ScrollView } from 'react-native';
-import { useRefetchOnFocus } from '@/lib/use-refetch-on-focus.ts';
 import type { Action } from '@/ui/action-sheet.tsx';
 import { Row } from '@/ui/layout.tsx';
 import { getAudience } from '../outings/audience.ts';
 import { OutingDetailScreen } from '../outings/detail/outing-detail-screen.tsx';
-import { outingKeys } from '../outings/query-cache.ts';
 import { Byline } from './byline.tsx';
 import { CommentSection } from './comment-section.tsx';
 import { ReactionBar } from './reaction-bar.tsx';
@@ -37,8 +35,6 @@ export function SocialOutingScreen(): ReactNode {
   const scrollRef = useRef<ScrollView>(null);
   const [isReporting, setIsReporting] = useState(false);
   const [scrollRequestCount, setScrollRequestCount] = useState(section === 'comments' ? 1 : 0);
-  // The reader may have blocked or unfollowed the author from the profile opened above.
-  useRefetchOnFocus(useMemo(() => outingKeys.detail(id), [id]));
 
   function getActions(outing: OutingView): Action[] {
     if (!isShared(outing)) return [];

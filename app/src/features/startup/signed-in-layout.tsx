@@ -2,8 +2,8 @@ import { Redirect, Stack } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { AccountGate } from '@/features/accounts/account-gate.tsx';
 import { PushConnection } from '@/features/notifications/push-connection.tsx';
-import { EditorDataLoader } from '@/features/outings/editor/editor-data-loader.tsx';
 import { useOptionalSession } from '@/lib/session-context.ts';
+import { OfflineDataLoader } from './offline-data-loader.tsx';
 import { useCurrentPath } from './return-path.ts';
 import { SignedInProviders } from './signed-in-providers.tsx';
 
@@ -21,7 +21,7 @@ export function SignedInLayout(): ReactNode {
   return (
     <SignedInProviders session={session}>
       <AccountGate>
-        <EditorDataLoader />
+        <OfflineDataLoader />
         <Stack screenOptions={{ headerShown: false }} />
         <PushConnection />
       </AccountGate>

@@ -61,6 +61,7 @@ export function useImportPreviewQuery(
     gcTime: 0,
     // Each fetch uploads the file.
     refetchOnWindowFocus: false,
+    refetchInterval: false,
   });
 }
 

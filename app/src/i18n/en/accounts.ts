@@ -22,6 +22,8 @@ export const accounts = {
     submit: 'Sign in',
     forgotPassword: 'Forgot your password?',
     createAccount: 'Create an account',
+    sessionEnded:
+      'You were signed out. Any unsent outing is still on this phone, and will be sent when you sign in again.',
   },
   signUp: {
     title: 'Start your logbook',

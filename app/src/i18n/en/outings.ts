@@ -115,7 +115,8 @@ export const outings = {
     sendsItself: 'It is safe on this phone, and will be sent as soon as possible.',
     notSentYet: 'Not sent yet',
     sent: 'Outing saved',
-    writeFailed: 'The draft could not be stored. Free some space on this phone.',
+    writeFailed:
+      'The draft could not be stored. Free some space on this phone, without closing the app.',
     states: {
       unfinished: 'Unfinished draft',
       edited: 'Changes not saved',

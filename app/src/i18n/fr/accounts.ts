@@ -24,6 +24,8 @@ export const accounts: typeof english = {
     submit: 'Se connecter',
     forgotPassword: 'Mot de passe oublié ?',
     createAccount: 'Créer un compte',
+    sessionEnded:
+      'Votre session a pris fin. Les sorties non envoyées restent sur ce téléphone et partiront dès votre reconnexion.',
   },
   signUp: {
     title: 'Commencez votre carnet',

@@ -124,7 +124,8 @@ export const outings: typeof english = {
     sendsItself: 'Tout est gardé sur ce téléphone et sera envoyé dès que possible.',
     notSentYet: 'Pas encore envoyée',
     sent: 'Sortie enregistrée',
-    writeFailed: 'Le brouillon n’a pas pu être conservé. Libérez de l’espace sur ce téléphone.',
+    writeFailed:
+      'Le brouillon n’a pas pu être conservé. Libérez de l’espace sur ce téléphone, sans fermer l’application.',
     states: {
       unfinished: 'Brouillon à terminer',
       edited: 'Modifications non enregistrées',

@@ -21,6 +21,8 @@ export interface UploadQueue {
   releaseUploads(parentId: string): Promise<void>;
   /** Deletes the files of a discarded draft. */
   discardUploads(parentId: string): Promise<void>;
+  /** For start-up: the app can be killed between a pick and the first write of its draft. */
+  deleteUploadsWithoutDraft(draftParentIds: string[]): Promise<void>;
   moveUploads(parentId: string, newParent: UploadParent): Promise<void>;
   retryUpload(uploadId: string): Promise<void>;
   cancelUpload(upload: PendingUpload): Promise<void>;
@@ -106,6 +108,12 @@ export function createUploadQueue(store: UploadStore, device: Device): UploadQue
     releaseUploads: (parentId) => changeStatus(parentId, ['submitted'], 'queued'),
     discardUploads: (parentId) => changeStatus(parentId, DRAFT_STATUSES, 'discarded'),
 
+    async deleteUploadsWithoutDraft(draftParentIds) {
+      const orphanedUploads = store
+        .listUploads()
+        .filter(({ parent, status }) => status === 'held' && !draftParentIds.includes(parent.id));
+      await Promise.all(orphanedUploads.map(({ id }) => store.deleteUpload(id)));
+    },
     async moveUploads(parentId, parent) {
       await Promise.all(
         listUploadsOf(parentId).map((upload) => store.saveUpload({ ...upload, parent })),

@@ -1,5 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Device } from '@/device/device.ts';
+import { createCollectionWriter } from '@/lib/collection-writer.ts';
 import type { LocalCollection } from '@/lib/local-collection.ts';
 import type { PendingUpload } from './pending-upload.ts';
 
@@ -9,7 +10,7 @@ interface UploadState {
   progress: { uploadId: string; percent: number } | null;
 }
 
-/** Every change applies to `state` at once; its promise resolves when it is on disk. */
+/** Every change applies to `state` at once; its promise awaits the disk write. */
 export interface UploadStore {
   state: StoreApi<UploadState>;
   listUploads(): PendingUpload[];
@@ -24,6 +25,9 @@ export async function loadUploadStore(
 ): Promise<UploadStore> {
   const state = createStore<UploadState>(() => ({ uploads: [], progress: null }));
   const listUploads = (): PendingUpload[] => state.getState().uploads;
+  const writer = createCollectionWriter(collection, (uploadId) =>
+    listUploads().find(({ id }) => id === uploadId),
+  );
 
   function setUploads(uploads: PendingUpload[]): void {
     state.setState({ uploads: uploads.sort((first, second) => first.sequence - second.sequence) });
@@ -35,13 +39,13 @@ export async function loadUploadStore(
     listUploads,
     saveUpload(upload) {
       setUploads([...listUploads().filter(({ id }) => id !== upload.id), upload]);
-      return collection.set(upload.id, upload);
+      return writer.writeKey(upload.id);
     },
     async deleteUpload(uploadId) {
       setUploads(listUploads().filter(({ id }) => id !== uploadId));
       // The file goes first: without its record, nothing would ever find it.
       await device.deleteUploadFile(uploadId);
-      await collection.delete(uploadId);
+      await writer.writeKey(uploadId);
     },
   };
 }

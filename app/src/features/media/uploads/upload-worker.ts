@@ -1,8 +1,9 @@
 import type { FieldError } from '@kennel/domain/errors';
-import { focusManager, onlineManager } from '@tanstack/react-query';
+import { onlineManager } from '@tanstack/react-query';
 import type { Device } from '@/device/device.ts';
 import type { ApiClient } from '@/lib/api.ts';
 import { createRetryLoop } from '@/lib/retry-loop.ts';
+import { runOnReconnect } from '@/lib/run-on-reconnect.ts';
 import type { PendingUpload, UploadParent } from './pending-upload.ts';
 import { sendUpload, type SendOutcome } from './send-upload.ts';
 import type { UploadStore } from './upload-store.ts';
@@ -72,25 +73,20 @@ export function startUploadWorker({
     if (failedIds.size > 0) throw new Error(`${failedIds.size} uploads failed`);
   }
 
-  function sendIf(canSend: boolean): void {
-    if (canSend) void retryLoop.run();
-  }
-
-  const unsubscribers = [
-    onlineManager.subscribe(sendIf),
-    focusManager.subscribe(sendIf),
-    store.state.subscribe(({ uploads }, previous) => {
-      // Records are immutable, so a missing one has been cancelled or deleted.
-      if (attempt && !uploads.includes(attempt.upload)) attempt.controller.abort();
-      const changedUploads = uploads.filter((upload) => !previous.uploads.includes(upload));
-      sendIf(changedUploads.some(({ status }) => status === 'queued' || status === 'cancelled'));
-    }),
-  ];
-  void retryLoop.run();
+  const unsubscribeFromStore = store.state.subscribe(({ uploads }, previous) => {
+    // Records are immutable, so a missing one has been cancelled or deleted.
+    if (attempt && !uploads.includes(attempt.upload)) attempt.controller.abort();
+    const changedUploads = uploads.filter((upload) => !previous.uploads.includes(upload));
+    if (changedUploads.some(({ status }) => status === 'queued' || status === 'cancelled')) {
+      void retryLoop.run();
+    }
+  });
+  const unsubscribeFromNetwork = runOnReconnect(retryLoop);
 
   return () => {
     isStopped = true;
-    for (const unsubscribe of unsubscribers) unsubscribe();
+    unsubscribeFromStore();
+    unsubscribeFromNetwork();
     retryLoop.stop();
     attempt?.controller.abort();
   };

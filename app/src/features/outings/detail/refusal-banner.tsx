@@ -30,8 +30,11 @@ export function RefusalBanner({ draft, localCopy }: Props): ReactNode {
 
   async function saveAsNewOuting(): Promise<void> {
     const outingId = createUuid();
+    const newDraft = { ...draft, outingId, draftId: createUuid(), base: null };
+    // Stored first and sent last, so that the files belong to a draft if the app is killed here.
+    await outbox.drafts.set(newDraft);
     await uploadQueue.moveUploads(draft.outingId, { type: 'outing', id: outingId });
-    await outbox.resubmitDraft({ ...draft, outingId, draftId: createUuid(), base: null });
+    await outbox.resubmitDraft(newDraft);
     router.replace(`/outings/${outingId}`);
     await outbox.discardDraft(draft.outingId);
   }

@@ -24,3 +24,8 @@ export function useDraft<Selection>(
   const { drafts } = useOutbox();
   return useStore(drafts.state, () => select(drafts.get(outingId)));
 }
+
+/** Whether a draft is in memory only, as on a full disk. */
+export function useHasWriteError(): boolean {
+  return useStore(useOutbox().drafts.writeState, ({ error }) => error !== null);
+}

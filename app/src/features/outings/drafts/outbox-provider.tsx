@@ -1,8 +1,9 @@
-import { focusManager, onlineManager, useQueryClient } from '@tanstack/react-query';
+import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useDevice } from '@/device/device-context.ts';
 import { useUploadQueue } from '@/features/media/uploads/use-upload-queue.ts';
 import { i18n } from '@/i18n/i18n.ts';
+import { runOnReconnect } from '@/lib/run-on-reconnect.ts';
 import { useApi, useLocalCollection } from '@/lib/session-context.ts';
 import { cacheDeletion, cacheOuting } from '../query-cache.ts';
 import { loadDraftStore } from './draft-store.ts';
@@ -21,9 +22,12 @@ function useLoadedOutbox(): Outbox | null {
   const [loadError, setLoadError] = useState<unknown>(null);
 
   useEffect(() => {
-    const showWriteError = (): void => showToast(i18n.t('outings.drafts.writeFailed'), 'error');
-    const loading = loadDraftStore(draftCollection, showWriteError).then((drafts) =>
-      createOutbox({
+    async function loadOutbox(): Promise<Outbox> {
+      const drafts = await loadDraftStore(draftCollection);
+      void uploadQueue.deleteUploadsWithoutDraft(
+        drafts.state.getState().map(({ outingId }) => outingId),
+      );
+      return createOutbox({
         api,
         drafts,
         pendingDeletions,
@@ -35,8 +39,10 @@ function useLoadedOutbox(): Outbox | null {
         },
         onDiscarded: uploadQueue.discardUploads,
         onDeleted: (outingId) => cacheDeletion(queryClient, outingId),
-      }),
-    );
+      });
+    }
+
+    const loading = loadOutbox();
     loading.then(setOutbox, setLoadError);
     return () => void loading.then(({ sender }) => sender.stop());
   }, [api, queryClient, uploadQueue, showToast, draftCollection, pendingDeletions]);
@@ -47,17 +53,17 @@ function useLoadedOutbox(): Outbox | null {
 
 /** Sends the account's queued outings at start-up, on reconnection and on return to the app. */
 export function OutboxProvider({ children }: { children: ReactNode }): ReactNode {
+  const { showToast } = useDevice();
   const outbox = useLoadedOutbox();
 
-  useEffect(() => {
-    if (!outbox) return undefined;
-    const sendIf = (canSend: boolean): void => {
-      if (canSend) void outbox.sender.run();
-    };
-    void outbox.sender.run();
-    const unsubscribers = [onlineManager.subscribe(sendIf), focusManager.subscribe(sendIf)];
-    return () => unsubscribers.forEach((unsubscribe) => unsubscribe());
-  }, [outbox]);
+  useEffect(() => (outbox ? runOnReconnect(outbox.sender) : undefined), [outbox]);
+  useEffect(
+    () =>
+      outbox?.drafts.writeState.subscribe(({ error }, previous) => {
+        if (error && !previous.error) showToast(i18n.t('outings.drafts.writeFailed'), 'error');
+      }),
+    [outbox, showToast],
+  );
 
   return outbox && <OutboxContext value={outbox}>{children}</OutboxContext>;
 }

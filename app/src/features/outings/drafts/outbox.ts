@@ -1,12 +1,13 @@
 import type { OutingContent } from '@kennel/domain/outings/content';
 import type { OutingView } from '@kennel/domain/outings/views';
+import { ignoreNotFound } from '@/lib/api-error.ts';
 import type { ApiClient } from '@/lib/api.ts';
 import type { LocalCollection } from '@/lib/local-collection.ts';
 import { createRetryLoop, type RetryLoop } from '@/lib/retry-loop.ts';
 import type { DraftStore } from './draft-store.ts';
 import { toDraftBase, type Draft, type DraftBase, type StoredDraft } from './draft.ts';
 import type { Refusal } from './refusal.ts';
-import { deleteOutingIfExists, sendSubmission } from './requests.ts';
+import { sendSubmission } from './requests.ts';
 
 interface OutboxOptions {
   api: ApiClient;
@@ -80,7 +81,9 @@ export function createOutbox(options: OutboxOptions): Outbox {
   }
 
   async function sendDeletion(outingId: string): Promise<void> {
-    await deleteOutingIfExists(api, outingId);
+    // The draft is still there if the app was killed while discarding it.
+    await drafts.delete(outingId);
+    await ignoreNotFound(api.outings[':id'].$delete({ param: { id: outingId } }));
     await pendingDeletions.delete(outingId);
     options.onDeleted(outingId);
   }
@@ -88,11 +91,11 @@ export function createOutbox(options: OutboxOptions): Outbox {
   /** One failure does not hold back the other outings. */
   async function sendAll(): Promise<void> {
     const errors: unknown[] = [];
-    for (const { outingId } of drafts.state.getState()) {
-      await sendDraft(outingId).catch((error) => errors.push(error));
-    }
     for (const outingId of await pendingDeletions.getAll()) {
       await sendDeletion(outingId).catch((error) => errors.push(error));
+    }
+    for (const { outingId } of drafts.state.getState()) {
+      await sendDraft(outingId).catch((error) => errors.push(error));
     }
     if (errors.length > 0) throw errors[0];
   }
@@ -111,9 +114,12 @@ export function createOutbox(options: OutboxOptions): Outbox {
     resubmitDraft: queueDraft,
     async discardDraft(outingId) {
       const draft = drafts.get(outingId);
-      await drafts.delete(outingId);
-      if (draft?.submission && !draft.base) await pendingDeletions.set(outingId, outingId);
-      await options.onDiscarded(outingId);
+      const mayBeOnServer = draft?.submission && !draft.base;
+      await Promise.all([
+        mayBeOnServer && pendingDeletions.set(outingId, outingId),
+        drafts.delete(outingId),
+        options.onDiscarded(outingId),
+      ]);
       void sender.run();
     },
   };

@@ -5,7 +5,7 @@ import { useStore } from 'zustand';
 import { ApiError } from '@/lib/api-error.ts';
 import { useIsOnline } from '@/lib/use-is-online.ts';
 import { Banner } from '@/ui/banner.tsx';
-import { useOutbox } from './outbox-context.ts';
+import { useHasWriteError, useOutbox } from './outbox-context.ts';
 
 /** Says why queued outings are still on the phone. Renders nothing until a send has failed. */
 export function QueueBanner(): ReactNode {
@@ -13,6 +13,8 @@ export function QueueBanner(): ReactNode {
   const { sender } = useOutbox();
   const { error } = useStore(sender.state);
   const isOnline = useIsOnline();
+  const hasWriteError = useHasWriteError();
+  if (hasWriteError) return <Banner tone="danger" message={t('outings.drafts.writeFailed')} />;
   if (isOnline && error === null) return null;
 
   const isOffline = !isOnline || (error instanceof ApiError && error.code === 'offline');

@@ -1,6 +1,5 @@
 import type { OutingContent } from '@kennel/domain/outings/content';
 import type { OutingView } from '@kennel/domain/outings/views';
-import { ApiError } from '@/lib/api-error.ts';
 import { readJson, type ApiClient } from '@/lib/api.ts';
 import { toDraftBase, type Draft } from './draft.ts';
 import { toRefusal, type Refusal } from './refusal.ts';
@@ -25,13 +24,5 @@ export async function sendSubmission(
       return sendSubmission(api, { ...draft, base: toDraftBase(refusal.serverCopy) }, submission);
     }
     return { refusal };
-  }
-}
-
-export async function deleteOutingIfExists(api: ApiClient, outingId: string): Promise<void> {
-  try {
-    await api.outings[':id'].$delete({ param: { id: outingId } });
-  } catch (error) {
-    if (!(error instanceof ApiError && error.code === 'not_found')) throw error;
   }
 }

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { goBack } from '@/ui/go-back.ts';
 import { Header } from '@/ui/header.tsx';
 import { IconButton } from '@/ui/icon-button.tsx';
-import { useDraft } from '../drafts/outbox-context.ts';
+import { useDraft, useHasWriteError } from '../drafts/outbox-context.ts';
 import { getDiscardTarget, useDiscardAction } from '../drafts/use-discard-action.ts';
 import type { EditorProps } from './editor-store.ts';
 
@@ -13,6 +13,7 @@ export function EditorHeader({ editor }: EditorProps): ReactNode {
   const initialDraft = editor.getInitialState().draft;
   const { outingId } = initialDraft;
   const isKept = useDraft(outingId, (draft) => draft !== undefined);
+  const hasWriteError = useHasWriteError();
   const target = useDraft(outingId, (draft) => getDiscardTarget(draft ?? initialDraft));
   // The previous screen may show the draft that is being discarded.
   const leaveScreen = target === 'draft' ? (): void => router.dismissTo('/outings') : goBack;
@@ -22,7 +23,7 @@ export function EditorHeader({ editor }: EditorProps): ReactNode {
     <Header
       leading="close"
       title={t(`outings.editor.titles.${target}`)}
-      subtitle={isKept ? t('outings.editor.draftKept') : undefined}
+      subtitle={isKept && !hasWriteError ? t('outings.editor.draftKept') : undefined}
       actions={
         (isKept || target === 'report') && (
           <IconButton icon={icon} label={label} onPress={onPress} />

@@ -6,13 +6,12 @@ import { StyleSheet, View } from 'react-native';
 import { useTeamsQuery } from '@/features/teams/queries.ts';
 import { useFormat } from '@/i18n/use-format.ts';
 import { useMe } from '@/lib/use-me.ts';
-import { useRefetchOnFocus } from '@/lib/use-refetch-on-focus.ts';
 import { useToday } from '@/lib/use-today.ts';
 import { HeroHeader } from '@/ui/hero-header.tsx';
 import { Screen } from '@/ui/screen.tsx';
 import { TabStrip } from '@/ui/tab-strip.tsx';
 import { spacing } from '@/ui/theme.ts';
-import { SEASONS_KEY, useSeasonReviewQuery } from '../queries.ts';
+import { useSeasonReviewQuery } from '../queries.ts';
 import { SeasonChips } from '../season-chips.tsx';
 import { PackTab } from './pack-tab.tsx';
 import { SummaryTab } from './summary-tab.tsx';
@@ -32,7 +31,6 @@ export function SeasonScreen(): ReactNode {
   const currentSeason = getSeason(useToday());
   // Read from the current season's review, so that the chips stay while another season loads.
   const firstSeason = useSeasonReviewQuery({ season: currentSeason, teamId }).data?.firstSeason;
-  useRefetchOnFocus(SEASONS_KEY);
 
   const seasonCount = currentSeason - (firstSeason ?? currentSeason) + 1;
   const season = Number(params.season) || currentSeason;

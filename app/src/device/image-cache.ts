@@ -1,5 +1,0 @@
-import { Image } from 'expo-image';
-
-export async function clearImageCache(): Promise<void> {
-  await Image.clearDiskCache();
-}

@@ -1,0 +1,18 @@
+import { useCareLogQuery, useRemindersQuery } from '@/features/care/queries.ts';
+import { useDogGroupsQuery, usePackQuery } from '@/features/dogs/queries.ts';
+import { useOutingsQuery, useSuggestionsQuery } from '@/features/outings/queries.ts';
+import { useSavedPlacesQuery } from '@/features/places/queries.ts';
+import { useTeamsQuery } from '@/features/teams/queries.ts';
+
+/** Caches the data of the outing editor and of the main tabs, even if they are never opened online. */
+export function OfflineDataLoader(): null {
+  usePackQuery();
+  useDogGroupsQuery();
+  useTeamsQuery();
+  useSuggestionsQuery();
+  useSavedPlacesQuery();
+  useOutingsQuery({});
+  useRemindersQuery();
+  useCareLogQuery();
+  return null;
+}
