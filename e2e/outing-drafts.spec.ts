@@ -6,7 +6,7 @@ import {
   dropSaveResponses,
   getSavedOutings,
   pressButton,
-  tickAndScoreDog,
+  selectAndScoreDog,
 } from './support/outings.ts';
 
 test.describe('in airplane mode', () => {
@@ -18,7 +18,7 @@ test.describe('in airplane mode', () => {
   }) => {
     await createDogs(user, ['Tambour']);
     await signIn(page, user, '/outings/new');
-    await tickAndScoreDog(page, 'Tambour', 4);
+    await selectAndScoreDog(page, 'Tambour', 4);
     await goOffline(page);
 
     await page.getByRole('radio', { name: 'Hare' }).click();
@@ -48,10 +48,10 @@ test.describe('in airplane mode', () => {
     const [sonateId] = await createDogs(user, ['Sonate', 'Tambour']);
     await signIn(page, user, '/outings/new');
     await page.getByRole('switch', { name: 'Sign as team' }).click();
-    await tickAndScoreDog(page, 'Sultan', 5);
+    await selectAndScoreDog(page, 'Sultan', 5);
     await goOffline(page);
-    await tickAndScoreDog(page, 'Sonate', 3);
-    await tickAndScoreDog(page, 'Tambour', 4);
+    await selectAndScoreDog(page, 'Sonate', 3);
+    await selectAndScoreDog(page, 'Tambour', 4);
     await page.getByRole('textbox', { name: 'Story' }).fill('Belle menée');
     await pressButton(page, 'Save');
 

@@ -9,7 +9,7 @@ import {
   getSavedOutings,
   pressButton,
   pressScore,
-  tickAndScoreDog,
+  selectAndScoreDog,
 } from './support/outings.ts';
 
 const LAST_OUTING = { ...LES_VANS, date: '2024-11-09', game: 'wild_boar' };
@@ -27,8 +27,8 @@ test('acceptance 2: the badge names the dog scored 5', async ({ page, user }) =>
   await createDogs(user, ['Sonate', 'Tambour']);
   await signIn(page, user, '/outings/new');
 
-  await tickAndScoreDog(page, 'Sonate', 3);
-  await tickAndScoreDog(page, 'Tambour', 5);
+  await selectAndScoreDog(page, 'Sonate', 3);
+  await selectAndScoreDog(page, 'Tambour', 5);
   await pressButton(page, 'Save');
 
   await expect(page.getByText('Outing saved')).toBeVisible();

@@ -6,7 +6,7 @@ import { readPdfText } from '../server/test/support/pdf.ts';
 import { addMember, createTeam } from '../server/test/support/teams.ts';
 import { goOffline, signIn } from './support/actions.ts';
 import { expect, test } from './support/fixtures.ts';
-import { pressButton, tickAndScoreDog } from './support/outings.ts';
+import { pressButton, selectAndScoreDog } from './support/outings.ts';
 
 const PAST_DAY = '2024-11-09';
 
@@ -78,7 +78,7 @@ test.describe('the figures of the Pack tab', () => {
     await signIn(page, user, '/pack');
     await page.getByRole('tab', { name: 'Outings' }).click();
     await pressButton(page, 'Log an outing');
-    await tickAndScoreDog(page, 'Tambour', 4);
+    await selectAndScoreDog(page, 'Tambour', 4);
     await pressButton(page, 'Save');
     await pressButton(page, 'Back');
     await page.getByRole('tab', { name: 'Pack' }).click();

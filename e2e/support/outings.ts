@@ -23,7 +23,7 @@ export function pressScore(page: Page, label: string, score: number) {
   return keys.getByRole('radio', { name: String(score) }).click();
 }
 
-export async function tickAndScoreDog(page: Page, name: string, score: number) {
+export async function selectAndScoreDog(page: Page, name: string, score: number) {
   await page.getByRole('checkbox', { name }).click();
   await pressScore(page, `Score of ${name}`, score);
 }

@@ -16,7 +16,7 @@ export async function openDatabase(
   await acquireDatabaseLock(onBlocked);
   const database = await openDatabaseAsync('kennel-log.db');
 
-  // expo-sqlite runs statements concurrently, so an older write could land after a newer one.
+  // expo-sqlite runs statements concurrently, so an older write could complete after a newer one.
   let lastStatement: Promise<unknown> = Promise.resolve();
   function enqueueStatement<Result>(run: () => Promise<Result>): Promise<Result> {
     const result = lastStatement.then(run, run);

@@ -18,7 +18,12 @@ import { shareLink } from './share-link';
 import { openSystemSettings, openUrl } from './linking.ts';
 import { registerServiceWorker } from './service-worker';
 import { showToast } from './toast.ts';
-import { deleteUploadFile, getUploadFileUri, keepUploadFile, sendUploadFile } from './upload-files';
+import {
+  deleteUploadFile,
+  getUploadFileUri,
+  storeUploadFile,
+  sendUploadFile,
+} from './upload-files';
 import { VideoPlayer } from './video-player';
 
 export const device = {
@@ -36,7 +41,7 @@ export const device = {
   getTimeZone,
   getWebAppUrl,
   getUploadFileUri,
-  keepUploadFile,
+  storeUploadFile,
   openCalendarForm,
   openDatabase,
   openSystemSettings,

@@ -1,5 +1,5 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import { takePickedFile } from './take-picked-file';
+import { consumePickedFile } from './consume-picked-file';
 import { getFileSize } from './upload-files';
 
 export interface PickedSpreadsheet {
@@ -15,5 +15,5 @@ export async function pickSpreadsheet(
   const asset = (await getDocumentAsync({ base64: false, copyToCacheDirectory: true })).assets?.[0];
   if (!asset) return null;
   if ((await getFileSize(asset.uri)) > maxBytes) return 'too_large';
-  return { name: asset.name, bytes: await takePickedFile(asset.uri) };
+  return { name: asset.name, bytes: await consumePickedFile(asset.uri) };
 }

@@ -13,7 +13,7 @@ export async function getFileSize(uri: string): Promise<number> {
 }
 
 /** Takes a file out of the picker's cache, into storage that the system does not empty. */
-export async function keepUploadFile(uploadId: string, pickedUri: string): Promise<void> {
+export async function storeUploadFile(uploadId: string, pickedUri: string): Promise<void> {
   await new File(pickedUri).move(getUploadFile(uploadId));
 }
 

@@ -1,7 +1,7 @@
 import { del, get, set } from 'idb-keyval';
 import type { FileUpload, FileUploadResponse } from './file-upload.ts';
 
-// A connection that dies without a reset raises no event.
+// A connection that drops without a reset raises no event.
 const STALL_TIMEOUT_MS = 120_000;
 
 const objectUrls = new Map<string, string>();
@@ -14,8 +14,8 @@ export async function getFileSize(uri: string): Promise<number> {
   return (await (await fetch(uri)).blob()).size;
 }
 
-/** Copies a picked file into IndexedDB, since its object URL dies with the page. */
-export async function keepUploadFile(uploadId: string, pickedUri: string): Promise<void> {
+/** Copies a picked file into IndexedDB, since its object URL is revoked when the page unloads. */
+export async function storeUploadFile(uploadId: string, pickedUri: string): Promise<void> {
   // Read in full: a private window would otherwise keep only a reference to the user's file.
   const bytes = await (await fetch(pickedUri)).arrayBuffer();
   await set(getStorageKey(uploadId), new Blob([bytes]));

@@ -15,7 +15,7 @@ export function VideoPlayer({ url, label, onError }: VideoPlayerProps): ReactNod
   useEventListener(player, 'statusChange', ({ status }) => {
     if (status === 'error') onError();
   });
-  // Without a decoder for the picture, Android plays the sound alone and reports no error.
+  // Without a video decoder, Android plays only the audio and reports no error.
   useEventListener(player, 'sourceLoad', ({ availableVideoTracks }) => {
     if (availableVideoTracks.some((track) => !track.isSupported)) onError();
   });

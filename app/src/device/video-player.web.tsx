@@ -13,7 +13,7 @@ export function VideoPlayer({ url, label, onError }: VideoPlayerProps): ReactNod
       src={url}
       aria-label={label}
       onError={onError}
-      // Without a decoder for the picture, a browser plays the sound alone and reports no error.
+      // Without a video decoder, a browser plays only the audio and reports no error.
       onLoadedMetadata={({ currentTarget }) => {
         if (currentTarget.videoWidth === 0) onError();
       }}

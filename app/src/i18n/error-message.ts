@@ -1,5 +1,4 @@
 import { isErrorCode, type FieldError } from '@kennel/domain/errors';
-import { useTranslation } from 'react-i18next';
 import { ApiError } from '@/lib/api-error.ts';
 import { i18n } from './i18n.ts';
 
@@ -7,17 +6,11 @@ export function getFieldErrorMessage({ code, limit }: FieldError): string {
   return i18n.t(`errors.${code}`, { limit });
 }
 
-/** The text to show for anything that a request threw. In a component, use `useErrorMessage`. */
+/** The text to show for anything that a request threw. */
 export function getErrorMessage(error: unknown): string {
   if (!(error instanceof ApiError)) return i18n.t('errors.internal_error');
   if (error.code === 'offline') return i18n.t('errors.offline');
   const { code, limit } = Object.values(error.fields)[0] ?? error.body;
   // A newer server can send a code that this version does not know.
   return getFieldErrorMessage({ code: isErrorCode(code) ? code : 'internal_error', limit });
-}
-
-/** Returns `getErrorMessage`, and renders the caller again when the language changes. */
-export function useErrorMessage(): (error: unknown) => string {
-  useTranslation();
-  return getErrorMessage;
 }

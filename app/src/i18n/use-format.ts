@@ -12,8 +12,6 @@ export interface Format extends NumberFormat {
   formatDay: (day: Day, style?: DayStyle) => string;
   /** "11 – 15 March", "29 May – 8 June" */
   formatDayRange: (from: Day, to: Day, style?: 'short' | 'long') => string;
-  /** An ISO instant as "08:17", in the phone's zone. */
-  formatTime: (instant: string) => string;
   /** An ISO instant as "7 Jan, 08:17", in the phone's zone. */
   formatInstant: (instant: string) => string;
   /** "4 years", "14 months", "12 days" */
@@ -37,7 +35,6 @@ function createFormat(numberFormat: NumberFormat): Format {
     ...numberFormat,
     formatDay: (day, style) => formatDay(locale, day, style),
     formatDayRange: (from, to, style) => formatDayRange(locale, from, to, style),
-    formatTime,
     formatInstant: (instant) =>
       `${formatDay(locale, toDay(new Date(instant)), 'short')}, ${formatTime(instant)}`,
     formatAge,

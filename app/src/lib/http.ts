@@ -11,7 +11,7 @@ async function readApiError(response: Response): Promise<ApiError> {
   const body = (await response.json().catch(() => null)) as Partial<ApiErrorBody> | null;
   if (typeof body?.code === 'string') return new ApiError(response.status, body as ApiErrorBody);
 
-  // A proxy or a captive portal answered, so the status says nothing about the token or the record.
+  // A proxy or a captive portal responded, so the status says nothing about the token or the record.
   return new ApiError(503, {
     code: 'service_unavailable',
     message: `HTTP status ${response.status} without an API error body`,

@@ -1,7 +1,7 @@
 import type { AccountView } from '@kennel/domain/accounts/views';
 import type { AccountUpdate } from '@kennel/domain/accounts/schemas';
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
-import type { UseMutationResult, UseQueryResult } from '@tanstack/react-query';
+import type { MutationMeta, UseMutationResult, UseQueryResult } from '@tanstack/react-query';
 import { createContext, use } from 'react';
 import { readJson } from './api.ts';
 import { useApi } from './session-context.ts';
@@ -22,9 +22,9 @@ export function useMeQuery(): UseQueryResult<AccountView> {
   return useQuery({ queryKey: ME_QUERY_KEY, queryFn: () => readJson(api.me.$get()) });
 }
 
-export function useUpdateMeMutation(meta?: {
-  showsOwnError: boolean;
-}): UseMutationResult<AccountView, Error, AccountUpdate> {
+export function useUpdateMeMutation(
+  meta?: MutationMeta,
+): UseMutationResult<AccountView, Error, AccountUpdate> {
   const api = useApi();
   const queryClient = useQueryClient();
   return useMutation({
@@ -37,4 +37,16 @@ export function useUpdateMeMutation(meta?: {
       queryClient.setQueryData(ME_QUERY_KEY, me);
     },
   });
+}
+
+interface EditableMe {
+  /** Includes a pending update, so that a control changes at once. It reverts on failure. */
+  me: AccountView;
+  updateMe: ReturnType<typeof useUpdateMeMutation>['mutate'];
+}
+
+export function useEditableMe(): EditableMe {
+  const me = useMe();
+  const { isPending, variables, mutate } = useUpdateMeMutation();
+  return { me: isPending ? { ...me, ...variables } : me, updateMe: mutate };
 }

@@ -2,7 +2,7 @@ import { Image, type ImageSource } from 'expo-image';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from './text.tsx';
-import { avatarColors, radius, useAppTheme } from './theme.ts';
+import { AVATAR_COLORS, radius, useAppTheme } from './theme.ts';
 
 interface Props {
   name: string;
@@ -15,7 +15,7 @@ interface Props {
 
 function getAvatarColor(characters: string[]): string | undefined {
   const hash = characters.reduce((sum, character) => sum + character.charCodeAt(0), 0);
-  return avatarColors[hash % avatarColors.length];
+  return AVATAR_COLORS[hash % AVATAR_COLORS.length];
 }
 
 /** Decorative: the name is always written beside it. */

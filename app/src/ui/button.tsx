@@ -8,7 +8,7 @@ import { Touchable } from './touchable.tsx';
 type Variant = 'main' | 'primary' | 'tonal' | 'outlined' | 'text' | 'danger';
 type VariantColors = { foreground: ColorName; background?: ColorName; border?: ColorName };
 
-const variantColors: Record<Variant, VariantColors> = {
+const VARIANT_COLORS: Record<Variant, VariantColors> = {
   main: { foreground: 'onAction', background: 'action' },
   primary: { foreground: 'onPrimary', background: 'primary' },
   tonal: { foreground: 'onPrimaryContainer', background: 'primaryContainer' },
@@ -32,7 +32,7 @@ interface Props {
 export function Button(props: Props): ReactNode {
   const { label, onPress, variant = 'outlined', icon, loading = false, disabled, style } = props;
   const { colors } = useAppTheme();
-  const { foreground, background, border } = variantColors[variant];
+  const { foreground, background, border } = VARIANT_COLORS[variant];
   return (
     <Touchable
       aria-label={props['aria-label'] ?? label}

@@ -18,7 +18,7 @@ interface Props extends Omit<ListRowProps, 'role' | 'trailing' | 'aria-checked'>
   role?: 'checkbox' | 'radio';
 }
 
-/** A row that is ticked as a whole, alone (`radio`) or among others (`checkbox`). */
+/** A row that is selected as a whole, alone (`radio`) or among others (`checkbox`). */
 export function CheckRow({ checked, role = 'checkbox', ...props }: Props): ReactNode {
   const mark = checked ? (
     <Icon path={icons[role].checked} color="primary" />

@@ -30,7 +30,7 @@ export interface ListProps<Item> extends Pick<
 }
 
 // By default FlashList anchors the first visible item, which hides an item inserted above it.
-const withoutScrollAnchor = { disabled: true };
+const NO_SCROLL_ANCHOR = { disabled: true };
 
 /** The virtualised body of a `Screen` or of a `BottomSheet`. */
 export function List<Item>(props: ListProps<Item>): ReactNode {
@@ -64,7 +64,7 @@ export function List<Item>(props: ListProps<Item>): ReactNode {
       ListFooterComponent={footer ? <View style={styles.footer}>{footer}</View> : null}
       ListEmptyComponent={empty}
       refreshControl={refreshControl}
-      maintainVisibleContentPosition={withoutScrollAnchor}
+      maintainVisibleContentPosition={NO_SCROLL_ANCHOR}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
     />

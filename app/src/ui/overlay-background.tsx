@@ -5,7 +5,7 @@ import { Column } from './layout.tsx';
 const useOverlayCount = create<number>(() => 0);
 
 /** Hides the screens from screen readers for as long as the caller is mounted. */
-export function useCoverScreens(): void {
+export function useHideBackground(): void {
   useEffect(() => {
     useOverlayCount.setState((count) => count + 1);
     return () => useOverlayCount.setState((count) => count - 1);

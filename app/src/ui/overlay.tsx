@@ -11,7 +11,7 @@ import type { StyleProp, View, ViewStyle } from 'react-native';
 import { Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useModalKeys } from '@/device/use-modal-keys';
-import { useCoverScreens } from './overlay-background.tsx';
+import { useHideBackground } from './overlay-background.tsx';
 import { spacing, useAppTheme } from './theme.ts';
 
 const ENTER_DURATION_MS = 160;
@@ -45,7 +45,7 @@ function OverlayContent({ role, label, position, onClose, style, children }: Pro
   const panelRef = useRef<View>(null);
   const [progress] = useState(() => new Animated.Value(0));
   const translateY = progress.interpolate({ inputRange: [0, 1], outputRange: [spacing.xxl, 0] });
-  useCoverScreens();
+  useHideBackground();
   useModalKeys(panelRef, onClose);
 
   useEffect(() => {

@@ -16,7 +16,7 @@ import type { ReactNode } from 'react';
 import { IconShape } from './icon.tsx';
 
 /** The icons that Paper's components and the date and time pickers request by name. */
-const pathsByName: Record<string, string> = {
+const PATHS_BY_NAME: Record<string, string> = {
   calendar: mdiCalendar,
   'calendar-blank': mdiCalendarBlank,
   'chevron-left': mdiChevronLeft,
@@ -32,5 +32,5 @@ const pathsByName: Record<string, string> = {
 };
 
 export function renderPaperIcon(icon: { name: string; size: number; color?: string }): ReactNode {
-  return <IconShape path={pathsByName[icon.name]} size={icon.size} fill={icon.color} />;
+  return <IconShape path={PATHS_BY_NAME[icon.name]} size={icon.size} fill={icon.color} />;
 }

@@ -4,7 +4,7 @@ import { TITLE_FONT, useAppTheme, type ColorName } from './theme.ts';
 
 interface Props extends TextProps {
   variant?: keyof typeof variants;
-  /** Defaults to the muted ink for `caption` and `small`, and to the ink otherwise. */
+  /** Defaults to `onSurfaceVariant` for `caption` and `small`, and to `onSurface` otherwise. */
   color?: ColorName;
 }
 

@@ -85,7 +85,7 @@ const darkPalette: Palette = {
 };
 
 /** Each keeps a contrast of 4.5 with a white initial, in both themes. */
-export const avatarColors = ['#2B6146', '#35586C', '#7A4A21', '#6B3F55', '#59602A', '#8A4430'];
+export const AVATAR_COLORS = ['#2B6146', '#35586C', '#7A4A21', '#6B3F55', '#59602A', '#8A4430'];
 
 export type ColorName = keyof Palette;
 export type AppTheme = MD3Theme & { colors: Palette };

@@ -16,8 +16,8 @@ import { NotFoundScreen } from '@/features/startup/not-found-screen.tsx';
 import { toReturnPath } from '@/features/startup/return-path.ts';
 import { createTokenStore } from '@/lib/token-store.ts';
 import { fillField, pressButton } from '../support/actions.ts';
-import { createErrorResponse } from '../support/canned-api.ts';
 import { renderScreen } from '../support/render-screen.tsx';
+import { createErrorResponse } from '../support/stub-api.ts';
 import { createTokens, TEST_ACCOUNT } from '../support/test-account.ts';
 import { openTestDatabase } from '../support/test-database.ts';
 
@@ -34,7 +34,7 @@ function rejectField(status: number, field: string, code: string) {
 }
 
 describe('signing in', () => {
-  test('an unreachable API shows "Sign-in unavailable", and is retried until it answers', async () => {
+  test('an unreachable API shows "Sign-in unavailable", and is retried until it responds', async () => {
     const tokens = createTokens();
     const { database, device, setOnline } = await renderScreen(<SignInScreen />, {
       me: null,
@@ -212,14 +212,14 @@ describe('Settings', () => {
 });
 
 describe('a phone with an outing queued by release 1.0.0', () => {
-  async function renderWithQueuedOuting(element, answers = {}) {
+  async function renderWithQueuedOuting(element, responses = {}) {
     const database = await openTestDatabase();
     await database.execAsync(readFileSync(`${__dirname}/local-store-1.0.0.sql`, 'utf8'));
     return renderScreen(element, {
       device: { openDatabase: async () => database },
       api: {
         'PUT /outings/:id': () => createErrorResponse(503, 'service_unavailable'),
-        ...answers,
+        ...responses,
       },
     });
   }

@@ -6,7 +6,7 @@ import { migrateLocalDatabase } from '@/lib/local-schema.ts';
 import { createQueryClient } from '@/lib/query-client.ts';
 import { persistQueries, restoreQueries } from '@/lib/query-persistence.ts';
 import { createSessionManager } from '@/lib/session.ts';
-import { createErrorResponse } from '../support/canned-api.ts';
+import { createErrorResponse } from '../support/stub-api.ts';
 import { createTokens, TEST_ACCOUNT } from '../support/test-account.ts';
 import { simulateFullDisk } from '../support/test-database.ts';
 import { createTestDevice } from '../support/test-device.ts';
@@ -56,12 +56,12 @@ describe('session', () => {
     expect(api.getRequests(REFRESH_ROUTE)).toHaveLength(1);
   });
 
-  test('after a lost refresh reply and a restart, the old refresh token is sent again', async () => {
+  test('after a lost refresh response and a restart, the old refresh token is sent again', async () => {
     const { api, session, oldTokens, loadStoredSession } = await startExpiredSession();
-    api.answers[REFRESH_ROUTE] = jest
+    api.responses[REFRESH_ROUTE] = jest
       .fn()
       .mockRejectedValueOnce(new TypeError('Network request failed'))
-      .mockReturnValue(api.answers[REFRESH_ROUTE]);
+      .mockReturnValue(api.responses[REFRESH_ROUTE]);
     await expect(session.api.me.$get()).rejects.toMatchObject({ code: 'offline' });
 
     const restartedSession = await loadStoredSession();
@@ -104,7 +104,7 @@ describe('session', () => {
 
   test('a refused refresh token ends the session', async () => {
     const { api, manager, session, loadStoredSession } = await startExpiredSession();
-    api.answers[REFRESH_ROUTE] = () => createErrorResponse(401, 'unauthorized');
+    api.responses[REFRESH_ROUTE] = () => createErrorResponse(401, 'unauthorized');
 
     await expect(session.api.me.$get()).rejects.toMatchObject({ status: 401 });
 
@@ -115,9 +115,9 @@ describe('session', () => {
   test.each([
     ['a server error', () => createErrorResponse(503, 'service_unavailable')],
     ['the 401 page of a captive portal', () => new Response('<html>', { status: 401 })],
-  ])('%s in reply to a refresh keeps the session', async (_name, answer) => {
+  ])('%s in response to a refresh keeps the session', async (_name, response) => {
     const { api, session, loadStoredSession } = await startExpiredSession();
-    api.answers[REFRESH_ROUTE] = answer;
+    api.responses[REFRESH_ROUTE] = response;
 
     await expect(session.api.me.$get()).rejects.toMatchObject({ code: 'service_unavailable' });
 
@@ -128,7 +128,7 @@ describe('session', () => {
     const { api, manager, session, loadStoredSession } = await startExpiredSession();
     await session.signOut();
     await manager.startSession(createTokens('next-account'));
-    api.answers[REFRESH_ROUTE] = () => createErrorResponse(401, 'unauthorized');
+    api.responses[REFRESH_ROUTE] = () => createErrorResponse(401, 'unauthorized');
 
     await expect(session.api.me.$get()).rejects.toMatchObject({ status: 401 });
 

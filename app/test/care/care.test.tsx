@@ -17,8 +17,8 @@ import { NotificationSettingsScreen } from '@/features/notifications/notificatio
 import { PushConnection } from '@/features/notifications/push-connection.tsx';
 import { lightTheme } from '@/ui/theme.ts';
 import { pressButton, pressByRole } from '../support/actions.ts';
-import { createPage } from '../support/canned-api.ts';
 import { renderScreen } from '../support/render-screen.tsx';
+import { createPage } from '../support/stub-api.ts';
 import { TEST_ACCOUNT } from '../support/test-account.ts';
 
 const SAVE_ROUTE = 'PUT /care/:id';
@@ -181,7 +181,7 @@ describe('the care form', () => {
     expect(await screen.findByText('5 January · Sonate')).toBeOnTheScreen();
   });
 
-  test('asks for a dog when none is ticked', async () => {
+  test('asks for a dog when none is selected', async () => {
     await renderWithCare(<NewCareScreen />);
 
     await pressButton('Save');

@@ -6,9 +6,9 @@ import { GroupScreen } from '@/features/dogs/group-screen.tsx';
 import { GroupsScreen } from '@/features/dogs/groups-screen.tsx';
 import { PackScreen } from '@/features/dogs/pack-screen.tsx';
 import { pressButton, pressByRole } from '../support/actions.ts';
-import { createErrorResponse, createPage, type CannedAnswers } from '../support/canned-api.ts';
 import { createDogView } from '../support/dog-views.ts';
 import { renderScreen } from '../support/render-screen.tsx';
+import { createErrorResponse, createPage, type StubResponses } from '../support/stub-api.ts';
 
 const tambour = createDogView({ birthDate: '2022-04-03', chip: '250269801234567' });
 const ulysse = createDogView({
@@ -34,7 +34,7 @@ const packApi = {
   'GET /dog-groups': createPage(),
 };
 
-function renderProfile(dog: { id: string }, tab: string, api: CannedAnswers = {}) {
+function renderProfile(dog: { id: string }, tab: string, api: StubResponses = {}) {
   return renderScreen(<DogScreen />, {
     params: { id: dog.id, tab },
     api: {
@@ -204,7 +204,7 @@ describe('groups', () => {
     expect(await screen.findByText('1 dog')).toBeOnTheScreen();
   });
 
-  test('"all" ticks the own dogs that are not gone', async () => {
+  test('"all" selects the own dogs that are not gone', async () => {
     const { api } = await renderScreen(<GroupScreen />, { api: groupApi });
     await pressByRole('checkbox', 'All 2 dogs');
     expect(await saveGroup(api)).toMatchObject({ dogIds: [tambour.id, ulysse.id] });

@@ -7,8 +7,8 @@ import { CertificateCard } from '@/features/media/certificate-card.tsx';
 import { MediaGallery } from '@/features/media/media-gallery.tsx';
 import { Button } from '@/ui/button.tsx';
 import { pressButton } from '../support/actions.ts';
-import { createErrorResponse, type CannedAnswers } from '../support/canned-api.ts';
 import { renderScreen } from '../support/render-screen.tsx';
+import { createErrorResponse, type StubResponses } from '../support/stub-api.ts';
 import {
   createMediaView,
   createSignedUrl,
@@ -26,7 +26,7 @@ const RENEWAL = { 'GET /media/:id': { url: createSignedUrl('a', 'renewed') } };
 async function renderAndPick(
   placement: 'editor' | 'detail',
   device: Partial<Device> = {},
-  api: CannedAnswers = {},
+  api: StubResponses = {},
 ) {
   const view = await renderScreen(<DraftMedia placement={placement} />, {
     api: { [RESERVE]: TICKET, 'DELETE /media/:id': null, ...api },
@@ -93,10 +93,10 @@ test('an upload shows its progress', async () => {
   expect(await screen.findByText('Sending… 42%')).toBeOnTheScreen();
 });
 
-test('a retry after a lost reply keeps the id and does not send the file again', async () => {
+test('a retry after a lost response keeps the id and does not send the file again', async () => {
   const { api, device } = await renderAndPick('detail', { sendUploadFile: failOnce() });
   await screen.findByText(/Sending failed/);
-  api.answers[RESERVE] = { ...TICKET, isUploaded: true };
+  api.responses[RESERVE] = { ...TICKET, isUploaded: true };
   await pressButton('Retry sending');
 
   await waitForEmptyQueue();

@@ -12,8 +12,8 @@ import { Button } from '@/ui/button.tsx';
 import { DraftMedia, PICKED_PHOTO, pickFromLibrary, TICKET } from '../media/fixtures.tsx';
 import { acceptSave, createOutingView, SAVE_ROUTE } from '../outings/fixtures.ts';
 import { fillField, pressButton } from '../support/actions.ts';
-import { createErrorResponse, createPage } from '../support/canned-api.ts';
 import { renderScreen } from '../support/render-screen.tsx';
+import { createErrorResponse, createPage } from '../support/stub-api.ts';
 import { TEST_ACCOUNT } from '../support/test-account.ts';
 import { simulateFullDisk } from '../support/test-database.ts';
 
@@ -22,7 +22,7 @@ const WRITE_ERROR = /The draft could not be stored/;
 
 const outingPage = createPage(createOutingView({ game: 'hare', placeName: 'Les Vans' }));
 const commune = { name: 'Les Vans', commune: null, department: '07', lat: 44.4, lon: 4.13 };
-const answers = {
+const responses = {
   'GET /dogs': createPage(),
   'GET /outings': outingPage,
   'GET /places': createPage(commune),
@@ -60,7 +60,7 @@ test.each([
   ['the care reminders', <CareScreen key="care" />, /Virkon/],
   ['the saved places', placePicker, 'Païolive'],
 ])('%s show offline without having been opened online', async (_name, element, text) => {
-  const view = await renderScreen(<OfflineDataLoader />, { api: answers });
+  const view = await renderScreen(<OfflineDataLoader />, { api: responses });
 
   await restartOffline(view, element);
 
@@ -77,7 +77,7 @@ describe('with a network that hangs', () => {
     });
     const saveOuting = jest.fn(acceptSave).mockImplementationOnce(neverRespond);
     const { device } = await renderScreen(<NewOutingScreen />, {
-      api: { ...answers, [SAVE_ROUTE]: saveOuting },
+      api: { ...responses, [SAVE_ROUTE]: saveOuting },
     });
     await pressButton('Save');
 
@@ -88,9 +88,9 @@ describe('with a network that hangs', () => {
   });
 
   test('a saved place is found while the search is pending', async () => {
-    const { api } = await renderScreen(placePicker, { api: answers });
+    const { api } = await renderScreen(placePicker, { api: responses });
     await screen.findByText('Les Vans');
-    api.answers['GET /places'] = neverRespond;
+    api.responses['GET /places'] = neverRespond;
 
     await act(async () => fireEvent.changeText(screen.getByRole('searchbox'), 'paio'));
 
@@ -103,7 +103,7 @@ test('a list that failed to load recovers without a network event', async () => 
     api: { 'GET /outings': () => createErrorResponse(503, 'service_unavailable') },
   });
   await advanceTime(5000);
-  api.answers['GET /outings'] = outingPage;
+  api.responses['GET /outings'] = outingPage;
 
   await advanceTime(60_000);
 
@@ -125,7 +125,7 @@ test('a mounted list is refetched at the navigation that follows a write of anot
     },
   );
   await screen.findByText('Log your first outing');
-  api.answers['GET /outings'] = outingPage;
+  api.responses['GET /outings'] = outingPage;
   await pressButton('Write');
   await advanceTime(0);
 
@@ -136,7 +136,7 @@ test('a mounted list is refetched at the navigation that follows a write of anot
 
 describe('with a full disk', () => {
   test('the editor warns once, and does not claim that the draft is kept', async () => {
-    const { database, device } = await renderScreen(<NewOutingScreen />, { api: answers });
+    const { database, device } = await renderScreen(<NewOutingScreen />, { api: responses });
     simulateFullDisk(database);
 
     await fillField('Story', 'Voie');
@@ -149,7 +149,7 @@ describe('with a full disk', () => {
   });
 
   test('the draft is stored as soon as there is space again', async () => {
-    const view = await renderScreen(<NewOutingScreen />, { api: answers });
+    const view = await renderScreen(<NewOutingScreen />, { api: responses });
     const freeDisk = simulateFullDisk(view.database);
     await fillField('Story', 'Voie froide');
     await screen.findByText(WRITE_ERROR);
@@ -163,7 +163,7 @@ describe('with a full disk', () => {
 
   test('an outing and its photo are still sent', async () => {
     const { database, device } = await renderScreen(<NewOutingScreen />, {
-      api: answers,
+      api: responses,
       device: { pickMedia: async () => [PICKED_PHOTO] },
     });
     await pickFromLibrary();

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { createEmptyContent } from '@kennel/domain/outings/content';
-import type { RecordedRequest } from '../support/canned-api.ts';
+import type { RecordedRequest } from '../support/stub-api.ts';
 import { TEST_ACCOUNT } from '../support/test-account.ts';
 
 export const SAVE_ROUTE = 'PUT /outings/:id';

@@ -7,7 +7,7 @@ import { createApiClient } from '@/lib/api.ts';
 import { createRequestSender } from '@/lib/http.ts';
 import { createLocalCollection } from '@/lib/local-collection.ts';
 import { migrateLocalDatabase } from '@/lib/local-schema.ts';
-import { createCannedApi, createErrorResponse, type CannedAnswers } from '../support/canned-api.ts';
+import { createStubApi, createErrorResponse, type StubResponses } from '../support/stub-api.ts';
 import { openTestDatabase } from '../support/test-database.ts';
 import { acceptSave, createOutingView, DELETE_ROUTE, SAVE_ROUTE } from './fixtures.ts';
 
@@ -17,8 +17,8 @@ const createDraft = () => createNewDraft('2027-01-08', randomUUID);
 afterEach(() => jest.useRealTimers());
 
 /** `startOutbox` stands for a start of the app: each outbox reads the same database. */
-async function setUpOutbox(answerSave: CannedAnswers[string]) {
-  const server = createCannedApi({ [SAVE_ROUTE]: answerSave, [DELETE_ROUTE]: null });
+async function setUpOutbox(saveResponse: StubResponses[string]) {
+  const server = createStubApi({ [SAVE_ROUTE]: saveResponse, [DELETE_ROUTE]: null });
   const database = await openTestDatabase();
   await migrateLocalDatabase(database);
   jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask'] });
@@ -46,7 +46,7 @@ async function setUpOutbox(answerSave: CannedAnswers[string]) {
 test('a draft that was not saved is never sent', async () => {
   const { outbox, getSentBodies } = await setUpOutbox(acceptSave);
 
-  await outbox.keepDraft(createDraft());
+  await outbox.storeDraft(createDraft());
   await outbox.sender.run();
 
   expect(getSentBodies()).toEqual([]);
@@ -57,14 +57,14 @@ test('after a restart, each queued outing is sent once, in order', async () => {
   const drafts = [createDraft(), createDraft(), createDraft()];
   for (const draft of drafts) await submitAndSend(draft);
   outbox.sender.stop();
-  const answerSave = jest.fn(acceptSave);
-  server.answers[SAVE_ROUTE] = answerSave;
+  const saveResponse = jest.fn(acceptSave);
+  server.responses[SAVE_ROUTE] = saveResponse;
 
   const { sender } = await startOutbox();
   await Promise.all([sender.run(), sender.run()]);
   await (await startOutbox()).sender.run();
 
-  expect(answerSave.mock.calls.map(([request]) => request.params.id)).toEqual(
+  expect(saveResponse.mock.calls.map(([request]) => request.params.id)).toEqual(
     drafts.map((draft) => draft.outingId),
   );
 });
@@ -117,9 +117,9 @@ test('unsaved changes to a queued outing are kept but not sent', async () => {
   const { server, outbox, submitAndSend, getSentBodies } = await setUpOutbox(failSave);
   const draft = createDraft();
   await submitAndSend(draft);
-  await outbox.keepDraft(withContent(draft, { visibility: 'public' }));
+  await outbox.storeDraft(withContent(draft, { visibility: 'public' }));
 
-  server.answers[SAVE_ROUTE] = acceptSave;
+  server.responses[SAVE_ROUTE] = acceptSave;
   await outbox.sender.run();
 
   expect(getSentBodies().at(-1)).toMatchObject({ visibility: 'private' });
@@ -149,7 +149,7 @@ test('typing in an editor whose draft was just sent edits the saved outing', asy
   const draft = createDraft();
   await submitAndSend(draft);
 
-  await outbox.keepDraft(withContent(draft, { game: 'hare' }));
+  await outbox.storeDraft(withContent(draft, { game: 'hare' }));
 
   expect(outbox.drafts.get(draft.outingId)).toMatchObject({ base: { revision: 1 } });
 });
@@ -182,7 +182,7 @@ test('discarding a draft in conflict leaves the outing on the server', async () 
 test('the page of a captive portal does not count as a deletion', async () => {
   const { server, outbox, submitAndSend } = await setUpOutbox(failSave);
   const portalPage = new Response('<html>', { headers: { 'Content-Type': 'text/html' } });
-  server.answers[DELETE_ROUTE] = jest.fn().mockReturnValueOnce(portalPage);
+  server.responses[DELETE_ROUTE] = jest.fn().mockReturnValueOnce(portalPage);
   const draft = createDraft();
   await submitAndSend(draft);
 

@@ -8,9 +8,9 @@ import { OutingsScreen } from '@/features/outings/list/outings-screen.tsx';
 import { createLocalCollection } from '@/lib/local-collection.ts';
 import { migrateLocalDatabase } from '@/lib/local-schema.ts';
 import { pressButton, pressByRole } from '../support/actions.ts';
-import { createErrorResponse } from '../support/canned-api.ts';
 import { createDogView } from '../support/dog-views.ts';
 import { renderScreen } from '../support/render-screen.tsx';
+import { createErrorResponse } from '../support/stub-api.ts';
 import { TEST_ACCOUNT } from '../support/test-account.ts';
 import { openTestDatabase } from '../support/test-database.ts';
 import {
@@ -34,7 +34,7 @@ const outing = createOutingView({
   dogs: [sonate, tambour, restingDog].map((dog) => createOutingDog(dog)),
 });
 const params = { id: outing.id };
-const answers = {
+const responses = {
   'GET /dogs': { items: [sonate, tambour, restingDog], next: null },
   'GET /outings': { items: [outing], next: null },
   'GET /outings/:id': outing,
@@ -61,7 +61,7 @@ describe('list', () => {
   });
 
   test('asks the server for the chosen game', async () => {
-    const { api } = await renderScreen(<OutingsScreen />, { api: answers });
+    const { api } = await renderScreen(<OutingsScreen />, { api: responses });
     await pressButton('Game: All');
     await pressByRole('radio', 'Wild boar');
     await waitFor(() =>
@@ -72,7 +72,7 @@ describe('list', () => {
 
 describe('editor', () => {
   async function repeatLastOuting() {
-    const view = await renderScreen(<NewOutingScreen />, { api: answers });
+    const view = await renderScreen(<NewOutingScreen />, { api: responses });
     fireEvent.press(await screen.findByText('Les Vans · wild boar · 2 dogs'));
     return view;
   }
@@ -103,7 +103,7 @@ describe('editor', () => {
     expect((await waitForSave(api)).dogs).toMatchObject([{ score: 0 }, { score: 3 }]);
   });
 
-  test('a dog that is unticked and ticked again keeps its score', async () => {
+  test('a dog that is deselected and selected again keeps its score', async () => {
     await repeatLastOuting();
     pressScore('Score of Sonate', 4);
     await pressByRole('checkbox', /Sonate/);
@@ -114,14 +114,14 @@ describe('editor', () => {
 
   test('at 22:30 UTC on 30 June, a new outing in Paris is dated 1 July', async () => {
     const now = '2027-06-30T22:30:00Z';
-    const { api } = await renderScreen(<NewOutingScreen />, { api: answers, now });
+    const { api } = await renderScreen(<NewOutingScreen />, { api: responses, now });
     await pressButton('Save');
     expect((await waitForSave(api)).date).toBe('2027-07-01');
   });
 
   test('a typed name of a known species is stored as its key', async () => {
     const { api } = await renderScreen(<NewOutingScreen />, {
-      api: answers,
+      api: responses,
       me: { language: 'fr' },
     });
     await pressButton('Autre gibier');
@@ -132,14 +132,14 @@ describe('editor', () => {
   });
 
   test('an end time before the start time is flagged', async () => {
-    await renderScreen(<NewOutingScreen />, { api: answers });
+    await renderScreen(<NewOutingScreen />, { api: responses });
     await pressButton('Times');
     for (const key of ['14', '30', '09']) await pressByRole('radio', key);
     expect(await screen.findByText('End time must be after start time.')).toBeOnTheScreen();
   });
 
   test('what was typed is there again after a restart', async () => {
-    const { database, unmount } = await renderScreen(<NewOutingScreen />, { api: answers });
+    const { database, unmount } = await renderScreen(<NewOutingScreen />, { api: responses });
     fireEvent.changeText(await screen.findByLabelText('Story'), 'Voie froide');
     await screen.findByText('Draft kept');
     unmount();
@@ -148,7 +148,7 @@ describe('editor', () => {
   });
 
   test('the preview omits a hidden place', async () => {
-    await renderScreen(<EditOutingScreen />, { api: answers, params });
+    await renderScreen(<EditOutingScreen />, { api: responses, params });
     await pressButton('Visibility: Public');
     const preview = await screen.findByLabelText('What others see');
     expect(preview).toHaveTextContent(/Les Vans/);
@@ -167,7 +167,7 @@ describe('detail', () => {
   });
 
   test('deleting asks first, then leaves the screen', async () => {
-    const { api, getPath } = await renderScreen(<OutingDetailScreen />, { api: answers, params });
+    const { api, getPath } = await renderScreen(<OutingDetailScreen />, { api: responses, params });
     await pressButton('More actions');
     await pressButton('Delete the outing');
     expect(api.getRequests(DELETE_ROUTE)).toEqual([]);
@@ -177,7 +177,7 @@ describe('detail', () => {
   });
 
   test('offline, an outing seen only in the list opens as a summary', async () => {
-    const { database, unmount } = await renderScreen(<OutingsScreen />, { api: answers });
+    const { database, unmount } = await renderScreen(<OutingsScreen />, { api: responses });
     await screen.findByText('Wild boar at Les Vans');
     unmount();
     const device = { openDatabase: async () => database, fetch: () => Promise.reject(new Error()) };
@@ -199,7 +199,7 @@ describe('refused draft', () => {
     );
     return renderScreen(<OutingDetailScreen />, {
       params,
-      api: { ...answers, [SAVE_ROUTE]: jest.fn(acceptSave).mockReturnValueOnce(response) },
+      api: { ...responses, [SAVE_ROUTE]: jest.fn(acceptSave).mockReturnValueOnce(response) },
       device: { openDatabase: async () => database },
     });
   }
@@ -229,7 +229,7 @@ describe('refused draft', () => {
 
   test("in a conflict, the server's version can be kept", async () => {
     const { api } = await renderRefusedDraft(createConflict());
-    api.answers['GET /outings/:id'] = current;
+    api.responses['GET /outings/:id'] = current;
     await pressButton('Choose a version');
     await pressByRole('radio', 'Other device');
     await pressButton('Keep this version');

@@ -1,8 +1,9 @@
 import { computeSeasonTotals } from '@kennel/domain/seasons/totals';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { DogScreen } from '@/features/dogs/dog-screen.tsx';
 import { PackScreen } from '@/features/dogs/pack-screen.tsx';
 import { SeasonScreen } from '@/features/seasons/review/season-screen.tsx';
+import { pressButton, pressByRole } from '../support/actions.ts';
 import { createDogView } from '../support/dog-views.ts';
 import { renderScreen } from '../support/render-screen.tsx';
 import { createTokens } from '../support/test-account.ts';
@@ -74,10 +75,6 @@ const api = {
   },
 };
 
-async function press(role: string, name: string | RegExp) {
-  fireEvent.press(await screen.findByRole(role, { name }));
-}
-
 function getTableNames() {
   return screen.getAllByText(/^(Sonate|Tambour)$/).map(({ props }) => props.children);
 }
@@ -86,7 +83,7 @@ describe('season review', () => {
   test("a chart's text alternative gives each month of both seasons", async () => {
     await renderScreen(<SeasonScreen />, { api });
 
-    await press('radio', 'Hours');
+    await pressByRole('radio', 'Hours');
 
     expect(
       screen.getByLabelText(/^Hours, 2026–27: Sept? 4, Oct 0, Nov 4,.* 2025–26: Sept? 0, Oct 4,/),
@@ -96,7 +93,7 @@ describe('season review', () => {
   test('the bag by month can be narrowed to one species', async () => {
     await renderScreen(<SeasonScreen />, { api });
 
-    await press('radio', 'Fox');
+    await pressByRole('radio', 'Fox');
 
     expect(screen.getByLabelText(/^Fox, 2026–27: Sept? 0, Oct 0, Nov 2,/)).toBeOnTheScreen();
   });
@@ -104,20 +101,20 @@ describe('season review', () => {
   test('a season with no outing says so', async () => {
     await renderScreen(<SeasonScreen />, { api });
 
-    await press('radio', '2024–25');
+    await pressByRole('radio', '2024–25');
 
     expect(await screen.findByText('No outing this season')).toBeOnTheScreen();
   });
 
-  test("a team's book is asked for with the ticked private fields only", async () => {
+  test("a team's book is asked for with the selected private fields only", async () => {
     const { device } = await renderScreen(<SeasonScreen />, {
       api: { ...api, 'POST /auth/refresh': createTokens() },
       params: { teamId: 'team-id' },
     });
 
-    await press('button', 'Season book');
-    await press('checkbox', /Private notes/);
-    await press('button', 'Create the PDF');
+    await pressButton('Season book');
+    await pressByRole('checkbox', /Private notes/);
+    await pressButton('Create the PDF');
 
     await waitFor(() =>
       expect(device.saveFile).toHaveBeenCalledWith(
@@ -144,9 +141,9 @@ describe('table of the pack', () => {
   test('a heading sorts by its column, then reverses the order', async () => {
     await renderScreen(<SeasonScreen />, { api, params: { tab: 'pack' } });
 
-    await press('button', 'Sort by: Outings');
+    await pressButton('Sort by: Outings');
     await waitFor(() => expect(getTableNames()).toEqual(['Sonate', 'Tambour']));
-    await press('button', 'Outings, in descending order');
+    await pressButton('Outings, in descending order');
     await waitFor(() => expect(getTableNames()).toEqual(['Tambour', 'Sonate']));
   });
 });
@@ -157,7 +154,7 @@ describe("a dog's outings", () => {
   test('an outing opens from its row', async () => {
     const { getPath } = await renderScreen(<DogScreen />, { api, params });
 
-    await press('button', /Hare at Banne/);
+    await pressButton(/Hare at Banne/);
 
     expect(getPath()).toBe('/outings/outing-id');
   });

@@ -8,14 +8,14 @@ import { RelationsScreen } from '@/features/social/relations-screen.tsx';
 import { RulesScreen } from '@/features/social/rules-screen.tsx';
 import { SocialOutingScreen } from '@/features/social/social-outing-screen.tsx';
 import { pressButton } from '../support/actions.ts';
-import { createErrorResponse, createPage, type CannedAnswers } from '../support/canned-api.ts';
 import { renderScreen } from '../support/render-screen.tsx';
+import { createErrorResponse, createPage, type StubResponses } from '../support/stub-api.ts';
 import { TEST_ACCOUNT } from '../support/test-account.ts';
 import { COMMENT, FEED_ITEM, HUNTER, OUTING, REACTIONS } from './fixtures.ts';
 
 const COMMENT_ROUTE = 'PUT /outings/:id/comments/:commentId';
 
-function renderOuting(answers: CannedAnswers = {}, rulesAccepted = true) {
+function renderOuting(responses: StubResponses = {}, rulesAccepted = true) {
   return renderScreen(<SocialOutingScreen />, {
     me: { rulesAccepted },
     params: { id: OUTING.id },
@@ -23,12 +23,12 @@ function renderOuting(answers: CannedAnswers = {}, rulesAccepted = true) {
       'GET /outings/:id': OUTING,
       'GET /outings/:id/reactions': REACTIONS,
       'GET /outings/:id/comments': createPage(COMMENT),
-      ...answers,
+      ...responses,
     },
   });
 }
 
-test('a like shows before the server answers, and is undone if it is refused', async () => {
+test('a like shows before the server responds, and is undone if it is refused', async () => {
   let answerLike: (response: Response) => void = jest.fn();
   const likeResponse = new Promise((resolve) => (answerLike = resolve));
   await renderScreen(<FeedScreen />, {
@@ -142,7 +142,7 @@ test('a hunter followed from the search shows as requested', async () => {
   });
   fireEvent.changeText(screen.getByLabelText('Name or handle'), 'ral');
   await screen.findByText('@tanargue');
-  api.answers['GET /hunters'] = createPage({ ...HUNTER, outgoingFollow: 'pending' });
+  api.responses['GET /hunters'] = createPage({ ...HUNTER, outgoingFollow: 'pending' });
 
   await pressButton('Follow: Rallye');
 

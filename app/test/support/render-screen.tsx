@@ -10,7 +10,7 @@ import { SignedInProviders } from '@/features/startup/signed-in-providers.tsx';
 import { migrateLocalDatabase } from '@/lib/local-schema.ts';
 import { useOptionalSession } from '@/lib/session-context.ts';
 import { createTokenStore } from '@/lib/token-store.ts';
-import type { CannedAnswers } from './canned-api.ts';
+import type { StubResponses } from './stub-api.ts';
 import { createTokens, TEST_ACCOUNT } from './test-account.ts';
 import { createTestDevice } from './test-device.ts';
 
@@ -18,7 +18,7 @@ import { createTestDevice } from './test-device.ts';
 const DEFAULT_TIME = '2027-01-08T12:00:00Z';
 
 interface RenderOptions {
-  api?: CannedAnswers;
+  api?: StubResponses;
   device?: Partial<Device>;
   /** Fields of the signed-in account, or `null` to start signed out. */
   me?: Partial<AccountView> | null;

@@ -1,11 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import type { Device } from '@/device/device.ts';
-import { createCannedApi, type CannedAnswers } from './canned-api.ts';
+import { createStubApi, type StubResponses } from './stub-api.ts';
 import { openTestDatabase } from './test-database.ts';
 import { createTestMediaDevice } from './test-media-device.tsx';
 
-export async function createTestDevice(answers: CannedAnswers, overrides?: Partial<Device>) {
-  const api = createCannedApi(answers);
+export async function createTestDevice(responses: StubResponses, overrides?: Partial<Device>) {
+  const api = createStubApi(responses);
   const database = await openTestDatabase();
   const networkListeners = new Set<(isOnline: boolean) => void>();
   let isOnline = true;

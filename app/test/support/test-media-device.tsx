@@ -9,7 +9,7 @@ export function createTestMediaDevice() {
   return {
     pickMedia: async () => [],
     pickCertificate: async () => [],
-    keepUploadFile: async (uploadId, pickedUri) => void uploadUris.set(uploadId, pickedUri),
+    storeUploadFile: async (uploadId, pickedUri) => void uploadUris.set(uploadId, pickedUri),
     getUploadFileUri: async (uploadId) => uploadUris.get(uploadId) ?? null,
     deleteUploadFile: async (uploadId) => void uploadUris.delete(uploadId),
     sendUploadFile: jest.fn(async () => ({ status: 204, body: '' })),

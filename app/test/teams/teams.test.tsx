@@ -1,21 +1,21 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import type { ReactElement } from 'react';
-import { EditMeetScreen, NewMeetScreen } from '@/features/meets/meet-editor.tsx';
+import { EditMeetScreen, NewMeetScreen } from '@/features/meets/editor-screens.tsx';
 import { MeetScreen } from '@/features/meets/meet-screen.tsx';
 import { TeamScreen } from '@/features/teams/team-screen.tsx';
 import { TeamTabScreen } from '@/features/teams/team-tab-screen.tsx';
 import { pressButton } from '../support/actions.ts';
+import { renderScreen } from '../support/render-screen.tsx';
 import {
   createErrorResponse,
   createPage,
-  type CannedAnswers,
+  type StubResponses,
   type RecordedRequest,
-} from '../support/canned-api.ts';
-import { renderScreen } from '../support/render-screen.tsx';
+} from '../support/stub-api.ts';
 import { TEST_ACCOUNT } from '../support/test-account.ts';
 import { DOG, MEET, TEAM, TEAMMATE } from './fixtures.ts';
 
-async function renderInTeam(element: ReactElement, answers: CannedAnswers = {}, params = {}) {
+async function renderInTeam(element: ReactElement, responses: StubResponses = {}, params = {}) {
   const view = await renderScreen(element, {
     params,
     api: {
@@ -27,7 +27,7 @@ async function renderInTeam(element: ReactElement, answers: CannedAnswers = {}, 
       'GET /meets/:id': MEET,
       'GET /dogs': createPage(DOG),
       'GET /dog-groups': createPage(),
-      ...answers,
+      ...responses,
     },
   });
 
@@ -39,10 +39,10 @@ async function renderInTeam(element: ReactElement, answers: CannedAnswers = {}, 
   return { ...view, waitForRequest };
 }
 
-function renderMeet(fields: object, answers: CannedAnswers = {}) {
+function renderMeet(fields: object, responses: StubResponses = {}) {
   return renderInTeam(
     <MeetScreen />,
-    { 'GET /meets/:id': { ...MEET, ...fields }, ...answers },
+    { 'GET /meets/:id': { ...MEET, ...fields }, ...responses },
     { id: MEET.id },
   );
 }
@@ -59,7 +59,7 @@ describe('Team tab', () => {
       'GET /teams': createPage(),
       'GET /team-invitations': createPage({ teamId: TEAM.id, teamName: TEAM.name }),
       'PUT /teams/:id/membership': () => {
-        api.answers['GET /teams'] = createPage(TEAM);
+        api.responses['GET /teams'] = createPage(TEAM);
       },
     });
 

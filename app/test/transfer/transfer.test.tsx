@@ -1,9 +1,10 @@
-import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import type { FileDownload } from '@/device/file-download.ts';
 import { ExportScreen } from '@/features/transfer/export-screen.tsx';
 import { ImportScreen } from '@/features/transfer/import-screen.tsx';
-import { type CannedAnswers, createErrorResponse } from '../support/canned-api.ts';
+import { pressButton } from '../support/actions.ts';
 import { renderScreen } from '../support/render-screen.tsx';
+import { type StubResponses, createErrorResponse } from '../support/stub-api.ts';
 import { createTokens } from '../support/test-account.ts';
 
 const PREVIEW_ROUTE = 'POST /imports/dogs/preview';
@@ -28,13 +29,9 @@ const preview = {
   dateOrder: 'dayFirst',
 };
 
-async function pressButton(name: string) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
-
-async function renderPreview(answer: CannedAnswers[string]) {
+async function renderPreview(response: StubResponses[string]) {
   const view = await renderScreen(<ImportScreen />, {
-    api: { [PREVIEW_ROUTE]: answer, 'POST /imports/dogs': { importedCount: 1, skippedCount: 0 } },
+    api: { [PREVIEW_ROUTE]: response, 'POST /imports/dogs': { importedCount: 1, skippedCount: 0 } },
     device: { pickSpreadsheet: async () => file },
   });
   await pressButton('Choose a file');

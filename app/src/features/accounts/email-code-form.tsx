@@ -21,7 +21,7 @@ export function EmailCodeForm({ email, sendCode, children }: Props): ReactNode {
   const { t } = useTranslation();
   const { showToast } = useDevice();
   const form = useSchemaForm(codeInputSchema, { code: '' });
-  const confirmEmail = useConfirmEmailMutation();
+  const confirmEmailMutation = useConfirmEmailMutation();
 
   function handleConfirmed(): void {
     showToast(t('accounts.confirmation.done'));
@@ -33,7 +33,7 @@ export function EmailCodeForm({ email, sendCode, children }: Props): ReactNode {
       title={t('accounts.confirmation.title')}
       form={form}
       submitLabel={t('accounts.confirmation.submit')}
-      onSubmit={confirmEmail.mutateAsync}
+      onSubmit={confirmEmailMutation.mutateAsync}
       onSaved={handleConfirmed}
     >
       <Text color="onSurfaceVariant">{t('accounts.confirmation.intro', { email })}</Text>

@@ -9,9 +9,9 @@ import { useResendEmailCodeMutation } from './queries.ts';
 export function EmailConfirmationScreen(): ReactNode {
   const { t } = useTranslation();
   const { email } = useMe();
-  const resendCode = useResendEmailCodeMutation();
+  const resendCodeMutation = useResendEmailCodeMutation();
   return (
-    <EmailCodeForm email={email} sendCode={() => resendCode.mutateAsync()}>
+    <EmailCodeForm email={email} sendCode={() => resendCodeMutation.mutateAsync()}>
       <Button
         variant="text"
         label={t('accounts.confirmation.wrongAddress')}

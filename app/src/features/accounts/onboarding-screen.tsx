@@ -17,7 +17,7 @@ export function OnboardingScreen(): ReactNode {
   const { email } = useMe();
   const form = useSchemaForm(profileSchema, { displayName: '', handle: '' });
   const { mutateAsync: saveProfile } = useUpdateMeMutation({ showsOwnError: true });
-  const signOut = useSignOutMutation();
+  const signOutMutation = useSignOutMutation();
   return (
     <Screen
       header={<TabHeader title={t('accounts.onboarding.title')} subtitle={email} />}
@@ -31,8 +31,8 @@ export function OnboardingScreen(): ReactNode {
         <Button
           variant="text"
           label={t('accounts.signOut.action')}
-          loading={signOut.isPending}
-          onPress={signOut.mutate}
+          loading={signOutMutation.isPending}
+          onPress={signOutMutation.mutate}
         />
       </ScrollBody>
     </Screen>

@@ -13,7 +13,7 @@ export function PasswordChangeScreen(): ReactNode {
   const { t } = useTranslation();
   const { showToast } = useDevice();
   const form = useSchemaForm(passwordChangeInputSchema, { password: '', newPassword: '' });
-  const changePassword = useChangePasswordMutation();
+  const changePasswordMutation = useChangePasswordMutation();
 
   function handleSaved(): void {
     showToast(t('accounts.passwordChange.done'));
@@ -24,7 +24,7 @@ export function PasswordChangeScreen(): ReactNode {
     <FormScreen
       title={t('accounts.passwordChange.title')}
       form={form}
-      onSubmit={changePassword.mutateAsync}
+      onSubmit={changePasswordMutation.mutateAsync}
       onSaved={handleSaved}
     >
       <Text color="onSurfaceVariant">{t('accounts.passwordChange.intro')}</Text>

@@ -18,10 +18,10 @@ import { ResendCodeButton } from './resend-code-button.tsx';
 function EmailStep({ onCodeSent }: { onCodeSent: (email: string) => void }): ReactNode {
   const { t } = useTranslation();
   const form = useSchemaForm(passwordResetRequestSchema, { email: '' });
-  const requestCode = useRequestResetCodeMutation();
+  const requestCodeMutation = useRequestResetCodeMutation();
 
   async function sendCode({ email }: { email: string }): Promise<void> {
-    await requestCode.mutateAsync({ email });
+    await requestCodeMutation.mutateAsync({ email });
     onCodeSent(email);
   }
 
@@ -41,7 +41,7 @@ function EmailStep({ onCodeSent }: { onCodeSent: (email: string) => void }): Rea
 function NewPasswordStep({ email, onBack }: { email: string; onBack: () => void }): ReactNode {
   const { t } = useTranslation();
   const form = useSchemaForm(passwordResetInputSchema, { email, code: '', newPassword: '' });
-  const requestCode = useRequestResetCodeMutation();
+  const requestCodeMutation = useRequestResetCodeMutation();
   const { mutateAsync: resetPassword } = useResetPasswordMutation();
   return (
     <Screen
@@ -60,7 +60,7 @@ function NewPasswordStep({ email, onBack }: { email: string; onBack: () => void 
           hint={t('accounts.fields.newPasswordHint')}
           autoComplete="new-password"
         />
-        <ResendCodeButton sendCode={() => requestCode.mutateAsync({ email })} />
+        <ResendCodeButton sendCode={() => requestCodeMutation.mutateAsync({ email })} />
       </ScrollBody>
     </Screen>
   );

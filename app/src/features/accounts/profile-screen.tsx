@@ -13,9 +13,13 @@ export function ProfileScreen(): ReactNode {
     displayName: displayName ?? '',
     handle: handle ?? '',
   });
-  const updateMe = useUpdateMeMutation({ showsOwnError: true });
+  const updateMeMutation = useUpdateMeMutation({ showsOwnError: true });
   return (
-    <FormScreen title={t('accounts.profile.title')} form={form} onSubmit={updateMe.mutateAsync}>
+    <FormScreen
+      title={t('accounts.profile.title')}
+      form={form}
+      onSubmit={updateMeMutation.mutateAsync}
+    >
       <ProfileFields form={form} />
     </FormScreen>
   );

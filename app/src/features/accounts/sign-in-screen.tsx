@@ -10,9 +10,9 @@ import { useSignInMutation } from './queries.ts';
 export function SignInScreen(): ReactNode {
   const { t } = useTranslation();
   const form = useSchemaForm(credentialsSchema, { email: '', password: '' });
-  const signIn = useSignInMutation();
+  const signInMutation = useSignInMutation();
   return (
-    <CredentialsScreen mode="signIn" form={form} onSubmit={signIn.mutateAsync}>
+    <CredentialsScreen mode="signIn" form={form} onSubmit={signInMutation.mutateAsync}>
       <Button
         variant="text"
         label={t('accounts.signIn.forgotPassword')}

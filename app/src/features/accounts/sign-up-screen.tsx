@@ -12,9 +12,9 @@ const newCredentialsSchema = signUpInputSchema.pick('email', 'password');
 export function SignUpScreen(): ReactNode {
   const { t } = useTranslation();
   const form = useSchemaForm(newCredentialsSchema, { email: '', password: '' });
-  const signUp = useSignUpMutation();
+  const signUpMutation = useSignUpMutation();
   return (
-    <CredentialsScreen mode="signUp" form={form} onSubmit={signUp.mutateAsync}>
+    <CredentialsScreen mode="signUp" form={form} onSubmit={signUpMutation.mutateAsync}>
       <Button
         variant="tonal"
         label={t('accounts.signUp.haveAccount')}

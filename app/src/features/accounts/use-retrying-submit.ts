@@ -14,7 +14,7 @@ function isUnavailableError(error: unknown): boolean {
   return error instanceof ApiError && error.code !== 'rate_limited' && isRetryableError(error);
 }
 
-/** Submits `form` again while the API is unreachable, until it answers or the user edits a field. */
+/** Submits `form` again while the API is unreachable, until it responds or the user edits a field. */
 export function useRetryingSubmit(
   form: SchemaForm<Credentials, Credentials>,
   sendCredentials: (credentials: Credentials) => Promise<unknown>,

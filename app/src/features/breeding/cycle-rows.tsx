@@ -13,7 +13,7 @@ import { ListRow } from '@/ui/list-row.tsx';
 import { RowGroup } from '@/ui/row-group.tsx';
 import { Text } from '@/ui/text.tsx';
 import { radius, useAppTheme } from '@/ui/theme.ts';
-import { bandColors } from './band-colors.ts';
+import { BAND_COLORS } from './band-colors.ts';
 
 const SWATCH_WIDTH = 12;
 
@@ -106,7 +106,7 @@ function PeriodRow({ period, isMuted }: { period: Period; isMuted: boolean }): R
 
 function Swatch({ kind }: Pick<Band, 'kind'>): ReactNode {
   const { colors } = useAppTheme();
-  return <View style={[styles.swatch, { backgroundColor: colors[bandColors[kind]] }]} />;
+  return <View style={[styles.swatch, { backgroundColor: colors[BAND_COLORS[kind]] }]} />;
 }
 
 const styles = StyleSheet.create({

@@ -6,7 +6,7 @@ import { useFormat } from '@/i18n/use-format.ts';
 import { useToday } from '@/lib/use-today.ts';
 import { Text } from '@/ui/text.tsx';
 import { radius, useAppTheme } from '@/ui/theme.ts';
-import { bandColors } from './band-colors.ts';
+import { BAND_COLORS } from './band-colors.ts';
 import { createTimelineScale } from './timeline-scale.ts';
 
 const TRACK_HEIGHT = 24;
@@ -36,7 +36,7 @@ export function CycleTimeline({ cycle }: { cycle: Cycle }): ReactNode {
             style={[
               styles.band,
               { left: scale.getOffset(from), width: scale.getWidth(from, to) },
-              { backgroundColor: colors[bandColors[kind]] },
+              { backgroundColor: colors[BAND_COLORS[kind]] },
             ]}
           />
         ))}

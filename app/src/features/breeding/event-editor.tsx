@@ -38,13 +38,13 @@ export function EventEditor({ params, initialValues, events, storedEvent }: Prop
   const form = useSchemaForm(breedingEventInputSchema, { ...initialValues, puppies: [] });
   const { control } = form;
   const [kind, date] = useWatch({ control, name: ['kind', 'date'] });
-  const { value: chosenSireId, onChange: chooseSire } = useController({
+  const { value: selectedSireId, onChange: selectSire } = useController({
     control,
     name: 'sireId',
   }).field;
   // The server applies the same default when no sire was chosen.
   const defaultSireId = kind === 'whelping' ? findLitterSireId(events, date) : null;
-  const sireId = chosenSireId === undefined ? defaultSireId : chosenSireId;
+  const sireId = selectedSireId === undefined ? defaultSireId : selectedSireId;
   const litter = usePlannedMatingQuery(params.id, sireId).data;
   const deletion = storedEvent && {
     title: t(`breeding.form.deleteTitles.${kind}`),
@@ -74,7 +74,7 @@ export function EventEditor({ params, initialValues, events, storedEvent }: Prop
         />
       )}
       <DateField control={control} name="date" label={t(`breeding.form.dates.${kind}`)} />
-      {kind !== 'heat' && <SireField sireId={sireId} onChange={chooseSire} />}
+      {kind !== 'heat' && <SireField sireId={sireId} onChange={selectSire} />}
       {kind === 'mating' && litter && (
         <InbreedingCard title={t('breeding.plan.inbreeding')} summary={litter} />
       )}

@@ -3,6 +3,7 @@ import type { BreedingView } from '@kennel/domain/breeding/views';
 import type { InbreedingView } from '@kennel/domain/pedigree/views';
 import { skipToken, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import type { UseMutationResult, UseQueryResult } from '@tanstack/react-query';
+import { DOGS_KEY } from '@/features/dogs/queries.ts';
 import { PEDIGREE_KEY } from '@/features/pedigree/queries.ts';
 import { useScopedEdit } from '@/features/pedigree/use-scoped-edit.ts';
 import { ApiError } from '@/lib/api-error.ts';
@@ -16,7 +17,7 @@ export type EventParams = Record<'id' | 'eventId', string>;
 
 type BreedingMutation<Input> = UseMutationResult<BreedingView, Error, Input>;
 
-/** Every write answers with the female's whole record, which replaces the cached one. */
+/** Every write responds with the female's whole record, which replaces the cached one. */
 function useCacheBreeding(id: string): (breeding: BreedingView) => void {
   const queryClient = useQueryClient();
   return (breeding) => void queryClient.setQueryData([...BREEDING_KEY, id], breeding);
@@ -62,7 +63,7 @@ export function useSaveEventMutation(param: EventParams): BreedingMutation<Breed
     },
     onSuccess: (breeding, { kind }) => {
       cacheBreeding(breeding);
-      if (kind === 'whelping') void queryClient.invalidateQueries({ queryKey: ['dogs'] });
+      if (kind === 'whelping') void queryClient.invalidateQueries({ queryKey: DOGS_KEY });
     },
   });
 }

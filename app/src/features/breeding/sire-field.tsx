@@ -45,7 +45,7 @@ export function SireField({ sireId, onChange }: Props): ReactNode {
         <ParentPicker
           title={label}
           sex="m"
-          onChoose={onChange}
+          onSelect={onChange}
           onClose={() => setIsPickerOpen(false)}
         />
       )}

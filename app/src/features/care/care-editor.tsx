@@ -1,9 +1,10 @@
 import { careInputSchema, type CareInput } from '@kennel/domain/care/schemas';
 import type { CareEntryView } from '@kennel/domain/care/views';
-import { useState, type ReactNode } from 'react';
+import { type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDevice } from '@/device/device-context.ts';
 import { usePushPermission } from '@/features/notifications/use-push-permission.ts';
+import { useRecordId } from '@/lib/use-record-id.ts';
 import { FormScreen } from '@/ui/form/form-screen.tsx';
 import { useSchemaForm } from '@/ui/form/use-schema-form.ts';
 import { goBack } from '@/ui/go-back.ts';
@@ -22,16 +23,16 @@ interface Props {
 
 export function CareEditor({ title, savedEntry, initialValues }: Props): ReactNode {
   const { t } = useTranslation();
-  const device = useDevice();
+  const { showToast } = useDevice();
   const { requestPermission } = usePushPermission();
-  const [entryId] = useState(() => savedEntry?.id ?? device.createUuid());
+  const entryId = useRecordId(savedEntry?.id);
   const saveMutation = useSaveCareMutation(entryId);
   const deleteMutation = useDeleteCareMutation(entryId);
   const form = useSchemaForm(careInputSchema, initialValues);
   const dogCount = initialValues.dogIds?.length ?? 0;
 
   function closeEditor(entry: CareEntryView): void {
-    device.showToast(t('common.saved'));
+    showToast(t('common.saved'));
     goBack();
     if (entry.reminder) void requestPermission();
   }

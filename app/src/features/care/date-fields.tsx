@@ -56,8 +56,8 @@ export function DateFields({ form, savedEntry }: Props): ReactNode {
 
   // A reminder chosen as an interval follows the day of the care.
   function changeDoneOn(day: Day): void {
-    const chosenInterval = intervals.find((interval) => addInterval(doneOn, interval) === nextOn);
-    if (chosenInterval) form.setValue('nextOn', addInterval(day, chosenInterval));
+    const selectedInterval = intervals.find((interval) => addInterval(doneOn, interval) === nextOn);
+    if (selectedInterval) form.setValue('nextOn', addInterval(day, selectedInterval));
     field.onChange(day);
   }
 

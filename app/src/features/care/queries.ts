@@ -7,6 +7,7 @@ import type {
 } from '@kennel/domain/care/views';
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import type { UseMutationResult, UseQueryResult } from '@tanstack/react-query';
+import { DOGS_KEY } from '@/features/dogs/queries.ts';
 import { NOTIFICATIONS_KEY } from '@/features/notifications/queries.ts';
 import { ignoreNotFound } from '@/lib/api-error.ts';
 import { readJson } from '@/lib/api.ts';
@@ -16,7 +17,7 @@ import { useApi } from '@/lib/session-context.ts';
 export const CARE_KEY = ['care'];
 
 // A write can also rest a dog and clear a reminder from the inbox.
-const AFFECTED_KEYS = [CARE_KEY, ['dogs'], NOTIFICATIONS_KEY];
+const AFFECTED_KEYS = [CARE_KEY, DOGS_KEY, NOTIFICATIONS_KEY];
 
 export function getEntryKey(id: string): string[] {
   return ['care-entry', id];

@@ -40,9 +40,9 @@ export function ReplacementNotice({
   });
   if (replaced.length === 0) return null;
 
-  const tickedIds = new Set(dogIds);
+  const selectedIds = new Set(dogIds);
   const lines = replaced.slice(0, MAX_LISTED_REMINDERS).map(({ reminder }) => {
-    const replacedIds = reminder.dogIds?.filter((id) => tickedIds.has(id)) ?? null;
+    const replacedIds = reminder.dogIds?.filter((id) => selectedIds.has(id)) ?? null;
     return `${formatDay(reminder.dueOn)} · ${describeTargets(replacedIds)}`;
   });
   if (replaced.length > lines.length) lines.push('…');

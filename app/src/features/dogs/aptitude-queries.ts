@@ -4,6 +4,7 @@ import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import type { UseMutationResult, UseQueryResult } from '@tanstack/react-query';
 import { readJson } from '@/lib/api.ts';
 import { useApi } from '@/lib/session-context.ts';
+import { DOGS_KEY } from './queries.ts';
 
 export interface RatingChange {
   season: number;
@@ -13,7 +14,7 @@ export interface RatingChange {
 export function useAptitudesQuery(id: string): UseQueryResult<SeasonRatingsView[]> {
   const api = useApi();
   return useQuery({
-    queryKey: ['dogs', id, 'aptitudes'],
+    queryKey: [...DOGS_KEY, id, 'aptitudes'],
     queryFn: async () => (await readJson(api.dogs[':id'].aptitudes.$get({ param: { id } }))).items,
   });
 }
@@ -21,7 +22,7 @@ export function useAptitudesQuery(id: string): UseQueryResult<SeasonRatingsView[
 export function useSaveRatingsMutation(id: string): UseMutationResult<void, Error, RatingChange> {
   const api = useApi();
   const queryClient = useQueryClient();
-  const queryKey = ['dogs', id, 'aptitudes'];
+  const queryKey = [...DOGS_KEY, id, 'aptitudes'];
   return useMutation({
     // Mutations of one scope run in order, so the last tap is the one that the server keeps.
     scope: { id: queryKey.join() },

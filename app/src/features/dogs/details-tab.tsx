@@ -18,7 +18,7 @@ import { useStatusLabel } from './dog-labels.ts';
 import { useDogGroupsQuery } from './queries.ts';
 import { StatusSheet } from './status-sheet.tsx';
 
-const statusIcons = {
+const STATUS_ICONS = {
   hunting: mdiBugle,
   resting: mdiSleep,
   retired: mdiHomeHeart,
@@ -75,7 +75,10 @@ function StatusRow({ dog, label }: { dog: OwnDogView; label: string }): ReactNod
     <>
       <ListRow
         leading={
-          <IconDisc icon={statusIcons[dog.status]} tone={dog.isAvailable ? 'primary' : 'neutral'} />
+          <IconDisc
+            icon={STATUS_ICONS[dog.status]}
+            tone={dog.isAvailable ? 'primary' : 'neutral'}
+          />
         }
         title={label}
         action={

@@ -39,7 +39,7 @@ const ChecklistRow = memo(function ChecklistRow({ dog, checked, onToggle }: RowP
   );
 });
 
-/** Reports the selection when it closes, so that a tick does not render the form behind it. */
+/** Reports the selection when it closes, so that a toggle does not render the form behind it. */
 export function DogChecklistSheet({ dogs, value, onChange, onClose }: Props): ReactNode {
   const { t } = useTranslation();
   const [search, setSearch] = useState('');

@@ -3,12 +3,13 @@ import { dogInputSchema, type DogInput } from '@kennel/domain/dogs/schemas';
 import type { OwnDogView } from '@kennel/domain/dogs/views';
 import { mdiGenderFemale, mdiGenderMale } from '@mdi/js';
 import { router } from 'expo-router';
-import { useState, type ReactNode } from 'react';
+import { type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useDevice } from '@/device/device-context.ts';
 import { DogPhotoField } from '@/features/media/dog-photo-field.tsx';
 import { useDogPhotoEdit } from '@/features/media/use-dog-photo-edit.ts';
+import { useRecordId } from '@/lib/use-record-id.ts';
 import { useToday } from '@/lib/use-today.ts';
 import { ChoiceField } from '@/ui/form/choice-field.tsx';
 import { DateField } from '@/ui/form/date-field.tsx';
@@ -25,10 +26,10 @@ import { StatusFields } from './status-fields.tsx';
 /** Edits `dog`, or creates a dog without it. */
 export function DogEditor({ dog }: { dog?: OwnDogView }): ReactNode {
   const { t } = useTranslation();
-  const device = useDevice();
+  const { showToast } = useDevice();
   const today = useToday();
   const pack = usePackQuery().data ?? [];
-  const [dogId] = useState(() => dog?.id ?? device.createUuid());
+  const dogId = useRecordId(dog?.id);
   const saveMutation = useSaveDogMutation(dogId);
   const photoEdit = useDogPhotoEdit(dogId, dog?.photoUrl);
   const form = useSchemaForm(dogInputSchema, {
@@ -52,7 +53,7 @@ export function DogEditor({ dog }: { dog?: OwnDogView }): ReactNode {
   }
 
   function showProfile(): void {
-    device.showToast(t('common.saved'));
+    showToast(t('common.saved'));
     if (dog) goBack();
     else router.replace(`/dogs/${dogId}`);
   }

@@ -13,7 +13,7 @@ import { GroupChips } from './group-chips.tsx';
 import { isGone } from './pack-filters.ts';
 import { usePackQuery } from './queries.ts';
 
-/** A larger pack is ticked in a searchable sheet instead of one chip per dog. */
+/** A larger pack is selected in a searchable sheet instead of one chip per dog. */
 const MAX_DOG_CHIP_COUNT = 12;
 
 interface Props extends DogSelection {
@@ -24,9 +24,9 @@ interface Props extends DogSelection {
   filter?: (dog: DogView) => boolean;
 }
 
-/** A form field that ticks any number of the user's dogs: all, by group, or one by one. */
+/** A form field that selects any number of the user's dogs: all, by group, or one by one. */
 export function DogPicker({ label, hint, error, filter, value, onChange }: Props): ReactNode {
-  // A dog that was ticked before it left stays listed, so that it can be unticked.
+  // A dog that was selected before it left stays listed, so that it can be deselected.
   const [initialIds] = useState(() => new Set(value));
 
   function isOffered(dog: DogView): boolean {

@@ -6,7 +6,7 @@ import { Chip } from '@/ui/chip.tsx';
 import { areAllSelected, toggleDogs, type DogSelection } from './dog-selection.ts';
 import { useDogGroupsQuery } from './queries.ts';
 
-/** Chips for a `ChipRow` that tick all of `dogs`, or those of a group, in one tap. */
+/** Chips for a `ChipRow` that select all of `dogs`, or those of a group, in one tap. */
 export function GroupChips({
   dogs,
   value,
@@ -25,7 +25,7 @@ export function GroupChips({
       dogIds: offeredIds,
     },
     ...groups.map((group) => {
-      // In the order of `dogs`, because the order of ticks breaks a tie for best dog.
+      // In the order of `dogs`, because the selection order breaks a tie for best dog.
       const memberIds = new Set(group.dogIds);
       return {
         ...group,

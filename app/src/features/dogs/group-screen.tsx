@@ -1,10 +1,10 @@
 import { dogGroupInputSchema } from '@kennel/domain/dogs/schemas';
 import type { DogGroupView } from '@kennel/domain/dogs/views';
 import { useLocalSearchParams } from 'expo-router';
-import { useState, type ReactNode } from 'react';
+import { type ReactNode } from 'react';
 import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useDevice } from '@/device/device-context.ts';
+import { useRecordId } from '@/lib/use-record-id.ts';
 import { FormScreen } from '@/ui/form/form-screen.tsx';
 import { TextField } from '@/ui/form/text-field.tsx';
 import { useSchemaForm } from '@/ui/form/use-schema-form.ts';
@@ -29,8 +29,7 @@ export function GroupScreen(): ReactNode {
 
 function GroupEditor({ group }: { group?: DogGroupView }): ReactNode {
   const { t } = useTranslation();
-  const device = useDevice();
-  const [groupId] = useState(() => group?.id ?? device.createUuid());
+  const groupId = useRecordId(group?.id);
   const saveMutation = useSaveDogGroupMutation(groupId);
   const deleteMutation = useDeleteDogGroupMutation(groupId);
   const form = useSchemaForm(dogGroupInputSchema, {

@@ -10,7 +10,7 @@ export function isGone(dog: DogView): boolean {
   return dog.isOwn && GONE_STATUSES.includes(dog.status);
 }
 
-export const packPredicates: Record<PackFilter, (dog: DogView) => boolean> = {
+export const PACK_PREDICATES: Record<PackFilter, (dog: DogView) => boolean> = {
   mine: (dog) => dog.isOwn && (dog.status === 'hunting' || dog.status === 'resting'),
   team: (dog) => !dog.isOwn,
   resting: (dog) => dog.isOwn && dog.status === 'resting',

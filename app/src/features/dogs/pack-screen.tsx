@@ -27,11 +27,11 @@ import { QueryView } from '@/ui/query-view.tsx';
 import { Screen } from '@/ui/screen.tsx';
 import { SearchField } from '@/ui/search-field.tsx';
 import { TabHeader } from '@/ui/tab-header.tsx';
-import { PACK_FILTERS, packPredicates, type PackFilter } from './pack-filters.ts';
+import { PACK_FILTERS, PACK_PREDICATES, type PackFilter } from './pack-filters.ts';
 import { PackRow } from './pack-row.tsx';
 import { PACK_KEY, usePackQuery } from './queries.ts';
 
-const emptyIcons = {
+const EMPTY_STATE_ICONS = {
   first: mdiDog,
   mine: mdiDog,
   team: mdiAccountGroup,
@@ -48,23 +48,23 @@ export function PackScreen(): ReactNode {
   const figuresByDogId = useCurrentSeasonFigures();
   useRefetchOnFocus(PACK_KEY);
   usePrefetchDogPhotos(packQuery.data);
-  const [chosenFilter, setChosenFilter] = useState<PackFilter>();
+  const [selectedFilter, setSelectedFilter] = useState<PackFilter>();
   const [searchText, setSearchText] = useState('');
   const search = useDeferredValue(searchText.trim());
 
   const pack = packQuery.data ?? [];
-  const hasOnlySharedDogs = pack.length > 0 && pack.every(packPredicates.team);
-  const filter = chosenFilter ?? (hasOnlySharedDogs ? 'team' : 'mine');
-  // Deferred so that the chip answers before the rows render.
+  const hasOnlySharedDogs = pack.length > 0 && pack.every(PACK_PREDICATES.team);
+  const filter = selectedFilter ?? (hasOnlySharedDogs ? 'team' : 'mine');
+  // Deferred so that the chip updates before the rows render.
   const listFilter = useDeferredValue(filter);
   // A search covers every filter, so that a dog is found whatever its status.
   const dogs = pack.filter(
-    search ? (dog) => matchesSearch(dog.name, search) : packPredicates[listFilter],
+    search ? (dog) => matchesSearch(dog.name, search) : PACK_PREDICATES[listFilter],
   );
   const listKind = search ? 'search' : listFilter;
   const emptyKind = pack.length === 0 ? 'first' : listKind;
 
-  const ownDogs = pack.filter(packPredicates.mine);
+  const ownDogs = pack.filter(PACK_PREDICATES.mine);
   const summary = [
     t('dogs.dogCount', { count: ownDogs.length }),
     t('dogs.pack.readyCount', { count: ownDogs.filter((dog) => dog.isAvailable).length }),
@@ -102,7 +102,7 @@ export function PackScreen(): ReactNode {
           label={t('dogs.pack.filterLabel')}
           options={PACK_FILTERS.map((value) => ({ value, label: t(`dogs.pack.filters.${value}`) }))}
           value={filter}
-          onChange={setChosenFilter}
+          onChange={setSelectedFilter}
         />
       )}
     </TabHeader>
@@ -124,7 +124,7 @@ export function PackScreen(): ReactNode {
             footer={offersImport && dogs.length > 0 && <Button variant="text" {...importAction} />}
             empty={
               <EmptyState
-                icon={emptyIcons[emptyKind]}
+                icon={EMPTY_STATE_ICONS[emptyKind]}
                 title={t(`dogs.empty.${emptyKind}.title`)}
                 message={t(`dogs.empty.${emptyKind}.message`)}
                 action={offersImport ? importAction : undefined}

@@ -8,8 +8,9 @@ import { readJson } from '@/lib/api.ts';
 import { fetchAllPages } from '@/lib/paging.ts';
 import { useApi } from '@/lib/session-context.ts';
 
-export const PACK_KEY = ['dogs', 'pack'];
-const GROUPS_KEY = ['dogs', 'groups'];
+export const DOGS_KEY = ['dogs'];
+export const PACK_KEY = [...DOGS_KEY, 'pack'];
+const GROUPS_KEY = [...DOGS_KEY, 'groups'];
 
 /** Replaces an item of a cached list, or removes it, so that the change shows with no refetch. */
 function setCachedItem<Item extends { id: string; name: string }>(
@@ -40,7 +41,7 @@ export function usePackQuery(): UseQueryResult<DogView[]> {
 export function useDogQuery(id: string): UseQueryResult<DogView> {
   const api = useApi();
   const queryClient = useQueryClient();
-  const queryKey = ['dogs', id];
+  const queryKey = [...DOGS_KEY, id];
   // The pack's copy opens a profile at once, also offline. It seeds only a new query: react-query
   // would otherwise restore it after a 404 has dropped the data.
   const pack = queryClient.getQueryState(queryKey)
@@ -61,7 +62,7 @@ export function useSaveDogMutation(id: string): UseMutationResult<DogView, Error
     meta: { showsOwnError: true },
     mutationFn: (json) => readJson(api.dogs[':id'].$put({ param: { id }, json })),
     onSuccess: (dog) => {
-      queryClient.setQueryData(['dogs', id], dog);
+      queryClient.setQueryData([...DOGS_KEY, id], dog);
       setCachedItem(queryClient, PACK_KEY, id, dog);
     },
   });

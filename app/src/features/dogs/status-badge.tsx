@@ -2,11 +2,11 @@ import type { DogView } from '@kennel/domain/dogs/views';
 import type { ReactNode } from 'react';
 import { Badge } from '@/ui/badge.tsx';
 import { useStatusLabel } from './dog-labels.ts';
-import { packPredicates } from './pack-filters.ts';
+import { PACK_PREDICATES } from './pack-filters.ts';
 
 /** Says why a dog cannot hunt; renders nothing for one that can. */
 export function StatusBadge({ dog }: { dog: DogView }): ReactNode {
   const label = useStatusLabel(dog);
   if (dog.isAvailable) return null;
-  return <Badge label={label} tone={packPredicates.resting(dog) ? 'danger' : 'neutral'} />;
+  return <Badge label={label} tone={PACK_PREDICATES.resting(dog) ? 'danger' : 'neutral'} />;
 }

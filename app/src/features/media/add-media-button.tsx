@@ -9,7 +9,7 @@ import { getFieldErrorMessage } from '@/i18n/error-message.ts';
 import { Button } from '@/ui/button.tsx';
 import { IconButton } from '@/ui/icon-button.tsx';
 import { usePendingUploads } from './uploads/use-upload-queue.ts';
-import { useAddUploadsMutation } from './use-file-picker.ts';
+import { useAddUploadsMutation } from './use-add-uploads-mutation.ts';
 import { useSourceSheet } from './use-source-sheet.tsx';
 
 interface Props {

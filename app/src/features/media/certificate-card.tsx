@@ -16,8 +16,9 @@ import { RowGroup } from '@/ui/row-group.tsx';
 import { useSaveMediaMutation } from './queries.ts';
 import { UploadRow } from './upload-row.tsx';
 import { usePendingUploads } from './uploads/use-upload-queue.ts';
+import { useAddUploadsMutation } from './use-add-uploads-mutation.ts';
+import { useCheckPick } from './use-check-pick.ts';
 import { useDeleteMedia } from './use-delete-media.ts';
-import { useAddUploadsMutation, useCheckPick } from './use-file-picker.ts';
 
 /** Attaches, opens, replaces and removes the PDF of a dog's pedigree certificate. */
 export function CertificateCard({

@@ -22,7 +22,7 @@ function Tile({ media, size = 'thumbnail' }: TileProps): ReactNode {
   );
 }
 
-/** An outing's first pictures. They are not buttons, since the card around them is one. */
+/** An outing's first images. They are not buttons, since the card around them is one. */
 export function MediaPreview({ media }: { media: MediaView[] }): ReactNode {
   const { colors } = useAppTheme();
   const [first, second, third, ...others] = media;

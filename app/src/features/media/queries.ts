@@ -2,18 +2,20 @@ import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import type { QueryClient, UseMutationResult, UseQueryResult } from '@tanstack/react-query';
 import { useDevice } from '@/device/device-context.ts';
 import type { Device } from '@/device/device.ts';
+import { DOGS_KEY } from '@/features/dogs/queries.ts';
+import { OUTINGS_KEY } from '@/features/outings/query-cache.ts';
 import { ignoreNotFound } from '@/lib/api-error.ts';
 import { readJson, type ApiClient } from '@/lib/api.ts';
 import { useApi } from '@/lib/session-context.ts';
 import type { UploadParent } from './uploads/pending-upload.ts';
 
-const PARENT_QUERY_KEYS = { outing: ['outings'], dog: ['dogs'] };
+const PARENT_QUERY_KEYS = { outing: OUTINGS_KEY, dog: DOGS_KEY };
 
 export function refreshParentQueries(
   queryClient: QueryClient,
   parentType: UploadParent['type'],
 ): Promise<void> {
-  // Feeds and teams show these pictures too, and fetch again when they are next opened.
+  // Feeds and teams show these images too, and are refetched at the next navigation.
   void queryClient.invalidateQueries({ refetchType: 'none' });
   return queryClient.invalidateQueries({ queryKey: PARENT_QUERY_KEYS[parentType] });
 }

@@ -2,7 +2,7 @@ import { getMediaId } from '@kennel/domain/media/urls';
 import { useState } from 'react';
 import type { PickedFile } from '@/device/picked-file.ts';
 import { useDeleteMediaMutation } from './queries.ts';
-import { useAddUploadsMutation } from './use-file-picker.ts';
+import { useAddUploadsMutation } from './use-add-uploads-mutation.ts';
 import { usePhotoQuery } from './use-photo.ts';
 
 type PhotoChange = PickedFile | 'removed' | 'unchanged';

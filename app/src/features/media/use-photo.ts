@@ -40,7 +40,7 @@ function createPhotoQueryOptions(
     queryKey: ['media', signedUrl && getMediaId(signedUrl), size],
     queryFn: signedUrl ? () => loadPhoto(api, device, signedUrl, size) : skipToken,
     meta: { isTransient: true },
-    // A media id always names the same picture, so only a failed load is repeated.
+    // A media id always names the same image, so only a failed load is repeated.
     staleTime: ({ state }) => (state.data ? 'static' : 0),
     retry: false,
   };

@@ -5,7 +5,7 @@ import { Platform } from 'react-native';
 import { useDevice } from '@/device/device-context.ts';
 import type { MediaPickRequest, PickedFile } from '@/device/picked-file.ts';
 import { ActionSheet, type Action } from '@/ui/action-sheet.tsx';
-import { useCheckPick } from './use-file-picker.ts';
+import { useCheckPick } from './use-check-pick.ts';
 
 interface Options {
   title: string;

@@ -25,7 +25,7 @@ export function AnswerBar({ meet }: { meet: MeetView }): ReactNode {
   const [sheetAnswer, setSheetAnswer] = useState<MeetAnswer | null>(null);
   const isMainAction = meet.viewerAnswer === null && !isReportDue(meet, today);
 
-  function chooseAnswer(answer: MeetAnswer): void {
+  function selectAnswer(answer: MeetAnswer): void {
     if (answer !== 'no' && mayOwnDogs) setSheetAnswer(answer);
     else replyMutation.mutate({ answer });
   }
@@ -43,7 +43,7 @@ export function AnswerBar({ meet }: { meet: MeetView }): ReactNode {
         aria-label={isCurrent ? t('meets.reply.current', { answer: label }) : label}
         loading={replyMutation.isPending && replyMutation.variables.answer === answer}
         disabled={replyMutation.isPending}
-        onPress={() => chooseAnswer(answer)}
+        onPress={() => selectAnswer(answer)}
         style={[styles.button, answer === 'yes' && styles.yesButton]}
       />
     );

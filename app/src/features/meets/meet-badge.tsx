@@ -7,7 +7,7 @@ import { useToday } from '@/lib/use-today.ts';
 import { Badge } from '@/ui/badge.tsx';
 import type { Tone } from '@/ui/theme.ts';
 
-const badgeTones = {
+const BADGE_TONES = {
   cancelled: 'danger',
   reportDue: 'gold',
   reportPending: 'neutral',
@@ -18,7 +18,7 @@ const badgeTones = {
   no: 'neutral',
 } satisfies Record<string, Tone>;
 
-function getBadgeKind(meet: MeetSummary, today: Day): keyof typeof badgeTones | null {
+function getBadgeKind(meet: MeetSummary, today: Day): keyof typeof BADGE_TONES | null {
   if (meet.status === 'cancelled') return 'cancelled';
   if (isUpcoming(meet, today)) return meet.viewerAnswer ?? 'unanswered';
   if (isReportDue(meet, today)) return 'reportDue';
@@ -30,5 +30,5 @@ function getBadgeKind(meet: MeetSummary, today: Day): keyof typeof badgeTones | 
 export function MeetBadge({ meet }: { meet: MeetSummary }): ReactNode {
   const { t } = useTranslation();
   const kind = getBadgeKind(meet, useToday());
-  return kind && <Badge tone={badgeTones[kind]} label={t(`meets.badges.${kind}`)} />;
+  return kind && <Badge tone={BADGE_TONES[kind]} label={t(`meets.badges.${kind}`)} />;
 }

@@ -3,41 +3,19 @@ import { meetInputSchema } from '@kennel/domain/meets/schemas';
 import type { MeetView } from '@kennel/domain/meets/views';
 import { nextSaturday } from 'date-fns/nextSaturday';
 import { nextSunday } from 'date-fns/nextSunday';
-import { router, useLocalSearchParams } from 'expo-router';
-import { useState, type ReactNode } from 'react';
+import { router } from 'expo-router';
+import { type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDevice } from '@/device/device-context.ts';
-import { useTeamQuery } from '@/features/teams/queries.ts';
 import { useFormat } from '@/i18n/use-format.ts';
+import { useRecordId } from '@/lib/use-record-id.ts';
 import { useToday } from '@/lib/use-today.ts';
 import { DateField } from '@/ui/form/date-field.tsx';
 import { FormScreen } from '@/ui/form/form-screen.tsx';
 import { TextField } from '@/ui/form/text-field.tsx';
 import { TimeField } from '@/ui/form/time-field.tsx';
 import { useSchemaForm } from '@/ui/form/use-schema-form.ts';
-import { QueryView } from '@/ui/query-view.tsx';
 import { MeetPlaceField } from './meet-place-field.tsx';
-import { useMeetQuery, useRecentMeets, useSaveMeetMutation } from './queries.ts';
-
-export function NewMeetScreen(): ReactNode {
-  const { t } = useTranslation();
-  const { teamId } = useLocalSearchParams<{ teamId: string }>();
-  return (
-    <QueryView query={useTeamQuery(teamId)} screenTitle={t('meets.editor.newTitle')}>
-      {(team) => <MeetEditor teamId={team.id} teamName={team.name} />}
-    </QueryView>
-  );
-}
-
-export function EditMeetScreen(): ReactNode {
-  const { t } = useTranslation();
-  const { id } = useLocalSearchParams<{ id: string }>();
-  return (
-    <QueryView query={useMeetQuery(id)} screenTitle={t('meets.editor.editTitle')}>
-      {(meet) => <MeetEditor teamId={meet.teamId} teamName={meet.teamName} meet={meet} />}
-    </QueryView>
-  );
-}
+import { useRecentMeets, useSaveMeetMutation } from './queries.ts';
 
 interface Props {
   teamId: string;
@@ -45,12 +23,11 @@ interface Props {
   meet?: MeetView;
 }
 
-function MeetEditor({ teamId, teamName, meet }: Props): ReactNode {
+export function MeetEditor({ teamId, teamName, meet }: Props): ReactNode {
   const { t } = useTranslation();
   const { formatDay } = useFormat();
-  const { createUuid } = useDevice();
   const today = useToday();
-  const [meetId] = useState(() => meet?.id ?? createUuid());
+  const meetId = useRecordId(meet?.id);
   const saveMutation = useSaveMeetMutation(meetId);
   const usualTime = useRecentMeets(teamId)[0]?.time ?? undefined;
   // The schema drops the fields of `meet` that are not inputs.

@@ -1,7 +1,13 @@
 import type { MeetInput, MeetPeriod, MeetReplyInput } from '@kennel/domain/meets/schemas';
 import type { MeetSummary, MeetView } from '@kennel/domain/meets/views';
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
-import type { UseMutationOptions, UseMutationResult, UseQueryResult } from '@tanstack/react-query';
+import type {
+  MutationMeta,
+  UseMutationOptions,
+  UseMutationResult,
+  UseQueryResult,
+} from '@tanstack/react-query';
+import { DOGS_KEY } from '@/features/dogs/queries.ts';
 import { ignoreNotFound } from '@/lib/api-error.ts';
 import { readJson } from '@/lib/api.ts';
 import { usePagedQuery, type PagedQuery } from '@/lib/paging.ts';
@@ -65,17 +71,14 @@ export function useSaveMeetMutation(id: string): MeetMutation<MeetInput> {
   });
 }
 
-export function useReplyMutation(
-  id: string,
-  meta?: { showsOwnError: boolean },
-): MeetMutation<MeetReplyInput> {
+export function useReplyMutation(id: string, meta?: MutationMeta): MeetMutation<MeetReplyInput> {
   const api = useApi();
   const queryClient = useQueryClient();
   return useMeetMutation(id, {
     meta,
     mutationFn: (json) => readJson(api.meets[':id'].reply.$put({ param: { id }, json })),
     // The announced dogs are now shared.
-    onSuccess: () => void queryClient.invalidateQueries({ queryKey: ['dogs'] }),
+    onSuccess: () => void queryClient.invalidateQueries({ queryKey: DOGS_KEY }),
   });
 }
 

@@ -2,7 +2,7 @@ import { mdiBellCheckOutline, mdiClockOutline } from '@mdi/js';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDevice } from '@/device/device-context.ts';
-import { useMe, useUpdateMeMutation } from '@/lib/use-me.ts';
+import { useEditableMe } from '@/lib/use-me.ts';
 import { Banner } from '@/ui/banner.tsx';
 import { Header } from '@/ui/header.tsx';
 import { RowGroup } from '@/ui/row-group.tsx';
@@ -17,11 +17,9 @@ import { usePushPermission } from './use-push-permission.ts';
 export function NotificationSettingsScreen(): ReactNode {
   const { t } = useTranslation();
   const { openSystemSettings } = useDevice();
-  const me = useMe();
-  const updateMutation = useUpdateMeMutation();
+  const { me, updateMe } = useEditableMe();
   const { permission } = usePushPermission();
   const registration = useDeviceRegistration();
-  const pendingUpdate = updateMutation.isPending ? updateMutation.variables : undefined;
 
   return (
     <Screen header={<Header title={t('notifications.title')} />}>
@@ -54,8 +52,8 @@ export function NotificationSettingsScreen(): ReactNode {
           <SwitchRow
             label={t('notifications.settings.social')}
             hint={t('notifications.settings.socialHint')}
-            value={pendingUpdate?.allowsSocialPush ?? me.allowsSocialPush}
-            onChange={(allowsSocialPush) => updateMutation.mutate({ allowsSocialPush })}
+            value={me.allowsSocialPush}
+            onChange={(allowsSocialPush) => updateMe({ allowsSocialPush })}
           />
         </RowGroup>
       </ScrollBody>

@@ -3,7 +3,7 @@ import { mdiAccountGroup, mdiAccountMultipleOutline, mdiEarth, mdiLockOutline } 
 
 export type Audience = Visibility | 'team';
 
-export const audienceIcons: Record<Audience, string> = {
+export const AUDIENCE_ICONS: Record<Audience, string> = {
   private: mdiLockOutline,
   team: mdiAccountGroup,
   followers: mdiAccountMultipleOutline,

@@ -11,14 +11,21 @@ import { ignoreNotFound } from '@/lib/api-error.ts';
 import { readJson } from '@/lib/api.ts';
 import { usePagedQuery, type PagedQuery } from '@/lib/paging.ts';
 import { useApi } from '@/lib/session-context.ts';
-import { cacheDeletion, outingKeys, type OutingFilters } from './query-cache.ts';
+import {
+  cacheDeletion,
+  getOutingKey,
+  getOutingListKey,
+  OUTINGS_KEY,
+  SUGGESTIONS_KEY,
+  type OutingFilters,
+} from './query-cache.ts';
 
 const WEATHER_POLL_INTERVAL_MS = 2_000;
 
 export function useOutingsQuery(filters: OutingFilters): PagedQuery<OutingCardView> {
   const api = useApi();
   return usePagedQuery<OutingCardView>({
-    queryKey: outingKeys.list(filters),
+    queryKey: getOutingListKey(filters),
     fetchPage: (cursor) => readJson(api.outings.$get({ query: { ...filters, cursor } })),
   });
 }
@@ -30,7 +37,7 @@ export function useOutingQuery(
   const api = useApi();
   return useQuery<OutingView>({
     enabled,
-    queryKey: outingKeys.detail(id),
+    queryKey: getOutingKey(id),
     queryFn: () => readJson(api.outings[':id'].$get({ param: { id } })),
     refetchInterval: ({ state }) =>
       pollsWeather && state.data?.status === 'weatherPending' && WEATHER_POLL_INTERVAL_MS,
@@ -42,7 +49,7 @@ export function useOutingPreviewQuery(id: string): UseQueryResult<OutingView> {
   return useQuery({
     meta: { isTransient: true },
     gcTime: 0,
-    queryKey: outingKeys.preview(id),
+    queryKey: [...OUTINGS_KEY, 'preview', id],
     queryFn: () => readJson(api.outings[':id'].preview.$get({ param: { id } })),
   });
 }
@@ -50,7 +57,7 @@ export function useOutingPreviewQuery(id: string): UseQueryResult<OutingView> {
 export function useFilterOptionsQuery(): UseQueryResult<OutingFilterOptions> {
   const api = useApi();
   return useQuery({
-    queryKey: outingKeys.filterOptions,
+    queryKey: [...OUTINGS_KEY, 'filter-options'],
     queryFn: () => readJson(api['outing-filters'].$get()),
   });
 }
@@ -58,7 +65,7 @@ export function useFilterOptionsQuery(): UseQueryResult<OutingFilterOptions> {
 export function useSuggestionsQuery(): UseQueryResult<OutingSuggestions> {
   const api = useApi();
   return useQuery({
-    queryKey: outingKeys.suggestions,
+    queryKey: SUGGESTIONS_KEY,
     queryFn: () => readJson(api['outing-suggestions'].$get()),
   });
 }
@@ -80,6 +87,6 @@ export function useCorrectWeatherMutation(
   return useMutation({
     meta: { showsOwnError: true },
     mutationFn: (json) => readJson(api.outings[':id'].weather.$put({ param: { id }, json })),
-    onSuccess: (outing) => queryClient.setQueryData(outingKeys.detail(id), outing),
+    onSuccess: (outing) => queryClient.setQueryData(getOutingKey(id), outing),
   });
 }

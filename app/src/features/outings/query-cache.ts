@@ -1,6 +1,6 @@
 import type { OutingCardView, OutingSuggestions, OutingView } from '@kennel/domain/outings/views';
 import type { Page } from '@kennel/domain/paging';
-import type { InfiniteData, QueryClient } from '@tanstack/react-query';
+import type { InfiniteData, QueryClient, QueryKey } from '@tanstack/react-query';
 
 export interface OutingFilters {
   dogId?: string;
@@ -8,14 +8,16 @@ export interface OutingFilters {
   season?: string;
 }
 
-export const outingKeys = {
-  all: ['outings'],
-  list: (filters: OutingFilters): unknown[] => ['outings', 'list', filters],
-  detail: (id: string): string[] => ['outings', 'detail', id],
-  preview: (id: string): string[] => ['outings', 'preview', id],
-  filterOptions: ['outings', 'filter-options'],
-  suggestions: ['outings', 'suggestions'],
-};
+export const OUTINGS_KEY = ['outings'];
+export const SUGGESTIONS_KEY = [...OUTINGS_KEY, 'suggestions'];
+
+export function getOutingListKey(filters: OutingFilters): QueryKey {
+  return [...OUTINGS_KEY, 'list', filters];
+}
+
+export function getOutingKey(id: string): QueryKey {
+  return [...OUTINGS_KEY, 'detail', id];
+}
 
 type CachedList = InfiniteData<Page<OutingCardView>>;
 
@@ -26,7 +28,7 @@ function toCard({ story, dogs, ...summary }: OutingView): OutingCardView {
 
 /** Changes the cached list at once, so that it is right even if the signal drops before a refetch. */
 function replaceCard(queryClient: QueryClient, id: string, card: OutingCardView | null): void {
-  queryClient.setQueryData<CachedList>(outingKeys.list({}), (list) => {
+  queryClient.setQueryData<CachedList>(getOutingListKey({}), (list) => {
     if (!list) return undefined;
     const pages = list.pages.map((page, pageIndex) => {
       const items = page.items.filter((item) => item.id !== id);
@@ -41,14 +43,14 @@ function replaceCard(queryClient: QueryClient, id: string, card: OutingCardView 
 }
 
 export function findCachedCard(queryClient: QueryClient, id: string): OutingCardView | undefined {
-  const list = queryClient.getQueryData<CachedList>(outingKeys.list({}));
+  const list = queryClient.getQueryData<CachedList>(getOutingListKey({}));
   return list?.pages.flatMap((page) => page.items).find((card) => card.id === id);
 }
 
 export function cacheOuting(queryClient: QueryClient, outing: OutingView): void {
   replaceCard(queryClient, outing.id, toCard(outing));
-  queryClient.setQueryData(outingKeys.detail(outing.id), outing);
-  queryClient.setQueryData<OutingSuggestions>(outingKeys.suggestions, (suggestions) =>
+  queryClient.setQueryData(getOutingKey(outing.id), outing);
+  queryClient.setQueryData<OutingSuggestions>(SUGGESTIONS_KEY, (suggestions) =>
     suggestions && outing.date >= (suggestions.lastOuting?.date ?? '')
       ? { ...suggestions, lastOuting: outing }
       : undefined,
@@ -59,6 +61,6 @@ export function cacheOuting(queryClient: QueryClient, outing: OutingView): void 
 
 export function cacheDeletion(queryClient: QueryClient, outingId: string): void {
   replaceCard(queryClient, outingId, null);
-  queryClient.removeQueries({ queryKey: outingKeys.detail(outingId) });
+  queryClient.removeQueries({ queryKey: getOutingKey(outingId) });
   void queryClient.invalidateQueries();
 }

@@ -23,13 +23,13 @@ interface Props {
   /** A dog that is gone can still be an ancestor. */
   includesGoneDogs?: boolean;
   /** Takes the id of one of the user's dogs, or of a plain ancestor. */
-  onChoose: (parentId: string) => void;
+  onSelect: (parentId: string) => void;
   onClose: () => void;
 }
 
 /** Offers the known dogs before a new name, so that each ancestor is entered once. */
 export function ParentPicker(props: Props): ReactNode {
-  const { title, sex, excludedId, includesGoneDogs, onChoose, onClose } = props;
+  const { title, sex, excludedId, includesGoneDogs, onSelect, onClose } = props;
   const { t } = useTranslation();
   const device = useDevice();
   const packQuery = usePackQuery();
@@ -38,7 +38,7 @@ export function ParentPicker(props: Props): ReactNode {
   const [draft, setDraft] = useState<AncestorDraft | null>(null);
   if (draft) {
     return (
-      <AncestorFormSheet title={title} ancestor={draft} onSaved={onChoose} onClose={onClose} />
+      <AncestorFormSheet title={title} ancestor={draft} onSaved={onSelect} onClose={onClose} />
     );
   }
 
@@ -59,9 +59,9 @@ export function ParentPicker(props: Props): ReactNode {
     />
   );
 
-  function chooseParent(parentId: string): void {
+  function selectParent(parentId: string): void {
     onClose();
-    onChoose(parentId);
+    onSelect(parentId);
   }
 
   return (
@@ -92,7 +92,7 @@ export function ParentPicker(props: Props): ReactNode {
         empty={pendingQuery ? undefined : emptyState}
         footer={pendingQuery && <QueryFallback query={pendingQuery} />}
         renderItem={(parent) => (
-          <ParentRow parent={parent} onPress={() => chooseParent(parent.id)} />
+          <ParentRow parent={parent} onPress={() => selectParent(parent.id)} />
         )}
       />
     </BottomSheet>

@@ -12,7 +12,7 @@ import { Touchable } from '@/ui/touchable.tsx';
 
 const ICON_SIZE = 16;
 
-const sexIcons = {
+const SEX_ICONS = {
   m: { path: mdiGenderMale, color: 'onInfoContainer' },
   f: { path: mdiGenderFemale, color: 'rose' },
 } as const;
@@ -52,7 +52,7 @@ export function SlotCell({ slot, occupant, isSaving, onPress }: Props): ReactNod
     if (isSaving) return <ActivityIndicator aria-hidden color={colors.primary} />;
     if (isRepeated) return <Icon path={mdiRepeat} size={size} color="onGoldContainer" />;
     if (!occupant && onPress) return <Icon path={mdiPlus} size={size} color="primary" />;
-    return <Icon {...sexIcons[getSlotSex(slot)]} size={size} />;
+    return <Icon {...SEX_ICONS[getSlotSex(slot)]} size={size} />;
   }
 
   const content = (

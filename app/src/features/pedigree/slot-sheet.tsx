@@ -39,7 +39,7 @@ export function SlotSheet(props: Props): ReactNode {
         title={relation}
         sex={sex}
         excludedId={rootId}
-        onChoose={(ancestorId) => onSlotChange({ slot, ancestorId })}
+        onSelect={(ancestorId) => onSlotChange({ slot, ancestorId })}
         onClose={closeSheet}
       />
     );

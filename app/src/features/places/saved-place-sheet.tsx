@@ -4,7 +4,7 @@ import { mdiMagnify } from '@mdi/js';
 import { useState, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useDevice } from '@/device/device-context.ts';
+import { useRecordId } from '@/lib/use-record-id.ts';
 import { ChipRow } from '@/ui/chip-row.tsx';
 import { Chip } from '@/ui/chip.tsx';
 import { Field } from '@/ui/form/field.tsx';
@@ -23,9 +23,9 @@ interface Props {
 
 export function SavedPlaceSheet({ place, onSaved, onClose }: Props): ReactNode {
   const { t } = useTranslation();
-  const [newId] = useState(useDevice().createUuid);
+  const placeId = useRecordId(place.id);
   const [isSearching, setIsSearching] = useState(false);
-  const saveMutation = useSavePlaceMutation(place.id ?? newId);
+  const saveMutation = useSavePlaceMutation(placeId);
   const form = useSchemaForm(savedPlaceInputSchema, { name: '', ...place });
   const communeName = useWatch({ control: form.control, name: 'commune' });
 

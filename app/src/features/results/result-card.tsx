@@ -9,7 +9,7 @@ import { IconDisc } from '@/ui/icon-disc.tsx';
 import { Column, Row } from '@/ui/layout.tsx';
 import { Text } from '@/ui/text.tsx';
 
-const kindIcons = { hunt_trial: mdiBugle, conformation: mdiDogSide, competition: mdiPodium };
+const KIND_ICONS = { hunt_trial: mdiBugle, conformation: mdiDogSide, competition: mdiPodium };
 
 interface Props {
   result: ResultView;
@@ -24,7 +24,7 @@ export function ResultCard({ result, onPress }: Props): ReactNode {
   return (
     <Card onPress={onPress}>
       <Row gap="md">
-        <IconDisc icon={kindIcons[kind]} tone={isWin ? 'gold' : 'primary'} />
+        <IconDisc icon={KIND_ICONS[kind]} tone={isWin ? 'gold' : 'primary'} />
         <Column fill>
           <Text variant="strong">{event}</Text>
           <Text variant="caption">{`${t(`results.kinds.${kind}`)} · ${formatDay(date)}`}</Text>

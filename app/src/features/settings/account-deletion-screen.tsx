@@ -18,7 +18,7 @@ export function AccountDeletionScreen(): ReactNode {
   const { showToast } = useDevice();
   const confirm = useConfirm();
   const form = useSchemaForm(passwordInputSchema, { password: '' });
-  const deleteAccount = useDeleteAccountMutation();
+  const deleteAccountMutation = useDeleteAccountMutation();
 
   async function confirmDeletion(input: { password: string }): Promise<void> {
     const isConfirmed = await confirm({
@@ -27,7 +27,7 @@ export function AccountDeletionScreen(): ReactNode {
       destructive: true,
     });
     if (!isConfirmed) return;
-    await deleteAccount.mutateAsync(input);
+    await deleteAccountMutation.mutateAsync(input);
     showToast(t('accounts.deletion.done'));
   }
 

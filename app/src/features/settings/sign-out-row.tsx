@@ -10,7 +10,7 @@ import { useConfirm } from '@/ui/use-confirm.tsx';
 export function SignOutRow(): ReactNode {
   const { t } = useTranslation();
   const confirm = useConfirm();
-  const signOut = useSignOutMutation();
+  const signOutMutation = useSignOutMutation();
   const draftCount = useDrafts().length;
   const uploadCount = usePendingUploads().length;
 
@@ -25,7 +25,7 @@ export function SignOutRow(): ReactNode {
       destructive: warnings.length > 0,
       confirmLabel: t('accounts.signOut.action'),
     });
-    if (isConfirmed) signOut.mutate();
+    if (isConfirmed) signOutMutation.mutate();
   }
 
   return (
@@ -33,7 +33,7 @@ export function SignOutRow(): ReactNode {
       icon={mdiLogout}
       title={t('accounts.signOut.action')}
       trailing={null}
-      disabled={signOut.isPending}
+      disabled={signOutMutation.isPending}
       onPress={confirmSignOut}
     />
   );

@@ -2,7 +2,7 @@ import { mdiCheck, mdiClockOutline } from '@mdi/js';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDevice } from '@/device/device-context.ts';
-import { useMe, useUpdateMeMutation } from '@/lib/use-me.ts';
+import { useEditableMe } from '@/lib/use-me.ts';
 import { BottomSheet } from '@/ui/bottom-sheet.tsx';
 import { Icon } from '@/ui/icon.tsx';
 import { ListRow } from '@/ui/list-row.tsx';
@@ -12,18 +12,16 @@ import { Text } from '@/ui/text.tsx';
 
 export function TimeZoneRow(): ReactNode {
   const { t } = useTranslation();
-  const me = useMe();
+  const { me, updateMe } = useEditableMe();
   const deviceTimeZone = useDevice().getTimeZone();
-  const updateMe = useUpdateMeMutation();
   const [isOpen, setIsOpen] = useState(false);
-  const selectedTimeZone = (updateMe.isPending && updateMe.variables.timeZone) || me.timeZone;
   const names: Record<string, string> = t('accounts.timeZones', { returnObjects: true });
   const getName = (timeZone: string): string => names[timeZone] ?? timeZone;
   const timeZones = new Set([deviceTimeZone ?? me.timeZone, me.timeZone, ...Object.keys(names)]);
 
   function selectTimeZone(timeZone: string): void {
     setIsOpen(false);
-    updateMe.mutate({ timeZone });
+    updateMe({ timeZone });
   }
 
   return (
@@ -31,7 +29,7 @@ export function TimeZoneRow(): ReactNode {
       <SettingsRow
         icon={mdiClockOutline}
         title={t('accounts.settings.timeZone')}
-        subtitle={getName(selectedTimeZone)}
+        subtitle={getName(me.timeZone)}
         onPress={() => setIsOpen(true)}
       />
       <BottomSheet
@@ -45,10 +43,10 @@ export function TimeZoneRow(): ReactNode {
             <ListRow
               key={timeZone}
               role="radio"
-              aria-checked={timeZone === selectedTimeZone}
+              aria-checked={timeZone === me.timeZone}
               title={getName(timeZone)}
               subtitle={timeZone === deviceTimeZone ? t('accounts.settings.deviceTimeZone') : null}
-              trailing={timeZone === selectedTimeZone && <Icon path={mdiCheck} color="primary" />}
+              trailing={timeZone === me.timeZone && <Icon path={mdiCheck} color="primary" />}
               onPress={() => selectTimeZone(timeZone)}
             />
           ))}

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useErrorMessage } from '@/i18n/error-message.ts';
+import { getErrorMessage } from '@/i18n/error-message.ts';
 import { Banner } from '@/ui/banner.tsx';
 import { Button } from '@/ui/button.tsx';
 import { QueryView } from '@/ui/query-view.tsx';
@@ -20,7 +20,6 @@ interface Props {
 /** The latest page of comments in reading order, with earlier pages loaded on request. */
 export function CommentSection({ outingId, children }: Props): ReactNode {
   const { t } = useTranslation();
-  const getErrorMessage = useErrorMessage();
   const query = useCommentsQuery(outingId);
   const likeCount = useReactionsQuery(outingId).data?.likeCount ?? 0;
 

@@ -1,8 +1,8 @@
 import { commentInputSchema } from '@kennel/domain/social/schemas';
 import type { CommentView } from '@kennel/domain/social/views';
-import { useState, type ReactNode } from 'react';
+import { type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDevice } from '@/device/device-context.ts';
+import { useRecordId } from '@/lib/use-record-id.ts';
 import { FormSheet } from '@/ui/form/form-sheet.tsx';
 import { TextField } from '@/ui/form/text-field.tsx';
 import { useSchemaForm } from '@/ui/form/use-schema-form.ts';
@@ -18,9 +18,7 @@ interface Props {
 
 export function CommentSheet({ outingId, comment, onSaved, onClose }: Props): ReactNode {
   const { t } = useTranslation();
-  const { createUuid } = useDevice();
-  // Kept across attempts, so that sending again after a lost reply adds no second comment.
-  const [commentId] = useState(() => comment?.id ?? createUuid());
+  const commentId = useRecordId(comment?.id);
   const mutation = useSaveCommentMutation(outingId, commentId);
   const form = useSchemaForm(commentInputSchema, { text: comment?.text ?? '' });
 

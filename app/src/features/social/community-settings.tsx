@@ -5,27 +5,25 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '@/i18n/use-format.ts';
-import { useMe, useUpdateMeMutation } from '@/lib/use-me.ts';
+import { useEditableMe } from '@/lib/use-me.ts';
 import { RowGroup } from '@/ui/row-group.tsx';
 import { SectionTitle } from '@/ui/section-title.tsx';
 import { SettingsRow } from '@/ui/settings-row.tsx';
 import { SwitchRow } from '@/ui/switch-row.tsx';
-import { useRelationCountsQuery } from './hunter-queries.ts';
+import { HUNTERS_KEY, useRelationCountsQuery } from './hunter-queries.ts';
 import { RELATION_ICONS } from './relation-icons.ts';
 
 export function CommunitySettings(): ReactNode {
   const { t } = useTranslation();
   const { formatNumber } = useFormat();
-  const me = useMe();
+  const { me, updateMe } = useEditableMe();
   const queryClient = useQueryClient();
-  const updateMutation = useUpdateMeMutation();
   const { data: counts } = useRelationCountsQuery();
-  const pendingUpdate = updateMutation.isPending ? updateMutation.variables : {};
 
   function setAcceptsAllFollowers(acceptsAllFollowers: boolean): void {
     // Pending requests become followers.
     const onSuccess = (): void => void queryClient.invalidateQueries({ queryKey: HUNTERS_KEY });
-    updateMutation.mutate({ acceptsAllFollowers }, { onSuccess });
+    updateMe({ acceptsAllFollowers }, { onSuccess });
   }
 
   return (
@@ -44,7 +42,7 @@ export function CommunitySettings(): ReactNode {
         <SwitchRow
           label={t('social.settings.acceptAll')}
           hint={t('social.settings.acceptAllHint')}
-          value={pendingUpdate.acceptsAllFollowers ?? me.acceptsAllFollowers}
+          value={me.acceptsAllFollowers}
           onChange={setAcceptsAllFollowers}
         />
         <SettingsRow

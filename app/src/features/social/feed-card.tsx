@@ -12,7 +12,7 @@ import { Column, Row } from '@/ui/layout.tsx';
 import { Text } from '@/ui/text.tsx';
 import { spacing, TOUCH_TARGET, useAppTheme } from '@/ui/theme.ts';
 import { Touchable } from '@/ui/touchable.tsx';
-import { audienceIcons } from '../outings/audience.ts';
+import { AUDIENCE_ICONS } from '../outings/audience.ts';
 import { Byline } from './byline.tsx';
 import { CountButton } from './count-button.tsx';
 import { FeedCardContent } from './feed-card-content.tsx';
@@ -39,7 +39,7 @@ export const FeedCard = memo(function FeedCard({ outing, showsAuthor }: Props): 
           <Text variant="caption">{day}</Text>
         )}
         <Icon
-          path={audienceIcons[outing.visibility]}
+          path={AUDIENCE_ICONS[outing.visibility]}
           size={18}
           color="onSurfaceVariant"
           label={t(`outings.audiences.${outing.visibility}`)}

@@ -16,7 +16,7 @@ export function SignedInLayout(): ReactNode {
   const session = useOptionalSession();
   const [wasSignedIn] = useState(session !== null);
 
-  // After a sign-out, the next user must not land on the previous user's screen.
+  // After a sign-out, the next user must not start on the previous user's screen.
   if (!session) return wasSignedIn ? <Redirect href="/sign-in" /> : <DeepLinkRedirect />;
   return (
     <SignedInProviders session={session}>

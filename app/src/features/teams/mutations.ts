@@ -1,6 +1,7 @@
 import type { InvitationInput, TeamInput } from '@kennel/domain/teams/schemas';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import type { UseMutationOptions, UseMutationResult } from '@tanstack/react-query';
+import { DOGS_KEY } from '@/features/dogs/queries.ts';
 import { useApi } from '@/lib/session-context.ts';
 import { useMe } from '@/lib/use-me.ts';
 import { TEAMS_KEY } from './queries.ts';
@@ -17,7 +18,7 @@ function useTeamMutation<Input = void>(
     onSettled: () =>
       Promise.all([
         queryClient.invalidateQueries({ queryKey: TEAMS_KEY }),
-        queryClient.invalidateQueries({ queryKey: ['dogs'] }),
+        queryClient.invalidateQueries({ queryKey: DOGS_KEY }),
       ]),
   });
 }

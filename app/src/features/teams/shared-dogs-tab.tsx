@@ -4,7 +4,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PackRow } from '@/features/dogs/pack-row.tsx';
 import { usePackQuery } from '@/features/dogs/queries.ts';
-import { useMe, useUpdateMeMutation } from '@/lib/use-me.ts';
+import { useEditableMe } from '@/lib/use-me.ts';
 import { useCurrentSeasonFigures } from '@/features/seasons/queries.ts';
 import { useToday } from '@/lib/use-today.ts';
 import { EmptyState } from '@/ui/empty-state.tsx';
@@ -57,16 +57,14 @@ export function SharedDogsTab({ team }: { team: TeamSummary }): ReactNode {
 
 function DogNamingSetting(): ReactNode {
   const { t } = useTranslation();
-  const me = useMe();
-  const updateMutation = useUpdateMeMutation();
-  const account = updateMutation.isPending ? { ...me, ...updateMutation.variables } : me;
+  const { me, updateMe } = useEditableMe();
   return (
     <RowGroup>
       <SwitchRow
         label={t('teams.naming.label')}
         hint={t('teams.naming.hint')}
-        value={account.allowsDogNaming}
-        onChange={(allowsDogNaming) => updateMutation.mutate({ allowsDogNaming })}
+        value={me.allowsDogNaming}
+        onChange={(allowsDogNaming) => updateMe({ allowsDogNaming })}
       />
     </RowGroup>
   );

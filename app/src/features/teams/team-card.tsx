@@ -19,7 +19,7 @@ export function TeamCard({ team }: { team: TeamSummary }): ReactNode {
   const { colors } = useAppTheme();
   const details = useTeamQuery(team.id).data;
   const summary = useTeamSummary(details);
-  const pictured = getActiveMembers(details).slice(0, MAX_AVATAR_COUNT);
+  const visibleMembers = getActiveMembers(details).slice(0, MAX_AVATAR_COUNT);
   return (
     <Card
       onPress={() => router.push(`/teams/${team.id}`)}
@@ -32,7 +32,7 @@ export function TeamCard({ team }: { team: TeamSummary }): ReactNode {
           </Text>
           <Text color="onHeroVariant">{summary}</Text>
           <View style={styles.avatars}>
-            {pictured.map((member) => (
+            {visibleMembers.map((member) => (
               <View key={member.id} style={styles.avatar}>
                 <Avatar name={member.displayName} size={AVATAR_SIZE} ringed />
               </View>

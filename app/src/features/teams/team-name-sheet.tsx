@@ -1,8 +1,8 @@
 import { teamInputSchema, type TeamInput } from '@kennel/domain/teams/schemas';
 import type { TeamSummary } from '@kennel/domain/teams/views';
-import { useState, type ReactNode } from 'react';
+import { type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDevice } from '@/device/device-context.ts';
+import { useRecordId } from '@/lib/use-record-id.ts';
 import { FormSheet } from '@/ui/form/form-sheet.tsx';
 import { TextField } from '@/ui/form/text-field.tsx';
 import { useSchemaForm } from '@/ui/form/use-schema-form.ts';
@@ -17,8 +17,7 @@ interface Props {
 
 export function TeamNameSheet({ team, onSaved, onClose }: Props): ReactNode {
   const { t } = useTranslation();
-  const { createUuid } = useDevice();
-  const [teamId] = useState(() => team?.id ?? createUuid());
+  const teamId = useRecordId(team?.id);
   const form = useSchemaForm(teamInputSchema, { name: team?.name ?? '' });
   const saveMutation = useSaveTeamMutation(teamId);
 

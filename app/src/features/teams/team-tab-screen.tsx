@@ -3,6 +3,7 @@ import { useQueryClient } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { DOGS_KEY } from '@/features/dogs/queries.ts';
 import { MeetList } from '@/features/meets/meet-list.tsx';
 import { MEETS_KEY } from '@/features/meets/queries.ts';
 import { usePushPermission } from '@/features/notifications/use-push-permission.ts';
@@ -44,7 +45,7 @@ export function TeamTabScreen(): ReactNode {
 
   function refetchTab(): Promise<unknown> {
     return Promise.all(
-      [TEAMS_KEY, MEETS_KEY, ['dogs']].map((queryKey) =>
+      [TEAMS_KEY, MEETS_KEY, DOGS_KEY].map((queryKey) =>
         queryClient.invalidateQueries({ queryKey }),
       ),
     );

@@ -17,10 +17,10 @@ import { type ImportFile, usePickFileMutation } from './queries.ts';
 function TemplateCard(): ReactNode {
   const { t } = useTranslation();
   const api = useApi();
-  const saveFile = useSaveFileMutation();
+  const saveFileMutation = useSaveFileMutation();
 
   function saveTemplate(): void {
-    saveFile.mutate({
+    saveFileMutation.mutate({
       url: api.imports.dogs.template.$url(),
       fileName: t('transfer.import.templateFileName'),
       mimeType: WORKBOOK_MIME_TYPE,
@@ -35,7 +35,7 @@ function TemplateCard(): ReactNode {
         variant="tonal"
         icon={mdiTrayArrowDown}
         label={t('transfer.import.template')}
-        loading={saveFile.isPending}
+        loading={saveFileMutation.isPending}
         onPress={saveTemplate}
       />
     </Card>

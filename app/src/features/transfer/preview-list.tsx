@@ -22,7 +22,7 @@ interface Props {
 
 export function PreviewList({ preview, options, onChange }: Props): ReactNode {
   const { t } = useTranslation();
-  const [chosenGroupName, setChosenGroupName] = useState<RowGroupName>();
+  const [selectedGroupName, setSelectedGroupName] = useState<RowGroupName>();
   const excludeLine = useCallback(
     (line: number) =>
       onChange((current) => ({
@@ -38,7 +38,7 @@ export function PreviewList({ preview, options, onChange }: Props): ReactNode {
   const groups = groupRows(preview);
   // With a column missing, every row would show the same error.
   const groupNames = missingField ? [] : ROW_GROUP_NAMES.filter((name) => groups[name].length > 0);
-  const groupName = groupNames.find((name) => name === chosenGroupName) ?? groupNames[0];
+  const groupName = groupNames.find((name) => name === selectedGroupName) ?? groupNames[0];
 
   const header = (
     <>
@@ -82,7 +82,7 @@ export function PreviewList({ preview, options, onChange }: Props): ReactNode {
             label: t(`transfer.preview.filters.${value}`, { count: groups[value].length }),
           }))}
           value={groupName}
-          onChange={setChosenGroupName}
+          onChange={setSelectedGroupName}
         />
       )}
     </>

@@ -45,13 +45,13 @@ export function PreviewScreen({ file, onPickFile }: Props): ReactNode {
   const { showToast } = useDevice();
   const [options, setOptions] = useState<ImportOptions>({});
   const { data: preview, error, isFetching, refetch } = useImportPreviewQuery(file, options);
-  const importDogs = useImportDogsMutation(file);
+  const importDogsMutation = useImportDogsMutation(file);
   const dogCount = preview ? countImportableDogs(preview) : 0;
 
   function submitImport(): void {
-    importDogs.mutate(options, {
+    importDogsMutation.mutate(options, {
       onSuccess: () => {
-        // Not the server's count, which is 0 for the retry of an import whose reply was lost.
+        // Not the server's count, which is 0 for the retry of an import whose response was lost.
         showToast(t('transfer.import.done', { count: dogCount }));
         router.dismissTo('/pack');
       },
@@ -87,7 +87,7 @@ export function PreviewScreen({ file, onPickFile }: Props): ReactNode {
         <Button
           variant="main"
           label={canImport ? t('transfer.import.submit', { count: dogCount }) : pickLabel}
-          loading={importDogs.isPending || (isFetching && preview !== undefined)}
+          loading={importDogsMutation.isPending || (isFetching && preview !== undefined)}
           onPress={canImport ? submitImport : onPickFile}
         />
       }

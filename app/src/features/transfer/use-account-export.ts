@@ -20,7 +20,7 @@ export function useAccountExport(): AccountExport {
   const { t } = useTranslation();
   const api = useApi();
   const today = useToday();
-  const saveFile = useSaveFileMutation({ showsOwnError: true });
+  const saveFileMutation = useSaveFileMutation({ showsOwnError: true });
   const [percent, setPercent] = useState<number | null>(null);
   const controllerRef = useRef<AbortController>(null);
   useEffect(() => () => controllerRef.current?.abort(), []);
@@ -28,7 +28,7 @@ export function useAccountExport(): AccountExport {
   function startExport(query: ExportOptions): void {
     controllerRef.current = new AbortController();
     setPercent(null);
-    saveFile.mutate({
+    saveFileMutation.mutate({
       url: api.export.$url({ query }),
       fileName: t('transfer.export.fileName', { day: today }),
       mimeType: ARCHIVE_MIME_TYPE,
@@ -39,9 +39,9 @@ export function useAccountExport(): AccountExport {
 
   function cancelExport(): void {
     // Reset first, so that the aborted download is not shown as a failure.
-    saveFile.reset();
+    saveFileMutation.reset();
     controllerRef.current?.abort();
   }
 
-  return { status: saveFile.status, percent, startExport, cancelExport };
+  return { status: saveFileMutation.status, percent, startExport, cancelExport };
 }

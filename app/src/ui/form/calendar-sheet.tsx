@@ -29,14 +29,14 @@ export function CalendarSheet(props: Props): ReactNode {
     endDate: maxDay ? endOfDay(toLocalDate(maxDay)) : undefined,
   };
 
-  function chooseDay(day: Day): void {
+  function selectDay(day: Day): void {
     onChange(day);
     onClose();
   }
 
   return (
     <BottomSheet visible={visible} title={title} onClose={onClose}>
-      <TypedDayBox minDay={minDay} maxDay={maxDay} onComplete={chooseDay} />
+      <TypedDayBox minDay={minDay} maxDay={maxDay} onComplete={selectDay} />
       <Card style={styles.calendar}>
         <Calendar
           {...YEAR_RANGE}
@@ -45,7 +45,7 @@ export function CalendarSheet(props: Props): ReactNode {
           locale={locale}
           date={value ? toLocalDate(value) : undefined}
           validRange={validRange}
-          onChange={({ date }) => date && chooseDay(toDay(date))}
+          onChange={({ date }) => date && selectDay(toDay(date))}
         />
       </Card>
     </BottomSheet>

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import type { Control, FieldValues, Path } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
+import { ErrorText } from '../error-text.tsx';
 import { Text } from '../text.tsx';
 
 /** The props that bind a field to its form. */
@@ -26,11 +27,7 @@ export function Field({ label, hint, error, children }: Props): ReactNode {
         {label}
       </Text>
       {children}
-      {error ? (
-        <Text variant="caption" color="error" role="alert" aria-live="polite">
-          {error}
-        </Text>
-      ) : null}
+      {error ? <ErrorText message={error} /> : null}
       {hint && !error ? <Text variant="caption">{hint}</Text> : null}
     </View>
   );

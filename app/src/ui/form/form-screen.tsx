@@ -60,7 +60,7 @@ export function FormScreen<Input extends FieldValues, Output, Result>(
   async function saveAndLeave(values: Output): Promise<void> {
     const result = await onSubmit(values);
     allowLeaving();
-    // On a poor signal, the user may have left before the answer came.
+    // On a poor signal, the user may have left before the response arrived.
     if (navigation.isFocused()) onSaved(result);
   }
 

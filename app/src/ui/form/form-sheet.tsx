@@ -15,7 +15,7 @@ interface Props<Input extends FieldValues, Output> {
   children: ReactNode;
 }
 
-/** A form of a few fields in a bottom sheet. Mount it to open it, so that each opening starts afresh. */
+/** A form of a few fields in a bottom sheet. Mount it to open it, so that its state is reset each time. */
 export function FormSheet<Input extends FieldValues, Output>(
   props: Props<Input, Output>,
 ): ReactNode {

@@ -1,1 +1,1 @@
-export { NewMeetScreen as default } from '@/features/meets/meet-editor.tsx';
+export { NewMeetScreen as default } from '@/features/meets/editor-screens.tsx';

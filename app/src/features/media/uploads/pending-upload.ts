@@ -13,7 +13,7 @@ type UploadStatus =
   /** Part of a saved draft that the server has not accepted yet. */
   | 'submitted'
   | 'queued'
-  /** Got no answer or a temporary error, and is retried automatically. */
+  /** Got no response or a temporary error, and is retried automatically. */
   | 'failed'
   /** The server rejected the file. Only the user retries it. */
   | 'refused'

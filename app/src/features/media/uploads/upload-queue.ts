@@ -75,7 +75,7 @@ export function createUploadQueue(store: UploadStore, device: Device): UploadQue
     pick: OpenPick,
   ): Promise<void> {
     const id = device.createUuid();
-    await device.keepUploadFile(id, uri);
+    await device.storeUploadFile(id, uri);
     if (pick.status === 'discarded') return device.deleteUploadFile(id);
 
     const sequence = (store.listUploads().at(-1)?.sequence ?? 0) + 1;

@@ -15,7 +15,7 @@ interface WorkerOptions {
   store: UploadStore;
   api: ApiClient;
   device: Device;
-  /** Awaited before the upload leaves the store, so that its picture never leaves the screen. */
+  /** Awaited before the upload leaves the store, so that its image never leaves the screen. */
   onDone: (parent: UploadParent) => Promise<void>;
   onRefused: (refusal: FieldError) => void;
 }

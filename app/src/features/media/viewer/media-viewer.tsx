@@ -8,7 +8,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useModalKeys } from '@/device/use-modal-keys';
 import { IconButton } from '@/ui/icon-button.tsx';
 import { Row } from '@/ui/layout.tsx';
-import { useCoverScreens } from '@/ui/overlay-background.tsx';
+import { useHideBackground } from '@/ui/overlay-background.tsx';
 import { Text } from '@/ui/text.tsx';
 import { spacing, useAppTheme } from '@/ui/theme.ts';
 import { useDeleteMedia } from '../use-delete-media.ts';
@@ -33,7 +33,7 @@ export function MediaViewer({ media, initialIndex, canDelete, onClose }: Props):
   const [scrolledIndex, setScrolledIndex] = useState(initialIndex);
   const currentIndex = Math.min(scrolledIndex, media.length - 1);
   const currentItem = media[currentIndex];
-  useCoverScreens();
+  useHideBackground();
   useModalKeys(panelRef, onClose);
 
   function renderPage(item: MediaView, index: number): ReactNode {

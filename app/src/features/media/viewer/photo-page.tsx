@@ -1,14 +1,13 @@
 import { Image } from 'expo-image';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { useErrorMessage } from '@/i18n/error-message.ts';
+import { getErrorMessage } from '@/i18n/error-message.ts';
 import { usePhotoQuery } from '../use-photo.ts';
 import { PageError, PageSpinner } from './page-status.tsx';
 import { PinchZoom } from './pinch-zoom.tsx';
 
 /** Shows the thumbnail until the full photo has loaded, and instead of it offline. */
 export function PhotoPage({ url, label }: { url: string; label: string }): ReactNode {
-  const getErrorMessage = useErrorMessage();
   const thumbnailQuery = usePhotoQuery(url, 'thumbnail');
   const { data, error, refetch } = usePhotoQuery(url, 'display');
   const uri = data ?? thumbnailQuery.data;

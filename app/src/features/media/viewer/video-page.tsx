@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDevice } from '@/device/device-context.ts';
-import { useErrorMessage } from '@/i18n/error-message.ts';
+import { getErrorMessage } from '@/i18n/error-message.ts';
 import { Button } from '@/ui/button.tsx';
 import { useSaveMediaMutation, useVideoUrlQuery } from '../queries.ts';
 import { PageError, PageSpinner } from './page-status.tsx';
@@ -9,7 +9,6 @@ import { PageError, PageSpinner } from './page-status.tsx';
 export function VideoPage({ mediaId, label }: { mediaId: string; label: string }): ReactNode {
   const { t } = useTranslation();
   const { VideoPlayer } = useDevice();
-  const getErrorMessage = useErrorMessage();
   const { data: url, error, isFetching, refetch } = useVideoUrlQuery(mediaId);
   const saveMutation = useSaveMediaMutation();
   const [failedUrl, setFailedUrl] = useState<string>();

@@ -7,7 +7,7 @@ import { useFormat } from '@/i18n/use-format.ts';
 import type { Action } from '@/ui/action-sheet.tsx';
 import { Badge } from '@/ui/badge.tsx';
 import { HeroHeader } from '@/ui/hero-header.tsx';
-import { audienceIcons, getAudience } from '../audience.ts';
+import { AUDIENCE_ICONS, getAudience } from '../audience.ts';
 import { useOutingText } from '../use-outing-text.ts';
 
 interface Props {
@@ -32,7 +32,7 @@ export function OutingHeader({ outing, overflowActions, isQueued }: Props): Reac
     <>
       <Badge
         tone="hero"
-        icon={audienceIcons[audience]}
+        icon={AUDIENCE_ICONS[audience]}
         label={t(`outings.audiences.${audience}`)}
       />
       {outing.teamName !== null && (

@@ -14,7 +14,7 @@ import { Column, Row } from '@/ui/layout.tsx';
 import { Text } from '@/ui/text.tsx';
 import { spacing, TOUCH_TARGET } from '@/ui/theme.ts';
 import { Touchable } from '@/ui/touchable.tsx';
-import { weatherIcons } from './weather-icons.ts';
+import { WEATHER_ICONS } from './weather-icons.ts';
 
 const SUN_EVENTS = [
   { name: 'sunrise', icon: mdiWeatherSunsetUp },
@@ -27,7 +27,7 @@ function Conditions({ weather }: { weather: Weather }): ReactNode {
   const condition = t(`outings.weather.conditions.${weather.condition}`);
   return (
     <Row fill gap="md">
-      <Icon path={weatherIcons[weather.condition]} size={36} color="onInfoContainer" />
+      <Icon path={WEATHER_ICONS[weather.condition]} size={36} color="onInfoContainer" />
       <Column fill>
         <Text variant="heading">{`${formatNumber(weather.tempC)} °C`}</Text>
         <Text variant="caption">{`${condition} · ${formatNumber(weather.windKph, 0)}\u00a0km/h`}</Text>

@@ -12,7 +12,7 @@ import {
   mdiWeatherSunny,
 } from '@mdi/js';
 
-export const weatherIcons: Record<WeatherCondition, string> = {
+export const WEATHER_ICONS: Record<WeatherCondition, string> = {
   clear: mdiWeatherSunny,
   partly_cloudy: mdiWeatherPartlyCloudy,
   overcast: mdiWeatherCloudy,

@@ -8,7 +8,7 @@ import { DecimalField } from '@/ui/form/decimal-field.tsx';
 import { FormSheet } from '@/ui/form/form-sheet.tsx';
 import { useSchemaForm } from '@/ui/form/use-schema-form.ts';
 import { useCorrectWeatherMutation } from '../queries.ts';
-import { weatherIcons } from './weather-icons.ts';
+import { WEATHER_ICONS } from './weather-icons.ts';
 
 interface Props {
   outing: OutingView;
@@ -34,7 +34,7 @@ export function WeatherSheet({ outing, onClose }: Props): ReactNode {
         options={WEATHER_CONDITIONS.map((value) => ({
           value,
           label: t(`outings.weather.conditions.${value}`),
-          icon: weatherIcons[value],
+          icon: WEATHER_ICONS[value],
         }))}
       />
       <DecimalField

@@ -24,7 +24,7 @@ export interface Outbox {
   drafts: DraftStore;
   sender: RetryLoop;
   /** Stores what is being typed. An earlier submission of the draft stays queued. */
-  keepDraft(draft: Draft): Promise<void>;
+  storeDraft(draft: Draft): Promise<void>;
   /** Queues the draft's content. Resolves once it is stored, without waiting for the server. */
   submitDraft(draft: Draft): Promise<void>;
   /** Queues a refused draft again, as corrected by the caller. */
@@ -108,7 +108,7 @@ export function createOutbox(options: OutboxOptions): Outbox {
   return {
     drafts,
     sender,
-    keepDraft: (draft) => drafts.set(toStoredDraft(draft)),
+    storeDraft: (draft) => drafts.set(toStoredDraft(draft)),
     submitDraft: (draft) =>
       queueDraft({ ...toStoredDraft(draft), submission: draft.content, hasUnsavedChanges: false }),
     resubmitDraft: queueDraft,

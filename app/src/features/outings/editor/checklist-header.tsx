@@ -7,6 +7,7 @@ import { StyleSheet } from 'react-native';
 import { GroupChips } from '@/features/dogs/group-chips.tsx';
 import { usePackQuery } from '@/features/dogs/queries.ts';
 import { ChipRow } from '@/ui/chip-row.tsx';
+import { ErrorText } from '@/ui/error-text.tsx';
 import { IconButton } from '@/ui/icon-button.tsx';
 import { Column, Row } from '@/ui/layout.tsx';
 import { QueryFallback } from '@/ui/query-view.tsx';
@@ -14,7 +15,7 @@ import { Text } from '@/ui/text.tsx';
 import { spacing, TOUCH_TARGET } from '@/ui/theme.ts';
 import { useDogsById } from '../dogs-by-id.ts';
 import { getBulkScoreTargets, scoreInBulk, selectDogs } from './dog-actions.ts';
-import { getTickedDogIds, useEditorState, type EditorProps } from './editor-store.ts';
+import { getSelectedDogIds, useEditorState, type EditorProps } from './editor-store.ts';
 import { ScoreKeys } from './score-keys.tsx';
 import { TeamSignature } from './team-signature.tsx';
 
@@ -38,7 +39,7 @@ const Title = memo(function Title({ editor }: EditorProps): ReactNode {
   );
 });
 
-/** The keys are shown before any dog is ticked, so that a tick moves no row under the thumb. */
+/** The keys are shown before any dog is selected, so that a selection moves no row under the thumb. */
 const TitleWithBulkScore = memo(function TitleWithBulkScore({ editor }: EditorProps): ReactNode {
   const { t } = useTranslation();
   const { hasTargets, coversAllDogs, sharedScore } = useEditorState(editor, (state) => {
@@ -65,7 +66,7 @@ const TitleWithBulkScore = memo(function TitleWithBulkScore({ editor }: EditorPr
   );
 });
 
-/** The count of ticked dogs, and the shortcuts that tick or score many of `dogs` at once. */
+/** The count of selected dogs, and the shortcuts that select or score many of `dogs` at once. */
 export const ChecklistHeader = memo(function ChecklistHeader({
   editor,
   dogs,
@@ -73,9 +74,9 @@ export const ChecklistHeader = memo(function ChecklistHeader({
   const { t } = useTranslation();
   const packQuery = usePackQuery();
   const dogsById = useDogsById();
-  const tickedIds = useEditorState(editor, ({ draft }) => getTickedDogIds(draft.content));
+  const selectedIds = useEditorState(editor, ({ draft }) => getSelectedDogIds(draft.content));
   const isCollapsed = useEditorState(editor, (state) => state.isSelectionCollapsed);
-  const count = tickedIds.length;
+  const count = selectedIds.length;
   const availableDogs = dogs.filter((dog) => dog.isAvailable);
 
   return (
@@ -86,9 +87,7 @@ export const ChecklistHeader = memo(function ChecklistHeader({
         <Title editor={editor} />
       )}
       {count > LIMITS.dogsPerOuting && (
-        <Text variant="caption" color="error" role="alert">
-          {t('errors.too_many', { limit: LIMITS.dogsPerOuting })}
-        </Text>
+        <ErrorText message={t('errors.too_many', { limit: LIMITS.dogsPerOuting })} />
       )}
       {!packQuery.data && <QueryFallback query={packQuery} />}
       {packQuery.data && dogs.length + count === 0 && (
@@ -98,7 +97,7 @@ export const ChecklistHeader = memo(function ChecklistHeader({
         <ChipRow scroll>
           <GroupChips
             dogs={availableDogs}
-            value={tickedIds}
+            value={selectedIds}
             onChange={(dogIds) => selectDogs(editor, dogIds, dogsById)}
           />
         </ChipRow>

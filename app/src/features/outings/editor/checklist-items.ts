@@ -11,7 +11,7 @@ function toDogItem(dogId: string): ChecklistItem {
 
 /**
  * Groups `dogs` by owner, the user first. Within an owner come `leadingDogIds`, then the dogs that
- * can hunt, then the others. `unlistedDogIds` are ticked dogs that can no longer be picked.
+ * can hunt, then the others. `unlistedDogIds` are selected dogs that can no longer be picked.
  */
 export function buildChecklistItems(
   dogs: DogView[],

@@ -4,11 +4,11 @@ import { isScore } from '@kennel/domain/outings/score';
 import { toggleDogs } from '@/features/dogs/dog-selection.ts';
 import { isGone } from '@/features/dogs/pack-filters.ts';
 import type { DogsById } from '../dogs-by-id.ts';
-import { getTickedDogIds, updateContent, withContent } from './editor-store.ts';
+import { getSelectedDogIds, updateContent, withContent } from './editor-store.ts';
 import type { Editor, EditorState } from './editor-store.ts';
 
-/** Another owner's dog can be ticked only in an outing signed by a team that it is shared with. */
-export function isTickable(dog: DogView, teamId: string | null): boolean {
+/** Another owner's dog can be selected only in an outing signed by a team that it is shared with. */
+export function isSelectable(dog: DogView, teamId: string | null): boolean {
   return dog.isOwn ? !isGone(dog) : teamId !== null && dog.teamIds.includes(teamId);
 }
 
@@ -16,12 +16,12 @@ function omitDogs(texts: Record<string, string>, dogIds: string[]): Record<strin
   return Object.fromEntries(Object.entries(texts).filter(([dogId]) => !dogIds.includes(dogId)));
 }
 
-function setTickedDogs(editor: Editor, dogIds: string[], dogsById: DogsById): void {
-  const { draft, untickedDogs, invalidScoreTexts } = editor.getState();
-  const knownDogs = [...draft.content.dogs, ...untickedDogs];
+function setSelectedDogs(editor: Editor, dogIds: string[], dogsById: DogsById): void {
+  const { draft, deselectedDogs, invalidScoreTexts } = editor.getState();
+  const knownDogs = [...draft.content.dogs, ...deselectedDogs];
   const scores = new Map(knownDogs.map(({ dogId, score }) => [dogId, score]));
   const dogs = dogIds.map((dogId) => ({ dogId, score: scores.get(dogId) ?? null }));
-  const untickedIds = [...scores.keys()].filter((dogId) => !dogIds.includes(dogId));
+  const deselectedIds = [...scores.keys()].filter((dogId) => !dogIds.includes(dogId));
 
   const dogIdentities = { ...draft.dogIdentities };
   for (const dogId of dogIds) {
@@ -30,39 +30,39 @@ function setTickedDogs(editor: Editor, dogIds: string[], dogsById: DogsById): vo
   }
   editor.setState({
     draft: { ...withContent(draft, { dogs }), dogIdentities },
-    untickedDogs: knownDogs.filter((dog) => untickedIds.includes(dog.dogId)),
-    invalidScoreTexts: omitDogs(invalidScoreTexts, untickedIds),
+    deselectedDogs: knownDogs.filter((dog) => deselectedIds.includes(dog.dogId)),
+    invalidScoreTexts: omitDogs(invalidScoreTexts, deselectedIds),
   });
 }
 
 export function toggleDog(editor: Editor, dogId: string, dogsById: DogsById): void {
-  const tickedIds = getTickedDogIds(editor.getState().draft.content);
-  setTickedDogs(editor, toggleDogs(tickedIds, [dogId]), dogsById);
+  const selectedIds = getSelectedDogIds(editor.getState().draft.content);
+  setSelectedDogs(editor, toggleDogs(selectedIds, [dogId]), dogsById);
 }
 
-/** Ticks exactly `dogIds`, in that order, and moves them to the top of the list. */
+/** Selects exactly `dogIds`, in that order, and moves them to the top of the list. */
 export function selectDogs(editor: Editor, dogIds: string[], dogsById: DogsById): void {
-  setTickedDogs(editor, dogIds, dogsById);
+  setSelectedDogs(editor, dogIds, dogsById);
   editor.setState({ leadingDogIds: dogIds });
 }
 
-/** The ticked dogs of other owners that are not shared with `teamId`. */
+/** The selected dogs of other owners that are not shared with `teamId`. */
 export function findDogsOutsideTeam(
   editor: Editor,
   teamId: string | null,
   dogsById: DogsById,
 ): string[] {
-  return getTickedDogIds(editor.getState().draft.content).filter((dogId) => {
+  return getSelectedDogIds(editor.getState().draft.content).filter((dogId) => {
     const dog = dogsById.get(dogId);
-    return dog && !dog.isOwn && !isTickable(dog, teamId);
+    return dog && !dog.isOwn && !isSelectable(dog, teamId);
   });
 }
 
 export function signAsTeam(editor: Editor, teamId: string | null, dogsById: DogsById): void {
-  const tickedIds = getTickedDogIds(editor.getState().draft.content);
+  const selectedIds = getSelectedDogIds(editor.getState().draft.content);
   const outsideIds = findDogsOutsideTeam(editor, teamId, dogsById);
-  const keptIds = tickedIds.filter((dogId) => !outsideIds.includes(dogId));
-  setTickedDogs(editor, keptIds, dogsById);
+  const keptIds = selectedIds.filter((dogId) => !outsideIds.includes(dogId));
+  setSelectedDogs(editor, keptIds, dogsById);
   updateContent(editor, { teamId });
 }
 

@@ -7,13 +7,13 @@ import { spacing } from '@/ui/theme.ts';
 import { useDogsById } from '../dogs-by-id.ts';
 import { ChecklistHeader } from './checklist-header.tsx';
 import { buildChecklistItems, type ChecklistItem } from './checklist-items.ts';
-import { isTickable } from './dog-actions.ts';
+import { isSelectable } from './dog-actions.ts';
 import { DogRow } from './dog-row.tsx';
-import { getTickedDogIds, useContentField, useEditorState } from './editor-store.ts';
+import { getSelectedDogIds, useContentField, useEditorState } from './editor-store.ts';
 import type { EditorProps } from './editor-store.ts';
 
 const HEADER_ITEM = { type: 'header', key: 'header' } as const;
-// A group tick renders every mounted row again, so few are kept mounted off screen.
+// Selecting a group renders every mounted row again, so few are kept mounted off screen.
 const DRAW_DISTANCE = 150;
 
 interface Props extends EditorProps {
@@ -28,14 +28,14 @@ export function DogChecklist({ editor, fieldsAbove, fieldsBelow }: Props): React
   const teamId = useContentField(editor, 'teamId');
   const leadingDogIds = useEditorState(editor, (state) => state.leadingDogIds);
   const unlistedDogIds = useEditorState(editor, ({ draft: { content } }) =>
-    getTickedDogIds(content).filter((dogId) => {
+    getSelectedDogIds(content).filter((dogId) => {
       const dog = dogsById.get(dogId);
-      return !dog || !isTickable(dog, content.teamId);
+      return !dog || !isSelectable(dog, content.teamId);
     }),
   );
 
   const dogs = useMemo(
-    () => [...dogsById.values()].filter((dog) => isTickable(dog, teamId)),
+    () => [...dogsById.values()].filter((dog) => isSelectable(dog, teamId)),
     [dogsById, teamId],
   );
   const items = useMemo(

@@ -25,9 +25,9 @@ export const DogRow = memo(function DogRow({ editor, dogId, dogsById }: Props): 
   const { t } = useTranslation();
   const { getDogLabel } = useOutingText();
   const dog = dogsById.get(dogId);
-  const { name, isTicked, isBest } = useEditorState(editor, ({ draft }) => ({
+  const { name, isSelected, isBest } = useEditorState(editor, ({ draft }) => ({
     name: dog?.name ?? getDogLabel(getDogIdentity(draft, dogId)),
-    isTicked: draft.content.dogs.some((tickedDog) => tickedDog.dogId === dogId),
+    isSelected: draft.content.dogs.some((selectedDog) => selectedDog.dogId === dogId),
     isBest: predictBestDogId(draft.content, draft.base, dogsById) === dogId,
   }));
 
@@ -35,13 +35,13 @@ export const DogRow = memo(function DogRow({ editor, dogId, dogsById }: Props): 
     <Row wrap style={styles.row}>
       <Touchable
         role="checkbox"
-        aria-checked={isTicked}
+        aria-checked={isSelected}
         onPress={() => toggleDog(editor, dogId, dogsById)}
         style={styles.checkbox}
       >
         <Icon
-          path={isTicked ? mdiCheckboxMarked : mdiCheckboxBlankOutline}
-          color={isTicked ? 'primary' : 'outline'}
+          path={isSelected ? mdiCheckboxMarked : mdiCheckboxBlankOutline}
+          color={isSelected ? 'primary' : 'outline'}
         />
         <Row wrap fill style={styles.identity}>
           <Text variant="strong" style={styles.name}>
@@ -53,7 +53,7 @@ export const DogRow = memo(function DogRow({ editor, dogId, dogsById }: Props): 
           {dog && !dog.isAvailable && <StatusBadge dog={dog} />}
         </Row>
       </Touchable>
-      {isTicked && <DogScore editor={editor} dogId={dogId} name={name} />}
+      {isSelected && <DogScore editor={editor} dogId={dogId} name={name} />}
     </Row>
   );
 });

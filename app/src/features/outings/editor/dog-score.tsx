@@ -1,7 +1,7 @@
 import { memo, useCallback, useDeferredValue, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
-import { Text } from '@/ui/text.tsx';
+import { ErrorText } from '@/ui/error-text.tsx';
 import { spacing, TITLE_FONT, TOUCH_TARGET, useAppTheme } from '@/ui/theme.ts';
 import { scoreDog, typeScore } from './dog-actions.ts';
 import { useEditorState, type EditorProps } from './editor-store.ts';
@@ -24,7 +24,7 @@ export const DogScore = memo(function DogScore({ editor, dogId, name }: Props): 
     (nextScore: number | null) => scoreDog(editor, dogId, nextScore),
     [editor, dogId],
   );
-  // Ticking a group mounts many of these at once, so the ticks are painted before the keys.
+  // Selecting a group mounts many of these at once, so the checkboxes are painted before the keys.
   const isMounted = useDeferredValue(true, false);
   if (!isMounted) return <View style={styles.keys} />;
 
@@ -51,11 +51,7 @@ export const DogScore = memo(function DogScore({ editor, dogId, name }: Props): 
         />
       </View>
       <View style={styles.keys}>
-        {isInvalid && (
-          <Text variant="caption" color="error" role="alert" style={styles.error}>
-            {t('errors.invalid_score')}
-          </Text>
-        )}
+        {isInvalid && <ErrorText message={t('errors.invalid_score')} style={styles.error} />}
         <ScoreKeys label={label} score={score} onChange={changeScore} />
       </View>
     </>

@@ -12,7 +12,7 @@ export function EditorHeader({ editor }: EditorProps): ReactNode {
   const { t } = useTranslation();
   const initialDraft = editor.getInitialState().draft;
   const { outingId } = initialDraft;
-  const isKept = useDraft(outingId, (draft) => draft !== undefined);
+  const isStored = useDraft(outingId, (draft) => draft !== undefined);
   const hasWriteError = useHasWriteError();
   const target = useDraft(outingId, (draft) => getDiscardTarget(draft ?? initialDraft));
   // The previous screen may show the draft that is being discarded.
@@ -23,9 +23,9 @@ export function EditorHeader({ editor }: EditorProps): ReactNode {
     <Header
       leading="close"
       title={t(`outings.editor.titles.${target}`)}
-      subtitle={isKept && !hasWriteError ? t('outings.editor.draftKept') : undefined}
+      subtitle={isStored && !hasWriteError ? t('outings.editor.draftKept') : undefined}
       actions={
-        (isKept || target === 'report') && (
+        (isStored || target === 'report') && (
           <IconButton icon={icon} label={label} onPress={onPress} />
         )
       }

@@ -7,14 +7,14 @@ import type { Draft } from '../drafts/draft.ts';
 
 export interface EditorState {
   draft: Draft;
-  /** Listed first. Ticking one dog leaves it unchanged, so that no row moves under the thumb. */
+  /** Listed first. Selecting one dog leaves it unchanged, so that no row moves under the thumb. */
   leadingDogIds: readonly string[];
-  /** Hides the team switch and the group chips, once "Same as last time" has answered both. */
+  /** Hides the team switch and the group chips, once "Same as last time" has set both. */
   isSelectionCollapsed: boolean;
   /** "Score them all" leaves these dogs alone. */
   individuallyScoredIds: readonly string[];
-  /** Restored if the dog is ticked again, so that a stray tap loses no score. */
-  untickedDogs: readonly ScoredDog[];
+  /** Restored if the dog is selected again, so that a stray tap loses no score. */
+  deselectedDogs: readonly ScoredDog[];
   /** Typed text that is not a score, by dog id. Any entry blocks saving. */
   invalidScoreTexts: Record<string, string>;
 }
@@ -26,17 +26,17 @@ export interface EditorProps {
   editor: Editor;
 }
 
-export function getTickedDogIds(content: OutingContent): string[] {
+export function getSelectedDogIds(content: OutingContent): string[] {
   return content.dogs.map((dog) => dog.dogId);
 }
 
 export function createEditor(draft: Draft): Editor {
   return createStore<EditorState>(() => ({
     draft,
-    leadingDogIds: getTickedDogIds(draft.content),
+    leadingDogIds: getSelectedDogIds(draft.content),
     isSelectionCollapsed: false,
     individuallyScoredIds: [],
-    untickedDogs: [],
+    deselectedDogs: [],
     invalidScoreTexts: {},
   }));
 }

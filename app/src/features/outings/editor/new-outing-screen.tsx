@@ -9,7 +9,7 @@ import { createNewDraft } from '../drafts/draft.ts';
 import { useOutbox } from '../drafts/outbox-context.ts';
 import { OutingEditor } from './outing-editor.tsx';
 
-/** Resumes the latest unfinished outing, if there is one. Starting afresh keeps it in the list. */
+/** Resumes the latest unfinished outing, if there is one. Starting a new one keeps it in the list. */
 export function NewOutingScreen(): ReactNode {
   const { t } = useTranslation();
   const { formatDay } = useFormat();

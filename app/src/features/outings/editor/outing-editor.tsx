@@ -32,7 +32,7 @@ export function OutingEditor({ getInitialDraft, notice }: Props): ReactNode {
   useEffect(
     () =>
       editor.subscribe(({ draft }, previous) => {
-        if (draft !== previous.draft) void outbox.keepDraft(draft);
+        if (draft !== previous.draft) void outbox.storeDraft(draft);
       }),
     [editor, outbox],
   );

@@ -12,8 +12,8 @@ import { Text } from '@/ui/text.tsx';
 import { spacing } from '@/ui/theme.ts';
 import { useDogsById } from '../dogs-by-id.ts';
 import { useOutingText } from '../use-outing-text.ts';
-import { isTickable, selectDogs, signAsTeam } from './dog-actions.ts';
-import { getTickedDogIds, updateContent, type EditorProps } from './editor-store.ts';
+import { isSelectable, selectDogs, signAsTeam } from './dog-actions.ts';
+import { getSelectedDogIds, updateContent, type EditorProps } from './editor-store.ts';
 import { useSuggestions } from './use-suggestions.ts';
 
 /** "Same as last time". It never copies the visibility, the bag, the scores or any text. */
@@ -25,9 +25,9 @@ export function RepeatCard({ editor }: EditorProps): ReactNode {
   const team = useTeamsQuery().data?.find(({ id }) => id === lastContent?.teamId);
   if (!lastContent) return null;
 
-  const dogIds = getTickedDogIds(lastContent).filter((dogId) => {
+  const dogIds = getSelectedDogIds(lastContent).filter((dogId) => {
     const dog = dogsById.get(dogId);
-    return dog?.isAvailable && isTickable(dog, team?.id ?? null);
+    return dog?.isAvailable && isSelectable(dog, team?.id ?? null);
   });
   const summary = [
     lastContent.placeName,
@@ -50,7 +50,7 @@ export function RepeatCard({ editor }: EditorProps): ReactNode {
       hideBag: last.hideBag || content.hideBag,
       ...(!content.start && !content.end && { start: last.start, end: last.end }),
     });
-    selectDogs(editor, [...new Set([...getTickedDogIds(content), ...dogIds])], dogsById);
+    selectDogs(editor, [...new Set([...getSelectedDogIds(content), ...dogIds])], dogsById);
     editor.setState({ isSelectionCollapsed: dogIds.length > 1 });
   }
 

@@ -3,10 +3,10 @@ import { mdiClockOutline, mdiBackspaceOutline } from '@mdi/js';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ChipGroup } from '@/ui/chip-group.tsx';
+import { ErrorText } from '@/ui/error-text.tsx';
 import { Field } from '@/ui/form/field.tsx';
 import { IconButton } from '@/ui/icon-button.tsx';
 import { Column, Row } from '@/ui/layout.tsx';
-import { Text } from '@/ui/text.tsx';
 import { useOutingText } from '../use-outing-text.ts';
 import { updateContent, useContentField, useEditorState } from './editor-store.ts';
 import type { EditorProps } from './editor-store.ts';
@@ -25,11 +25,7 @@ export function TimesError({ editor }: EditorProps): ReactNode {
   const { t } = useTranslation();
   const code = useEditorState(editor, ({ draft }) => findContentErrors(draft.content).end?.code);
   if (!code) return null;
-  return (
-    <Text variant="caption" color="error" role="alert">
-      {t(`errors.${code}`)}
-    </Text>
-  );
+  return <ErrorText message={t(`errors.${code}`)} />;
 }
 
 function TimesPanel({ editor }: EditorProps): ReactNode {

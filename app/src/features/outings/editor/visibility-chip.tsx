@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { audienceIcons, getAudience } from '../audience.ts';
+import { AUDIENCE_ICONS, getAudience } from '../audience.ts';
 import { useEditorState, type EditorProps } from './editor-store.ts';
 import { SheetChip } from './sheet-chip.tsx';
 import { VisibilityPanel } from './visibility-panel.tsx';
@@ -12,7 +12,7 @@ export function VisibilityChip({ editor }: EditorProps): ReactNode {
     <SheetChip
       title={t('outings.visibility.title')}
       value={t(`outings.audiences.${audience}`)}
-      icon={audienceIcons[audience]}
+      icon={AUDIENCE_ICONS[audience]}
     >
       <VisibilityPanel editor={editor} />
     </SheetChip>

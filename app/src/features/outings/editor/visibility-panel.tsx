@@ -11,7 +11,7 @@ import { RowGroup } from '@/ui/row-group.tsx';
 import { SectionTitle } from '@/ui/section-title.tsx';
 import { SwitchRow } from '@/ui/switch-row.tsx';
 import { Text } from '@/ui/text.tsx';
-import { audienceIcons, getAudience } from '../audience.ts';
+import { AUDIENCE_ICONS, getAudience } from '../audience.ts';
 import { OutingPreview } from '../detail/outing-preview.tsx';
 import type { Draft } from '../drafts/draft.ts';
 import { useDraftView } from '../drafts/use-draft-view.ts';
@@ -54,7 +54,7 @@ export function VisibilityPanel({ editor }: EditorProps): ReactNode {
             <CheckRow
               key={visibility}
               role="radio"
-              leading={<Icon path={audienceIcons[audience]} color="primary" />}
+              leading={<Icon path={AUDIENCE_ICONS[audience]} color="primary" />}
               title={t(`outings.audiences.${audience}`)}
               subtitle={t(`outings.visibility.${signature}.${visibility}`)}
               checked={visibility === content.visibility}

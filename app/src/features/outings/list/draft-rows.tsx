@@ -12,14 +12,14 @@ import { QueueBanner } from '../drafts/queue-banner.tsx';
 import { useRefusalMessage } from '../drafts/use-refusal-message.ts';
 import { useOutingText } from '../use-outing-text.ts';
 
-const stateBadges = {
+const STATE_BADGES = {
   refused: { tone: 'danger', icon: mdiAlertCircleOutline },
   queued: { tone: 'info', icon: mdiCloudUploadOutline },
   edited: { tone: 'neutral', icon: mdiPencilOutline },
   unfinished: { tone: 'neutral', icon: mdiPencilOutline },
 } as const;
 
-function getDraftState({ refusal, submission, base }: StoredDraft): keyof typeof stateBadges {
+function getDraftState({ refusal, submission, base }: StoredDraft): keyof typeof STATE_BADGES {
   if (refusal) return 'refused';
   if (submission) return 'queued';
   return base ? 'edited' : 'unfinished';
@@ -38,7 +38,7 @@ const DraftRow = memo(function DraftRow({ draft }: { draft: StoredDraft }): Reac
       subtitle={getRefusalMessage(draft)}
       onPress={() => router.push(`/outings/${draft.outingId}${draft.submission ? '' : '/edit'}`)}
     >
-      <Badge {...stateBadges[state]} label={t(`outings.drafts.states.${state}`)} />
+      <Badge {...STATE_BADGES[state]} label={t(`outings.drafts.states.${state}`)} />
     </ListRow>
   );
 });

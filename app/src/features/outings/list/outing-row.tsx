@@ -9,7 +9,7 @@ import { DateTile } from '@/ui/date-tile.tsx';
 import { Icon } from '@/ui/icon.tsx';
 import { Row } from '@/ui/layout.tsx';
 import { ListRow } from '@/ui/list-row.tsx';
-import { audienceIcons, getAudience } from '../audience.ts';
+import { AUDIENCE_ICONS, getAudience } from '../audience.ts';
 import { useOutingText } from '../use-outing-text.ts';
 
 export const OutingRow = memo(function OutingRow({
@@ -35,7 +35,7 @@ export const OutingRow = memo(function OutingRow({
       subtitle={details.filter(Boolean).join(' · ')}
       trailing={
         <Icon
-          path={audienceIcons[audience]}
+          path={AUDIENCE_ICONS[audience]}
           size={18}
           color="onSurfaceVariant"
           label={t(`outings.audiences.${audience}`)}

@@ -14,7 +14,7 @@ import { Screen } from '@/ui/screen.tsx';
 import { TabHeader } from '@/ui/tab-header.tsx';
 import { useOutbox } from '../drafts/outbox-context.ts';
 import { useFilterOptionsQuery, useOutingsQuery } from '../queries.ts';
-import { outingKeys, type OutingFilters } from '../query-cache.ts';
+import { OUTINGS_KEY, type OutingFilters } from '../query-cache.ts';
 import { DraftRows } from './draft-rows.tsx';
 import { FilterChips } from './filter-chips.tsx';
 import { OutingRow } from './outing-row.tsx';
@@ -26,7 +26,7 @@ export function OutingsScreen(): ReactNode {
   const query = useOutingsQuery(filters);
   const options = useFilterOptionsQuery().data;
   const hasDrafts = useStore(useOutbox().drafts.state, (drafts) => drafts.length > 0);
-  useRefetchOnFocus(outingKeys.all);
+  useRefetchOnFocus(OUTINGS_KEY);
 
   const hasOutings = options !== undefined && options.seasons.length > 0;
   const isFiltered = Object.values(filters).some(Boolean);

@@ -62,10 +62,10 @@ function DogSeason({
 export function DogOutingsTab({ dog }: { dog: DogView }): ReactNode {
   const { t } = useTranslation();
   const query = useDogSeasonsQuery(dog.id);
-  const [chosenSeason, setChosenSeason] = useState<number>();
+  const [selectedSeason, setSelectedSeason] = useState<number>();
   if (!query.data) return <QueryFallback query={query} />;
 
-  const figures = query.data.find(({ season }) => season === chosenSeason) ?? query.data[0];
+  const figures = query.data.find(({ season }) => season === selectedSeason) ?? query.data[0];
   if (!figures) {
     return (
       <ScrollBody onRefresh={query.refetch}>
@@ -82,7 +82,7 @@ export function DogOutingsTab({ dog }: { dog: DogView }): ReactNode {
       dogId={dog.id}
       figures={figures}
       allSeasons={query.data}
-      onChangeSeason={setChosenSeason}
+      onChangeSeason={setSelectedSeason}
       onRefresh={query.refetch}
     />
   );

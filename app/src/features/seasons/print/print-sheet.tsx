@@ -22,7 +22,7 @@ interface Props {
   onClose: () => void;
 }
 
-/** Mount it only while it is open, so that every private field starts unticked. */
+/** Mount it only while it is open, so that every private field starts deselected. */
 export function PrintSheet({ kind, title, fileName, getUrl, onClose }: Props): ReactNode {
   const { t } = useTranslation();
   const saveMutation = useSaveFileMutation();

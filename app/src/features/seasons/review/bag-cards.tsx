@@ -16,10 +16,11 @@ export function BagCards({ review }: { review: SeasonReview }): ReactNode {
   const { t } = useTranslation();
   const { formatNumber, formatSeason } = useFormat();
   const { getSpeciesLabel } = useOutingText();
-  const [chosenSpecies, setChosenSpecies] = useState(ALL_SPECIES);
+  const [selectedSpecies, setSelectedSpecies] = useState(ALL_SPECIES);
   const { current, previous } = review;
   // The species chosen in another season may be missing from this one.
-  const shownSpecies = countSpecies(current.bag, chosenSpecies) > 0 ? chosenSpecies : ALL_SPECIES;
+  const shownSpecies =
+    countSpecies(current.bag, selectedSpecies) > 0 ? selectedSpecies : ALL_SPECIES;
 
   const options = [
     { value: ALL_SPECIES, label: t('common.all') },
@@ -50,7 +51,7 @@ export function BagCards({ review }: { review: SeasonReview }): ReactNode {
             label={t('seasons.charts.species')}
             options={options}
             value={shownSpecies}
-            onChange={setChosenSpecies}
+            onChange={setSelectedSpecies}
           />
         )}
         <MonthChart

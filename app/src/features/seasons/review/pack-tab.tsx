@@ -20,7 +20,7 @@ export function PackTab({ scope }: { scope: SeasonScope }): ReactNode {
   const query = usePackFiguresQuery(scope);
   const dogsById = useDogsById();
   const [order, setOrder] = useState(BEST_MEAN_FIRST);
-  // Deferred so that the heading answers before the rows render.
+  // Deferred so that the heading updates before the rows render.
   const listOrder = useDeferredValue(order);
   const dogs = useMemo(() => sortPack(query.data ?? [], listOrder), [query.data, listOrder]);
   const isCurrentSeason = scope.season === getSeason(today);

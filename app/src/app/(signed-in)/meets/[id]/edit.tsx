@@ -1,1 +1,1 @@
-export { EditMeetScreen as default } from '@/features/meets/meet-editor.tsx';
+export { EditMeetScreen as default } from '@/features/meets/editor-screens.tsx';

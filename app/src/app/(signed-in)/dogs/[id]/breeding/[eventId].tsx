@@ -1,1 +1,1 @@
-export { EditEventScreen as default } from '@/features/breeding/event-screens.tsx';
+export { EditEventScreen as default } from '@/features/breeding/editor-screens.tsx';

@@ -1,1 +1,1 @@
-export { NewEventScreen as default } from '@/features/breeding/event-screens.tsx';
+export { NewEventScreen as default } from '@/features/breeding/editor-screens.tsx';

@@ -1,1 +1,1 @@
-export { EditResultScreen as default } from '@/features/results/result-screens.tsx';
+export { EditResultScreen as default } from '@/features/results/editor-screens.tsx';

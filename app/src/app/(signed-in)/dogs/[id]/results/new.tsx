@@ -1,1 +1,1 @@
-export { NewResultScreen as default } from '@/features/results/result-screens.tsx';
+export { NewResultScreen as default } from '@/features/results/editor-screens.tsx';

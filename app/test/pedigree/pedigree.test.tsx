@@ -1,13 +1,13 @@
 import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import type { ReactElement } from 'react';
-import { EditEventScreen, NewEventScreen } from '@/features/breeding/event-screens.tsx';
+import { EditEventScreen, NewEventScreen } from '@/features/breeding/editor-screens.tsx';
 import { PlannedMatingScreen } from '@/features/breeding/planned-mating-screen.tsx';
 import { DogScreen } from '@/features/dogs/dog-screen.tsx';
 import { AncestorScreen } from '@/features/pedigree/ancestor-screen.tsx';
-import { EditResultScreen, NewResultScreen } from '@/features/results/result-screens.tsx';
+import { EditResultScreen, NewResultScreen } from '@/features/results/editor-screens.tsx';
 import { pressButton } from '../support/actions.ts';
-import { type CannedAnswers, createErrorResponse } from '../support/canned-api.ts';
 import { renderScreen } from '../support/render-screen.tsx';
+import { type StubResponses, createErrorResponse } from '../support/stub-api.ts';
 
 const FEMALE = {
   id: 'sonate',
@@ -52,7 +52,11 @@ function createBreeding(...entries: [kind: string, date: string, details?: objec
   return { events, alerts: [], missedHeat: null, isMuted: false };
 }
 
-function renderForFemale(element: ReactElement, params: object = {}, answers: CannedAnswers = {}) {
+function renderForFemale(
+  element: ReactElement,
+  params: object = {},
+  responses: StubResponses = {},
+) {
   return renderScreen(element, {
     params: { id: FEMALE.id, ...params },
     api: {
@@ -62,7 +66,7 @@ function renderForFemale(element: ReactElement, params: object = {}, answers: Ca
       'GET /dogs/:id/breeding': createBreeding(),
       'GET /dogs/:id/planned-matings/:sireId': INBREEDING,
       'GET /ancestors': { items: [STUD], next: null },
-      ...answers,
+      ...responses,
     },
   });
 }
@@ -132,8 +136,8 @@ describe('pedigree', () => {
 
 describe('results', () => {
   test('a placing is listed as an ordinal', async () => {
-    const answers = { 'GET /dogs/:id/results': { items: [RESULT], next: null } };
-    await renderForFemale(<DogScreen />, { tab: 'results' }, answers);
+    const responses = { 'GET /dogs/:id/results': { items: [RESULT], next: null } };
+    await renderForFemale(<DogScreen />, { tab: 'results' }, responses);
 
     expect(await screen.findByText('2nd place')).toBeOnTheScreen();
   });
@@ -148,8 +152,8 @@ describe('results', () => {
 
   test('a result is deleted after a question', async () => {
     const route = 'DELETE /dogs/:id/results/:resultId';
-    const answers = { 'GET /dogs/:id/results/:resultId': RESULT, [route]: null };
-    const { api } = await renderForFemale(<EditResultScreen />, { resultId: RESULT.id }, answers);
+    const responses = { 'GET /dogs/:id/results/:resultId': RESULT, [route]: null };
+    const { api } = await renderForFemale(<EditResultScreen />, { resultId: RESULT.id }, responses);
 
     await pressButton('Delete');
     await confirmDeletion('Delete this result?');
@@ -159,8 +163,8 @@ describe('results', () => {
 });
 
 describe('breeding', () => {
-  function renderBreedingTab(breeding: object, answers: CannedAnswers = {}) {
-    const allAnswers = { 'GET /dogs/:id/breeding': breeding, ...answers };
+  function renderBreedingTab(breeding: object, responses: StubResponses = {}) {
+    const allAnswers = { 'GET /dogs/:id/breeding': breeding, ...responses };
     return renderForFemale(<DogScreen />, { tab: 'breeding' }, allAnswers);
   }
 
@@ -207,8 +211,8 @@ describe('breeding', () => {
 
   test('a litter is recorded without typing, under the initial of its year', async () => {
     const route = 'PUT /dogs/:id/breeding/:eventId';
-    const answers = { [route]: createBreeding() };
-    const { api } = await renderForFemale(<NewEventScreen />, { kind: 'whelping' }, answers);
+    const responses = { [route]: createBreeding() };
+    const { api } = await renderForFemale(<NewEventScreen />, { kind: 'whelping' }, responses);
 
     await pressButton('Add a male');
     await pressButton('Add a female');

@@ -1,14 +1,11 @@
 import type { FieldError } from '@kennel/domain/errors';
 import { LIMITS } from '@kennel/domain/limits';
 import { findDurationError, findSizeError } from '@kennel/domain/media/file-limits';
-import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { useDevice } from '@/device/device-context.ts';
 import type { PickedFile, PickResult } from '@/device/picked-file.ts';
 import { getFieldErrorMessage } from '@/i18n/error-message.ts';
 import { useConfirm } from '@/ui/use-confirm.tsx';
-import type { UploadParent } from './uploads/pending-upload.ts';
-import { useUploadQueue } from './uploads/use-upload-queue.ts';
 
 function findFileError({ kind, bytes, durationSec }: PickedFile): FieldError | null {
   if (bytes === 0) return { code: 'file_damaged' };
@@ -48,22 +45,4 @@ export function useCheckPick(): CheckPick {
     else showToast(t(`media.pickErrors.${result}`), 'error');
     return [];
   };
-}
-
-/** Queues the files of a checked pick. Resolves to their count once they have been copied. */
-export function useAddUploadsMutation(
-  parent: UploadParent,
-  status: 'held' | 'queued',
-): UseMutationResult<number, Error, Promise<PickedFile[]>> {
-  const { t } = useTranslation();
-  const { showToast } = useDevice();
-  const queue = useUploadQueue();
-  return useMutation({
-    meta: { showsOwnError: true },
-    async mutationFn(files) {
-      await queue.addUploads(parent, files, status);
-      return (await files).length;
-    },
-    onError: () => showToast(t('media.pickErrors.storage'), 'error'),
-  });
 }

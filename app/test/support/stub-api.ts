@@ -11,9 +11,9 @@ export interface RecordedRequest {
 
 /**
  * By route: a JSON body, `null` for a 204, or a function that returns either or a `Response`.
- * A function that throws is a lost reply.
+ * A function that throws is a lost response.
  */
-export type CannedAnswers = Record<string, object | null | ((request: RecordedRequest) => unknown)>;
+export type StubResponses = Record<string, object | null | ((request: RecordedRequest) => unknown)>;
 
 export function createPage(...items: object[]) {
   return { items, next: null };
@@ -23,13 +23,13 @@ export function createErrorResponse(status: number, code: string, details: objec
   return Response.json({ code, message: code, ...details }, { status });
 }
 
-/** An API for the device's `fetch`. Tests can change `answers`; any other route gets a 404. */
-export function createCannedApi(answers: CannedAnswers) {
+/** An API for the device's `fetch`. Tests can change `responses`; any other route gets a 404. */
+export function createStubApi(responses: StubResponses) {
   const requests: RecordedRequest[] = [];
 
   async function fetch(url: string, { method, headers, body, signal }: RequestInit) {
     const app = new Hono().basePath('/api/v1');
-    for (const [route, answer] of Object.entries(answers)) {
+    for (const [route, response] of Object.entries(responses)) {
       const [routeMethod, path] = route.split(' ');
       app.on(routeMethod, path, async (c) => {
         const request = {
@@ -40,7 +40,7 @@ export function createCannedApi(answers: CannedAnswers) {
           body: typeof body === 'string' ? JSON.parse(body) : body,
         };
         requests.push(request);
-        const result = typeof answer === 'function' ? await answer(request) : answer;
+        const result = typeof response === 'function' ? await response(request) : response;
         if (result instanceof Response) return result;
         return result ? c.json(result) : c.body(null, 204);
       });
@@ -54,7 +54,7 @@ export function createCannedApi(answers: CannedAnswers) {
   }
 
   return {
-    answers,
+    responses,
     fetch,
     getRequests: (route: string) => requests.filter((request) => request.route === route),
   };

@@ -4,7 +4,7 @@ import { validateInput } from '@kennel/domain/validation';
 import { Redirect, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDevice } from '@/device/device-context.ts';
+import { useRecordId } from '@/lib/use-record-id.ts';
 import { useToday } from '@/lib/use-today.ts';
 import { QueryView } from '@/ui/query-view.tsx';
 import { EventEditor } from './event-editor.tsx';
@@ -14,8 +14,7 @@ import { type EventParams, useBreedingQuery } from './queries.ts';
 export function NewEventScreen(): ReactNode {
   const { t } = useTranslation();
   const { id, ...searchParams } = useLocalSearchParams<{ id: string }>();
-  const device = useDevice();
-  const [eventId] = useState(() => device.createUuid());
+  const eventId = useRecordId();
   const defaults = { kind: 'heat', date: useToday() } as const;
   const prefill = validateInput(breedingEventInputSchema, { ...defaults, ...searchParams });
   const initialValues = prefill.ok ? prefill.value : defaults;

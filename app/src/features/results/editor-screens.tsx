@@ -1,15 +1,14 @@
 import { useLocalSearchParams } from 'expo-router';
-import { useState, type ReactNode } from 'react';
+import { type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDevice } from '@/device/device-context.ts';
+import { useRecordId } from '@/lib/use-record-id.ts';
 import { QueryView } from '@/ui/query-view.tsx';
 import { type ResultParams, useResultQuery, useResultsQuery } from './queries.ts';
 import { ResultEditor } from './result-editor.tsx';
 
 export function NewResultScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
-  const device = useDevice();
-  const [resultId] = useState(() => device.createUuid());
+  const resultId = useRecordId();
   return <ResultEditor params={{ id, resultId }} />;
 }
 
