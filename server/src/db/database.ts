@@ -1,6 +1,7 @@
 import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
 import pg from 'pg';
 import type { Logger } from 'pino';
+import { isDeadlock } from './errors.ts';
 import { addStatementNames } from './naming-pool.ts';
 import type { DB } from './schema.ts';
 
@@ -20,6 +21,7 @@ export interface ConnectionOptions {
 
 // Lets PostgreSQL cancel a slow query itself, which keeps the connection usable.
 const RESPONSE_MARGIN_MS = 2_000;
+const MAX_TRANSACTION_ATTEMPTS = 3;
 
 export const PLANNER_OPTIONS = [
   // Compiling the access predicates, or starting workers, takes longer than the queries themselves.
@@ -65,11 +67,21 @@ export function connectDatabase(
   return { db, pool };
 }
 
-/** Runs `work` with `context.db` replaced by a transaction, joining one that is already open. */
-export function runInTransaction<Context extends { db: Database }, Result>(
+/**
+ * Runs `work` with `context.db` replaced by a transaction, joining one that is already open.
+ * Cascades lock rows in no set order, so `work` runs again after a deadlock: it must have no effect
+ * outside the transaction.
+ */
+export async function runInTransaction<Context extends { db: Database }, Result>(
   context: Context,
   work: (context: Context) => Promise<Result>,
 ): Promise<Result> {
   if (context.db.isTransaction) return work(context);
-  return context.db.transaction().execute((db) => work({ ...context, db }));
+  for (let attempt = 1; ; attempt++) {
+    try {
+      return await context.db.transaction().execute((db) => work({ ...context, db }));
+    } catch (error) {
+      if (!isDeadlock(error) || attempt === MAX_TRANSACTION_ATTEMPTS) throw error;
+    }
+  }
 }

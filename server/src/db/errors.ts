@@ -1,6 +1,7 @@
 import pg from 'pg';
 
 const FOREIGN_KEY_VIOLATION = '23503';
+const DEADLOCK_DETECTED = '40P01';
 
 // SQLSTATE classes: connection exception, transaction rollback, insufficient resources, and
 // operator intervention, which includes the statement timeout.
@@ -17,6 +18,10 @@ export function violatesConstraint(error: unknown, constraintName: string): bool
 
 export function isForeignKeyViolation(error: unknown): boolean {
   return error instanceof pg.DatabaseError && error.code === FOREIGN_KEY_VIOLATION;
+}
+
+export function isDeadlock(error: unknown): boolean {
+  return error instanceof pg.DatabaseError && error.code === DEADLOCK_DETECTED;
 }
 
 /** True when the same request may succeed later. */

@@ -1,4 +1,9 @@
+import { once } from 'es-toolkit';
 import { expect, test } from 'vitest';
+import { lockTeamRow } from '../../src/access/teams.ts';
+import { runInTransaction } from '../../src/db/database.ts';
+import { lockAccount } from '../../src/db/locks.ts';
+import { waitForLockWaiters } from '../support/lock-waiters.ts';
 import { convertMeet, createMeet } from '../support/meets.ts';
 import { listInbox } from '../support/notifications.ts';
 import { updateOuting } from '../support/outings.ts';
@@ -52,6 +57,23 @@ test('the team passes to the remaining member when admin and successor are delet
   await Promise.all([deleteAccount(admin), deleteAccount(member)]);
 
   expect((await remaining.ok.get(`/teams/${teamId}`)).adminId).toBe(remaining.id);
+});
+
+test('an account deletion and a change to its team that deadlock both succeed', async () => {
+  const { admin, member, teamId } = await createTeamWithMember(api);
+  const startDeletion = once(() => deleteAccount(admin));
+  const waitForDeletionToBlock = once(() => waitForLockWaiters(api, 1));
+
+  // The deletion takes the same two locks in the opposite order.
+  await runInTransaction(api.services, async ({ db }) => {
+    await lockTeamRow(db, teamId);
+    void startDeletion();
+    await waitForDeletionToBlock();
+    await lockAccount(db, admin.id);
+  });
+  await startDeletion();
+
+  expect((await member.ok.get(`/teams/${teamId}`)).adminId).toBe(member.id);
 });
 
 test('a meet whose report the deleted admin had not saved is planned again', async () => {
