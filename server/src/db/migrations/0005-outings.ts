@@ -46,7 +46,7 @@ create table outing_dogs (
   outing_id uuid not null references outings on delete cascade,
   -- No foreign key: the row outlives its dog and is then shown as a deleted dog.
   dog_id uuid not null,
-  tick_index smallint not null,
+  selection_index smallint not null,
   score smallint check (score between 0 and 5),
   -- Copied from the outing on each save, so that a dog's season is one range of the index below.
   outing_date date not null,

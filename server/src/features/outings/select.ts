@@ -132,6 +132,6 @@ export function selectOutingDetails(
     .select(
       sql<OutingDogRow[]>`to_json(array(
       select ${buildDogJson(audienceId)} ${FROM_OUTING_DOGS}
-      order by outing_dogs.tick_index))`.as('dogs'),
+      order by outing_dogs.selection_index))`.as('dogs'),
     );
 }

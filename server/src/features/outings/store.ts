@@ -59,7 +59,7 @@ export async function writeOuting(
     .execute();
 
   const outingColumns = { outingId, outingDate: fields.date, isDraft: columns.status === 'draft' };
-  const dogRows = dogs.map((dog, tickIndex) => ({ ...dog, ...outingColumns, tickIndex }));
+  const dogRows = dogs.map((dog, selectionIndex) => ({ ...dog, ...outingColumns, selectionIndex }));
   if (dogRows.length > 0) await db.insertInto('outingDogs').values(dogRows).execute();
   const bagRows = bag.map((item, rowIndex) => ({ ...item, outingId, rowIndex }));
   if (bagRows.length > 0) await db.insertInto('bagItems').values(bagRows).execute();
