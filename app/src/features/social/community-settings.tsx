@@ -1,6 +1,5 @@
 import { RELATION_KINDS } from '@kennel/domain/social/schemas';
 import { mdiNewspaperVariantOutline, mdiScaleBalance } from '@mdi/js';
-import { useQueryClient } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,21 +9,14 @@ import { RowGroup } from '@/ui/row-group.tsx';
 import { SectionTitle } from '@/ui/section-title.tsx';
 import { SettingsRow } from '@/ui/settings-row.tsx';
 import { SwitchRow } from '@/ui/switch-row.tsx';
-import { HUNTERS_KEY, useRelationCountsQuery } from './hunter-queries.ts';
+import { useRelationCountsQuery } from './hunter-queries.ts';
 import { RELATION_ICONS } from './relation-icons.ts';
 
 export function CommunitySettings(): ReactNode {
   const { t } = useTranslation();
   const { formatNumber } = useFormat();
   const { me, updateMe } = useEditableMe();
-  const queryClient = useQueryClient();
   const { data: counts } = useRelationCountsQuery();
-
-  function setAcceptsAllFollowers(acceptsAllFollowers: boolean): void {
-    // Pending requests become followers.
-    const onSuccess = (): void => void queryClient.invalidateQueries({ queryKey: HUNTERS_KEY });
-    updateMe({ acceptsAllFollowers }, { onSuccess });
-  }
 
   return (
     <>
@@ -43,7 +35,7 @@ export function CommunitySettings(): ReactNode {
           label={t('social.settings.acceptAll')}
           hint={t('social.settings.acceptAllHint')}
           value={me.acceptsAllFollowers}
-          onChange={setAcceptsAllFollowers}
+          onChange={(acceptsAllFollowers) => updateMutation.mutate({ acceptsAllFollowers })}
         />
         <SettingsRow
           icon={mdiNewspaperVariantOutline}
