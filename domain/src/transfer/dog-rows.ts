@@ -1,7 +1,6 @@
 import { normalizeSearchText } from '../text.ts';
 import { readCellText } from './cell-text.ts';
 import { type ColumnFields, IMPORT_FIELDS, type ImportField } from './fields.ts';
-import { recognizeHeading } from './headings.ts';
 import { isFilled, type SheetRow } from './sheet.ts';
 import { parseSex } from './values.ts';
 
@@ -19,11 +18,16 @@ export function getCell({ cells }: SheetRow, columns: ColumnFields, field: Impor
   return cells[columns.indexOf(field)] ?? '';
 }
 
+/** A second table with other headings is not a repeat: its columns would be misread. */
+function repeatsHeader(row: SheetRow, header: SheetRow): boolean {
+  const toKey = ({ cells }: SheetRow): string => cells.map(normalizeSearchText).join();
+  return toKey(row) === toKey(header);
+}
+
 /** False for a title, a repeated header, a total or a note. A doubtful row counts as a dog. */
 export function isDogRow(row: SheetRow, { header, columns }: Layout): boolean {
-  const sexCell = getCell(row, columns, 'sex');
-  if (parseSex(sexCell)) return true;
-  if ((header && row.line < header.line) || recognizeHeading(sexCell) === 'sex') return false;
+  if (parseSex(getCell(row, columns, 'sex'))) return true;
+  if (header && (row.line < header.line || repeatsHeader(row, header))) return false;
   if (!IMPORT_FIELDS.some((field) => readCellText(getCell(row, columns, field)))) return false;
 
   const [firstCell = '', ...otherCells] = row.cells.filter(isFilled);

@@ -1,10 +1,11 @@
 import type { Sex } from '../dogs/schemas.ts';
-import { type ParentLinks, sortParentsFirst } from '../pedigree/lineage.ts';
+import type { ParentLinks } from '../pedigree/lineage.ts';
 import { ancestorInputSchema } from '../pedigree/schemas.ts';
 import { validateInput } from '../validation.ts';
 import { markDuplicates, type NewDog, type PlannedRow } from './duplicates.ts';
 import { PARENT_FIELDS, type ParentField } from './fields.ts';
 import { DogIndex, getNameKey, type KnownDog } from './known-dogs.ts';
+import { findLoopMembers } from './loops.ts';
 import { matchParent } from './parents.ts';
 import type { DogTable } from './read-table.ts';
 import { type RowErrorCode, toRowErrorCode } from './row-errors.ts';
@@ -34,10 +35,9 @@ function addParentError(child: NewDog, field: ParentField, code: RowErrorCode): 
 
 /** The import gives no parent to a stored dog, so a loop consists of new dogs only. */
 function markLoops(links: (ParentLinks & { child: NewDog })[]): void {
-  const unsortedLinks = new Map(links.map((link) => [link.id, link]));
-  for (const { id } of sortParentsFirst(unsortedLinks)) unsortedLinks.delete(id);
-  for (const link of unsortedLinks.values()) {
-    const loopFields = PARENT_FIELDS.filter((field) => unsortedLinks.has(link[`${field}Id`] ?? ''));
+  const loopLinks = findLoopMembers(links);
+  for (const link of loopLinks.values()) {
+    const loopFields = PARENT_FIELDS.filter((field) => loopLinks.has(link[`${field}Id`] ?? ''));
     loopFields.forEach((field) => addParentError(link.child, field, 'pedigree_loop'));
   }
 }

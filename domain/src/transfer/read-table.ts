@@ -13,6 +13,7 @@ export interface DogTable extends TableView {
   rows: DogRow[];
 }
 
+const MAX_EXCERPT_LENGTH = 200;
 const DATE_FIELDS = ['birthDate', 'restingUntil'] as const;
 
 function selectDogRows(rows: SheetRow[], layout: Layout): SheetRow[] {
@@ -33,6 +34,10 @@ function describeColumns(dogRows: SheetRow[], { header, columns }: Layout): Colu
       field: columns[index] ?? null,
     };
   });
+}
+
+function describeIgnoredRow({ line, cells }: SheetRow): TableView['ignoredRows'][number] {
+  return { line, text: cells.filter(isFilled).join(' · ').slice(0, MAX_EXCERPT_LENGTH) };
 }
 
 /** Finds the table of dogs in a file's sheets, and reads each of its rows. */
@@ -59,9 +64,7 @@ export function readDogTable(allSheets: Sheet[], options: ImportOptions, today: 
     sheetNames: sheets.map(({ name }) => name),
     sheetIndex,
     columns: describeColumns(dogRows, layout),
-    ignoredRows: otherRows
-      .filter((row) => !includedRows.has(row))
-      .map(({ line, cells }) => ({ line, text: cells.filter(isFilled).join(' · ') })),
+    ignoredRows: otherRows.filter((row) => !includedRows.has(row)).map(describeIgnoredRow),
     dateOrder,
   };
 }

@@ -87,6 +87,7 @@ test.each([
   ['Tambour du Val de la Roche', 'sex', 'required'],
   [`${'a'.repeat(81)};M`, 'name', 'too_long'],
   ['Néron;X', 'sex', 'invalid_sex'],
+  ['Race;Sexe', 'sex', 'invalid_sex'],
   ['Néron;M;2021', 'birthDate', 'invalid_date'],
   ['Néron;M;03/04/2031', 'birthDate', 'date_in_future'],
   ['Néron;M;;25026981234567', 'chip', 'invalid_chip'],

@@ -165,8 +165,8 @@ test.each([
   expect(await listErrorCodes(...lines)).toEqual([code]);
 });
 
-test("two dogs that are each other's sire both have an error", async () => {
-  const codes = await listErrorCodes('Néron;M;;Ulysse', 'Ulysse;M;;Néron');
+test("two dogs that are each other's sire have an error, and their descendants none", async () => {
+  const codes = await listErrorCodes('A;M;;B', 'B;M;;A', 'C;M;;B', 'D;M;;C');
 
   expect(codes).toEqual(['pedigree_loop', 'pedigree_loop']);
 });

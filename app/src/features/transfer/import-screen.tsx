@@ -51,7 +51,9 @@ export function ImportScreen(): ReactNode {
   return (
     <Screen
       header={<Header title={t('transfer.import.title')} />}
-      footer={<Button variant="main" label={t('transfer.import.chooseFile')} onPress={pickFile} />}
+      footer={
+        <Button variant="main" label={t('transfer.import.chooseFile')} onPress={() => pickFile()} />
+      }
     >
       <ScrollBody>
         <EmptyState

@@ -69,9 +69,11 @@ export const PreviewDogRow = memo(function PreviewDogRow({ row, onExclude }: Pro
       )}
       {errors.length > 0 && (
         <Column gap="sm" style={styles.outcome}>
-          <Text variant="label" color="error">
-            {errors.map(({ message }) => message).join('\n')}
-          </Text>
+          {errors.map(({ field, code, message }) => (
+            <Text key={`${field} ${code}`} variant="caption" color="error">
+              {message}
+            </Text>
+          ))}
           <Button label={t('transfer.preview.exclude', { line })} onPress={() => onExclude(line)} />
         </Column>
       )}
