@@ -5,20 +5,33 @@ import type { FileDownload } from './file-download.ts';
 
 const KEEP_AWAKE_TAG = 'download';
 
+function waitForAbort(signal: AbortSignal | undefined): Promise<null> {
+  return new Promise((resolve) => signal?.addEventListener('abort', () => resolve(null)));
+}
+
 async function downloadFile(
   { url, headers, signal, onProgress }: FileDownload,
   destination: File,
 ): Promise<void> {
+  let expectedBytes = 0;
+  // On Android a task waits 60 s for the server to prepare a file; `downloadFileAsync` only 10 s.
+  const task = File.createDownloadTask(url, destination, {
+    headers,
+    signal,
+    // A background session would wait for a network instead of failing.
+    sessionType: 'foreground',
+    onProgress: ({ bytesWritten, totalBytes }) => {
+      expectedBytes = Math.max(expectedBytes, totalBytes);
+      if (expectedBytes > 0) onProgress?.(bytesWritten / expectedBytes);
+    },
+  });
   // Locking the screen suspends the app, which would end a long download.
   await activateKeepAwakeAsync(KEEP_AWAKE_TAG);
   try {
-    await File.downloadFileAsync(url, destination, {
-      headers,
-      signal,
-      onProgress: ({ bytesWritten, totalBytes }) => {
-        if (totalBytes > 0) onProgress?.(bytesWritten / totalBytes);
-      },
-    });
+    // On Android, a task cancelled between two reads never settles.
+    const file = await Promise.race([task.downloadAsync(), waitForAbort(signal)]);
+    if (!file || file.size < expectedBytes)
+      throw new Error('The download ended before its last byte');
   } catch (error) {
     // Android leaves the part that it received.
     if (destination.exists) destination.delete();
