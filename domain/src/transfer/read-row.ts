@@ -80,7 +80,7 @@ export function readRow(row: SheetRow, context: ReadContext): DogRow {
   const errors = IMPORT_FIELDS.flatMap((field): RowError[] => {
     const cell = getCell(row, columns, field).trim();
     const code = findCellError(field, cell, dog, today);
-    return code ? [{ code, field, value: readCellText(cell) }] : [];
+    return code ? [{ code, field, value: readCellText(cell) ?? cell }] : [];
   });
   // An unquoted delimiter in a value has moved the following values to other columns.
   if (header && row.cells.length > header.width && !columns[row.cells.length - 1]) {
