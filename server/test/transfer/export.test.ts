@@ -112,12 +112,12 @@ test('a CSV has the byte order mark, semicolons and decimal commas of a French E
 test('a table longer than one batch is exported whole', async () => {
   const user = await api.createUser();
   const dogs = Array.from(
-    { length: 400 },
+    { length: 1000 },
     () => ({ id: randomUUID(), ownerId: user.id, name: 'Tambour', sex: 'm' }) as const,
   );
   await api.db.insertInto('dogs').values(dogs).execute();
 
-  expect(JSON.parse(await exportText(user, 'json/dogs.json'))).toHaveLength(400);
+  expect(JSON.parse(await exportText(user, 'json/dogs.json'))).toHaveLength(1000);
 });
 
 test("a comment on an outing that turned private is exported without the outing's id", async () => {

@@ -4,22 +4,26 @@ import { OUTING_LABELS } from '@kennel/domain/outings/labels';
 import { OUTING_TEXTS } from '@kennel/domain/outings/text';
 import type { Weather } from '@kennel/domain/weather';
 import { WEATHER_LABELS } from '@kennel/domain/weather-labels';
+import type { SelectQueryBuilder } from 'kysely';
+import type { Database } from '../../../db/database.ts';
+import type { DB } from '../../../db/schema.ts';
 import type { Caller } from '../../../services.ts';
-import { type OutingDetailRow, selectOutingDetails } from '../../outings/select.ts';
+import { type OutingRow, selectOutingCards, selectOutingDetails } from '../../outings/select.ts';
 import { CSV_LABELS } from './csv-labels.ts';
 import { type CsvColumn, formatCsvTable } from './csv-table.ts';
 import { readBatches } from './read-batches.ts';
 
-interface OutingLine {
-  outing: OutingDetailRow;
+interface OutingLine<Outing = OutingRow> {
+  outing: Outing;
 }
 
 /** Yields one line for each item that `listItems` finds in the caller's finished outings. */
-async function* readOutingLines<Item>(
+async function* readOutingLines<Outing, Item>(
   { db, viewerId }: Caller,
-  listItems: (outing: OutingDetailRow) => Item[],
-): AsyncGenerator<(Item & OutingLine)[]> {
-  const query = selectOutingDetails(db, viewerId)
+  selectOutings: (db: Database, viewerId: string) => SelectQueryBuilder<DB, 'outings', Outing>,
+  listItems: (outing: Outing) => Item[],
+): AsyncGenerator<(Item & OutingLine<Outing>)[]> {
+  const query = selectOutings(db, viewerId)
     .where('authorId', '=', viewerId)
     .where('status', '<>', 'draft')
     .orderBy('date')
@@ -46,7 +50,7 @@ export function formatOutingsCsv(caller: Caller): AsyncIterable<string> {
   const { fields, bestDog: bestDogLabel } = OUTING_LABELS[language];
   const { conditions, sources } = WEATHER_LABELS[language];
   const { formatBag, getDogLabel } = OUTING_TEXTS[language];
-  const lines = readOutingLines(caller, ({ weather, dogs, bestDogId }) => [
+  const lines = readOutingLines(caller, selectOutingDetails, ({ weather, dogs, bestDogId }) => [
     { weather: weather as Weather | null, bestDog: dogs.find(({ dogId }) => dogId === bestDogId) },
   ]);
   return formatCsvTable(lines, [
@@ -74,7 +78,7 @@ export function formatOutingsCsv(caller: Caller): AsyncIterable<string> {
 
 export function formatScoresCsv(caller: Caller): AsyncIterable<string> {
   const { language } = caller;
-  const lines = readOutingLines(caller, ({ dogs }) => dogs);
+  const lines = readOutingLines(caller, selectOutingDetails, ({ dogs }) => dogs);
   return formatCsvTable(lines, [
     ...listCommonColumns(language),
     [DOG_LABELS[language].dog, OUTING_TEXTS[language].getDogLabel],
@@ -85,7 +89,7 @@ export function formatScoresCsv(caller: Caller): AsyncIterable<string> {
 export function formatBagCsv(caller: Caller): AsyncIterable<string> {
   const { language } = caller;
   const labels = CSV_LABELS[language];
-  const lines = readOutingLines(caller, ({ bag }) => bag);
+  const lines = readOutingLines(caller, selectOutingCards, ({ bag }) => bag);
   return formatCsvTable(lines, [
     ...listCommonColumns(language),
     [labels.species, ({ species }) => OUTING_TEXTS[language].getSpeciesLabel(species)],

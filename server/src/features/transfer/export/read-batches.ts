@@ -1,7 +1,7 @@
 import { type Expression, sql } from 'kysely';
 import type { Database } from '../../../db/database.ts';
 
-const BATCH_SIZE = 200;
+const BATCH_SIZE = 500;
 
 /** Reads `query` through a cursor, so memory does not grow with the rows. `db` must be a transaction. */
 export async function* readBatches<Row>(
