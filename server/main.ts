@@ -24,6 +24,6 @@ try {
 } catch (error) {
   if (error instanceof EnvironmentError) console.error(`${error.message}\nSee docs/operations.md.`);
   // No request has been served, so the message holds no user data.
-  else createLogger('error').error({ err: error, reason: String(error) }, 'start failed');
+  else createLogger('error').error({ reason: String(error), err: error }, 'start failed');
   process.exit(1);
 }

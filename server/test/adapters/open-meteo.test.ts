@@ -1,8 +1,7 @@
-import { once } from 'node:events';
 import { createServer, type ServerResponse } from 'node:http';
-import type { AddressInfo } from 'node:net';
 import { expect, onTestFinished, test } from 'vitest';
 import { createOpenMeteoSource } from '../../adapters/open-meteo.ts';
+import { listenOnLoopback } from '../support/listen.ts';
 
 const query = {
   lat: 44.40512,
@@ -24,9 +23,8 @@ async function startService(respond: (response: ServerResponse) => void, options
     requests.push({ path: url.pathname, ...Object.fromEntries(url.searchParams) });
     respond(response);
   });
-  await once(server.listen(0, '127.0.0.1'), 'listening');
   onTestFinished(() => server.close().closeAllConnections());
-  const baseUrl = `http://127.0.0.1:${(server.address() as AddressInfo).port}`;
+  const baseUrl = `http://127.0.0.1:${await listenOnLoopback(server)}`;
   return { requests, source: createOpenMeteoSource({ baseUrl, ...options }) };
 }
 

@@ -42,9 +42,12 @@ export async function listReadablePaths(db: Database, client: ApiClient) {
 
   const routes = apiRoutes.routes.filter(({ method }) => method === 'GET');
   const readablePaths: string[] = [];
-  for (const path of uniq(routes.flatMap((route) => expandPath(route.path)))) {
-    const { status, body } = await client.get(path);
-    if (status === 200 && !Buffer.isBuffer(body)) readablePaths.push(path);
+  for (const routePath of uniq(routes.map((route) => route.path))) {
+    for (const path of expandPath(routePath)) {
+      const { status, body } = await client.get(path);
+      if (Buffer.isBuffer(body)) break;
+      if (status === 200) readablePaths.push(path);
+    }
   }
   return readablePaths;
 }

@@ -1,10 +1,9 @@
-import { once } from 'node:events';
 import { createServer, type IncomingMessage } from 'node:http';
-import type { AddressInfo } from 'node:net';
 import { json } from 'node:stream/consumers';
 import { createGunzip } from 'node:zlib';
 import type { PushData } from '@kennel/domain/notifications/views';
 import { groupBy } from 'es-toolkit';
+import { listenOnLoopback } from './listen.ts';
 
 const MAX_MESSAGES_PER_REQUEST = 100;
 const MAX_MESSAGE_BYTES = 4096;
@@ -97,10 +96,9 @@ export async function startExpoPushServer() {
     const reply = await handleRequest(request);
     if (reply) response.writeHead(reply[0]).end(JSON.stringify(reply[1]));
   });
-  await once(server.listen(0, '127.0.0.1'), 'listening');
 
   return Object.assign(state, {
-    origin: `http://127.0.0.1:${(server.address() as AddressInfo).port}`,
+    origin: `http://127.0.0.1:${await listenOnLoopback(server)}`,
     resetState: () => void Object.assign(state, createState()),
     stop: () => server.close().closeAllConnections(),
   });
