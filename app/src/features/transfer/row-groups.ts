@@ -3,7 +3,7 @@ import type { ImportPreview, PreviewRow } from '@kennel/domain/transfer/views';
 export const ROW_GROUP_NAMES = ['invalid', 'new', 'skipped', 'ignored'] as const;
 export type RowGroupName = (typeof ROW_GROUP_NAMES)[number];
 
-export type ListedRow = PreviewRow | ImportPreview['ignoredRows'][number];
+type ListedRow = PreviewRow | ImportPreview['ignoredRows'][number];
 
 export function groupRows({ rows, ignoredRows }: ImportPreview): Record<RowGroupName, ListedRow[]> {
   const validRows = rows.filter(({ errors }) => errors.length === 0);
