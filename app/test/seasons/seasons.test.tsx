@@ -125,6 +125,16 @@ describe('season review', () => {
       ),
     );
   });
+
+  test('offline, the book says that it needs the connection', async () => {
+    const { setOnline } = await renderScreen(<SeasonScreen />, { api });
+    await pressButton('Season book');
+    await setOnline(false);
+
+    await pressButton('Create the PDF');
+
+    expect(await screen.findByRole('alert')).toHaveTextContent(/connection/);
+  });
 });
 
 describe('table of the pack', () => {

@@ -7,6 +7,7 @@ import { uploadMedia } from '../support/media.ts';
 import { createOuting, LES_VANS } from '../support/outings.ts';
 import { countPdfImages, readPdfText, readPdfTextItems } from '../support/pdf.ts';
 import { createTeamWithDog } from '../support/team-fixtures.ts';
+import { unshareDog } from '../support/teams.ts';
 import { setUpTestApi, type TestUser } from '../support/test-api.ts';
 
 const BOOK_PATH = '/seasons/2026/book';
@@ -90,6 +91,18 @@ describe('private fields', () => {
     const text = await readBook(user, query);
 
     expect(Object.values(privateTexts).filter((value) => text.includes(value))).toEqual(expected);
+  });
+
+  test("a former dog is not named in the book of the outing's author", async () => {
+    const { author, owner, teamId, dogId } = await createTeamWithDog(api);
+    await createOuting(author, { teamId, dogs: [{ dogId, score: 5 }] });
+    const { name } = await owner.ok.get(`/dogs/${dogId}`);
+    await unshareDog(owner, teamId, dogId);
+
+    const text = await readBook(author);
+
+    expect(text).toContain('5 former dog');
+    expect(text).not.toContain(name);
   });
 
   test("a teammate's book is the same whatever the hidden place and bag", async () => {

@@ -1,10 +1,12 @@
 import { LANGUAGE_NAMES, LANGUAGES } from '@kennel/domain/language';
 import type { PrintQuery } from '@kennel/domain/seasons/schemas';
 import { mdiFilePdfBox } from '@mdi/js';
-import { useState, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { getErrorMessage } from '@/i18n/error-message.ts';
 import { useLanguage } from '@/i18n/use-language.ts';
 import { useSaveFileMutation } from '@/lib/use-save-file-mutation.ts';
+import { Banner } from '@/ui/banner.tsx';
 import { BottomSheet } from '@/ui/bottom-sheet.tsx';
 import { Button } from '@/ui/button.tsx';
 import { CheckRow } from '@/ui/check-row.tsx';
@@ -22,10 +24,12 @@ interface Props {
   onClose: () => void;
 }
 
-/** Mount it only while it is open, so that every private field starts deselected. */
+/** Mount it only while open: unmounting clears the private fields and cancels the download. */
 export function PrintSheet({ kind, title, fileName, getUrl, onClose }: Props): ReactNode {
   const { t } = useTranslation();
-  const saveMutation = useSaveFileMutation();
+  const saveMutation = useSaveFileMutation({ showsOwnError: true });
+  const controllerRef = useRef<AbortController>(null);
+  useEffect(() => () => controllerRef.current?.abort(), []);
   const [query, setQuery] = useState<PrintQuery>({ language: useLanguage() });
   const privateFields = [
     { name: 'chip', label: t('dogs.fields.chip'), hint: null },
@@ -39,7 +43,8 @@ export function PrintSheet({ kind, title, fileName, getUrl, onClose }: Props): R
 
   function savePdf(): void {
     const file = { url: getUrl(query), fileName: `${fileName}.pdf`, mimeType: 'application/pdf' };
-    saveMutation.mutate(file, { onSuccess: onClose });
+    controllerRef.current = new AbortController();
+    saveMutation.mutate({ ...file, signal: controllerRef.current.signal }, { onSuccess: onClose });
   }
 
   return (
@@ -48,13 +53,18 @@ export function PrintSheet({ kind, title, fileName, getUrl, onClose }: Props): R
       title={title}
       onClose={onClose}
       footer={
-        <Button
-          variant="main"
-          icon={mdiFilePdfBox}
-          label={t('seasons.print.create')}
-          loading={saveMutation.isPending}
-          onPress={savePdf}
-        />
+        <>
+          {saveMutation.error && (
+            <Banner tone="danger" message={getErrorMessage(saveMutation.error)} />
+          )}
+          <Button
+            variant="main"
+            icon={mdiFilePdfBox}
+            label={t('seasons.print.create')}
+            loading={saveMutation.isPending}
+            onPress={savePdf}
+          />
+        </>
       }
     >
       <Text>{t(`seasons.print.hints.${kind}`)}</Text>

@@ -34,7 +34,11 @@ export async function loadPhoto(
     const original = await buffer(await mediaStore.readFile(storageKey));
     return await limitResizes(() =>
       sharp(original)
-        .resize(LARGE_EDGE_PIXELS, LARGE_EDGE_PIXELS, { fit: 'inside', withoutEnlargement: true })
+        .resize(LARGE_EDGE_PIXELS, LARGE_EDGE_PIXELS, {
+          fit: 'inside',
+          withoutEnlargement: true,
+          kernel: 'linear',
+        })
         .jpeg()
         .toBuffer(),
     );

@@ -4,13 +4,12 @@ import type { TextStyle } from './theme.ts';
 
 type Document = PDFKit.PDFDocument;
 
-const ALIGNMENT_RATIOS = { left: 0, center: 0.5, right: 1 };
-
 export interface TextBox {
   x: number;
   y: number;
   width: number;
-  align?: keyof typeof ALIGNMENT_RATIOS;
+  /** Left by default. */
+  align?: 'center' | 'right';
   /** Further lines are replaced by an ellipsis. */
   maxLineCount?: number;
 }
@@ -84,9 +83,9 @@ export function measureHeight(
 
 /** Draws one of the lines that `wrapText` returned. */
 export function drawLine(document: Document, line: string, style: TextStyle, box: TextBox): void {
-  const freeWidth = box.width - measureWidth(document, line, style);
+  const freeWidth = box.align ? box.width - measureWidth(document, line, style) : 0;
   const baselineY = box.y + style.lineHeight / 2 + style.size / 3;
-  document.x = box.x + freeWidth * ALIGNMENT_RATIOS[box.align ?? 'left'];
+  document.x = box.x + (box.align === 'center' ? freeWidth / 2 : freeWidth);
   document.fillColor(style.color);
   for (const run of splitFontRuns(line, style.font)) {
     document
