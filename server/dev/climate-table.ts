@@ -15,7 +15,7 @@ function getTypicalCondition(rainDaysPerMonth: number): WeatherCondition {
   return rainDaysPerMonth <= 9 ? 'partly_cloudy' : 'overcast';
 }
 
-/** Answers with the monthly normals of the nearest station, without any network. */
+/** Returns the monthly normals of the nearest station, without any network. */
 export const climateTable: WeatherSource = {
   async getWeather(query) {
     const station = findNearestStation(query);

@@ -21,7 +21,7 @@ export class ApiError extends Error {
   }
 }
 
-/** Missing and forbidden records get this same answer, so that existence does not leak. */
+/** Missing and forbidden records get this same response, so that existence does not leak. */
 export function createNotFoundError(): ApiError {
   return new ApiError(404, 'not_found', 'Not available');
 }

@@ -8,7 +8,7 @@ function toApiError(parserCode: string): ApiError {
     : new ApiError(400, 'invalid_request', 'The request is not valid HTTP.');
 }
 
-/** Answers a request that Node's parser refuses, to which Node would send no error code. */
+/** Responds to a request that Node's parser refuses, to which Node would send no error code. */
 export function handleClientError({ code }: NodeJS.ErrnoException, socket: Duplex): void {
   if (code?.startsWith('HPE_') && socket.writable) {
     const { status, body } = toApiError(code);

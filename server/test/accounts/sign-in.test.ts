@@ -69,7 +69,7 @@ test('a short password is refused with the limit, and is not echoed', async () =
   });
 });
 
-test('a wrong password and an unknown address get the same answer', async () => {
+test('a wrong password and an unknown address get the same response', async () => {
   const { email } = await api.createUser();
 
   const wrongPassword = await signIn({ email, password });

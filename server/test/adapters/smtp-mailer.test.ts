@@ -72,7 +72,7 @@ test('a refusal rejects, so that the job is retried', async () => {
   await expect(mailer.sendMail(MAIL)).rejects.toMatchObject({ responseCode: 451 });
 });
 
-test('a server that stops answering times out', async () => {
+test('a server that stops responding times out', async () => {
   const { mailer } = await startSmtpServer({ onMailFrom: () => undefined }, 300);
 
   await expect(mailer.sendMail(MAIL)).rejects.toMatchObject({ code: 'ETIMEDOUT' });

@@ -27,7 +27,7 @@ beforeAll(async () => {
   scenario = await createScenario(api);
   database = await openRollbackDatabase(api.databaseUrl);
   api.services.db = database.db;
-  // A 429 would hide the route's own answer.
+  // A 429 would hide the route's own response.
   api.services.rateLimiter = { countRequest: asyncNoop, resetCount: asyncNoop };
 });
 afterAll(() => database.close());

@@ -18,7 +18,7 @@ async function runDocumentedCommands(heading: string, variables: NodeJS.ProcessE
   await promisify(execFile)('sh', ['-ec', commands], { env: { ...process.env, ...variables } });
 }
 
-test('the documented backup, restored elsewhere, gives the same answers and media', async () => {
+test('the documented backup, restored elsewhere, gives the same responses and media', async () => {
   const source = await startSampleServer({ timeZone: findNoonTimeZone() });
   onTestFinished(source.stop);
   const target = await createInstallation();

@@ -50,7 +50,7 @@ test('a small JSON response is not compressed', async () => {
 });
 
 test.each(['/api/health', '/api/v1/me'])(
-  'another origin may read the answer of %s',
+  'another origin may read the response of %s',
   async (path) => {
     expect((await fetchPath(path)).headers.get('Access-Control-Allow-Origin')).toBe('*');
   },

@@ -113,7 +113,7 @@ test('a deletion completes when the store comes back', async () => {
   expect(await author.listStoredKeys()).toEqual([]);
 });
 
-test('the sweep removes uploads abandoned for two hours, and no others', async () => {
+test('the cleanup job removes uploads abandoned for two hours, and no others', async () => {
   const author = await createAuthor(api);
   const finished = await author.uploadFile('photo', PHOTO);
   await reserveMedia(author, author.getTarget('photo'), 1000);

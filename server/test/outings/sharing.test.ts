@@ -122,7 +122,7 @@ describe('team outings', () => {
     expect(response.body.fields).toEqual(refusedSharedDog);
   });
 
-  test('a removed member is refused the team and its dogs in one answer', async () => {
+  test('a removed member is refused the team and its dogs in one response', async () => {
     const { admin, author, teamId, fields } = await createSharedPack();
     await removeMember(admin, teamId, author);
 

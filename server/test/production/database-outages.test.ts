@@ -52,7 +52,7 @@ test('the health check fails while the database is down', async () => {
   expect({ status: response.status, body: await response.json() }).toMatchObject(UNAVAILABLE);
 });
 
-test('a transaction that timed out does not swallow a later write', async () => {
+test('a transaction that timed out does not discard a later write', async () => {
   proxy.setState('hanging');
   await expect(server.db.transaction().execute(async () => {})).rejects.toThrow('timeout');
   proxy.setState('up');

@@ -54,16 +54,16 @@ export async function listReadablePaths(db: Database, client: ApiClient) {
 
 /** Reads every path, without the signatures of media URLs, and hashes the files behind those URLs. */
 export async function takeApiSnapshot(origin: string, client: ApiClient, paths: string[]) {
-  const answers: Record<string, object> = {};
+  const responses: Record<string, object> = {};
   const mediaHashes: Record<string, string> = {};
   for (const path of paths) {
     const json = JSON.stringify(await client.ok.get(path));
-    answers[path] = JSON.parse(json.replace(SIGNED_URL, '$1'));
+    responses[path] = JSON.parse(json.replace(SIGNED_URL, '$1'));
     for (const [url, filePath = ''] of json.matchAll(SIGNED_URL)) {
       mediaHashes[filePath] ??= await hashFile(origin, url);
     }
   }
-  return { answers, mediaHashes };
+  return { responses, mediaHashes };
 }
 
 async function hashFile(origin: string, url: string) {

@@ -14,7 +14,7 @@ export interface ReleaseSample {
   /** Base64, by storage key. */
   mediaFiles: Record<string, string>;
   userId: string;
-  /** What the release answered to that user. */
+  /** The responses of the release to that user. */
   snapshot: ApiSnapshot;
 }
 

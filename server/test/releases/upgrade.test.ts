@@ -38,7 +38,7 @@ describe.each(await listSampleVersions())('the data of release %s, once migrated
       () => accessToken,
     );
     expected = sample.snapshot;
-    actual = await takeApiSnapshot(server.origin, client, Object.keys(expected.answers));
+    actual = await takeApiSnapshot(server.origin, client, Object.keys(expected.responses));
 
     return async () => {
       await server.stop();
@@ -46,9 +46,9 @@ describe.each(await listSampleVersions())('the data of release %s, once migrated
     };
   });
 
-  test('gives the same API answers, new fields aside', () => {
-    expect(Object.keys(expected.answers)).toContain('/outings');
-    expect(actual.answers).toMatchObject(expected.answers);
+  test('gives the same API responses, new fields aside', () => {
+    expect(Object.keys(expected.responses)).toContain('/outings');
+    expect(actual.responses).toMatchObject(expected.responses);
   });
 
   test('gives the same media', () => {

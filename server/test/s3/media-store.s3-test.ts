@@ -30,7 +30,7 @@ test('a wrong secret key is reported with the code that the service gave', async
   await expect(saveText(misconfiguredStore, 'content')).rejects.toThrow('SignatureDoesNotMatch');
 });
 
-test('a service that never answers times out', async () => {
+test('a service that never responds times out', async () => {
   const bucketUrl = await startFaultyService((request) => request.resume());
   const hangingStore = createS3MediaStore({ ...options, bucketUrl, timeoutMs: 20 });
 

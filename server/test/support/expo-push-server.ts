@@ -44,7 +44,7 @@ function createErrorResult(token: string, error: string) {
   return { status: 'error', message: `${error}: ${token}`, details: { error } };
 }
 
-/** A loopback server that answers as Expo's push API is documented to. A receipt id is its token. */
+/** A loopback server that responds as Expo's push API is documented to. A receipt id is its token. */
 export async function startExpoPushServer() {
   const state = createState();
 

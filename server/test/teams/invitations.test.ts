@@ -86,7 +86,7 @@ test('a member cannot be invited again', async () => {
   expect(response).toMatchObject({ status: 409, body: { code: 'already_member' } });
 });
 
-test('inviting a user who blocked the admin gets the answer of an unknown handle', async () => {
+test('inviting a user who blocked the admin gets the response of an unknown handle', async () => {
   const [admin, blocker] = await Promise.all([api.createUser(), api.createUser()]);
   const path = `/teams/${(await createTeam(admin)).id}/invitations`;
   await blocker.ok.put(`/hunters/${admin.id}/block`);

@@ -70,7 +70,7 @@ function findActiveUser(db: Database, email: string): Promise<{ id: string } | u
     .executeTakeFirst();
 }
 
-/** Answers the same whether or not `email` has an account. */
+/** Gives the same response whether or not `email` has an account. */
 export async function requestPasswordReset(services: Services, email: string): Promise<void> {
   await services.rateLimiter.countRequest(RESET_LIMIT, email);
   const user = await findActiveUser(services.db, email);

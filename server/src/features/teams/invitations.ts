@@ -22,7 +22,7 @@ export function listInvitations(
   return loadPage(query, ID_ORDER, cursor, toInvitationView);
 }
 
-/** A block gets the same answer as an unknown handle, so that it is not revealed. */
+/** A block gets the same response as an unknown handle, so that it is not revealed. */
 async function findInviteeId(db: Database, viewerId: string, handle: string): Promise<string> {
   const { id } = await db
     .selectFrom('users')

@@ -61,7 +61,7 @@ export function findForbiddenWrites(
   );
 }
 
-/** Finds the requests whose answer changes when the id of a hidden record becomes an unused id. */
+/** Finds the requests whose response changes when the id of a hidden record becomes an unused id. */
 export function findExistenceLeaks(
   { markers, targets }: Scenario,
   role: Role,
@@ -70,7 +70,7 @@ export function findExistenceLeaks(
   const forbiddenTexts = markers.listForbidden(role).map(({ text }) => text);
   const hiddenIds = targets.map(({ id }) => id).filter((id) => forbiddenTexts.includes(id));
   const formatAnswer = ({ response }: Exchange) => `${response.status} ${response.text}`;
-  const answers = new Map(
+  const responses = new Map(
     exchanges.map((exchange) => [formatRequest(exchange), formatAnswer(exchange)]),
   );
 
@@ -83,7 +83,7 @@ export function findExistenceLeaks(
         ? method === 'PUT' && path.endsWith(id)
         : exchange.routeCase.createsBodyIds;
       if (!request.includes(id) || namesNewRecord) return [];
-      const expected = answers.get(request.replaceAll(id, UNUSED_ID));
+      const expected = responses.get(request.replaceAll(id, UNUSED_ID));
       const actual = formatAnswer(exchange);
       return actual === expected ? [] : `${request} returned ${actual}, not ${expected}`;
     });

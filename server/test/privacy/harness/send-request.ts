@@ -1,4 +1,5 @@
 import type { Caller } from '../../../src/services.ts';
+import { TEST_DAY } from '../../support/outings.ts';
 import type { Role } from '../scenario/roles.ts';
 import type { Scenario } from '../scenario/scenario.ts';
 import type { ApiRequest } from './expand-requests.ts';
@@ -28,6 +29,7 @@ export async function getCredentials({ api, users }: Scenario, role: Role) {
     sessionId,
     language: 'en',
     timeZone: 'UTC',
+    today: TEST_DAY,
   };
   return { caller, headers: { Authorization: `Bearer ${await getAccessToken()}` } };
 }
