@@ -35,7 +35,7 @@ export function CommunitySettings(): ReactNode {
           label={t('social.settings.acceptAll')}
           hint={t('social.settings.acceptAllHint')}
           value={me.acceptsAllFollowers}
-          onChange={(acceptsAllFollowers) => updateMutation.mutate({ acceptsAllFollowers })}
+          onChange={(acceptsAllFollowers) => updateMe({ acceptsAllFollowers })}
         />
         <SettingsRow
           icon={mdiNewspaperVariantOutline}
