@@ -23,8 +23,9 @@ async function insertCommunes(
   });
   await sql`
     insert into commune_keys
-    select * from json_to_recordset(${JSON.stringify(keys)})
-      as commune_key ("searchKey" text, id integer, "isNameStart" boolean)`.execute(db);
+    select commune_key.*, population, lat, lon from json_to_recordset(${JSON.stringify(keys)})
+      as commune_key ("searchKey" text, id integer, "isNameStart" boolean)
+      join communes using (id)`.execute(db);
 }
 
 /** Fills the commune tables if they are empty. Safe to call from several processes at once. */

@@ -38,27 +38,29 @@ function findCommunes(
   filter: CommuneFilter,
   near: Coordinates | null,
 ): Promise<Selectable<Communes>[]> {
-  const matches = db
+  const isInArea = sql<boolean>`(
+    select department = ${filter.areaCode}
+      or exists (select from unnest(postcodes) postcode where starts_with(postcode, ${filter.areaCode}))
+    from communes where communes.id = commune_id)`;
+  const bestFirst = sql`is_whole_name desc, relevance desc, commune_id`;
+  const bestMatches = db
     .selectFrom('communeKeys')
     .select([
       'communeId',
-      sql`bool_or(is_name_start)`.as('isNameStart'),
       sql`bool_or(is_name_start and ${filter.matchesWhole})`.as('isWholeName'),
+      sql`max(${getRelevance(near)})`.as('relevance'),
     ])
     .where(filter.matchesPrefix)
-    .groupBy('communeId');
-  const isInArea = sql<boolean>`(department = ${filter.areaCode}
-    or exists (select from unnest(postcodes) postcode where starts_with(postcode, ${filter.areaCode})))`;
+    .$if(filter.areaCode !== undefined, (query) => query.where(isInArea))
+    .groupBy('communeId')
+    .orderBy(bestFirst)
+    .limit(RESULT_LIMIT);
 
   return db
-    .selectFrom(matches.as('matches'))
+    .selectFrom(bestMatches.as('matches'))
     .innerJoin('communes', 'communes.id', 'matches.communeId')
     .selectAll('communes')
-    .$if(filter.areaCode !== undefined, (query) => query.where(isInArea))
-    .orderBy('isWholeName', 'desc')
-    .orderBy(getRelevance(near), 'desc')
-    .orderBy('communes.id')
-    .limit(RESULT_LIMIT)
+    .orderBy(bestFirst)
     .execute();
 }
 

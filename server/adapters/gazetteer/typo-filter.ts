@@ -13,12 +13,20 @@ function listEditPatterns(key: string): string[] {
   });
 }
 
+/** Four index ranges that hold every key within one edit of `key`. */
+function hasPossibleStart(key: string): RawBuilder<boolean> {
+  const [first, second, third] = key;
+  return sql`(search_key like ${`${first}%`} or search_key like ${`${second}%`}
+    or substr(search_key, 2) like ${`${first}${second}%`}
+    or substr(search_key, 2) like ${`${second}${third}%`})`;
+}
+
 interface TypoFilter {
   matchesPrefix: RawBuilder<boolean>;
   matchesWhole: RawBuilder<boolean>;
 }
 
-/** Conditions on `search_key` that allow one typo. `key` holds only letters and digits. */
+/** Conditions on `search_key` that allow one typo. `key` is three or more letters and digits. */
 export function createTypoFilter(key: string): TypoFilter {
   const patterns = listEditPatterns(key);
   const middleIndex = Math.floor(key.length / 2);
@@ -26,7 +34,8 @@ export function createTypoFilter(key: string): TypoFilter {
   const hasIntactHalf = sql`(search_key like ${`${key.slice(0, middleIndex)}%`}
     or search_key like ${`%${key.slice(middleIndex + 1)}%`})`;
   return {
-    matchesPrefix: sql`${hasIntactHalf} and search_key like any(${patterns.map((pattern) => `${pattern}%`)})`,
+    matchesPrefix: sql`${hasPossibleStart(key)} and ${hasIntactHalf}
+      and search_key like any(${patterns.map((pattern) => `${pattern}%`)})`,
     matchesWhole: sql`search_key like any(${patterns})`,
   };
 }

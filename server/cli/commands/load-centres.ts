@@ -39,6 +39,12 @@ async function saveCentres(db: Database, centres: Centre[]): Promise<void> {
     update communes set lat = centre.lat, lon = centre.lon, approximate = parent_name is not null
     from json_to_recordset(${JSON.stringify(centres)}) as centre (code text, lat float8, lon float8)
     where insee_code = centre.code and (parent_name is null or approximate)`.execute(db);
+  await sql`
+    update commune_keys set lat = communes.lat, lon = communes.lon from communes
+    where id = commune_id
+      and (commune_keys.lat, commune_keys.lon) is distinct from (communes.lat, communes.lon)`.execute(
+    db,
+  );
 }
 
 export const loadCentresCommand: Command = {

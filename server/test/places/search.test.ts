@@ -30,6 +30,9 @@ test.each([
   ['rambouilet', 'Rambouillet'],
   ['rambuoillet', 'Rambouillet'],
   ['tambouillet', 'Rambouillet'],
+  ['ambouillet', 'Rambouillet'],
+  ['trambouillet', 'Rambouillet'],
+  ['armbouillet', 'Rambouillet'],
   ['rammbouillet', 'Rambouillet'],
 ])('"%s" finds %s first', async (q, expectedName) => {
   expect((await searchPlaces(newUser, { q }))[0].name).toBe(expectedName);

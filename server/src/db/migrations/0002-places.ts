@@ -18,8 +18,14 @@ create table commune_keys (
   search_key text collate "C" not null,
   commune_id integer not null,
   is_name_start boolean not null,
+  -- Copied from the commune, so that thousands of matches are ranked without a join.
+  population integer not null,
+  lat double precision,
+  lon double precision,
   primary key (search_key, commune_id)
 );
+-- Finds a key whose first letter was mistyped or left out.
+create index on commune_keys (substr(search_key, 2));
 
 create table saved_places (
   id uuid primary key,

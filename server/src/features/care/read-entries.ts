@@ -39,9 +39,11 @@ function selectEntries({
   db,
   viewerId,
 }: Caller): SelectQueryBuilder<DB, 'careEntries', CareEntryRow> {
-  const targetIds = sql<TargetIds>`array(
-    select dog_id from care_targets where entry_id = care_entries.id order by dog_id)`;
-  const openTargetIds = sql<TargetIds>`array(select dog_id ${FROM_OPEN_TARGETS} order by dog_id)`;
+  // pg parses JSON much faster than an array.
+  const targetIds = sql<TargetIds>`to_json(array(
+    select dog_id from care_targets where entry_id = care_entries.id order by dog_id))`;
+  const openTargetIds = sql<TargetIds>`to_json(array(
+    select dog_id ${FROM_OPEN_TARGETS} order by dog_id))`;
   return db
     .selectFrom('careEntries')
     .selectAll()

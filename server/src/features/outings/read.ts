@@ -15,7 +15,11 @@ const loadDetails = prepareQuery(
     selectOutingDetails(db, viewerId, audienceId).where('outings.id', '=', outingId),
 );
 
-async function requireDetails({ db, viewerId }: Caller, outingId: string, audienceId = viewerId): Promise<OutingDetailRow> {
+async function requireDetails(
+  { db, viewerId }: Caller,
+  outingId: string,
+  audienceId = viewerId,
+): Promise<OutingDetailRow> {
   const [outing] = await loadDetails(db, { viewerId, audienceId, outingId });
   if (!outing) throw createNotFoundError();
   return outing;
