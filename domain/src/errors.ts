@@ -1,5 +1,5 @@
 /** Every code of a response or of a field. The app translates each one. */
-export const ERROR_CODES = [
+const ERROR_CODES = [
   // Requests
   'invalid_request',
   'validation_failed',

@@ -1,8 +1,7 @@
 import { type ArkError, type ArkErrors, type Traversal, type } from 'arktype';
 import { type ErrorCode, type FieldError, type FieldErrors, isErrorCode } from './errors.ts';
 
-export type ValidationResult<Value> =
-  { ok: true; value: Value } | { ok: false; fields: FieldErrors };
+type ValidationResult<Value> = { ok: true; value: Value } | { ok: false; fields: FieldErrors };
 
 /** Fails a `narrow` with a translatable code. `relativePath` names the field of an object. */
 export function rejectWith(

@@ -1,6 +1,6 @@
 import { addDays, type Day } from '../calendar.ts';
 
-export type Urgency = 'overdue' | 'thisWeek' | 'later';
+type Urgency = 'overdue' | 'thisWeek' | 'later';
 
 /** "This week" is today and the six days after it. */
 export function getUrgency(dueOn: Day, today: Day): Urgency {

@@ -1,6 +1,6 @@
 export const APTITUDES = ['speed', 'closeWork', 'bay', 'trailing', 'starter', 'stamina'] as const;
 
-export type Aptitude = (typeof APTITUDES)[number];
+type Aptitude = (typeof APTITUDES)[number];
 
 /** `null` is unrated, which is not 0. */
 export type Ratings = Record<Aptitude, number | null>;

@@ -5,7 +5,7 @@ import { rejectWith } from '../validation.ts';
 import { FIRST_RATED_SEASON, MAX_RATING } from './aptitudes.ts';
 import { DOG_STATUSES } from './status.ts';
 
-export const sexSchema = type("'m' | 'f'");
+const sexSchema = type("'m' | 'f'");
 export type Sex = typeof sexSchema.infer;
 
 const chipSchema = type('string | null')

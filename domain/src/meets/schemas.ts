@@ -11,7 +11,7 @@ import { pageQuerySchema } from '../paging.ts';
 import { hasPairedCoordinates, locationFields } from '../places/schemas.ts';
 import { rejectWith } from '../validation.ts';
 
-export const MEET_ANSWERS = ['yes', 'maybe', 'no'] as const;
+const MEET_ANSWERS = ['yes', 'maybe', 'no'] as const;
 export type MeetAnswer = (typeof MEET_ANSWERS)[number];
 
 export const MEET_PERIODS = ['upcoming', 'past'] as const;

@@ -1,4 +1,4 @@
-export type ReminderEvent = 'care-reminder' | 'breeding-alert';
+type ReminderEvent = 'care-reminder' | 'breeding-alert';
 export type MeetEvent = 'meet-invite' | 'meet-changed' | 'meet-cancelled';
 export type TeamEvent = 'team-invite' | 'team-admin';
 export type FollowEvent = 'follow-request' | 'new-follower' | 'follow-approved';

@@ -2,10 +2,7 @@ import type { Place } from '../places/views.ts';
 import type { OutingContent } from './content.ts';
 import type { OutingSuggestions } from './views.ts';
 
-export type PlaceFields = Pick<
-  OutingContent,
-  'placeName' | 'commune' | 'department' | 'lat' | 'lon'
->;
+type PlaceFields = Pick<OutingContent, 'placeName' | 'commune' | 'department' | 'lat' | 'lon'>;
 
 export type RecentValues = Omit<OutingSuggestions, 'lastOuting'>;
 

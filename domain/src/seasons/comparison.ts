@@ -5,7 +5,7 @@ import type { PeriodTotals, SeasonReview } from './views.ts';
 /** September to February, counted from July. A chart always spans them. */
 const USUAL_MONTH_INDEXES = [2, 7];
 
-export interface MonthComparison {
+interface MonthComparison {
   firstDay: Day;
   value: number;
   /** The value for the same month of the season before. */

@@ -9,7 +9,7 @@ export interface PeriodTotals {
   bag: BagItem[];
 }
 
-export interface MonthTotals extends PeriodTotals {
+interface MonthTotals extends PeriodTotals {
   firstDay: Day;
 }
 

@@ -11,7 +11,7 @@ import type { DogTable } from './read-table.ts';
 import { type RowErrorCode, toRowErrorCode } from './row-errors.ts';
 import { listRowErrors } from './validate-row.ts';
 
-export interface StoredDogs {
+interface StoredDogs {
   pack: KnownDog[];
   plainAncestors: KnownDog[];
 }

@@ -4,7 +4,7 @@ import pg from 'pg';
 import { listenOnLoopback } from './listen.ts';
 
 /** `down` closes every connection. `hanging` keeps them open, and holds their bytes until `up`. */
-export type ProxyState = 'up' | 'down' | 'hanging';
+type ProxyState = 'up' | 'down' | 'hanging';
 
 /** A TCP proxy with which a test makes `target` fail. */
 export async function startFaultProxy(target: NetConnectOpts) {
@@ -50,8 +50,6 @@ export async function startFaultProxy(target: NetConnectOpts) {
     },
   };
 }
-
-export type FaultProxy = Awaited<ReturnType<typeof startFaultProxy>>;
 
 export async function startDatabaseProxy(databaseUrl: string) {
   const { host, port } = new pg.Client(databaseUrl);

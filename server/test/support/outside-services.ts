@@ -90,7 +90,7 @@ export async function startOutsideServices() {
   return { proxies, urls, storedFiles, mailsByRecipient, refusedRecipients, pushServer, stop };
 }
 
-export type OutsideServices = Awaited<ReturnType<typeof startOutsideServices>>;
+type OutsideServices = Awaited<ReturnType<typeof startOutsideServices>>;
 
 /** The production adapters, connected to the loopback servers. */
 export function createAdapters({ urls }: OutsideServices) {

@@ -2,7 +2,7 @@ import type { Language } from '@kennel/domain/language';
 import type { FollowEvent, NotificationEvent } from '@kennel/domain/notifications/views';
 import type { BreedingAlertKind } from '../../db/schema.ts';
 
-export interface Phrases {
+interface Phrases {
   titles: Record<NotificationEvent, string>;
   colon: string;
   kennel: string;

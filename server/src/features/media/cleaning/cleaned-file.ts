@@ -1,7 +1,7 @@
 import { Readable } from 'node:stream';
 import { ApiError } from '../../../http/api-error.ts';
 
-export interface FileContent {
+interface FileContent {
   byteCount: number;
   createStream(): Readable;
 }

@@ -8,7 +8,7 @@ import { BODY, COLORS, PAGE, TEXT_STYLES, type TextStyle } from './theme.ts';
 const FOOTER_Y = BODY.bottom + 18;
 const PAGE_NUMBER_WIDTH = 40;
 
-export interface PdfProperties {
+interface PdfProperties {
   language: Language;
   title: string;
   footer: string;
