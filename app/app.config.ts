@@ -57,7 +57,7 @@ const config: ExpoConfig = {
   },
   web: { output: 'single', favicon: './assets/favicon.png' },
   plugins: [
-    ['expo-router', { asyncRoutes: { web: true }, sitemap: false }],
+    ['expo-router', { sitemap: false }],
     ['expo-calendar', { writeOnlyAccess: true, remindersPermission: false }],
     ['expo-localization', { supportedLocales: ['en', 'fr'] }],
     [

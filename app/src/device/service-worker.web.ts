@@ -1,4 +1,4 @@
-// A new worker deletes the previous release's route bundles, so a page that runs them must reload.
+// A new worker deletes the previous release's files, so a page that may still load one must reload.
 // `serviceWorker` is undefined on plain HTTP, where this module still loads.
 if (isSecureContext && navigator.serviceWorker.controller) {
   navigator.serviceWorker.addEventListener('controllerchange', () => location.reload());

@@ -1,11 +1,11 @@
+import { useDeferredValue, type ReactNode } from 'react';
 import { useCareLogQuery, useRemindersQuery } from '@/features/care/queries.ts';
 import { useDogGroupsQuery, usePackQuery } from '@/features/dogs/queries.ts';
 import { useOutingsQuery, useSuggestionsQuery } from '@/features/outings/queries.ts';
 import { useSavedPlacesQuery } from '@/features/places/queries.ts';
 import { useTeamsQuery } from '@/features/teams/queries.ts';
 
-/** Caches the data of the outing editor and of the main tabs, even if they are never opened online. */
-export function OfflineDataLoader(): null {
+function OfflineQueries(): null {
   usePackQuery();
   useDogGroupsQuery();
   useTeamsQuery();
@@ -15,4 +15,10 @@ export function OfflineDataLoader(): null {
   useRemindersQuery();
   useCareLogQuery();
   return null;
+}
+
+/** Caches the data of the outing editor and of the main tabs, even if they are never opened online. */
+export function OfflineDataLoader(): ReactNode {
+  const isFirstScreenRendered = useDeferredValue(true, false);
+  return isFirstScreenRendered && <OfflineQueries />;
 }
