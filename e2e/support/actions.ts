@@ -20,9 +20,13 @@ export async function signIn(page: Page, user: Credentials, path = '/pack') {
   await expect(page).not.toHaveURL(/\/sign-in/);
 }
 
+export async function waitUntilAppIsCached(page: Page) {
+  await page.waitForFunction(() => navigator.serviceWorker.controller !== null);
+}
+
 /** Waits until the app is cached, then cuts the network. Needs `serviceWorkers: 'allow'`. */
 export async function goOffline(page: Page) {
-  await page.waitForFunction(() => navigator.serviceWorker.controller !== null);
+  await waitUntilAppIsCached(page);
   await page.context().setOffline(true);
   await waitForLocalWrites(page);
 }

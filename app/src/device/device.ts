@@ -4,6 +4,7 @@ import { openCalendarForm } from './calendar';
 import { setContentLanguage } from './content-language';
 import { getServerUrl, getWebAppUrl } from './server-url';
 import { decryptText, encryptText } from './encryption';
+import { shouldDeferDatabase } from './database-deferral';
 import { openDatabase } from './database.ts';
 import { getLanguageCodes, getTimeZone } from './locale.ts';
 import { getCoarseLocation, requestLocationPermission } from './location.ts';
@@ -56,6 +57,7 @@ export const device = {
   sendUploadFile,
   setContentLanguage,
   shareLink,
+  shouldDeferDatabase,
   showToast,
   subscribeToNetwork,
   trimPhotoCache,

@@ -1,6 +1,7 @@
 import { createContext, use } from 'react';
 import type { LocalDatabase } from '@/device/database.ts';
 import type { Device } from '@/device/device.ts';
+import { createDeferredDatabase } from './deferred-database.ts';
 import { createLanguageStore, type LanguageStore } from './language-preference.ts';
 import { migrateLocalDatabase } from './local-schema.ts';
 import { connectQueryManagers } from './query-client.ts';
@@ -14,14 +15,20 @@ export interface AppServices {
 
 export const AppServicesContext = createContext<AppServices | null>(null);
 
+async function prepareDatabase(database: LocalDatabase, device: Device): Promise<LocalDatabase> {
+  if (await device.shouldDeferDatabase()) return createDeferredDatabase(database);
+  await migrateLocalDatabase(database);
+  return database;
+}
+
 /** Reads only the device, so the app starts without a network. */
 export async function createAppServices(
-  database: LocalDatabase,
+  unmigratedDatabase: LocalDatabase,
   device: Device,
 ): Promise<AppServices> {
   device.registerServiceWorker();
   connectQueryManagers(device);
-  await migrateLocalDatabase(database);
+  const database = await prepareDatabase(unmigratedDatabase, device);
   return {
     database,
     sessionManager: await createSessionManager(database, device),

@@ -1,4 +1,5 @@
-import { MD3DarkTheme, MD3LightTheme, useTheme, type MD3Theme } from 'react-native-paper';
+// Paper's Babel plugin has no mapping for `MD3DarkTheme`: importing it bundles every component.
+import { DefaultTheme, useTheme, type MD3Theme } from 'react-native-paper';
 
 export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
 export const radius = { sm: 6, md: 12, lg: 16, xl: 24, full: 999 } as const;
@@ -14,6 +15,8 @@ const lightPalette = {
   surfaceVariant: '#EEEADD',
   onSurface: '#1B1F1A',
   onSurfaceVariant: '#555A50',
+  surfaceDisabled: 'rgba(27, 31, 26, 0.12)',
+  onSurfaceDisabled: 'rgba(27, 31, 26, 0.38)',
   outline: '#8C8877',
   outlineSoft: '#B8B29F',
   outlineVariant: '#E2DDCD',
@@ -53,6 +56,8 @@ const darkPalette: Palette = {
   surfaceVariant: '#2A3128',
   onSurface: '#ECEBE2',
   onSurfaceVariant: '#B4B9AC',
+  surfaceDisabled: 'rgba(236, 235, 226, 0.12)',
+  onSurfaceDisabled: 'rgba(236, 235, 226, 0.38)',
   outline: '#767E70',
   outlineSoft: '#535C4E',
   outlineVariant: '#333B31',
@@ -102,14 +107,15 @@ export const tones = {
 
 export type Tone = keyof typeof tones;
 
-function createTheme(base: MD3Theme, palette: Palette): AppTheme {
+function createTheme(palette: Palette, { dark }: { dark: boolean }): AppTheme {
   const { surface } = palette;
   return {
-    ...base,
+    ...DefaultTheme,
+    dark,
     // The calendar sets its days in `bodySmall`, which is too small at Paper's 12.
-    fonts: { ...base.fonts, bodySmall: base.fonts.bodyLarge },
+    fonts: { ...DefaultTheme.fonts, bodySmall: DefaultTheme.fonts.bodyLarge },
     colors: {
-      ...base.colors,
+      ...DefaultTheme.colors,
       ...palette,
       onBackground: palette.onSurface,
       secondary: palette.primary,
@@ -128,8 +134,8 @@ function createTheme(base: MD3Theme, palette: Palette): AppTheme {
   };
 }
 
-export const lightTheme = createTheme(MD3LightTheme, lightPalette);
-export const darkTheme = createTheme(MD3DarkTheme, darkPalette);
+export const lightTheme = createTheme(lightPalette, { dark: false });
+export const darkTheme = createTheme(darkPalette, { dark: true });
 
 export function useAppTheme(): AppTheme {
   return useTheme<AppTheme>();

@@ -1,4 +1,3 @@
-import { Bitter_600SemiBold } from '@expo-google-fonts/bitter/600SemiBold';
 import { useFonts } from 'expo-font';
 import { DefaultTheme, ThemeProvider, type Theme } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
@@ -6,6 +5,7 @@ import { useMemo, type ReactNode } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { useColorScheme } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
+import { titleFont } from '@/device/title-font';
 import { i18n } from '@/i18n/i18n.ts';
 import { Column } from './layout.tsx';
 import { renderPaperIcon } from './paper-icon.tsx';
@@ -31,7 +31,7 @@ function createNavigationTheme({ dark, colors }: AppTheme): Theme {
 export function UiProvider({ children }: { children: ReactNode }): ReactNode {
   const theme = useColorScheme() === 'dark' ? darkTheme : lightTheme;
   const navigationTheme = useMemo(() => createNavigationTheme(theme), [theme]);
-  const [isFontLoaded, fontError] = useFonts({ [TITLE_FONT]: Bitter_600SemiBold });
+  const [isFontLoaded, fontError] = useFonts({ [TITLE_FONT]: titleFont });
   if (!isFontLoaded && !fontError) return null;
 
   return (

@@ -1,6 +1,7 @@
 import { setImmediate as flushPendingWrites } from 'node:timers/promises';
 import { QueryObserver } from '@tanstack/react-query';
 import { readJson } from '@/lib/api.ts';
+import { createDeferredDatabase } from '@/lib/deferred-database.ts';
 import { createLocalCollection } from '@/lib/local-collection.ts';
 import { migrateLocalDatabase } from '@/lib/local-schema.ts';
 import { createQueryClient } from '@/lib/query-client.ts';
@@ -8,7 +9,7 @@ import { persistQueries, restoreQueries } from '@/lib/query-persistence.ts';
 import { createSessionManager } from '@/lib/session.ts';
 import { createErrorResponse } from '../support/stub-api.ts';
 import { createTokens, TEST_ACCOUNT } from '../support/test-account.ts';
-import { simulateFullDisk } from '../support/test-database.ts';
+import { openTestDatabase, simulateFullDisk } from '../support/test-database.ts';
 import { createTestDevice } from '../support/test-device.ts';
 
 const REFRESH_ROUTE = 'POST /auth/refresh';
@@ -221,5 +222,39 @@ describe('offline cache', () => {
       undefined,
       'first',
     ]);
+  });
+});
+
+describe('a deferred database', () => {
+  async function openDeferredCollection() {
+    const database = await openTestDatabase();
+    const collection = createLocalCollection(createDeferredDatabase(database), 'owner', 'notes');
+    return { database, collection };
+  }
+
+  test('reads as empty without running a statement', async () => {
+    const { database, collection } = await openDeferredCollection();
+    const selectRows = jest.spyOn(database, 'getAllAsync');
+
+    expect(await collection.getAll()).toEqual([]);
+    expect(selectRows).not.toHaveBeenCalled();
+  });
+
+  test('is created once by concurrent first writes', async () => {
+    const { collection } = await openDeferredCollection();
+
+    await Promise.all([collection.set('a', 'first'), collection.set('b', 'second')]);
+
+    expect(await collection.getAll()).toEqual(['first', 'second']);
+  });
+
+  test('is created by the next write after SQLite failed to load', async () => {
+    const { database, collection } = await openDeferredCollection();
+    jest.spyOn(database, 'getAllAsync').mockRejectedValueOnce(new Error('Failed to fetch'));
+
+    await expect(collection.set('a', 'first')).rejects.toThrow('Failed to fetch');
+    await collection.set('b', 'second');
+
+    expect(await collection.getAll()).toEqual(['second']);
   });
 });

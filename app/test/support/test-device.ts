@@ -37,6 +37,7 @@ export async function createTestDevice(responses: StubResponses, overrides?: Par
     saveFile: jest.fn(async () => undefined),
     setContentLanguage: jest.fn(),
     shareLink: jest.fn(async () => 'shared'),
+    shouldDeferDatabase: async () => false,
     showToast: jest.fn(),
     subscribeToNetwork(listener) {
       networkListeners.add(listener);
