@@ -1,6 +1,7 @@
 import { createDog } from '../server/test/support/dogs.ts';
 import { signIn } from './support/actions.ts';
 import { expect, test } from './support/fixtures.ts';
+import { createDogs } from './support/outings.ts';
 
 test('acceptance 1: a new dog appears in Pack, and its chip on its profile', async ({
   page,
@@ -63,4 +64,19 @@ test('the Back button of the browser asks before typed text is discarded', async
 
   await page.getByRole('button', { name: 'Discard' }).click();
   await expect(page).toHaveURL('/pack');
+});
+
+test('a long pack mounts no further rows while a profile covers it', async ({ page, user }) => {
+  await createDogs(
+    user,
+    Array.from({ length: 30 }, (_item, index) => `Hound ${index + 10}`),
+  );
+  await signIn(page, user);
+
+  await page.getByRole('button', { name: /^Hound 10/ }).click();
+  await page.getByRole('tab', { name: 'Results' }).click();
+  await expect(page.getByRole('button', { name: 'Add a result' })).toBeVisible();
+
+  await expect(page.getByText('Hound 11')).toBeAttached();
+  await expect(page.getByText('Hound 39')).not.toBeAttached();
 });

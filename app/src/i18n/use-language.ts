@@ -1,7 +1,17 @@
 import type { Language } from '@kennel/domain/language';
-import { useTranslation } from 'react-i18next';
+import { useSyncExternalStore } from 'react';
+import { i18n } from './i18n.ts';
 
-/** The language of the screens. */
+function subscribeToLanguage(listener: () => void): () => void {
+  i18n.on('languageChanged', listener);
+  return () => i18n.off('languageChanged', listener);
+}
+
+function getLanguage(): Language {
+  return i18n.language === 'fr' ? 'fr' : 'en';
+}
+
+/** The language of the screens. Every list row reads it, and `useTranslation` is slow to mount. */
 export function useLanguage(): Language {
-  return useTranslation().i18n.language === 'fr' ? 'fr' : 'en';
+  return useSyncExternalStore(subscribeToLanguage, getLanguage);
 }

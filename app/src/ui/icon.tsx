@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { memo, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { useAppTheme, type ColorName } from './theme.ts';
 
@@ -12,20 +12,35 @@ interface Props {
   label?: string;
 }
 
-export function Icon({ path, size = 24, color = 'onSurface', label }: Props): ReactNode {
+export const Icon = memo(function Icon({
+  path,
+  size = 24,
+  color = 'onSurface',
+  label,
+}: Props): ReactNode {
   const { colors } = useAppTheme();
-  const isDecorative = label === undefined;
+  const shape = <IconShape path={path} size={size} fill={colors[color]} />;
+  if (label === undefined) return shape;
   return (
-    <View role="img" aria-label={label} aria-hidden={isDecorative} accessible={!isDecorative}>
-      <IconShape path={path} size={size} fill={colors[color]} />
+    <View role="img" aria-label={label} accessible>
+      {shape}
     </View>
   );
-}
+});
 
 export function IconShape(props: { path?: string; size: number; fill?: string }): ReactNode {
   return (
-    <Svg width={props.size} height={props.size} viewBox="0 0 24 24">
+    <Svg
+      aria-hidden
+      style={styles.shape}
+      width={props.size}
+      height={props.size}
+      viewBox="0 0 24 24"
+    >
       <Path d={props.path} fill={props.fill} />
     </Svg>
   );
 }
+
+// The defaults of a `View`, which a browser's `svg` element does not have.
+const styles = StyleSheet.create({ shape: { position: 'relative', flexShrink: 0 } });

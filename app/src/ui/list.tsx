@@ -6,6 +6,7 @@ import {
 } from '@shopify/flash-list';
 import { useRef, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { ScreenActivity } from '@/device/screen-activity';
 import { CardRow } from './card-row.tsx';
 import { FLOATING_ACTION_CLEARANCE } from './floating-action.tsx';
 import { spacing } from './theme.ts';
@@ -29,6 +30,9 @@ export interface ListProps<Item> extends Pick<
   onRefresh?: () => Promise<unknown>;
 }
 
+// FlashList's default on a phone. In a browser it doubles it, and a fling renders every row at once.
+const DRAW_DISTANCE = 250;
+
 // By default FlashList anchors the first visible item, which hides an item inserted above it.
 const NO_SCROLL_ANCHOR = { disabled: true };
 
@@ -51,23 +55,25 @@ export function List<Item>(props: ListProps<Item>): ReactNode {
   }
 
   return (
-    <FlashList
-      ref={listRef}
-      data={items}
-      keyExtractor={getKey}
-      renderItem={renderCell}
-      drawDistance={props.drawDistance}
-      getItemType={props.getItemType}
-      onEndReached={props.onEndReached}
-      onEndReachedThreshold={1}
-      ListHeaderComponent={header ? <View style={styles.header}>{header}</View> : null}
-      ListFooterComponent={footer ? <View style={styles.footer}>{footer}</View> : null}
-      ListEmptyComponent={empty}
-      refreshControl={refreshControl}
-      maintainVisibleContentPosition={NO_SCROLL_ANCHOR}
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.content}
-    />
+    <ScreenActivity>
+      <FlashList
+        ref={listRef}
+        data={items}
+        keyExtractor={getKey}
+        renderItem={renderCell}
+        drawDistance={props.drawDistance ?? DRAW_DISTANCE}
+        getItemType={props.getItemType}
+        onEndReached={props.onEndReached}
+        onEndReachedThreshold={1}
+        ListHeaderComponent={header ? <View style={styles.header}>{header}</View> : null}
+        ListFooterComponent={footer ? <View style={styles.footer}>{footer}</View> : null}
+        ListEmptyComponent={empty}
+        refreshControl={refreshControl}
+        maintainVisibleContentPosition={NO_SCROLL_ANCHOR}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+      />
+    </ScreenActivity>
   );
 }
 
