@@ -36,6 +36,7 @@ function setSelectedDogs(editor: Editor, dogIds: string[], dogsById: DogsById): 
 }
 
 export function toggleDog(editor: Editor, dogId: string, dogsById: DogsById): void {
+  editor.setState({ activeDogId: dogId });
   const selectedIds = getSelectedDogIds(editor.getState().draft.content);
   setSelectedDogs(editor, toggleDogs(selectedIds, [dogId]), dogsById);
 }
@@ -78,6 +79,7 @@ function setScores(editor: Editor, dogIds: string[], score: number | null): void
 }
 
 export function scoreDog(editor: Editor, dogId: string, score: number | null): void {
+  editor.setState({ activeDogId: dogId });
   setScores(editor, [dogId], score);
   const otherIds = editor.getState().individuallyScoredIds.filter((id) => id !== dogId);
   editor.setState({ individuallyScoredIds: score === null ? otherIds : [...otherIds, dogId] });

@@ -1,4 +1,4 @@
-import { useMemo, type ReactElement, type ReactNode } from 'react';
+import { memo, useDeferredValue, useMemo, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { List } from '@/ui/list.tsx';
@@ -22,8 +22,15 @@ interface Props extends EditorProps {
   fieldsBelow: ReactNode;
 }
 
-export function DogChecklist({ editor, fieldsAbove, fieldsBelow }: Props): ReactNode {
-  const { t } = useTranslation();
+interface RowsProps extends Props {
+  teamId: string | null;
+  leadingDogIds: readonly string[];
+  unlistedDogIds: readonly string[];
+}
+
+/** The rows are reordered after the paint that answers the tap. */
+export function DogChecklist(props: Props): ReactNode {
+  const { editor } = props;
   const dogsById = useDogsById();
   const teamId = useContentField(editor, 'teamId');
   const leadingDogIds = useEditorState(editor, (state) => state.leadingDogIds);
@@ -33,7 +40,20 @@ export function DogChecklist({ editor, fieldsAbove, fieldsBelow }: Props): React
       return !dog || !isSelectable(dog, content.teamId);
     }),
   );
+  return (
+    <ChecklistRows
+      {...props}
+      teamId={useDeferredValue(teamId)}
+      leadingDogIds={useDeferredValue(leadingDogIds)}
+      unlistedDogIds={useDeferredValue(unlistedDogIds)}
+    />
+  );
+}
 
+const ChecklistRows = memo(function ChecklistRows(props: RowsProps): ReactNode {
+  const { editor, teamId, leadingDogIds, unlistedDogIds, fieldsAbove, fieldsBelow } = props;
+  const { t } = useTranslation();
+  const dogsById = useDogsById();
   const dogs = useMemo(
     () => [...dogsById.values()].filter((dog) => isSelectable(dog, teamId)),
     [dogsById, teamId],
@@ -65,7 +85,7 @@ export function DogChecklist({ editor, fieldsAbove, fieldsBelow }: Props): React
       footer={fieldsBelow}
     />
   );
-}
+});
 
 const styles = StyleSheet.create({
   owner: { paddingHorizontal: spacing.md, paddingTop: spacing.lg, paddingBottom: spacing.sm },

@@ -14,7 +14,7 @@ import { getDogIdentity } from '../drafts/draft.ts';
 import { useOutingText } from '../use-outing-text.ts';
 import { toggleDog } from './dog-actions.ts';
 import { DogScore } from './dog-score.tsx';
-import { useEditorState, type EditorProps } from './editor-store.ts';
+import { useDogRowState, type EditorProps } from './editor-store.ts';
 
 interface Props extends EditorProps {
   dogId: string;
@@ -25,7 +25,7 @@ export const DogRow = memo(function DogRow({ editor, dogId, dogsById }: Props): 
   const { t } = useTranslation();
   const { getDogLabel } = useOutingText();
   const dog = dogsById.get(dogId);
-  const { name, isSelected, isBest } = useEditorState(editor, ({ draft }) => ({
+  const { name, isSelected, isBest } = useDogRowState(editor, dogId, ({ draft }) => ({
     name: dog?.name ?? getDogLabel(getDogIdentity(draft, dogId)),
     isSelected: draft.content.dogs.some((selectedDog) => selectedDog.dogId === dogId),
     isBest: predictBestDogId(draft.content, draft.base, dogsById) === dogId,

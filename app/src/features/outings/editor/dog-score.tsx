@@ -4,7 +4,7 @@ import { StyleSheet, TextInput, View } from 'react-native';
 import { ErrorText } from '@/ui/error-text.tsx';
 import { spacing, TITLE_FONT, TOUCH_TARGET, useAppTheme } from '@/ui/theme.ts';
 import { scoreDog, typeScore } from './dog-actions.ts';
-import { useEditorState, type EditorProps } from './editor-store.ts';
+import { useDogRowState, type EditorProps } from './editor-store.ts';
 import { ScoreKeys } from './score-keys.tsx';
 
 interface Props extends EditorProps {
@@ -16,7 +16,7 @@ interface Props extends EditorProps {
 export const DogScore = memo(function DogScore({ editor, dogId, name }: Props): ReactNode {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
-  const { score, invalidText } = useEditorState(editor, ({ draft, invalidScoreTexts }) => ({
+  const { score, invalidText } = useDogRowState(editor, dogId, ({ draft, invalidScoreTexts }) => ({
     score: draft.content.dogs.find((dog) => dog.dogId === dogId)?.score ?? null,
     invalidText: invalidScoreTexts[dogId],
   }));
@@ -24,7 +24,7 @@ export const DogScore = memo(function DogScore({ editor, dogId, name }: Props): 
     (nextScore: number | null) => scoreDog(editor, dogId, nextScore),
     [editor, dogId],
   );
-  // Selecting a group mounts many of these at once, so the checkboxes are painted before the keys.
+  // The checkbox is painted before these keys mount.
   const isMounted = useDeferredValue(true, false);
   if (!isMounted) return <View style={styles.keys} />;
 

@@ -1,5 +1,6 @@
 import type { OutingContent } from '@kennel/domain/outings/content';
 import type { ScoredDog } from '@kennel/domain/outings/schemas';
+import { useDeferredValue } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { createStore, type StoreApi } from 'zustand/vanilla';
@@ -11,6 +12,8 @@ export interface EditorState {
   leadingDogIds: readonly string[];
   /** Hides the team switch and the group chips, once "Same as last time" has set both. */
   isSelectionCollapsed: boolean;
+  /** The dog whose row was last tapped or typed in. */
+  activeDogId: string | null;
   /** "Score them all" leaves these dogs alone. */
   individuallyScoredIds: readonly string[];
   /** Restored if the dog is selected again, so that a stray tap loses no score. */
@@ -35,6 +38,7 @@ export function createEditor(draft: Draft): Editor {
     draft,
     leadingDogIds: getSelectedDogIds(draft.content),
     isSelectionCollapsed: false,
+    activeDogId: null,
     individuallyScoredIds: [],
     deselectedDogs: [],
     invalidScoreTexts: {},
@@ -55,6 +59,21 @@ export function useEditorState<Selection>(
   select: (state: EditorState) => Selection,
 ): Selection {
   return useStore(editor, useShallow(select));
+}
+
+/**
+ * `useEditorState` for a dog's row. Only the active dog's row renders before the next paint, so a
+ * control that changes every dog answers first and the rows follow.
+ */
+export function useDogRowState<Selection extends object>(
+  editor: Editor,
+  dogId: string,
+  select: (state: EditorState) => Selection,
+): Selection {
+  const current = useEditorState(editor, (state) => ({ ...select(state), dogId }));
+  const deferred = useDeferredValue(current);
+  const isRecycled = deferred.dogId !== dogId;
+  return isRecycled || editor.getState().activeDogId === dogId ? current : deferred;
 }
 
 export function useContentField<Field extends keyof OutingContent>(
