@@ -101,3 +101,15 @@ for (const language of ['en', 'fr']) {
 test("iOS opens the server's links", () => {
   assert.match(readProjectFile('ios/KennelLog/KennelLog.entitlements'), /applinks:kennel.example/);
 });
+
+test('Android allows plain HTTP, which the development API uses, in debug builds only', () => {
+  const debugManifest = readProjectFile('android/app/src/debug/AndroidManifest.xml');
+  assert.match(debugManifest, /usesCleartextTraffic="true"/);
+  assert.doesNotMatch(androidManifest, /usesCleartextTraffic="true"/);
+});
+
+test('iOS allows plain HTTP on the local network only', () => {
+  const infoPlist = readProjectFile('ios/KennelLog/Info.plist');
+  assert.match(infoPlist, /NSAllowsLocalNetworking<\/key>\s*<true/);
+  assert.match(infoPlist, /NSAllowsArbitraryLoads<\/key>\s*<false/);
+});
