@@ -113,6 +113,7 @@ test('a password change on another device leads to sign-in', async ({ page, user
   await page.reload();
 
   await expect(getButton(page, 'Sign in')).toBeVisible();
+  await expect(page.getByText('You were signed out.')).toBeVisible();
 });
 
 test('the privacy page and the contact address are open to a signed-out visitor', async ({

@@ -37,6 +37,6 @@ export function ConfirmProvider({ children }: { children: ReactNode }): ReactNod
 /** Returns a function that asks a question in a dialog and resolves to the answer. */
 export function useConfirm(): Confirm {
   const confirm = use(ConfirmContext);
-  if (!confirm) throw new Error('useConfirm must be called inside UiProvider.');
+  if (!confirm) throw new Error('useConfirm requires a ConfirmProvider');
   return confirm;
 }

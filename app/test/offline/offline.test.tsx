@@ -1,8 +1,8 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import type { Device } from '@/device/device.ts';
 import { CareScreen } from '@/features/care/care-screen.tsx';
+import { DogScreen } from '@/features/dogs/dog-screen.tsx';
 import { OutingsScreen } from '@/features/outings/list/outings-screen.tsx';
 import { NewOutingScreen } from '@/features/outings/editor/new-outing-screen.tsx';
 import { PlacePicker } from '@/features/places/place-picker.tsx';
@@ -12,6 +12,7 @@ import { Button } from '@/ui/button.tsx';
 import { DraftMedia, PICKED_PHOTO, pickFromLibrary, TICKET } from '../media/fixtures.tsx';
 import { acceptSave, createOutingView, SAVE_ROUTE } from '../outings/fixtures.ts';
 import { fillField, pressButton } from '../support/actions.ts';
+import { createDogView } from '../support/dog-views.ts';
 import { renderScreen } from '../support/render-screen.tsx';
 import { createErrorResponse, createPage } from '../support/stub-api.ts';
 import { TEST_ACCOUNT } from '../support/test-account.ts';
@@ -46,12 +47,17 @@ function advanceTime(durationMs: number) {
 }
 
 /** Unmounts `view`, then opens `element` with the same database and no network. */
-async function restartOffline(view, element: ReactElement, overrides: Partial<Device> = {}) {
+async function restartOffline(
+  view,
+  element: ReactElement,
+  options: Parameters<typeof renderScreen>[1] = {},
+) {
   await advanceTime(1000);
   view.unmount();
   const fetch = () => Promise.reject(new TypeError('Network request failed'));
   return renderScreen(element, {
-    device: { openDatabase: async () => view.database, fetch, ...overrides },
+    ...options,
+    device: { openDatabase: async () => view.database, fetch, ...options.device },
   });
 }
 
@@ -65,6 +71,26 @@ test.each([
   await restartOffline(view, element);
 
   expect(await screen.findByText(text)).toBeOnTheScreen();
+});
+
+test("offline, a profile shows the pack's copy of the dog when that one is newer", async () => {
+  const dog = createDogView({ name: 'Tambour' });
+  const params = { id: dog.id };
+  const { database, unmount } = await renderScreen(<DogScreen />, {
+    api: { 'GET /dogs/:id': dog },
+    params,
+  });
+  await screen.findByText('Tambour');
+  unmount();
+  const laterView = await renderScreen(<OfflineDataLoader />, {
+    api: { 'GET /dogs': createPage({ ...dog, name: 'Tonnerre' }) },
+    device: { openDatabase: async () => database },
+    now: '2027-01-09T12:00:00Z',
+  });
+
+  await restartOffline(laterView, <DogScreen />, { params });
+
+  expect(await screen.findByText('Tonnerre')).toBeOnTheScreen();
 });
 
 describe('with a network that hangs', () => {
@@ -182,7 +208,7 @@ test('a picked file whose draft was never stored is deleted at the next start', 
   });
   await pickFromLibrary();
 
-  const { device } = await restartOffline(view, <></>, { deleteUploadFile: jest.fn() });
+  const { device } = await restartOffline(view, <></>, { device: { deleteUploadFile: jest.fn() } });
 
   expect(device.deleteUploadFile).toHaveBeenCalledTimes(1);
 });

@@ -42,16 +42,23 @@ export function useDogQuery(id: string): UseQueryResult<DogView> {
   const api = useApi();
   const queryClient = useQueryClient();
   const queryKey = [...DOGS_KEY, id];
-  // The pack's copy opens a profile at once, also offline. It seeds only a new query: react-query
-  // would otherwise restore it after a 404 has dropped the data.
-  const pack = queryClient.getQueryState(queryKey)
-    ? undefined
-    : queryClient.getQueryState<DogView[]>(PACK_KEY);
+  const dogState = queryClient.getQueryState(queryKey);
+  const packState = queryClient.getQueryState<DogView[]>(PACK_KEY);
+  const packDog = packState?.data?.find((dog) => dog.id === id);
+
+  function selectNewerCopy(dog: DogView): DogView {
+    const dogUpdatedAt = queryClient.getQueryState(queryKey)?.dataUpdatedAt ?? 0;
+    return packDog && packState && packState.dataUpdatedAt > dogUpdatedAt ? packDog : dog;
+  }
+
   return useQuery({
     queryKey,
-    queryFn: () => readJson(api.dogs[':id'].$get({ param: { id } })),
-    initialData: pack?.data?.find((dog) => dog.id === id),
-    initialDataUpdatedAt: pack?.dataUpdatedAt,
+    queryFn: (): Promise<DogView> => readJson(api.dogs[':id'].$get({ param: { id } })),
+    // The pack's copy opens a profile at once, also offline. It seeds only a new query: react-query
+    // would otherwise restore it after a 404 has dropped the data.
+    initialData: dogState ? undefined : packDog,
+    initialDataUpdatedAt: packState?.dataUpdatedAt,
+    select: selectNewerCopy,
   });
 }
 
