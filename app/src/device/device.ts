@@ -14,7 +14,7 @@ import { clearPhotoCache, downloadPhoto, getCachedPhotoUri, trimPhotoCache } fro
 import { pickCertificate } from './pick-certificate.ts';
 import { pickMedia } from './pick-media';
 import { pickSpreadsheet } from './pick-spreadsheet.ts';
-import { saveFile } from './save-file';
+import { deleteDownloads, saveFile } from './save-file';
 import { shareLink } from './share-link';
 import { openSystemSettings, openUrl } from './linking.ts';
 import { registerServiceWorker } from './service-worker';
@@ -31,6 +31,7 @@ export const device = {
   clearPhotoCache,
   createUuid: (): string => randomUUID(),
   decryptText,
+  deleteDownloads,
   deleteUploadFile,
   downloadPhoto,
   encryptText,

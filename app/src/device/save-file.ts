@@ -41,11 +41,20 @@ async function downloadFile(
   }
 }
 
+function getDownloadDirectory(): Directory {
+  return new Directory(Paths.cache, 'downloads');
+}
+
+export async function deleteDownloads(): Promise<void> {
+  const directory = getDownloadDirectory();
+  if (directory.exists) directory.delete();
+}
+
 /** Downloads to disk, then opens the share sheet, which offers to save, print or send the file. */
 export async function saveFile(download: FileDownload): Promise<void> {
   // The receiving app may read the file after the sheet closes, so the next download deletes it.
-  const directory = new Directory(Paths.cache, 'downloads');
-  if (directory.exists) directory.delete();
+  await deleteDownloads();
+  const directory = getDownloadDirectory();
   directory.create();
 
   const file = new File(directory, download.fileName);

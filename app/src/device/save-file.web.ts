@@ -29,3 +29,6 @@ export async function saveFile(download: FileDownload): Promise<void> {
   link.click();
   setTimeout(() => URL.revokeObjectURL(link.href), OBJECT_URL_LIFETIME_MS);
 }
+
+/** A browser download goes to the user's own files, so the app has no copy to delete. */
+export async function deleteDownloads(): Promise<void> {}

@@ -69,6 +69,7 @@ export async function createSessionManager(
       await Promise.allSettled([
         clearPersistedQueries(database, accountId),
         device.clearPhotoCache(),
+        device.deleteDownloads(),
       ]);
     }
 

@@ -34,7 +34,7 @@ async function startExpiredSession() {
     return (await createSessionManager(database, device)).store.getState().session;
   }
 
-  return { api, database, manager, session, oldTokens, loadStoredSession };
+  return { api, database, device, manager, session, oldTokens, loadStoredSession };
 }
 
 async function openQueryCache(database, accountId = TEST_ACCOUNT.id) {
@@ -143,6 +143,14 @@ describe('session', () => {
     await session.signOut();
 
     expect((await openQueryCache(database)).getQueryData(['dogs'])).toBeUndefined();
+  });
+
+  test('sign-out deletes the last download, which can be an export of the account', async () => {
+    const { device, session } = await startExpiredSession();
+
+    await session.signOut();
+
+    expect(device.deleteDownloads).toHaveBeenCalled();
   });
 
   test('drafts survive sign-out, for their own account only', async () => {

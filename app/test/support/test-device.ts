@@ -18,6 +18,7 @@ export async function createTestDevice(responses: StubResponses, overrides?: Par
   const device: Device = {
     createUuid: randomUUID,
     decryptText: async (bytes) => Buffer.from(bytes).toString(),
+    deleteDownloads: jest.fn(async () => undefined),
     encryptText: async (text) => Buffer.from(text),
     fetch: (url, init) =>
       isOnline ? api.fetch(url, init) : Promise.reject(new TypeError('Network request failed')),
