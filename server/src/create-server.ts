@@ -10,6 +10,7 @@ import { createNotFoundError } from './http/api-error.ts';
 import { allowAnyOrigin } from './http/cross-origin.ts';
 import { handleError } from './http/handle-error.ts';
 import { logRequest } from './http/log-request.ts';
+import { OPENAPI_OPTIONS } from './http/openapi.ts';
 import { createRateLimiter } from './http/rate-limiter.ts';
 import { setSecurityHeaders } from './http/security-headers.ts';
 import { createTokenSigner } from './http/token-signer.ts';
@@ -64,16 +65,7 @@ export function createServer({
     await sql`select`.execute(db);
     return c.json({ status: 'ok' });
   });
-  app.get(
-    '/api/openapi.json',
-    openAPIRouteHandler(app, {
-      documentation: {
-        info: { title: 'Hunting Dog Kennel Log', version: '1' },
-        components: { securitySchemes: { bearer: { type: 'http', scheme: 'bearer' } } },
-        security: [{ bearer: [] }],
-      },
-    }),
-  );
+  app.get('/api/openapi.json', openAPIRouteHandler(app, OPENAPI_OPTIONS));
   app.route('/api/v1', api);
   app.all('/api/*', (c) => c.notFound());
   if (settings.webDirectory) app.route('/', createWebApp(settings.webDirectory));

@@ -56,6 +56,16 @@ describe('request handling', () => {
     expect(schema.required).toEqual(['email', 'password']);
   });
 
+  test('the OpenAPI document describes the body of a 400', async () => {
+    const { paths, components } = await (await fetch(`${api.origin}/api/openapi.json`)).json();
+    const { body } = await api.anonymous.post('/auth/sign-up', {});
+
+    const { schema } =
+      paths['/api/v1/auth/sign-up'].post.responses[400].content['application/json'];
+    expect(schema.$ref).toBe('#/components/schemas/ErrorBody');
+    expect(Object.keys(components.schemas.ErrorBody.properties)).toEqual(Object.keys(body));
+  });
+
   test('a query may run for 10 seconds', async () => {
     const { rows } = await sql`show statement_timeout`.execute(api.db);
 
