@@ -3,11 +3,9 @@ import {
   mdiCalendarBlank,
   mdiChevronLeft,
   mdiChevronRight,
-  mdiClockOutline,
   mdiClose,
   mdiEyeOffOutline,
   mdiEyeOutline,
-  mdiKeyboardOutline,
   mdiMenuDown,
   mdiMenuUp,
   mdiPencilOutline,
@@ -15,17 +13,15 @@ import {
 import type { ReactNode } from 'react';
 import { IconShape } from './icon.tsx';
 
-/** The icons that Paper's components and the date and time pickers request by name. */
+/** The icons that Paper's components and the calendar request by name. */
 const PATHS_BY_NAME: Record<string, string> = {
   calendar: mdiCalendar,
   'calendar-blank': mdiCalendarBlank,
   'chevron-left': mdiChevronLeft,
   'chevron-right': mdiChevronRight,
-  'clock-outline': mdiClockOutline,
   close: mdiClose,
   'eye-off-outline': mdiEyeOffOutline,
   'eye-outline': mdiEyeOutline,
-  'keyboard-outline': mdiKeyboardOutline,
   'menu-down': mdiMenuDown,
   'menu-up': mdiMenuUp,
   'pencil-outline': mdiPencilOutline,

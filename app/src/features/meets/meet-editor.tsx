@@ -67,8 +67,7 @@ export function MeetEditor({ teamId, teamName, meet }: Props): ReactNode {
         control={control}
         name="time"
         label={t('meets.editor.time')}
-        initialTime={usualTime}
-        clearable
+        shortcut={usualTime}
       />
       <MeetPlaceField form={form} teamId={teamId} />
       <TextField

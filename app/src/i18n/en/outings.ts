@@ -9,8 +9,6 @@ export const outings = {
     title: 'Times',
     start: 'Start',
     end: 'End',
-    hour: 'Hour',
-    minutes: 'Minutes',
   },
   list: {
     add: 'Log an outing',

@@ -10,8 +10,6 @@ export const outings: typeof english = {
     title: 'Horaires',
     start: 'Début',
     end: 'Fin',
-    hour: 'Heure',
-    minutes: 'Minutes',
   },
   list: {
     add: 'Noter une sortie',

@@ -5,8 +5,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ChipGroup } from '@/ui/chip-group.tsx';
 import { TextBox } from '@/ui/form/text-box.tsx';
+import { SheetChip } from '@/ui/sheet-chip.tsx';
 import { updateContent, useContentField, type EditorProps } from './editor-store.ts';
-import { SheetChip } from './sheet-chip.tsx';
 import { useSuggestions } from './use-suggestions.ts';
 
 const NAMED_KINDS: OutingKind[] = ['formal_hunt', 'followed_hunt'];

@@ -1,6 +1,6 @@
 import { MAX_SCORE } from '@kennel/domain/outings/score';
 import { useCallback, type ReactNode } from 'react';
-import { NumberGrid } from './number-grid.tsx';
+import { NumberGrid } from '@/ui/number-grid.tsx';
 
 const SCORES = Array.from({ length: MAX_SCORE + 1 }, (_item, score) => String(score));
 

@@ -2,9 +2,9 @@ import { mdiFeather } from '@mdi/js';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePackQuery } from '@/features/dogs/queries.ts';
+import { SheetChip } from '@/ui/sheet-chip.tsx';
 import { useEditorState, type EditorProps } from './editor-store.ts';
 import { NotesFields } from './notes-fields.tsx';
-import { SheetChip } from './sheet-chip.tsx';
 
 const LARGE_PACK_SIZE = 20;
 

@@ -4,22 +4,15 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ChipGroup } from '@/ui/chip-group.tsx';
 import { ErrorText } from '@/ui/error-text.tsx';
-import { Field } from '@/ui/form/field.tsx';
+import { TimeGrid } from '@/ui/form/time-grid.tsx';
 import { IconButton } from '@/ui/icon-button.tsx';
 import { Column, Row } from '@/ui/layout.tsx';
+import { SheetChip } from '@/ui/sheet-chip.tsx';
 import { useOutingText } from '../use-outing-text.ts';
 import { updateContent, useContentField, useEditorState } from './editor-store.ts';
 import type { EditorProps } from './editor-store.ts';
-import { NumberGrid } from './number-grid.tsx';
-import { SheetChip } from './sheet-chip.tsx';
 
 const BOUNDS = ['start', 'end'] as const;
-const HOURS = listTwoDigitNumbers(24, 1);
-const MINUTES = listTwoDigitNumbers(12, 5);
-
-function listTwoDigitNumbers(length: number, step: number): string[] {
-  return Array.from({ length }, (_item, index) => String(index * step).padStart(2, '0'));
-}
 
 export function TimesError({ editor }: EditorProps): ReactNode {
   const { t } = useTranslation();
@@ -32,13 +25,7 @@ function TimesPanel({ editor }: EditorProps): ReactNode {
   const { t } = useTranslation();
   const times = { start: useContentField(editor, 'start'), end: useContentField(editor, 'end') };
   const [bound, setBound] = useState<(typeof BOUNDS)[number]>('start');
-  const [hour = null, minute = null] = times[bound]?.split(':') ?? [];
   const setTime = (time: string | null): void => updateContent(editor, { [bound]: time });
-
-  function selectMinute(nextMinute: string): void {
-    setTime(`${hour}:${nextMinute}`);
-    setBound('end');
-  }
 
   return (
     <>
@@ -55,7 +42,7 @@ function TimesPanel({ editor }: EditorProps): ReactNode {
             onChange={setBound}
           />
         </Column>
-        {hour !== null && (
+        {times[bound] !== null && (
           <IconButton
             icon={mdiBackspaceOutline}
             label={t('common.form.clearField', { label: t(`outings.times.${bound}`) })}
@@ -63,23 +50,7 @@ function TimesPanel({ editor }: EditorProps): ReactNode {
           />
         )}
       </Row>
-      <Field label={t('outings.times.hour')}>
-        <NumberGrid
-          label={t('outings.times.hour')}
-          values={HOURS}
-          selectedValue={hour}
-          onPress={(nextHour) => setTime(`${nextHour}:${minute ?? '00'}`)}
-        />
-      </Field>
-      <Field label={t('outings.times.minutes')}>
-        <NumberGrid
-          label={t('outings.times.minutes')}
-          values={MINUTES}
-          selectedValue={minute}
-          disabled={hour === null}
-          onPress={selectMinute}
-        />
-      </Field>
+      <TimeGrid time={times[bound]} onChange={setTime} onComplete={() => setBound('end')} />
     </>
   );
 }

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { SheetChip } from '@/ui/sheet-chip.tsx';
 import { AUDIENCE_ICONS, getAudience } from '../audience.ts';
 import { useEditorState, type EditorProps } from './editor-store.ts';
-import { SheetChip } from './sheet-chip.tsx';
 import { VisibilityPanel } from './visibility-panel.tsx';
 
 export function VisibilityChip({ editor }: EditorProps): ReactNode {

@@ -1,8 +1,8 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BottomSheet } from '@/ui/bottom-sheet.tsx';
-import { Button } from '@/ui/button.tsx';
-import { Chip } from '@/ui/chip.tsx';
+import { BottomSheet } from './bottom-sheet.tsx';
+import { Button } from './button.tsx';
+import { Chip } from './chip.tsx';
 
 interface Props {
   title: string;

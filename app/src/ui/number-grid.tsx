@@ -1,8 +1,8 @@
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Text } from '@/ui/text.tsx';
-import { radius, useAppTheme } from '@/ui/theme.ts';
-import { Touchable } from '@/ui/touchable.tsx';
+import { Text } from './text.tsx';
+import { radius, useAppTheme } from './theme.ts';
+import { Touchable } from './touchable.tsx';
 
 const CELL_PADDING = 2;
 
