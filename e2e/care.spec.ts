@@ -53,3 +53,12 @@ test('a reminder leads from the inbox to Care, where two taps log it again', asy
   await expect(page.getByRole('heading', { name: 'Later' })).toBeVisible();
   expect(await listReminders(user)).toMatchObject([{ doneOn: today, nextOn: addMonths(today, 1) }]);
 });
+
+test('Enter moves to the next field, even one that appeared later', async ({ page, user }) => {
+  await signIn(page, user, '/care/new');
+  await page.getByRole('radio', { name: 'Food' }).click();
+
+  await page.getByRole('textbox', { name: 'Quantity' }).press('Enter');
+
+  await expect(page.getByRole('textbox', { name: 'Product' })).toBeFocused();
+});

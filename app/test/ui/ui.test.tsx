@@ -9,16 +9,18 @@ import { DateField } from '@/ui/form/date-field.tsx';
 import { DecimalField } from '@/ui/form/decimal-field.tsx';
 import { FormScreen } from '@/ui/form/form-screen.tsx';
 import { TextField } from '@/ui/form/text-field.tsx';
+import { TimeField } from '@/ui/form/time-field.tsx';
 import { useSchemaForm } from '@/ui/form/use-schema-form.ts';
 import { QueryView } from '@/ui/query-view.tsx';
 import { Text } from '@/ui/text.tsx';
-import { pressButton } from '../support/actions.ts';
+import { pressButton, pressByRole } from '../support/actions.ts';
 import { renderScreen } from '../support/render-screen.tsx';
 
 const schema = type({
   name: createTextSchema(20),
   'weight?': 'number > 0 | null',
   'day?': daySchema,
+  'time?': 'string | null',
 });
 
 function ExampleForm({ onSubmit }: { onSubmit: (values: object) => Promise<void> }) {
@@ -28,6 +30,7 @@ function ExampleForm({ onSubmit }: { onSubmit: (values: object) => Promise<void>
       <TextField control={form.control} name="name" label="Name" />
       <DecimalField control={form.control} name="weight" label="Weight" />
       <DateField control={form.control} name="day" label="Day" />
+      <TimeField control={form.control} name="time" label="Time" />
     </FormScreen>
   );
 }
@@ -45,6 +48,29 @@ describe('form', () => {
     await pressButton('Save');
     expect(await screen.findByText('Enter a number, such as 12.')).toBeOnTheScreen();
     expect(onSubmit).not.toHaveBeenCalled();
+  });
+
+  test('is submitted by the return key of its last text field', async () => {
+    const { onSubmit } = await renderFilledForm();
+    fireEvent(screen.getByLabelText('Weight'), 'submitEditing');
+    await waitFor(() => expect(onSubmit).toHaveBeenCalledWith({ name: 'Tambour' }));
+  });
+
+  test('ignores the return key while it is being submitted', async () => {
+    const { onSubmit } = await renderFilledForm(jest.fn(() => new Promise(() => undefined)));
+    await act(async () => fireEvent(screen.getByLabelText('Weight'), 'submitEditing'));
+    await act(async () => fireEvent(screen.getByLabelText('Weight'), 'submitEditing'));
+    expect(onSubmit).toHaveBeenCalledTimes(1);
+  });
+
+  test('takes a time from an hour key and a minutes key', async () => {
+    const { onSubmit } = await renderFilledForm();
+    await pressButton(/^Time/);
+    await pressByRole('radio', '08');
+    await pressByRole('radio', '30');
+    await pressButton('Done');
+    await pressButton('Save');
+    await waitFor(() => expect(onSubmit).toHaveBeenCalledWith({ name: 'Tambour', time: '08:30' }));
   });
 
   test('reads 12,5 as 12.5', async () => {

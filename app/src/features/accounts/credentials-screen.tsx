@@ -10,8 +10,9 @@ import { useAppServices } from '@/lib/app-services.ts';
 import { Banner } from '@/ui/banner.tsx';
 import { Button } from '@/ui/button.tsx';
 import { PasswordField } from '@/ui/form/password-field.tsx';
+import { ReturnKeyProvider } from '@/ui/form/return-key.tsx';
 import { SubmitButton } from '@/ui/form/submit-button.tsx';
-import { submitForm, type SchemaForm } from '@/ui/form/use-schema-form.ts';
+import type { SchemaForm } from '@/ui/form/use-schema-form.ts';
 import { Column } from '@/ui/layout.tsx';
 import { Screen } from '@/ui/screen.tsx';
 import { SectionTitle } from '@/ui/section-title.tsx';
@@ -64,23 +65,16 @@ export function CredentialsScreen({ mode, form, onSubmit, children }: Props): Re
         <Column gap="md" style={styles.form}>
           <SectionTitle title={t(`accounts.${mode}.title`)} />
           {wasRevoked && !isSignUp && <Banner message={t('accounts.signIn.sessionEnded')} />}
-          <EmailField
-            control={form.control}
-            name="email"
-            label={t('accounts.fields.email')}
-            enterKeyHint="next"
-            submitBehavior="submit"
-            onSubmitEditing={() => form.setFocus('password')}
-          />
-          <PasswordField
-            control={form.control}
-            name="password"
-            label={t('accounts.fields.password')}
-            hint={isSignUp ? t('accounts.fields.newPasswordHint') : undefined}
-            autoComplete={isSignUp ? 'new-password' : 'current-password'}
-            enterKeyHint="done"
-            onSubmitEditing={() => void submitForm(form, submit)}
-          />
+          <ReturnKeyProvider form={form} onSubmit={submit}>
+            <EmailField control={form.control} name="email" label={t('accounts.fields.email')} />
+            <PasswordField
+              control={form.control}
+              name="password"
+              label={t('accounts.fields.password')}
+              hint={isSignUp ? t('accounts.fields.newPasswordHint') : undefined}
+              autoComplete={isSignUp ? 'new-password' : 'current-password'}
+            />
+          </ReturnKeyProvider>
           <Column>
             {children}
             <Button

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useMe, useUpdateMeMutation } from '@/lib/use-me.ts';
 import { Button } from '@/ui/button.tsx';
+import { ReturnKeyProvider } from '@/ui/form/return-key.tsx';
 import { SubmitButton } from '@/ui/form/submit-button.tsx';
 import { useSchemaForm } from '@/ui/form/use-schema-form.ts';
 import { Screen } from '@/ui/screen.tsx';
@@ -27,7 +28,9 @@ export function OnboardingScreen(): ReactNode {
     >
       <ScrollBody gap="lg">
         <Text color="onSurfaceVariant">{t('accounts.onboarding.intro')}</Text>
-        <ProfileFields form={form} />
+        <ReturnKeyProvider form={form} onSubmit={saveProfile}>
+          <ProfileFields form={form} />
+        </ReturnKeyProvider>
         <Button
           variant="text"
           label={t('accounts.signOut.action')}

@@ -5,6 +5,7 @@ import {
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PasswordField } from '@/ui/form/password-field.tsx';
+import { ReturnKeyProvider } from '@/ui/form/return-key.tsx';
 import { SubmitButton } from '@/ui/form/submit-button.tsx';
 import { useSchemaForm } from '@/ui/form/use-schema-form.ts';
 import { Header } from '@/ui/header.tsx';
@@ -32,7 +33,9 @@ function EmailStep({ onCodeSent }: { onCodeSent: (email: string) => void }): Rea
     >
       <ScrollBody gap="lg">
         <Text color="onSurfaceVariant">{t('accounts.reset.intro')}</Text>
-        <EmailField control={form.control} name="email" label={t('accounts.fields.email')} />
+        <ReturnKeyProvider form={form} onSubmit={sendCode}>
+          <EmailField control={form.control} name="email" label={t('accounts.fields.email')} />
+        </ReturnKeyProvider>
       </ScrollBody>
     </Screen>
   );
@@ -52,14 +55,16 @@ function NewPasswordStep({ email, onBack }: { email: string; onBack: () => void 
     >
       <ScrollBody gap="lg">
         <Text color="onSurfaceVariant">{t('accounts.reset.codeSent', { email })}</Text>
-        <CodeField control={form.control} name="code" label={t('accounts.fields.code')} />
-        <PasswordField
-          control={form.control}
-          name="newPassword"
-          label={t('accounts.fields.newPassword')}
-          hint={t('accounts.fields.newPasswordHint')}
-          autoComplete="new-password"
-        />
+        <ReturnKeyProvider form={form} onSubmit={resetPassword}>
+          <CodeField control={form.control} name="code" label={t('accounts.fields.code')} />
+          <PasswordField
+            control={form.control}
+            name="newPassword"
+            label={t('accounts.fields.newPassword')}
+            hint={t('accounts.fields.newPasswordHint')}
+            autoComplete="new-password"
+          />
+        </ReturnKeyProvider>
         <ResendCodeButton sendCode={() => requestCodeMutation.mutateAsync({ email })} />
       </ScrollBody>
     </Screen>

@@ -17,9 +17,6 @@ export function ProfileFields({ form }: { form: SchemaForm<Profile, Profile> }):
         hint={t('accounts.fields.displayNameHint')}
         autoComplete="name"
         autoCapitalize="words"
-        enterKeyHint="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => form.setFocus('handle')}
       />
       <TextField
         control={form.control}

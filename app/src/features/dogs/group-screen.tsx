@@ -4,6 +4,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { type ReactNode } from 'react';
 import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 import { useRecordId } from '@/lib/use-record-id.ts';
 import { FormScreen } from '@/ui/form/form-screen.tsx';
 import { TextField } from '@/ui/form/text-field.tsx';
@@ -54,6 +55,8 @@ function GroupEditor({ group }: { group?: DogGroupView }): ReactNode {
         name="name"
         label={t('dogs.fields.name')}
         placeholder={t('dogs.groups.nameExample')}
+        // The dogs are still to be chosen, so the return key must not submit.
+        onSubmitEditing={Keyboard.dismiss}
       />
       <Controller
         control={form.control}

@@ -58,7 +58,13 @@ export function SavedPlaceSheet({ place, onSaved, onClose }: Props): ReactNode {
       onSubmit={savePlace}
       onClose={onClose}
     >
-      <TextField control={form.control} name="name" label={t('places.name')} />
+      <TextField
+        control={form.control}
+        name="name"
+        label={t('places.name')}
+        autoCapitalize="words"
+        {...(!communeName && { enterKeyHint: 'next', onSubmitEditing: () => setIsSearching(true) })}
+      />
       <Field label={t('places.commune')} hint={t('places.communeHint')}>
         <ChipRow>
           <Chip

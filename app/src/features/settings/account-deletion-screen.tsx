@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useDevice } from '@/device/device-context.ts';
 import { Banner } from '@/ui/banner.tsx';
 import { PasswordField } from '@/ui/form/password-field.tsx';
+import { ReturnKeyProvider } from '@/ui/form/return-key.tsx';
 import { SubmitButton } from '@/ui/form/submit-button.tsx';
 import { useSchemaForm } from '@/ui/form/use-schema-form.ts';
 import { Header } from '@/ui/header.tsx';
@@ -49,12 +50,14 @@ export function AccountDeletionScreen(): ReactNode {
           message={t('accounts.deletion.warning')}
         />
         <Text color="onSurfaceVariant">{t('accounts.deletion.consequences')}</Text>
-        <PasswordField
-          control={form.control}
-          name="password"
-          label={t('accounts.fields.password')}
-          autoComplete="current-password"
-        />
+        <ReturnKeyProvider form={form} onSubmit={confirmDeletion}>
+          <PasswordField
+            control={form.control}
+            name="password"
+            label={t('accounts.fields.password')}
+            autoComplete="current-password"
+          />
+        </ReturnKeyProvider>
       </ScrollBody>
     </Screen>
   );

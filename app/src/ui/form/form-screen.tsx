@@ -10,6 +10,7 @@ import { IconButton } from '../icon-button.tsx';
 import { Screen } from '../screen.tsx';
 import { ScrollBody } from '../scroll-body.tsx';
 import { useConfirm } from '../use-confirm.tsx';
+import { ReturnKeyProvider } from './return-key.tsx';
 import { SubmitButton } from './submit-button.tsx';
 import { useDiscardGuard } from './use-discard-guard.ts';
 import type { SchemaForm } from './use-schema-form.ts';
@@ -90,7 +91,11 @@ export function FormScreen<Input extends FieldValues, Output, Result>(
       header={<Header title={title} subtitle={subtitle} leading="close" actions={deleteButton} />}
       footer={<SubmitButton form={form} label={submitLabel} onSubmit={saveAndLeave} />}
     >
-      <ScrollBody gap="lg">{children}</ScrollBody>
+      <ScrollBody gap="lg">
+        <ReturnKeyProvider form={form} onSubmit={saveAndLeave}>
+          {children}
+        </ReturnKeyProvider>
+      </ScrollBody>
     </Screen>
   );
 }

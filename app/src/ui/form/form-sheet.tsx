@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
 import { useFormState, type FieldValues } from 'react-hook-form';
+import { usePageGuard } from '@/device/use-page-guard';
 import { BottomSheet } from '../bottom-sheet.tsx';
+import { ReturnKeyProvider } from './return-key.tsx';
 import { SubmitButton } from './submit-button.tsx';
 import { useConfirmDiscard } from './use-discard-guard.ts';
 import type { SchemaForm } from './use-schema-form.ts';
@@ -32,6 +34,8 @@ export function FormSheet<Input extends FieldValues, Output>(
     if (!isDirty || (await confirmDiscard())) onClose();
   }
 
+  usePageGuard(isDirty, () => void requestClose());
+
   return (
     <BottomSheet
       visible
@@ -39,7 +43,9 @@ export function FormSheet<Input extends FieldValues, Output>(
       onClose={() => void requestClose()}
       footer={<SubmitButton form={form} label={submitLabel} onSubmit={saveAndClose} />}
     >
-      {children}
+      <ReturnKeyProvider form={form} onSubmit={saveAndClose}>
+        {children}
+      </ReturnKeyProvider>
     </BottomSheet>
   );
 }

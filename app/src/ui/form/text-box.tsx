@@ -1,24 +1,30 @@
-import type { ComponentProps, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { useImperativeHandle, useRef, type ComponentProps, type ReactNode, type Ref } from 'react';
+import { StyleSheet, type TextInput as NativeTextInput } from 'react-native';
 import { TextInput } from 'react-native-paper';
 import { radius, spacing, useAppTheme } from '../theme.ts';
 import { Field } from './field.tsx';
+import { useReturnKey } from './return-key.tsx';
 
 export interface TextBoxProps extends Omit<
   ComponentProps<typeof TextInput>,
-  'label' | 'error' | 'style'
+  'label' | 'error' | 'style' | 'ref'
 > {
   label: string;
   hint?: string;
   error?: string;
+  ref?: Ref<{ focus: () => void }>;
 }
 
 /** A labelled text input that is not bound to a form. */
-export function TextBox({ label, hint, error, ...inputProps }: TextBoxProps): ReactNode {
+export function TextBox({ label, hint, error, ref, ...inputProps }: TextBoxProps): ReactNode {
   const { colors } = useAppTheme();
+  const inputRef = useRef<NativeTextInput>(null);
+  const returnKeyProps = useReturnKey(inputRef);
+  useImperativeHandle(ref, () => ({ focus: () => inputRef.current?.focus() }), []);
   return (
     <Field label={label} hint={hint} error={error}>
       <TextInput
+        ref={inputRef}
         mode="outlined"
         aria-label={label}
         aria-invalid={error !== undefined}
@@ -28,6 +34,7 @@ export function TextBox({ label, hint, error, ...inputProps }: TextBoxProps): Re
         // On iOS, a growing input then scrolls its parent to keep the caret in view.
         scrollEnabled={false}
         contentStyle={inputProps.multiline && styles.multiline}
+        {...(!inputProps.multiline && returnKeyProps)}
         {...inputProps}
       />
     </Field>
