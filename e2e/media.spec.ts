@@ -173,6 +173,16 @@ test('the viewer shows photos, plays videos, and explains one that it cannot pla
   await expect(viewer.locator('video')).toHaveJSProperty('ended', true);
 });
 
+test('the tile of a video shows its first frame', async ({ page, user, server }) => {
+  const { id: outingId } = await createOuting(user, PAST_OUTING);
+  await uploadMedia(server, user, { kind: 'video', outingId }, readFixture('vp9.mp4'));
+
+  await signIn(page, user, `/outings/${outingId}`);
+
+  const frame = page.getByRole('button', { name: 'Video 1 of 1' }).locator('img');
+  await expect(frame).toHaveAttribute('src', /^data:image\/jpeg/);
+});
+
 test('a video of 61 seconds is refused before any upload', async ({ page, user }) => {
   await signIn(page, user, '/outings/new');
   await pickFiles(page, ADD_MEDIA, 'mp4', [readFixture('61-seconds.mp4')]);

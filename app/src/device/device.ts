@@ -25,6 +25,7 @@ import {
   storeUploadFile,
   sendUploadFile,
 } from './upload-files';
+import { loadVideoFrame } from './video-frame';
 import { VideoPlayer } from './video-player';
 
 export const device = {
@@ -44,6 +45,7 @@ export const device = {
   getWebAppUrl,
   getUploadFileUri,
   storeUploadFile,
+  loadVideoFrame,
   openCalendarForm,
   openDatabase,
   openSystemSettings,

@@ -24,6 +24,7 @@ export function createTestMediaDevice() {
     }),
     trimPhotoCache: async () => undefined,
     clearPhotoCache: async () => cachedPhotoUris.clear(),
+    loadVideoFrame: async () => ({ uri: 'file:///frame' }),
     VideoPlayer: ({ label }) => <View aria-label={label} />,
   } satisfies Partial<Device>;
 }

@@ -15,7 +15,7 @@ export function MediaThumbnail({ media, size }: { media: MediaView; size: PhotoS
   const sizedQuery = usePhotoQuery(thumbnailQuery.data ? photoUrl : null, size);
   const uri = sizedQuery.data ?? thumbnailQuery.data;
 
-  if (media.kind === 'video') return <VideoPoster durationSec={media.durationSec} />;
+  if (media.kind === 'video') return <VideoPoster video={media} />;
   if (uri)
     return (
       <Image
