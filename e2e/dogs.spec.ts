@@ -1,7 +1,16 @@
+import { addDays, toDay } from '@kennel/domain/calendar';
+import type { Page } from '@playwright/test';
 import { createDog } from '../server/test/support/dogs.ts';
 import { signIn } from './support/actions.ts';
 import { expect, test } from './support/fixtures.ts';
 import { createDogs } from './support/outings.ts';
+
+async function pressBrowserBack(page: Page) {
+  // `page.goBack()` would wait for the navigation that the form cancels.
+  const session = await page.context().newCDPSession(page);
+  const { entries, currentIndex } = await session.send('Page.getNavigationHistory');
+  await session.send('Page.navigateToHistoryEntry', { entryId: entries[currentIndex - 1].id });
+}
 
 test('acceptance 1: a new dog appears in Pack, and its chip on its profile', async ({
   page,
@@ -57,10 +66,7 @@ test('the Back button of the browser asks before typed text is discarded', async
   await page.getByRole('button', { name: 'Add a dog' }).click();
   await page.getByRole('textbox', { name: 'Name' }).pressSequentially('Tambour');
 
-  // `page.goBack()` would wait for the navigation that the form cancels.
-  const session = await page.context().newCDPSession(page);
-  const { entries, currentIndex } = await session.send('Page.getNavigationHistory');
-  await session.send('Page.navigateToHistoryEntry', { entryId: entries[currentIndex - 1].id });
+  await pressBrowserBack(page);
 
   await page.getByRole('button', { name: 'Discard' }).click();
   await expect(page).toHaveURL('/pack');
@@ -79,4 +85,28 @@ test('a long pack mounts no further rows while a profile covers it', async ({ pa
 
   await expect(page.getByText('Hound 11')).toBeAttached();
   await expect(page.getByText('Hound 39')).not.toBeAttached();
+});
+
+test('the Back button of the browser asks before the input of a sheet is discarded', async ({
+  page,
+  user,
+}) => {
+  await createDog(user, { name: 'Tambour' });
+  await signIn(page, user);
+  await page.getByRole('button', { name: 'Tambour' }).click();
+  await page.getByRole('button', { name: 'Change' }).click();
+  await page.getByRole('dialog').getByRole('radio', { name: 'Retired' }).click();
+
+  await pressBrowserBack(page);
+
+  await expect(page.getByRole('alertdialog', { name: 'Discard your changes?' })).toBeVisible();
+});
+
+test('a puppy is not counted as ready to hunt', async ({ page, user }) => {
+  await createDog(user, { birthDate: '2021-04-03' });
+  await createDog(user, { birthDate: addDays(toDay(new Date()), -30) });
+
+  await signIn(page, user);
+
+  await expect(page.getByText('2 dogs · 1 ready to hunt')).toBeVisible();
 });

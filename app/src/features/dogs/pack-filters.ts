@@ -1,5 +1,8 @@
+import { addMonths, type Day } from '@kennel/domain/calendar';
 import { GONE_STATUSES } from '@kennel/domain/dogs/status';
 import type { DogView } from '@kennel/domain/dogs/views';
+
+const PUPPY_AGE_MONTHS = 6;
 
 export const PACK_FILTERS = ['mine', 'team', 'resting', 'retired'] as const;
 
@@ -8,6 +11,15 @@ export type PackFilter = (typeof PACK_FILTERS)[number];
 /** The pack never holds a teammate's dog that is gone. */
 export function isGone(dog: DogView): boolean {
   return dog.isOwn && GONE_STATUSES.includes(dog.status);
+}
+
+/** A puppy has the status `hunting` by default, but is too young to go out with the pack. */
+export function isPuppy({ birthDate }: DogView, day: Day): boolean {
+  return birthDate !== null && addMonths(birthDate, PUPPY_AGE_MONTHS) > day;
+}
+
+export function isReadyToHunt(dog: DogView, today: Day): boolean {
+  return dog.isAvailable && !isPuppy(dog, today);
 }
 
 export const PACK_PREDICATES: Record<PackFilter, (dog: DogView) => boolean> = {

@@ -27,7 +27,7 @@ import { QueryView } from '@/ui/query-view.tsx';
 import { Screen } from '@/ui/screen.tsx';
 import { SearchField } from '@/ui/search-field.tsx';
 import { TabHeader } from '@/ui/tab-header.tsx';
-import { PACK_FILTERS, PACK_PREDICATES, type PackFilter } from './pack-filters.ts';
+import { isReadyToHunt, PACK_FILTERS, PACK_PREDICATES, type PackFilter } from './pack-filters.ts';
 import { PackRow } from './pack-row.tsx';
 import { PACK_KEY, usePackQuery } from './queries.ts';
 
@@ -65,9 +65,12 @@ export function PackScreen(): ReactNode {
   const emptyKind = pack.length === 0 ? 'first' : listKind;
 
   const ownDogs = pack.filter(PACK_PREDICATES.mine);
+  // Retired dogs are still in the kennel, so they count here as they do in Care.
+  const retiredCount = pack.filter((dog) => dog.isOwn && dog.status === 'retired').length;
   const summary = [
-    t('dogs.dogCount', { count: ownDogs.length }),
-    t('dogs.pack.readyCount', { count: ownDogs.filter((dog) => dog.isAvailable).length }),
+    t('dogs.dogCount', { count: ownDogs.length + retiredCount }),
+    t('dogs.pack.readyCount', { count: ownDogs.filter((dog) => isReadyToHunt(dog, today)).length }),
+    ...(retiredCount > 0 ? [t('dogs.pack.retiredCount', { count: retiredCount })] : []),
   ].join(' · ');
 
   const offersImport = listKind === 'mine';

@@ -6,6 +6,7 @@ import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { DogPicker } from '@/features/dogs/dog-picker.tsx';
+import { isPuppy } from '@/features/dogs/pack-filters.ts';
 import { usePackQuery } from '@/features/dogs/queries.ts';
 import { useMe } from '@/lib/use-me.ts';
 import { Banner } from '@/ui/banner.tsx';
@@ -77,6 +78,7 @@ function ReplyForm(props: Props & { title: string; pack: DogView[] }): ReactNode
       )}
       <DogPicker
         label={t('meets.reply.dogs')}
+        filter={(dog) => dog.isOwn && dog.status !== 'retired' && !isPuppy(dog, meet.date)}
         value={dogIds}
         onChange={field.onChange}
         error={fieldState.error?.message}

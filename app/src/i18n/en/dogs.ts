@@ -13,13 +13,15 @@ export const dogs = {
   pack: {
     readyCount_one: '{{count, number}} ready to hunt',
     readyCount_other: '{{count, number}} ready to hunt',
+    retiredCount_one: '{{count, number}} retired',
+    retiredCount_other: '{{count, number}} retired',
     filterLabel: 'Dogs shown',
     filters: { mine: 'Mine', team: 'Team', resting: 'Resting', retired: 'Retired' },
   },
   empty: {
     first: {
       title: 'Add your first dog',
-      message: 'A name and a sex are enough to start. The rest can wait.',
+      message: 'A name and a sex are enough to start. No dog of your own? Go straight to Outings.',
     },
     mine: { title: 'No dog in your pack', message: 'Add a dog, or look under Team or Retired.' },
     team: { title: 'No shared dog', message: 'The dogs that your teammates share appear here.' },

@@ -14,13 +14,16 @@ export const dogs: typeof english = {
   pack: {
     readyCount_one: '{{count, number}} disponible',
     readyCount_other: '{{count, number}} disponibles',
+    retiredCount_one: '{{count, number}} retraité',
+    retiredCount_other: '{{count, number}} retraités',
     filterLabel: 'Chiens affichés',
     filters: { mine: 'Les miens', team: 'Équipe', resting: 'Au repos', retired: 'Anciens' },
   },
   empty: {
     first: {
       title: 'Ajoutez votre premier chien',
-      message: 'Un nom et un sexe suffisent pour commencer. Le reste peut attendre.',
+      message:
+        'Un nom et un sexe suffisent pour commencer. Pas de chien ? Passez directement aux Sorties.',
     },
     mine: {
       title: 'Aucun chien dans votre meute',

@@ -1,11 +1,13 @@
 import type { DogView } from '@kennel/domain/dogs/views';
 import { LIMITS } from '@kennel/domain/limits';
 import { mdiChevronDown } from '@mdi/js';
-import { memo, useCallback, type ReactNode } from 'react';
+import { memo, useCallback, useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { GroupChips } from '@/features/dogs/group-chips.tsx';
+import { isReadyToHunt } from '@/features/dogs/pack-filters.ts';
 import { usePackQuery } from '@/features/dogs/queries.ts';
+import { useToday } from '@/lib/use-today.ts';
 import { ChipRow } from '@/ui/chip-row.tsx';
 import { ErrorText } from '@/ui/error-text.tsx';
 import { IconButton } from '@/ui/icon-button.tsx';
@@ -77,7 +79,11 @@ export const ChecklistHeader = memo(function ChecklistHeader({
   const selectedIds = useEditorState(editor, ({ draft }) => getSelectedDogIds(draft.content));
   const isCollapsed = useEditorState(editor, (state) => state.isSelectionCollapsed);
   const count = selectedIds.length;
-  const availableDogs = dogs.filter((dog) => dog.isAvailable);
+  const today = useToday();
+  const availableDogs = useMemo(
+    () => dogs.filter((dog) => isReadyToHunt(dog, today)),
+    [dogs, today],
+  );
 
   return (
     <Column gap="sm" style={styles.header}>
