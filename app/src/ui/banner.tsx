@@ -8,6 +8,9 @@ import { Text } from './text.tsx';
 import { radius, spacing, tones, useAppTheme, type Tone } from './theme.ts';
 import { useAnnouncement } from './use-announcement.ts';
 
+/** A longer message takes the whole width, and the action goes below it. */
+const MAX_INLINE_MESSAGE_LENGTH = 90;
+
 interface Props {
   message: string;
   title?: string;
@@ -23,7 +26,10 @@ export function Banner({ message, title, tone = 'info', icon, action }: Props): 
   useAnnouncement(isError ? message : undefined);
   return (
     <Row wrap style={[styles.banner, { backgroundColor: colors[background] }]}>
-      <Row gap="md" style={styles.content}>
+      <Row
+        gap="md"
+        style={[styles.content, message.length > MAX_INLINE_MESSAGE_LENGTH && styles.fullWidth]}
+      >
         <Icon
           path={icon ?? (isError ? mdiAlertCircleOutline : mdiInformationOutline)}
           size={22}
@@ -48,5 +54,6 @@ export function Banner({ message, title, tone = 'info', icon, action }: Props): 
 const styles = StyleSheet.create({
   banner: { padding: spacing.md, borderRadius: radius.md, justifyContent: 'flex-end' },
   content: { flexGrow: 1, flexShrink: 1, flexBasis: 190 },
-  action: { maxWidth: '100%', borderWidth: 0 },
+  fullWidth: { flexBasis: '100%' },
+  action: { paddingHorizontal: spacing.md, maxWidth: '100%', borderWidth: 0 },
 });

@@ -55,7 +55,7 @@ export function BottomSheet(props: Props): ReactNode {
       style={[styles.sheet, layout === 'list' && styles.fill, { paddingBottom: insets.bottom }]}
     >
       <Row style={styles.header}>
-        <Text variant="title" role="heading" aria-level={2} numberOfLines={2} style={styles.fill}>
+        <Text variant="title" role="heading" aria-level={2} numberOfLines={2} style={styles.title}>
           {title}
         </Text>
         <IconButton icon={mdiClose} label={t('common.close')} onPress={onClose} />
@@ -71,6 +71,7 @@ const styles = StyleSheet.create({
   sheet: { ...readableColumn, borderTopLeftRadius: radius.xl, borderTopRightRadius: radius.xl },
   fill: { flex: 1 },
   header: { padding: spacing.sm, paddingLeft: spacing.lg },
+  title: { flex: 1, paddingVertical: spacing.sm },
   controls: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingBottom: spacing.xs },
   content: { gap: spacing.md, padding: spacing.lg, paddingTop: spacing.xs },
   footer: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },

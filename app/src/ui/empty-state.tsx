@@ -30,7 +30,7 @@ export function EmptyState({ icon, title, message, tone, action }: Props): React
           </Text>
         ) : null}
       </Column>
-      {action && <Button variant="primary" {...action} />}
+      {action && <Button variant="tonal" {...action} />}
     </Column>
   );
 }

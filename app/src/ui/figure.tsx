@@ -10,7 +10,7 @@ export function Figure({ value, label }: { value: string; label: string }): Reac
       <Text variant="title" style={styles.centered}>
         {value}
       </Text>
-      <Text variant="caption" style={styles.centered}>
+      <Text variant="caption" maxFontSizeMultiplier={1.3} style={styles.centered}>
         {label}
       </Text>
     </Column>

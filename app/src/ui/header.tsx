@@ -36,7 +36,11 @@ export function Header(props: Props): ReactNode {
           <Text variant="title" role="heading" numberOfLines={2}>
             {title}
           </Text>
-          {subtitle ? <Text variant="caption">{subtitle}</Text> : null}
+          {subtitle ? (
+            <Text variant="caption" numberOfLines={1}>
+              {subtitle}
+            </Text>
+          ) : null}
         </Column>
         {actions}
       </Row>

@@ -80,7 +80,7 @@ export function List<Item>(props: ListProps<Item>): ReactNode {
 const styles = StyleSheet.create({
   content: {
     paddingHorizontal: spacing.lg,
-    paddingTop: spacing.sm,
+    paddingTop: spacing.md,
     paddingBottom: FLOATING_ACTION_CLEARANCE,
   },
   card: { paddingBottom: spacing.md },

@@ -49,7 +49,11 @@ export function SearchField({
         style={[
           styles.input,
           text !== '' && styles.clearableInput,
-          { color: colors.onSurface, backgroundColor: colors.surfaceVariant },
+          {
+            color: colors.onSurface,
+            backgroundColor: colors.surfaceVariant,
+            outlineColor: colors.primary,
+          },
         ]}
       />
       <View style={styles.icon}>

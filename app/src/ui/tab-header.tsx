@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Column, Row } from './layout.tsx';
 import { Text } from './text.tsx';
-import { readableColumn, spacing } from './theme.ts';
+import { readableColumn, spacing, TOUCH_TARGET } from './theme.ts';
 
 /** The buttons at the end of every tab's header, provided by the tab layout. */
 export const TabHeaderActionsContext = createContext<ReactNode>(null);
@@ -21,17 +21,23 @@ export function TabHeader({ title, subtitle, actions, children }: Props): ReactN
   const insets = useSafeAreaInsets();
   const sharedActions = use(TabHeaderActionsContext);
   return (
-    <Column gap="sm" style={[styles.header, { paddingTop: insets.top + spacing.md }]}>
-      <Row style={styles.titleRow}>
-        <Column fill>
-          <Text variant="display" role="heading">
-            {title}
+    <Column gap="sm" style={[styles.header, { paddingTop: insets.top + spacing.sm }]}>
+      <Column style={styles.titles}>
+        <Row style={styles.titleRow}>
+          <Column fill>
+            <Text variant="display" role="heading">
+              {title}
+            </Text>
+          </Column>
+          {actions}
+          {sharedActions}
+        </Row>
+        {subtitle ? (
+          <Text variant="caption" style={styles.subtitle}>
+            {subtitle}
           </Text>
-          {subtitle ? <Text variant="caption">{subtitle}</Text> : null}
-        </Column>
-        {actions}
-        {sharedActions}
-      </Row>
+        ) : null}
+      </Column>
       {children}
     </Column>
   );
@@ -39,6 +45,8 @@ export function TabHeader({ title, subtitle, actions, children }: Props): ReactN
 
 const styles = StyleSheet.create({
   header: { ...readableColumn, paddingHorizontal: spacing.lg, paddingBottom: spacing.xs },
-  // Aligned to the top, so that the title is at one height with or without a subtitle.
-  titleRow: { minHeight: 52, alignItems: 'flex-start', gap: 0, marginRight: -spacing.sm },
+  // Reserves the subtitle's line, so that the title and the controls are at one height on every tab.
+  titles: { minHeight: 60 },
+  titleRow: { minHeight: TOUCH_TARGET, gap: 0, marginRight: -spacing.sm },
+  subtitle: { marginTop: -spacing.sm, pointerEvents: 'none' },
 });

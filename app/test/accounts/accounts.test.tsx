@@ -12,7 +12,9 @@ import { SignInScreen } from '@/features/accounts/sign-in-screen.tsx';
 import { SignUpScreen } from '@/features/accounts/sign-up-screen.tsx';
 import { AccountDeletionScreen } from '@/features/settings/account-deletion-screen.tsx';
 import { SettingsScreen } from '@/features/settings/settings-screen.tsx';
+import { CrashScreen } from '@/features/startup/crash-screen.tsx';
 import { NotFoundScreen } from '@/features/startup/not-found-screen.tsx';
+import { OtherTabScreen } from '@/features/startup/other-tab-screen.tsx';
 import { toReturnPath } from '@/features/startup/return-path.ts';
 import { createTokenStore } from '@/lib/token-store.ts';
 import { fillField, pressButton } from '../support/actions.ts';
@@ -288,5 +290,22 @@ describe('public pages', () => {
     await pressButton('Go to the pack');
 
     expect(getPath()).toBe('/pack');
+  });
+});
+
+describe('startup', () => {
+  test('the crash screen offers a restart', async () => {
+    await renderScreen(<CrashScreen />, { me: null });
+
+    expect(await screen.findByRole('button', { name: /Restart/ })).toBeOnTheScreen();
+  });
+
+  test('a second tab can take the logbook over', async () => {
+    const takeOver = jest.fn();
+    await renderScreen(<OtherTabScreen onTakeOver={takeOver} />, { me: null });
+
+    await pressButton('Use here');
+
+    expect(takeOver).toHaveBeenCalledTimes(1);
   });
 });

@@ -2,7 +2,7 @@ import type { CareReminderView } from '@kennel/domain/care/views';
 import { mdiCheck } from '@mdi/js';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useToday } from '@/lib/use-today.ts';
 import { Button } from '@/ui/button.tsx';
 import { IconDisc } from '@/ui/icon-disc.tsx';
@@ -12,6 +12,9 @@ import { CARE_ICONS } from './care-icons.ts';
 import { DueDay } from './due-day.tsx';
 import { useCareText } from './use-care-text.ts';
 import { useEntryNavigation } from './use-entry-navigation.ts';
+
+// Past this scale, the title needs the width of the icon to keep its words whole.
+const MAX_FONT_SCALE_WITH_ICON = 1.3;
 
 interface Props {
   entry: CareReminderView;
@@ -26,10 +29,15 @@ export const ReminderRow = memo(function ReminderRow({ entry, dogId, onPress }: 
   const { repeatEntry } = useEntryNavigation(entry);
   const { dueOn, dogIds } = entry.reminder;
   const isOverdue = dueOn < useToday();
+  const hasIcon = useWindowDimensions().fontScale <= MAX_FONT_SCALE_WITH_ICON;
   const title = getTitle(entry);
   return (
     <ListRow
-      leading={<IconDisc icon={CARE_ICONS[entry.type]} tone={isOverdue ? 'danger' : 'primary'} />}
+      leading={
+        hasIcon && (
+          <IconDisc icon={CARE_ICONS[entry.type]} tone={isOverdue ? 'danger' : 'primary'} />
+        )
+      }
       title={title}
       subtitle={dogId ? null : describeTargets(dogIds)}
       onPress={() => onPress(entry)}

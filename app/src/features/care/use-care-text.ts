@@ -2,6 +2,7 @@ import { countDaysBetween, type Day } from '@kennel/domain/calendar';
 import type { Interval } from '@kennel/domain/care/intervals';
 import { getUrgency } from '@kennel/domain/care/urgency';
 import type { CareEntryView } from '@kennel/domain/care/views';
+import { capitalizeFirstLetter } from '@kennel/domain/text';
 import { useTranslation } from 'react-i18next';
 import { isGone } from '@/features/dogs/pack-filters.ts';
 import { usePackQuery } from '@/features/dogs/queries.ts';
@@ -49,7 +50,7 @@ export function useCareText(): CareText {
     if (dayCount === 0) return t('common.today');
     if (dayCount === 1) return t('common.tomorrow');
     const text = formatDay(dueOn, getUrgency(dueOn, today) === 'thisWeek' ? 'weekday' : 'long');
-    return text.charAt(0).toUpperCase() + text.slice(1);
+    return capitalizeFirstLetter(text);
   }
 
   return {

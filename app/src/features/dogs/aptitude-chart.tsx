@@ -10,6 +10,8 @@ import { useAppTheme } from '@/ui/theme.ts';
 const RADIUS = 78;
 const HALF_WIDTH = 74;
 const HALF_HEIGHT = RADIUS + 4;
+// A larger axis label would break inside a word at 360 px. The steppers below repeat each one.
+const MAX_FONT_SCALE = 1.15;
 const RINGS = [1, 2, 3, 4, 5];
 
 interface Series {
@@ -60,15 +62,17 @@ export function AptitudeChart({
     <Column gap="sm" accessible role="img" aria-label={allSeries.map(describeSeries).join(' ')}>
       <Row style={styles.plot}>
         <View style={styles.side}>
-          <Text variant="caption" style={styles.leftLabel}>
+          <Text variant="caption" maxFontSizeMultiplier={MAX_FONT_SCALE} style={styles.leftLabel}>
             {t('dogs.aptitudes.stamina')}
           </Text>
-          <Text variant="caption" style={styles.leftLabel}>
+          <Text variant="caption" maxFontSizeMultiplier={MAX_FONT_SCALE} style={styles.leftLabel}>
             {t('dogs.aptitudes.starter')}
           </Text>
         </View>
         <View style={styles.centre}>
-          <Text variant="caption">{t('dogs.aptitudes.speed')}</Text>
+          <Text variant="caption" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+            {t('dogs.aptitudes.speed')}
+          </Text>
           <Svg
             width={2 * HALF_WIDTH}
             height={2 * HALF_HEIGHT}
@@ -96,11 +100,17 @@ export function AptitudeChart({
               />
             ))}
           </Svg>
-          <Text variant="caption">{t('dogs.aptitudes.trailing')}</Text>
+          <Text variant="caption" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+            {t('dogs.aptitudes.trailing')}
+          </Text>
         </View>
         <View style={styles.side}>
-          <Text variant="caption">{t('dogs.aptitudes.closeWork')}</Text>
-          <Text variant="caption">{t('dogs.aptitudes.bay')}</Text>
+          <Text variant="caption" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+            {t('dogs.aptitudes.closeWork')}
+          </Text>
+          <Text variant="caption" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+            {t('dogs.aptitudes.bay')}
+          </Text>
         </View>
       </Row>
       <Row wrap gap="lg" style={styles.legend}>

@@ -14,11 +14,14 @@ import {
 } from '@mdi/js';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useFormat } from '@/i18n/use-format.ts';
 import { IconDisc } from '@/ui/icon-disc.tsx';
 import { Icon } from '@/ui/icon.tsx';
-import { ListRow } from '@/ui/list-row.tsx';
+import { Column, Row } from '@/ui/layout.tsx';
 import { Text } from '@/ui/text.tsx';
+import { spacing } from '@/ui/theme.ts';
+import { Touchable } from '@/ui/touchable.tsx';
 import { useOpenPath } from './use-open-path.ts';
 
 const EVENT_ICONS: Record<NotificationEvent, string> = {
@@ -47,16 +50,27 @@ export const InboxRow = memo(function InboxRow(props: {
     <Icon path={mdiCircle} size={12} color="accent" label={t('notifications.unread')} />
   );
   return (
-    <ListRow
-      leading={<IconDisc icon={EVENT_ICONS[event]} tone={isRead ? 'neutral' : 'primary'} />}
-      title={title}
-      trailing={isRead ? null : unreadDot}
-      onPress={() => openPath(path)}
-    >
-      <Text variant="caption" color="onSurface">
-        {body}
-      </Text>
-      <Text variant="small">{formatInstant(sentAt)}</Text>
-    </ListRow>
+    <Touchable onPress={() => openPath(path)} style={styles.row}>
+      <IconDisc icon={EVENT_ICONS[event]} tone={isRead ? 'neutral' : 'primary'} />
+      <Column fill>
+        <Text variant={isRead ? 'body' : 'strong'}>{body}</Text>
+        <Row wrap style={styles.details}>
+          <Text variant="caption">{title}</Text>
+          <Text variant="small">{formatInstant(sentAt)}</Text>
+        </Row>
+      </Column>
+      {!isRead && unreadDot}
+    </Touchable>
   );
+});
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+  },
+  details: { rowGap: 0, alignItems: 'baseline' },
 });

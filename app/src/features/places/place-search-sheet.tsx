@@ -11,6 +11,7 @@ import { ChipRow } from '@/ui/chip-row.tsx';
 import { Chip } from '@/ui/chip.tsx';
 import { List } from '@/ui/list.tsx';
 import { SearchField } from '@/ui/search-field.tsx';
+import { Text } from '@/ui/text.tsx';
 import { PlaceRow } from './place-row.tsx';
 import { usePlaceSearchQuery, usePositionQuery, useSavedPlacesQuery } from './queries.ts';
 
@@ -85,6 +86,7 @@ export function PlaceSearchSheet({
         <>
           <SearchField
             autoFocus
+            autoCapitalize="words"
             label={t('places.search')}
             defaultValue={initialQuery}
             onChangeText={setTypedText}
@@ -97,7 +99,14 @@ export function PlaceSearchSheet({
         items={matches}
         getKey={({ name, commune, lat, lon }) => [name, commune, lat, lon].join()}
         header={searchQuery.isError && <Banner message={t('places.searchUnavailable')} />}
-        footer={text !== '' && renderOtherChoices?.(text)}
+        footer={
+          renderOtherChoices &&
+          (text === '' ? (
+            <Text variant="caption">{t('places.searchHint')}</Text>
+          ) : (
+            renderOtherChoices(text)
+          ))
+        }
         renderItem={(match) => (
           <PlaceRow
             place={match}

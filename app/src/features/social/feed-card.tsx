@@ -1,4 +1,5 @@
 import type { FeedItemView } from '@kennel/domain/social/views';
+import { capitalizeFirstLetter } from '@kennel/domain/text';
 import { mdiCommentOutline, mdiShareVariantOutline } from '@mdi/js';
 import { router } from 'expo-router';
 import { memo, type ReactNode } from 'react';
@@ -28,7 +29,7 @@ export const FeedCard = memo(function FeedCard({ outing, showsAuthor }: Props): 
   const { t } = useTranslation();
   const { colors } = useAppTheme();
   const shareOuting = useShareOuting();
-  const day = useFormat().formatDay(outing.date, 'weekday');
+  const day = capitalizeFirstLetter(useFormat().formatDay(outing.date, 'weekday'));
 
   return (
     <Card style={styles.card}>

@@ -1,6 +1,7 @@
 export const places = {
   title: 'Place',
   search: 'Commune, postcode or place',
+  searchHint: 'Type a commune, or the name that you give to a wood or a valley.',
   searchUnavailable:
     'Communes cannot be searched right now. Type a name and pick its commune later.',
   nearMe: 'Nearest first',

@@ -71,7 +71,7 @@ export const errors: typeof english = {
   pedigree_loop: 'Un chien ne peut pas être son propre ancêtre. Choisissez-en un autre.',
   wrong_sex: 'Le père doit être un mâle, et la mère une femelle.',
   sex_in_use:
-    'Ce chien est parent dans un pedigree ou figure dans un suivi de reproduction. Retirez-le d’abord.',
+    'Ce chien est parent dans un pedigree ou figure dans un suivi d’élevage. Retirez-le d’abord.',
   changes_other_pedigrees: 'Cela modifie aussi le pedigree d’autres chiens.',
   too_many_ancestors: 'Un compte contient au plus {{limit, number}} ancêtres.',
 

@@ -2,7 +2,7 @@ import type { notifications as english } from '../en/notifications.ts';
 
 export const notifications: typeof english = {
   title: 'Notifications',
-  channelName: 'Rappels et nouvelles',
+  channelName: 'Rappels et activité',
   unread: 'Non lue',
   unreadCount_one: 'Notifications, {{count}} non lue',
   unreadCount_other: 'Notifications, {{count}} non lues',
@@ -29,7 +29,7 @@ export const notifications: typeof english = {
     onHint: 'Le son et l’affichage se choisissent dans les réglages du téléphone.',
     unregistered:
       'Le service de notifications est injoignable. Ce téléphone ne reçoit peut-être pas encore les alertes.',
-    reminders: 'Soins et reproduction',
+    reminders: 'Soins et élevage',
     remindersHint: 'À 8 h le jour même ({{timeZone}})',
     social: 'Commentaires et abonnés',
     socialHint: 'Sinon, ils n’apparaissent que dans l’application.',

@@ -3,6 +3,7 @@ import type { places as english } from '../en/places.ts';
 export const places: typeof english = {
   title: 'Lieu',
   search: 'Commune, code postal ou lieu',
+  searchHint: 'Saisissez une commune, ou le nom que vous donnez à un bois ou à un vallon.',
   searchUnavailable:
     'La recherche de communes est indisponible. Saisissez un nom, vous choisirez sa commune plus tard.',
   nearMe: 'Les plus proches d’abord',

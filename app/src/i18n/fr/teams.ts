@@ -31,7 +31,7 @@ export const teams: typeof english = {
     action: 'Inviter',
     title: 'Inviter un chasseur',
     handle: 'Pseudo',
-    hint: 'Demandez-le-lui : il figure en haut de ses réglages.',
+    hint: 'Demandez-lui son pseudo : il figure en haut de ses réglages.',
     submit: 'Envoyer l’invitation',
     sent: 'Invitation envoyée à @{{handle}}',
   },
@@ -40,7 +40,7 @@ export const teams: typeof english = {
     pickerLabel: 'Partagés avec « {{team}} »',
     sharedWith: 'Partage avec mes équipes',
     privacy:
-      'Vos équipiers voient la fiche, les aptitudes et le pedigree d’un chien partagé. Ils ne voient jamais sa puce, son tatouage, son certificat, ses résultats, ses soins ni sa reproduction.',
+      'Vos équipiers voient la fiche, les aptitudes et le pedigree d’un chien partagé. Ils ne voient jamais sa puce, son tatouage, son certificat, ses résultats, ses soins ni son suivi d’élevage.',
     emptyTitle: 'Aucun chien partagé',
     emptyMessage: 'Chaque membre peut cocher un chien partagé dans une sortie signée par l’équipe.',
   },

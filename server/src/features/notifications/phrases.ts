@@ -57,7 +57,7 @@ export const PHRASES: Record<Language, Phrases> = {
   fr: {
     titles: {
       'care-reminder': 'Soins à faire',
-      'breeding-alert': 'Reproduction',
+      'breeding-alert': 'Élevage',
       'meet-invite': 'Nouveau rendez-vous\u00a0: vous venez\u00a0?',
       'meet-changed': 'Rendez-vous modifié',
       'meet-cancelled': 'Rendez-vous annulé',

@@ -1,4 +1,5 @@
 import type { OutingView } from '@kennel/domain/outings/views';
+import { capitalizeFirstLetter } from '@kennel/domain/text';
 import { mdiAccountGroup, mdiCloudUploadOutline, mdiPencilOutline } from '@mdi/js';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
@@ -49,7 +50,7 @@ export function OutingHeader({ outing, overflowActions, isQueued }: Props): Reac
   return (
     <HeroHeader
       title={getTitle(outing)}
-      subtitle={[formatDay(outing.date, 'weekday'), formatTimes(outing)]
+      subtitle={[capitalizeFirstLetter(formatDay(outing.date, 'weekday')), formatTimes(outing)]
         .filter(Boolean)
         .join(' · ')}
       actions={outing.isAuthor ? [editAction] : []}

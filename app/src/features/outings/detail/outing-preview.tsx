@@ -1,4 +1,5 @@
 import type { OutingView } from '@kennel/domain/outings/views';
+import { capitalizeFirstLetter } from '@kennel/domain/text';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '@/i18n/use-format.ts';
@@ -14,7 +15,7 @@ export function OutingPreview({ outing }: { outing: OutingView }): ReactNode {
   const { formatDay } = useFormat();
   const { getTitle, formatTimes } = useOutingText();
   const details = [
-    formatDay(outing.date, 'weekday'),
+    capitalizeFirstLetter(formatDay(outing.date, 'weekday')),
     formatTimes(outing),
     t(`outings.audiences.${getAudience(outing)}`),
     outing.teamName,

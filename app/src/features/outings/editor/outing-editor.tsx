@@ -62,4 +62,5 @@ export function OutingEditor({ getInitialDraft, notice }: Props): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ fields: { gap: 6 } });
+// Tighter than other forms, so that three dogs' scores fit on the first screen.
+const styles = StyleSheet.create({ fields: { gap: 6, marginVertical: -6 } });

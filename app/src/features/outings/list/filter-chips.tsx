@@ -19,11 +19,12 @@ export function FilterChips({ options, filters, onChange }: Props): ReactNode {
   const { formatSeason } = useFormat();
   const { getSpeciesLabel } = useOutingText();
   const pack = usePackQuery().data ?? [];
+  const dogs = [...pack].sort((first, second) => Number(second.isOwn) - Number(first.isOwn));
   return (
     <ChipRow scroll>
       <FilterChip
         label={t('dogs.dog')}
-        options={pack.map((dog) => ({
+        options={dogs.map((dog) => ({
           value: dog.id,
           label: dog.isOwn ? dog.name : `${dog.name} (${dog.ownerName})`,
         }))}

@@ -23,7 +23,7 @@ export const OutingRow = memo(function OutingRow({
   const isMeetReport = outing.status === 'draft';
   const details = [
     !outing.isAuthor && t('outings.list.byAuthor', { name: outing.author.displayName }),
-    outing.kind !== 'hunt' && outing.game && t(`outings.kinds.${outing.kind}`),
+    outing.kind !== 'hunt' && outing.game && (outing.huntName ?? t(`outings.kinds.${outing.kind}`)),
     outing.dogCount > 0 && t('dogs.dogCount', { count: outing.dogCount }),
     formatBag(outing.bag ?? []),
   ];
