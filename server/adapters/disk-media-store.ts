@@ -49,7 +49,7 @@ function createFileStream(file: FileHandle, { start, end }: ByteRange): Readable
     read() {
       limitReads(readChunk).then(
         (chunk) => this.push(chunk),
-        (error) => this.destroy(error),
+        (error: Error) => this.destroy(error),
       );
     },
     destroy(error, callback) {

@@ -29,7 +29,7 @@ export function ReactionBar({ outingId, onCommentAdded }: Props): ReactNode {
     <Row>
       {reactions && <LikeButton outlined outingId={outingId} counts={reactions} />}
       <Touchable
-        onPress={async () => setIsCommenting(await requireRules())}
+        onPress={() => void requireRules().then(setIsCommenting)}
         style={[styles.commentButton, { backgroundColor: colors.surfaceVariant }]}
       >
         <Text color="onSurfaceVariant">{t('social.comments.add')}</Text>

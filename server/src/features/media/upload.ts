@@ -21,7 +21,8 @@ async function* readExactly(body: Readable, expectedBytes: number): AsyncGenerat
   let receivedBytes = 0;
   try {
     // Destroying the request would close the socket before the error is sent.
-    for await (const chunk of body.iterator({ destroyOnReturn: false })) {
+    const chunks: AsyncIterable<Buffer> = body.iterator({ destroyOnReturn: false });
+    for await (const chunk of chunks) {
       receivedBytes += chunk.length;
       if (receivedBytes > expectedBytes) break;
       yield chunk;

@@ -88,7 +88,9 @@ export function createEditDraft(outing: OutingView, createUuid: () => string): D
     base: toDraftBase(outing),
     content: toContent(outing),
     dogIdentities: Object.fromEntries(
-      outing.dogs.map(({ dogId, display, name }) => [dogId, { display, name }]),
+      outing.dogs.flatMap(({ dogId, display, name }) =>
+        dogId ? [[dogId, { display, name }]] : [],
+      ),
     ),
   };
 }

@@ -90,7 +90,7 @@ export class PdfWriter {
    * Rejects once the client has disconnected.
    */
   async flush(): Promise<void> {
-    for (let chunk = this.document.read(); chunk !== null; chunk = this.document.read()) {
+    for (let chunk: unknown = this.document.read(); chunk !== null; chunk = this.document.read()) {
       await this.output.write(chunk as Buffer);
     }
     await setImmediate();
