@@ -7,7 +7,7 @@ import { createUnauthorizedError } from './token-signer.ts';
 export const requireSession: MiddlewareHandler<ApiEnv> = async (c, next) => {
   const { services } = c.var;
   const token = /^Bearer (.+)$/i.exec(c.req.header('Authorization') ?? '')?.[1] ?? '';
-  const { userId, sessionId } = await services.tokenSigner.verifyAccessToken(token);
+  const { userId, sessionId } = services.tokenSigner.verifyAccessToken(token);
   const user = await findSessionUser(services.db, sessionId);
   if (!user) throw createUnauthorizedError();
 

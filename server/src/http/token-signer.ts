@@ -1,11 +1,12 @@
-import { subtle } from 'node:crypto';
+import { createSecretKey } from 'node:crypto';
 import type { TokenPair } from '@kennel/domain/accounts/views';
-import { jwtVerify, SignJWT } from 'jose';
+import { getUnixTime } from 'date-fns/getUnixTime';
+import jwt from 'jsonwebtoken';
 import { computeHmac, verifyHmac } from '../hmac.ts';
 import type { Clock } from '../ports.ts';
 import { ApiError } from './api-error.ts';
 
-const ACCESS_TOKEN_LIFETIME_MS = 15 * 60_000;
+const ACCESS_TOKEN_LIFETIME_SECONDS = 15 * 60;
 
 interface AccessClaims {
   userId: string;
@@ -20,8 +21,8 @@ interface RefreshClaims {
 
 /** Both `verify` methods throw a 401 for a token that this server did not sign. */
 export interface TokenSigner {
-  signTokens(claims: AccessClaims & RefreshClaims): Promise<TokenPair>;
-  verifyAccessToken(token: string): Promise<AccessClaims>;
+  signTokens(claims: AccessClaims & RefreshClaims): TokenPair;
+  verifyAccessToken(token: string): AccessClaims;
   verifyRefreshToken(token: string): RefreshClaims;
 }
 
@@ -30,23 +31,15 @@ export function createUnauthorizedError(): ApiError {
 }
 
 export function createTokenSigner(secret: string, clock: Clock): TokenSigner {
-  const jwtKey = subtle.importKey(
-    'raw',
-    Buffer.from(computeHmac(secret, ['access-token'])),
-    { name: 'HMAC', hash: 'SHA-256' },
-    false,
-    ['sign', 'verify'],
-  );
+  const jwtKey = createSecretKey(computeHmac(secret, ['access-token']), 'utf8');
 
   return {
-    async signTokens({ userId, sessionId, generation }) {
-      const now = clock.now();
-      const accessToken = await new SignJWT({ sid: sessionId })
-        .setProtectedHeader({ alg: 'HS256' })
-        .setSubject(userId)
-        .setIssuedAt(now)
-        .setExpirationTime(new Date(now.getTime() + ACCESS_TOKEN_LIFETIME_MS))
-        .sign(await jwtKey);
+    signTokens({ userId, sessionId, generation }) {
+      const accessToken = jwt.sign({ sid: sessionId, iat: getUnixTime(clock.now()) }, jwtKey, {
+        algorithm: 'HS256',
+        subject: userId,
+        expiresIn: ACCESS_TOKEN_LIFETIME_SECONDS,
+      });
       // Deterministic, so that a repeated refresh gets the same successor whichever reply arrives.
       const payload = `${sessionId}.${generation}`;
       return {
@@ -55,13 +48,14 @@ export function createTokenSigner(secret: string, clock: Clock): TokenSigner {
       };
     },
 
-    async verifyAccessToken(token) {
+    verifyAccessToken(token) {
       try {
-        const { payload } = await jwtVerify<{ sub: string; sid: string }>(token, await jwtKey, {
+        // Synchronous: WebCrypto would queue every request behind photo and password work.
+        const { sub, sid } = jwt.verify(token, jwtKey, {
           algorithms: ['HS256'],
-          currentDate: clock.now(),
-        });
-        return { userId: payload.sub, sessionId: payload.sid };
+          clockTimestamp: getUnixTime(clock.now()),
+        }) as { sub: string; sid: string };
+        return { userId: sub, sessionId: sid };
       } catch {
         throw createUnauthorizedError();
       }

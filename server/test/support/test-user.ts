@@ -22,7 +22,7 @@ export async function createUser({ db, services, origin }: TestServer, profile: 
     .executeTakeFirstOrThrow();
   const { refreshToken } = await startSession(services, id);
   const claims = { userId: id, ...services.tokenSigner.verifyRefreshToken(refreshToken) };
-  const getAccessToken = async () => (await services.tokenSigner.signTokens(claims)).accessToken;
+  const getAccessToken = async () => services.tokenSigner.signTokens(claims).accessToken;
 
   const client = createApiClient(() => origin, getAccessToken);
   const account = await client.ok.patch('/me', { handle, displayName: 'Hunter', ...profile });

@@ -15,7 +15,7 @@ export interface OutingDogRow {
   score: number | null;
 }
 
-export const STORY_EXCERPT_LENGTH = 280;
+const EXCERPT_LENGTH = sql.lit(280);
 
 const OVERVIEW_COLUMNS = [
   'id',
@@ -61,8 +61,7 @@ export interface OverviewRow extends Columns<typeof OVERVIEW_COLUMNS> {
 export type OutingRow = OverviewRow & Columns<typeof SUMMARY_COLUMNS>;
 
 export interface FeedCardRow extends OverviewRow {
-  /** One character more than an excerpt, which shows whether the story goes on. */
-  storyStart: string | null;
+  storyExcerpt: string | null;
   dogCount: number;
   bestDog: OutingDogRow | null;
 }
@@ -106,7 +105,8 @@ function selectVisibleOutings(db: Database, viewerId: string): OutingQuery<Overv
 /** Selects the outings that `viewerId` may see, for `toFeedCard`. Add a filter and an order. */
 export function selectFeedCards(db: Database, viewerId: string): OutingQuery<FeedCardRow> {
   return selectVisibleOutings(db, viewerId).select([
-    sql<string | null>`left(story, ${sql.lit(STORY_EXCERPT_LENGTH + 1)})`.as('storyStart'),
+    sql<string | null>`case when length(story) > ${EXCERPT_LENGTH}
+      then left(story, ${EXCERPT_LENGTH}) || '…' else story end`.as('storyExcerpt'),
     sql<number>`(select count(*)::int from outing_dogs where outing_id = outings.id)`.as(
       'dogCount',
     ),

@@ -12,18 +12,14 @@ import type { Weather } from '@kennel/domain/weather';
 import type { Caller } from '../../services.ts';
 import { toUserSummary } from '../accounts/views.ts';
 import { toMediaUrl, toMediaViews } from '../media/views.ts';
-import {
-  type FeedCardRow,
-  type OutingCardRow,
-  type OutingDetailRow,
-  type OutingDogRow,
-  type OutingRow,
-  type OverviewRow,
-  STORY_EXCERPT_LENGTH,
+import type {
+  FeedCardRow,
+  OutingCardRow,
+  OutingDetailRow,
+  OutingDogRow,
+  OutingRow,
+  OverviewRow,
 } from './select.ts';
-
-// Counts code points, so that the excerpt never ends in half of a surrogate pair.
-const STORY_OVERFLOW = new RegExp(`^(.{${STORY_EXCERPT_LENGTH}}).$`, 'su');
 
 const showsPlace = (outing: OverviewRow, isAuthor: boolean): boolean =>
   isAuthor || !outing.hidePlace;
@@ -94,7 +90,7 @@ function toSummary(overview: OutingOverview, outing: OutingRow): OutingSummary {
 
 export function toFeedCard(caller: Caller, outing: FeedCardRow): FeedCardView {
   return Object.assign(toOverview(caller, outing, outing.author.id === caller.viewerId), {
-    storyExcerpt: outing.storyStart?.replace(STORY_OVERFLOW, '$1…') ?? null,
+    storyExcerpt: outing.storyExcerpt,
     dogCount: outing.dogCount,
     bestDog: outing.bestDog && toDogName(outing.bestDog),
   });

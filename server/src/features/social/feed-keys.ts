@@ -1,37 +1,16 @@
-import type { FeedScope } from '@kennel/domain/social/schemas';
 import { type RawBuilder, sql } from 'kysely';
 import { canSeeOuting } from '../../access/outings.ts';
 import { canSeeHunter } from '../../access/users.ts';
-import { type PreparedQuery, prepareQuery } from '../../db/prepared-query.ts';
-import {
-  createNewestFirstOrder,
-  decodeCursor,
-  isAfterCursor,
-  isAfterKey,
-  PAGE_QUERY_LIMIT,
-} from '../../http/paging.ts';
-import type { Caller } from '../../services.ts';
+import { PAGE_QUERY_LIMIT } from '../../http/paging.ts';
 
 // These queries choose the outings of one page. Each source reads a partial index and stops at the
 // page size, so the cost does not grow with the table. Hidden authors are excluded before each
 // limit, since their outings would otherwise take the place of visible ones.
 
-export interface FeedKey {
-  id: string;
-  publishedAt: Date;
-}
-
-export const FEED_ORDER = createNewestFirstOrder<FeedKey>(
-  'outings.publishedAt',
-  'outings.id',
-  ({ publishedAt, id }) => [publishedAt, id],
-);
-
-type FeedKeyQuery = RawBuilder<FeedKey>;
+/** A subquery whose columns are `id` and `published_at`. */
+export type FeedKeyQuery = RawBuilder<{ id: string; publishedAt: Date }>;
 
 type Condition = RawBuilder<unknown>;
-
-const FIRST_PAGE_KEY = ['infinity', '00000000-0000-0000-0000-000000000000'];
 
 function keepNewest(query: FeedKeyQuery, limit = PAGE_QUERY_LIMIT): FeedKeyQuery {
   return sql`(${query} order by published_at desc, id desc limit ${sql.lit(limit)})`;
@@ -47,7 +26,7 @@ function selectNewest(conditions: Condition[], limit?: number): FeedKeyQuery {
 }
 
 /** A page has at most one author per row, so only the latest authors to publish are expanded. */
-function selectFromFollowees(viewerId: string, isInRange: Condition): FeedKeyQuery {
+export function selectFromFollowees(viewerId: string, isInRange: Condition): FeedKeyQuery {
   const latestAuthors = keepNewest(sql`
     select follows.followee_id as author_id
     from follows, lateral ${selectNewest([sql`outings.author_id = follows.followee_id`, isInRange], 1)} latest
@@ -58,7 +37,7 @@ function selectFromFollowees(viewerId: string, isInRange: Condition): FeedKeyQue
       lateral ${selectNewest([sql`outings.author_id = authors.author_id`, isInRange])} followed`);
 }
 
-function selectFromEveryone(viewerId: string, isInRange: Condition): FeedKeyQuery {
+export function selectFromEveryone(viewerId: string, isInRange: Condition): FeedKeyQuery {
   const hasVisibleAuthor = canSeeHunter(viewerId, 'outings.authorId');
   const isSignedByTeam = sql`outings.team_id = team_members.team_id`;
   return keepNewest(sql`
@@ -70,38 +49,10 @@ function selectFromEveryone(viewerId: string, isInRange: Condition): FeedKeyQuer
       where team_members.user_id = ${viewerId} and team_members.status = 'active'`);
 }
 
-function prepareKeyQuery(
-  selectKeys: (viewerId: string, isInRange: Condition) => FeedKeyQuery,
-): PreparedQuery<'viewerId' | keyof FeedKey, FeedKey> {
-  return prepareQuery(['viewerId', 'publishedAt', 'id'], (_db, { viewerId, publishedAt, id }) =>
-    selectKeys(viewerId, isAfterKey(FEED_ORDER, [publishedAt, id])),
-  );
-}
-
-const KEY_QUERIES = {
-  all: prepareKeyQuery(selectFromEveryone),
-  following: prepareKeyQuery(selectFromFollowees),
-};
-
-export function loadFeedKeys(
-  { db, viewerId }: Caller,
-  scope: FeedScope,
-  cursor?: string,
-): Promise<FeedKey[]> {
-  const [publishedAt, id] = cursor ? decodeCursor(FEED_ORDER, cursor) : FIRST_PAGE_KEY;
-  return KEY_QUERIES[scope](db, { viewerId, publishedAt, id });
-}
-
-export async function loadAuthorKeys(
-  { db, viewerId }: Caller,
+export function selectFromAuthor(
+  viewerId: string,
+  isInRange: Condition,
   authorId: string,
-  cursor?: string,
-): Promise<FeedKey[]> {
-  const isByAuthor = sql`outings.author_id = ${authorId}`;
-  const query = selectNewest([
-    isByAuthor,
-    canSeeOuting(viewerId),
-    isAfterCursor(FEED_ORDER, cursor),
-  ]);
-  return (await query.execute(db)).rows;
+): FeedKeyQuery {
+  return selectNewest([sql`outings.author_id = ${authorId}`, canSeeOuting(viewerId), isInRange]);
 }
