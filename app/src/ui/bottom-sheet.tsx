@@ -4,6 +4,7 @@ import { useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { AfterPaint } from './after-paint.tsx';
 import { IconButton } from './icon-button.tsx';
 import { Column, Row } from './layout.tsx';
 import { Overlay } from './overlay.tsx';
@@ -61,7 +62,13 @@ export function BottomSheet(props: Props): ReactNode {
         <IconButton icon={mdiClose} label={t('common.close')} onPress={onClose} />
       </Row>
       {controls ? <Column style={styles.controls}>{controls}</Column> : null}
-      {layout === 'list' ? <Column fill>{children}</Column> : <SheetBody>{children}</SheetBody>}
+      {layout === 'list' ? (
+        <Column fill>
+          <AfterPaint>{children}</AfterPaint>
+        </Column>
+      ) : (
+        <SheetBody>{children}</SheetBody>
+      )}
       {footer ? <Column style={styles.footer}>{footer}</Column> : null}
     </Overlay>
   );

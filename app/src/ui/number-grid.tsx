@@ -1,4 +1,4 @@
-import { memo, type ReactNode } from 'react';
+import { memo, useCallback, useLayoutEffect, useRef, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from './text.tsx';
 import { radius, useAppTheme } from './theme.ts';
@@ -9,8 +9,7 @@ const CELL_PADDING = 2;
 interface KeyProps {
   value: string;
   isSelected: boolean;
-  /** Keep its identity stable, so that a press renders two keys and not the whole grid. */
-  onPress: (value: string, wasSelected: boolean) => void;
+  onPress: (value: string) => void;
   disabled?: boolean;
 }
 
@@ -23,7 +22,7 @@ const NumberKey = memo(function NumberKey(props: KeyProps): ReactNode {
       role="radio"
       aria-checked={isSelected}
       disabled={disabled}
-      onPress={() => onPress(value, isSelected)}
+      onPress={() => onPress(value)}
       style={styles.cell}
     >
       <Text
@@ -45,11 +44,24 @@ interface Props extends Pick<KeyProps, 'onPress' | 'disabled'> {
 }
 
 /** One number among a few, as thumb-sized keys, six to a row. */
-export function NumberGrid({ label, values, selectedValue, ...keyProps }: Props): ReactNode {
+export function NumberGrid({ label, values, selectedValue, onPress, disabled }: Props): ReactNode {
+  // The keys get a stable handler, so that a press renders two of them and not the whole grid.
+  const onPressRef = useRef(onPress);
+  useLayoutEffect(() => {
+    onPressRef.current = onPress;
+  });
+  const pressKey = useCallback((value: string) => onPressRef.current(value), []);
+
   return (
     <View role="radiogroup" aria-label={label} style={styles.grid}>
       {values.map((value) => (
-        <NumberKey key={value} {...keyProps} value={value} isSelected={value === selectedValue} />
+        <NumberKey
+          key={value}
+          value={value}
+          isSelected={value === selectedValue}
+          disabled={disabled}
+          onPress={pressKey}
+        />
       ))}
     </View>
   );

@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AfterPaint } from './after-paint.tsx';
 import { BottomSheet } from './bottom-sheet.tsx';
 import { Button } from './button.tsx';
 import { Chip } from './chip.tsx';
@@ -34,7 +35,7 @@ export function SheetChip({ title, value, icon, selected, children }: Props): Re
         onClose={closeSheet}
         footer={<Button variant="main" label={t('common.done')} onPress={closeSheet} />}
       >
-        {children}
+        <AfterPaint>{children}</AfterPaint>
       </BottomSheet>
     </>
   );

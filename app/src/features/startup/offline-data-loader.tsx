@@ -1,9 +1,10 @@
-import { useDeferredValue, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useCareLogQuery, useRemindersQuery } from '@/features/care/queries.ts';
 import { useDogGroupsQuery, usePackQuery } from '@/features/dogs/queries.ts';
 import { useOutingsQuery, useSuggestionsQuery } from '@/features/outings/queries.ts';
 import { useSavedPlacesQuery } from '@/features/places/queries.ts';
 import { useTeamsQuery } from '@/features/teams/queries.ts';
+import { AfterPaint } from '@/ui/after-paint.tsx';
 
 function OfflineQueries(): null {
   usePackQuery();
@@ -19,6 +20,9 @@ function OfflineQueries(): null {
 
 /** Caches the data of the outing editor and of the main tabs, even if they are never opened online. */
 export function OfflineDataLoader(): ReactNode {
-  const isFirstScreenRendered = useDeferredValue(true, false);
-  return isFirstScreenRendered && <OfflineQueries />;
+  return (
+    <AfterPaint>
+      <OfflineQueries />
+    </AfterPaint>
+  );
 }

@@ -6,6 +6,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Calendar } from 'react-native-paper-dates';
 import { useFormat } from '@/i18n/use-format.ts';
+import { AfterPaint } from '../after-paint.tsx';
 import { BottomSheet } from '../bottom-sheet.tsx';
 import { Card } from '../card.tsx';
 import { TypedDayBox, type DayBounds } from './typed-day-box.tsx';
@@ -38,15 +39,17 @@ export function CalendarSheet(props: Props): ReactNode {
     <BottomSheet visible={visible} title={title} onClose={onClose}>
       <TypedDayBox minDay={minDay} maxDay={maxDay} onComplete={selectDay} />
       <Card style={styles.calendar}>
-        <Calendar
-          {...YEAR_RANGE}
-          mode="single"
-          startWeekOnMonday
-          locale={locale}
-          date={value ? toLocalDate(value) : undefined}
-          validRange={validRange}
-          onChange={({ date }) => date && selectDay(toDay(date))}
-        />
+        <AfterPaint>
+          <Calendar
+            {...YEAR_RANGE}
+            mode="single"
+            startWeekOnMonday
+            locale={locale}
+            date={value ? toLocalDate(value) : undefined}
+            validRange={validRange}
+            onChange={({ date }) => date && selectDay(toDay(date))}
+          />
+        </AfterPaint>
       </Card>
     </BottomSheet>
   );

@@ -1,7 +1,7 @@
 import type { DogView } from '@kennel/domain/dogs/views';
 import { LIMITS } from '@kennel/domain/limits';
 import { mdiChevronDown } from '@mdi/js';
-import { memo, useCallback, useMemo, type ReactNode } from 'react';
+import { memo, useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { GroupChips } from '@/features/dogs/group-chips.tsx';
@@ -53,7 +53,6 @@ const TitleWithBulkScore = memo(function TitleWithBulkScore({ editor }: EditorPr
       sharedScore: targets.every((dog) => dog.score === firstScore) ? firstScore : null,
     };
   });
-  const changeScore = useCallback((score: number | null) => scoreInBulk(editor, score), [editor]);
   const label = t(coversAllDogs ? 'outings.editor.scoreAll' : 'outings.editor.scoreOthers');
   return (
     <Column>
@@ -63,7 +62,12 @@ const TitleWithBulkScore = memo(function TitleWithBulkScore({ editor }: EditorPr
           {label}
         </Text>
       </Row>
-      <ScoreKeys label={label} score={sharedScore} disabled={!hasTargets} onChange={changeScore} />
+      <ScoreKeys
+        label={label}
+        score={sharedScore}
+        disabled={!hasTargets}
+        onChange={(score) => scoreInBulk(editor, score)}
+      />
     </Column>
   );
 });
@@ -99,16 +103,18 @@ export const ChecklistHeader = memo(function ChecklistHeader({
       {packQuery.data && dogs.length + count === 0 && (
         <Text variant="caption">{t('outings.editor.noDogs')}</Text>
       )}
-      {!isCollapsed && availableDogs.length > 1 && (
-        <ChipRow scroll>
-          <GroupChips
-            dogs={availableDogs}
-            value={selectedIds}
-            onChange={(dogIds) => selectDogs(editor, dogIds, dogsById)}
-          />
-        </ChipRow>
-      )}
-      {!isCollapsed && <TeamSignature editor={editor} />}
+      <Column gap="sm" style={isCollapsed && styles.hidden}>
+        {availableDogs.length > 1 && (
+          <ChipRow scroll>
+            <GroupChips
+              dogs={availableDogs}
+              value={selectedIds}
+              onChange={(dogIds) => selectDogs(editor, dogIds, dogsById)}
+            />
+          </ChipRow>
+        )}
+        <TeamSignature editor={editor} />
+      </Column>
     </Column>
   );
 });
@@ -116,5 +122,6 @@ export const ChecklistHeader = memo(function ChecklistHeader({
 const styles = StyleSheet.create({
   header: { paddingHorizontal: spacing.md, paddingBottom: spacing.sm, overflow: 'hidden' },
   title: { minHeight: TOUCH_TARGET, gap: 0 },
+  hidden: { display: 'none' },
   bulkLabel: { flex: 1, textAlign: 'right' },
 });

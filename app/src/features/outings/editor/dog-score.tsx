@@ -1,6 +1,7 @@
-import { memo, useCallback, useDeferredValue, type ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
+import { AfterPaint } from '@/ui/after-paint.tsx';
 import { ErrorText } from '@/ui/error-text.tsx';
 import { spacing, TITLE_FONT, TOUCH_TARGET, useAppTheme } from '@/ui/theme.ts';
 import { scoreDog, typeScore } from './dog-actions.ts';
@@ -13,21 +14,21 @@ interface Props extends EditorProps {
 }
 
 /** For a wrapping row: the input ends the dog's line, and the keys take the next one. */
-export const DogScore = memo(function DogScore({ editor, dogId, name }: Props): ReactNode {
+export const DogScore = memo(function DogScore(props: Props): ReactNode {
+  return (
+    <AfterPaint fallback={<View style={styles.keys} />}>
+      <ScoreControls {...props} />
+    </AfterPaint>
+  );
+});
+
+function ScoreControls({ editor, dogId, name }: Props): ReactNode {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
   const { score, invalidText } = useDogRowState(editor, dogId, ({ draft, invalidScoreTexts }) => ({
     score: draft.content.dogs.find((dog) => dog.dogId === dogId)?.score ?? null,
     invalidText: invalidScoreTexts[dogId],
   }));
-  const changeScore = useCallback(
-    (nextScore: number | null) => scoreDog(editor, dogId, nextScore),
-    [editor, dogId],
-  );
-  // The checkbox is painted before these keys mount.
-  const isMounted = useDeferredValue(true, false);
-  if (!isMounted) return <View style={styles.keys} />;
-
   const isInvalid = invalidText !== undefined;
   const label = t('outings.editor.scoreOf', { name });
 
@@ -52,11 +53,15 @@ export const DogScore = memo(function DogScore({ editor, dogId, name }: Props): 
       </View>
       <View style={styles.keys}>
         {isInvalid && <ErrorText message={t('errors.invalid_score')} style={styles.error} />}
-        <ScoreKeys label={label} score={score} onChange={changeScore} />
+        <ScoreKeys
+          label={label}
+          score={score}
+          onChange={(nextScore) => scoreDog(editor, dogId, nextScore)}
+        />
       </View>
     </>
   );
-});
+}
 
 const styles = StyleSheet.create({
   input: {

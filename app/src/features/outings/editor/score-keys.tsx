@@ -1,5 +1,5 @@
 import { MAX_SCORE } from '@kennel/domain/outings/score';
-import { useCallback, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { NumberGrid } from '@/ui/number-grid.tsx';
 
 const SCORES = Array.from({ length: MAX_SCORE + 1 }, (_item, score) => String(score));
@@ -13,17 +13,13 @@ interface Props {
 
 /** Pressing the selected key clears the score. */
 export function ScoreKeys({ label, score, onChange, disabled }: Props): ReactNode {
-  const pressKey = useCallback(
-    (value: string, wasSelected: boolean) => onChange(wasSelected ? null : Number(value)),
-    [onChange],
-  );
   return (
     <NumberGrid
       label={label}
       values={SCORES}
       selectedValue={score?.toString() ?? null}
       disabled={disabled}
-      onPress={pressKey}
+      onPress={(value) => onChange(Number(value) === score ? null : Number(value))}
     />
   );
 }

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useTeamsQuery } from '@/features/teams/queries.ts';
@@ -10,7 +10,7 @@ import { useDogsById } from '../dogs-by-id.ts';
 import { findDogsOutsideTeam, signAsTeam } from './dog-actions.ts';
 import { useContentField, type EditorProps } from './editor-store.ts';
 
-export function TeamSignature({ editor }: EditorProps): ReactNode {
+export const TeamSignature = memo(function TeamSignature({ editor }: EditorProps): ReactNode {
   const { t } = useTranslation();
   const confirm = useConfirm();
   const teams = useTeamsQuery().data ?? [];
@@ -50,7 +50,7 @@ export function TeamSignature({ editor }: EditorProps): ReactNode {
       )}
     </>
   );
-}
+});
 
 // Cancels the row's own padding, which the checklist's header already has.
 const styles = StyleSheet.create({
