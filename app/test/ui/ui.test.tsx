@@ -2,6 +2,7 @@ import { createTextSchema, daySchema } from '@kennel/domain/fields';
 import { act, fireEvent, renderHook, screen, waitFor } from '@testing-library/react-native';
 import { type } from 'arktype';
 import { router } from 'expo-router';
+import { getErrorMessage } from '@/i18n/error-message.ts';
 import { i18n } from '@/i18n/i18n.ts';
 import { useFormat, type Format } from '@/i18n/use-format.ts';
 import { ApiError, createOfflineError } from '@/lib/api-error.ts';
@@ -178,4 +179,14 @@ test.each<[string, string, (format: Format) => string]>([
   jest.useFakeTimers({ now: new Date('2027-01-08T12:00:00Z') });
   await act(() => i18n.changeLanguage(language));
   expect(formatValue(renderHook(useFormat).result.current)).toBe(expectedText);
+});
+
+test.each([
+  [20, '1 minute'],
+  [850, '15 minutes'],
+  [43_000, '12 hours'],
+])('a rate limit of %i seconds asks to wait %s', async (retryAfterSeconds, delay) => {
+  await act(() => i18n.changeLanguage('en'));
+  const error = new ApiError(429, { code: 'rate_limited', message: '', retryAfterSeconds });
+  expect(getErrorMessage(error)).toBe(`Too many attempts. Try again in ${delay}.`);
 });

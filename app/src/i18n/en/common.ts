@@ -27,6 +27,7 @@ export const common = {
     notFoundMessage: 'It was deleted, or it is not shared with you.',
     offlineTitle: 'No connection',
     offlineMessage: 'This is not on your phone yet. It will load when the signal is back.',
+    retryAfter: 'Too many attempts. Try again in {{delay}}.',
     errorTitle: 'Could not load',
   },
   form: {
@@ -58,5 +59,9 @@ export const common = {
     weeks_other: '{{count}} weeks',
     days_one: '{{count}} day',
     days_other: '{{count}} days',
+    hours_one: '{{count}} hour',
+    hours_other: '{{count}} hours',
+    minutes_one: '{{count}} minute',
+    minutes_other: '{{count}} minutes',
   },
 };

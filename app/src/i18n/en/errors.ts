@@ -9,7 +9,7 @@ export const errors: Record<ErrorCode | 'offline', string> = {
   unauthorized: 'Sign in again to continue.',
   not_found: 'Not available',
   body_too_large: 'This is too large to send.',
-  rate_limited: 'Too many attempts. Wait a few minutes and try again.',
+  rate_limited: 'Too many attempts. Try again later.',
   service_unavailable: 'The service is not answering. Try again in a moment.',
   internal_error: 'Something went wrong. Try again.',
 

@@ -30,6 +30,7 @@ export const common: typeof english = {
     offlineTitle: 'Pas de connexion',
     offlineMessage:
       'Ce contenu n’est pas encore sur votre téléphone. Il se chargera au retour du réseau.',
+    retryAfter: 'Trop de tentatives. Réessayez dans {{delay}}.',
     errorTitle: 'Chargement impossible',
   },
   form: {
@@ -41,7 +42,7 @@ export const common: typeof english = {
     dateTooLate: 'Choisissez au plus tard le {{day}}.',
     chooseTime: 'Choisir une heure',
     otherTime: 'Autre heure',
-    hour: 'Heure',
+    hour: 'Heures',
     minutes: 'Minutes',
     fieldValue: '{{label}} : {{value}}',
     clearField: 'Effacer : {{label}}',
@@ -61,5 +62,9 @@ export const common: typeof english = {
     weeks_other: '{{count}} semaines',
     days_one: '{{count}} jour',
     days_other: '{{count}} jours',
+    hours_one: '{{count}} heure',
+    hours_other: '{{count}} heures',
+    minutes_one: '{{count}} minute',
+    minutes_other: '{{count}} minutes',
   },
 };

@@ -8,7 +8,7 @@ export const errors: typeof english = {
   unauthorized: 'Reconnectez-vous pour continuer.',
   not_found: 'Non disponible',
   body_too_large: 'Ce contenu est trop volumineux pour être envoyé.',
-  rate_limited: 'Trop de tentatives. Patientez quelques minutes et réessayez.',
+  rate_limited: 'Trop de tentatives. Réessayez plus tard.',
   service_unavailable: 'Le service ne répond pas. Réessayez dans un instant.',
   internal_error: 'Une erreur est survenue. Réessayez.',
 
