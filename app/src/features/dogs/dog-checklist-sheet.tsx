@@ -58,7 +58,11 @@ export function DogChecklistSheet({ dogs, value, onChange, onClose }: Props): Re
     <BottomSheet
       visible
       layout="list"
-      title={t('dogs.picker.selectedCount', { count: selectedIds.length })}
+      title={
+        selectedIds.length > 0
+          ? t('dogs.picker.selectedCount', { count: selectedIds.length })
+          : t('dogs.picker.choose')
+      }
       onClose={applyAndClose}
       controls={
         <>

@@ -55,7 +55,9 @@ export const InboxRow = memo(function InboxRow(props: {
       <Column fill>
         <Text variant={isRead ? 'body' : 'strong'}>{body}</Text>
         <Row wrap style={styles.details}>
-          <Text variant="caption">{title}</Text>
+          <Text variant="label" color={event === 'meet-cancelled' ? 'error' : 'onSurfaceVariant'}>
+            {title}
+          </Text>
           <Text variant="small">{formatInstant(sentAt)}</Text>
         </Row>
       </Column>

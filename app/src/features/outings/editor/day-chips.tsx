@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { useToday } from '@/lib/use-today.ts';
 import { DateChips } from '@/ui/form/date-chips.tsx';
 import { updateContent, useContentField, type EditorProps } from './editor-store.ts';
-import { StoryChip } from './story-chip.tsx';
 import { TimesChip, TimesError } from './times-chip.tsx';
 
 export function DayChips({ editor }: EditorProps): ReactNode {
@@ -20,7 +19,6 @@ export function DayChips({ editor }: EditorProps): ReactNode {
         onChange={(day) => updateContent(editor, { date: day })}
       >
         <TimesChip editor={editor} />
-        <StoryChip editor={editor} />
       </DateChips>
       <TimesError editor={editor} />
     </>

@@ -16,6 +16,7 @@ import { GameChips } from './game-chips.tsx';
 import { NotesFields } from './notes-fields.tsx';
 import { PlaceChips } from './place-chips.tsx';
 import { RepeatCard } from './repeat-card.tsx';
+import { StoryChip } from './story-chip.tsx';
 
 interface Props {
   /** Called once. From then on the editor owns the draft, and stores every change to it. */
@@ -46,6 +47,7 @@ export function OutingEditor({ getInitialDraft, notice }: Props): ReactNode {
       <PlaceChips editor={editor} />
       <GameChips editor={editor} />
       <BagCard editor={editor} />
+      <StoryChip editor={editor} />
     </Column>
   );
   const fieldsBelow = (
