@@ -14,7 +14,7 @@ const CREDITS = [
   { use: 'climate', source: 'Météo-France', url: 'https://meteo.data.gouv.fr/' },
   {
     use: 'communes',
-    source: 'INSEE, Etalab',
+    source: 'INSEE, La Poste, Etalab',
     url: 'https://www.npmjs.com/package/@etalab/decoupage-administratif',
   },
   { use: 'coordinates', source: 'GeoNames', url: 'https://www.geonames.org/' },
