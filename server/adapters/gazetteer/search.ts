@@ -8,6 +8,7 @@ import type { PlaceIndex } from '../../src/ports.ts';
 import { createTypoFilter } from './typo-filter.ts';
 
 const RESULT_LIMIT = 15;
+const POSTCODE_LENGTH = 5;
 const MIN_TYPO_KEY_LENGTH = 4;
 // A postcode or a département code, as in `les vans 07140` or `Aregno (2B)`.
 const AREA_CODE = /\b(\d{2,5}|2[ab])\b/i;
@@ -33,15 +34,19 @@ function getRelevance(near: Coordinates | null): RawBuilder<number> {
   return sql`${prominence} - 2 * ln(coalesce(${distanceKm}, 20000) + 5)`;
 }
 
+function isInArea(areaCode: string | undefined): RawBuilder<boolean> {
+  if (areaCode === undefined) return sql`true`;
+  return sql`commune_id in (
+    select id from communes where department = ${areaCode}
+    union all
+    select commune_id from commune_keys where search_key like ${areaCode.padEnd(POSTCODE_LENGTH, '_')})`;
+}
+
 function findCommunes(
   db: Database,
   filter: CommuneFilter,
   near: Coordinates | null,
 ): Promise<Selectable<Communes>[]> {
-  const isInArea = sql<boolean>`(
-    select department = ${filter.areaCode}
-      or exists (select from unnest(postcodes) postcode where starts_with(postcode, ${filter.areaCode}))
-    from communes where communes.id = commune_id)`;
   const bestFirst = sql`is_whole_name desc, relevance desc, commune_id`;
   const bestMatches = db
     .selectFrom('communeKeys')
@@ -51,7 +56,7 @@ function findCommunes(
       sql`max(${getRelevance(near)})`.as('relevance'),
     ])
     .where(filter.matchesPrefix)
-    .$if(filter.areaCode !== undefined, (query) => query.where(isInArea))
+    .where(isInArea(filter.areaCode))
     .groupBy('communeId')
     .orderBy(bestFirst)
     .limit(RESULT_LIMIT);
