@@ -110,3 +110,16 @@ test('a puppy is not counted as ready to hunt', async ({ page, user }) => {
 
   await expect(page.getByText('2 dogs · 1 ready to hunt')).toBeVisible();
 });
+
+test('a list that lost its last row while covered shows the other rows', async ({ page, user }) => {
+  await createDog(user, { name: 'Aubade' });
+  await createDog(user, { name: 'Vénus' });
+  await signIn(page, user, '/pack');
+
+  await page.getByRole('button', { name: /^Vénus/ }).click();
+  await page.getByRole('button', { name: 'More actions' }).click();
+  await page.getByRole('button', { name: /^Delete/ }).click();
+  await page.getByRole('alertdialog').getByRole('button', { name: 'Delete' }).click();
+
+  await expect(page.getByRole('button', { name: /^(Aubade|Vénus)/ })).toHaveText([/Aubade/]);
+});
