@@ -1,7 +1,13 @@
 import { existsSync } from 'node:fs';
 import { delimiter, join } from 'node:path';
 
-const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+// The headless shell comes first: it has no browser interface, and takes far less CPU.
+const EXECUTABLE_NAMES = [
+  'chromium-headless-shell',
+  'chromium',
+  'chromium-browser',
+  'google-chrome',
+];
 
 export const CHROMIUM_ARGUMENTS = [
   '--disable-background-networking',
@@ -13,9 +19,10 @@ export const CHROMIUM_ARGUMENTS = [
 ];
 
 export function findChromium() {
-  const candidates = (process.env.PATH ?? '')
-    .split(delimiter)
-    .flatMap((directory) => EXECUTABLE_NAMES.map((name) => join(directory, name)));
+  const directories = (process.env.PATH ?? '').split(delimiter);
+  const candidates = EXECUTABLE_NAMES.flatMap((name) =>
+    directories.map((directory) => join(directory, name)),
+  );
   const executablePath = process.env.CHROMIUM_PATH ?? candidates.find(existsSync);
   if (!executablePath)
     throw new Error('Chromium is not on PATH. Set CHROMIUM_PATH to its executable.');
