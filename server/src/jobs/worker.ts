@@ -1,4 +1,4 @@
-import { addAbortListener } from 'node:events';
+import { addAbortListener, once } from 'node:events';
 import { setTimeout } from 'node:timers/promises';
 import { groupBy, noop } from 'es-toolkit';
 import { run, type RunnerOptions } from 'graphile-worker';
@@ -33,7 +33,11 @@ async function runUntilInterrupted(options: RunnerOptions, signal: AbortSignal):
   runner.events.once('worker:getJob:error', () => setImmediate(stopRunner));
   const abortListener = addAbortListener(signal, stopRunner);
   try {
-    await runner.promise;
+    // After a failure to store a job's result, the runner shuts down, but `runner.promise` may
+    // never settle. Its replacement therefore starts when the shutdown begins.
+    await Promise.race([runner.promise, once(runner.events, 'pool:gracefulShutdown')]);
+    stopRunner();
+    if (signal.aborted) await runner.promise;
   } finally {
     abortListener[Symbol.dispose]();
   }
