@@ -35,8 +35,8 @@ test("jobs still run after a failure to store one job's result", async () => {
   };
   const laterJob: Job = { name: 'later', run: vi.fn() };
   onTestFinished(startWorker(api.services, api.pool, [heldJob, laterJob], JOB_TIMEOUT_SECONDS));
-  await Promise.all([1, 2, 3].map(() => enqueueJob(api.db, heldJob, {})));
-  await expect.poll(() => resolvers).toHaveLength(3);
+  await Promise.all([1, 2, 3, 4].map(() => enqueueJob(api.db, heldJob, {})));
+  await expect.poll(() => resolvers).toHaveLength(4);
 
   for (const [index, finishJob] of resolvers.entries()) {
     finishJob();
