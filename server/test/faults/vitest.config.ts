@@ -10,6 +10,8 @@ declare module 'vitest' {
 export default defineConfig(({ mode }) => ({
   test: {
     include: ['server/test/faults/*.fault-test.ts'],
+    // Together, the files' servers could exceed PostgreSQL's default of 100 connections.
+    fileParallelism: false,
     provide: { outingCount: mode === 'short' ? 400 : 2_000 },
     execArgv: ['--require', 'tsx/cjs'],
     expect: { poll: { timeout: 120_000, interval: 200 } },
