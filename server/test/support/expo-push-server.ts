@@ -93,7 +93,8 @@ export async function startExpoPushServer() {
   }
 
   const server = createServer(async (request, response) => {
-    const reply = await handleRequest(request);
+    // Reading the body rejects when a test cuts the connection.
+    const reply = await handleRequest(request).catch(() => void response.destroy());
     if (reply) response.writeHead(reply[0]).end(JSON.stringify(reply[1]));
   });
 

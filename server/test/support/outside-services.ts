@@ -30,7 +30,9 @@ function createWeatherServer() {
 function createBucketServer(files: Map<string, Buffer>) {
   return createServer(async (request, response) => {
     const key = String(request.url);
-    if (request.method === 'PUT') files.set(key, await buffer(request));
+    const body = await buffer(request).catch(() => null);
+    if (body === null) return void response.destroy();
+    if (request.method === 'PUT') files.set(key, body);
     if (request.method === 'DELETE') files.delete(key);
     response.end(request.method === 'GET' ? files.get(key) : undefined);
   });
@@ -43,7 +45,8 @@ function createMailServer(mailsByRecipient: Map<string, string>, refusedRecipien
     disableReverseLookup: true,
     async onData(stream, { envelope }, callback) {
       const recipient = String(envelope.rcptTo[0]?.address);
-      const source = await text(stream);
+      const source = await text(stream).catch(() => null);
+      if (source === null) return callback(new Error('The connection was cut.'));
       mailsByRecipient.set(recipient, source);
       const refusal = new Error(`<${recipient}> refused ${/^Subject: .*/m.exec(source)}`);
       callback(refusedRecipients.has(recipient) ? refusal : null);
