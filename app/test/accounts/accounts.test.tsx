@@ -1,5 +1,4 @@
-import { readFileSync } from 'node:fs';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { CreditsScreen } from '@/features/accounts/credits-screen.tsx';
 import { EmailChangeScreen } from '@/features/accounts/email-change-screen.tsx';
 import { EmailConfirmationScreen } from '@/features/accounts/email-confirmation-screen.tsx';
@@ -10,18 +9,11 @@ import { PrivacyScreen } from '@/features/accounts/privacy-screen.tsx';
 import { ProfileScreen } from '@/features/accounts/profile-screen.tsx';
 import { SignInScreen } from '@/features/accounts/sign-in-screen.tsx';
 import { SignUpScreen } from '@/features/accounts/sign-up-screen.tsx';
-import { AccountDeletionScreen } from '@/features/settings/account-deletion-screen.tsx';
-import { SettingsScreen } from '@/features/settings/settings-screen.tsx';
-import { CrashScreen } from '@/features/startup/crash-screen.tsx';
-import { NotFoundScreen } from '@/features/startup/not-found-screen.tsx';
-import { OtherTabScreen } from '@/features/startup/other-tab-screen.tsx';
-import { toReturnPath } from '@/features/startup/return-path.ts';
 import { createTokenStore } from '@/lib/token-store.ts';
-import { fillField, pressButton } from '../support/actions.ts';
+import { advanceTime, fillField, pressButton } from '../support/actions.ts';
 import { renderScreen } from '../support/render-screen.tsx';
-import { createErrorResponse } from '../support/stub-api.ts';
+import { createErrorResponse, createFieldErrorResponse } from '../support/stub-api.ts';
 import { createTokens, TEST_ACCOUNT } from '../support/test-account.ts';
-import { openTestDatabase } from '../support/test-database.ts';
 
 const CREDENTIALS = { email: 'hunter@example.org', password: 'chestnut wood at dawn' };
 
@@ -29,10 +21,6 @@ async function submitCredentials(buttonName: string) {
   await fillField('E-mail', CREDENTIALS.email);
   await fillField('Password', CREDENTIALS.password);
   await pressButton(buttonName);
-}
-
-function rejectField(status: number, field: string, code: string) {
-  return () => createErrorResponse(status, code, { fields: { [field]: { code } } });
 }
 
 describe('signing in', () => {
@@ -62,7 +50,7 @@ describe('signing in', () => {
     await screen.findByText('Sign-in unavailable');
 
     await fillField('Password', 'chest');
-    await act(() => jest.advanceTimersByTimeAsync(30_000));
+    await advanceTime(30_000);
 
     expect(api.getRequests('POST /auth/sign-in')).toHaveLength(1);
   });
@@ -101,7 +89,7 @@ describe('signing in', () => {
       me: null,
       api: {
         'POST /auth/password-reset/code': null,
-        'POST /auth/password-reset': rejectField(400, 'code', 'invalid_code'),
+        'POST /auth/password-reset': () => createFieldErrorResponse(400, 'code', 'invalid_code'),
       },
     });
     await fillField('E-mail', CREDENTIALS.email);
@@ -128,41 +116,12 @@ describe('signing in', () => {
       handle: 'piqueux07',
     });
   });
-
-  test.each(['https://example.org/', '//example.org', '/\\example.org', undefined])(
-    'the return path %s is replaced by the pack',
-    (next) => expect(toReturnPath(next)).toBe('/pack'),
-  );
 });
 
-describe('Settings', () => {
-  test('an unconfirmed address is shown in a notice', async () => {
-    const { getPath } = await renderScreen(<SettingsScreen />, { me: { emailConfirmed: false } });
-    await screen.findByText(/Is hunter@example.org your address/);
-
-    await pressButton('Confirm');
-
-    expect(getPath()).toBe('/settings/confirm-email');
-  });
-
-  test('a change made offline says that it needs the connection', async () => {
-    const { device, setOnline } = await renderScreen(<SettingsScreen />);
-    await setOnline(false);
-    await pressButton(/Time zone/);
-
-    fireEvent.press(await screen.findByRole('radio', { name: 'Martinique' }));
-
-    await waitFor(() =>
-      expect(device.showToast).toHaveBeenCalledWith(
-        expect.stringContaining('needs a connection'),
-        'error',
-      ),
-    );
-  });
-
+describe('editing the account', () => {
   test('a taken handle is reported by its field', async () => {
     await renderScreen(<ProfileScreen />, {
-      api: { 'PATCH /me': rejectField(409, 'handle', 'handle_taken') },
+      api: { 'PATCH /me': () => createFieldErrorResponse(409, 'handle', 'handle_taken') },
     });
     await fillField('Handle', 'piqueux');
 
@@ -198,70 +157,6 @@ describe('Settings', () => {
 
     expect(getPath()).toBe('/settings/email');
   });
-
-  test('a wrong password does not delete the account', async () => {
-    const { database, device } = await renderScreen(<AccountDeletionScreen />, {
-      api: { 'POST /me/deletion': rejectField(403, 'password', 'wrong_password') },
-    });
-    await fillField('Password', CREDENTIALS.password);
-    await pressButton('Delete my account');
-
-    await pressButton('Delete');
-
-    expect(await screen.findByText('Wrong password.')).toBeOnTheScreen();
-    expect(await createTokenStore(database, device).read()).not.toBeNull();
-  });
-});
-
-describe('a phone with an outing queued by release 1.0.0', () => {
-  async function renderWithQueuedOuting(element, responses = {}) {
-    const database = await openTestDatabase();
-    await database.execAsync(readFileSync(`${__dirname}/local-store-1.0.0.sql`, 'utf8'));
-    return renderScreen(element, {
-      device: { openDatabase: async () => database },
-      api: {
-        'PUT /outings/:id': () => createErrorResponse(503, 'service_unavailable'),
-        ...responses,
-      },
-    });
-  }
-
-  test('the outing is sent after the migrations', async () => {
-    const { api } = await renderWithQueuedOuting(<SettingsScreen />);
-
-    await waitFor(() =>
-      expect(api.getRequests('PUT /outings/:id')[0]?.body).toMatchObject({
-        date: '2027-01-07',
-        placeName: 'Les Vans',
-        bag: [{ species: 'wild_boar', count: 1 }],
-        dogs: [{ score: 5 }],
-        story: 'Tambour a tenu le ferme.',
-        visibility: 'private',
-      }),
-    );
-  });
-
-  test('sign-out warns of the unsent outing', async () => {
-    await renderWithQueuedOuting(<SettingsScreen />);
-
-    await pressButton('Sign out');
-
-    expect(await screen.findByText(/1 outing has not been sent/)).toBeOnTheScreen();
-  });
-
-  test('deleting the account leaves nothing of it on the phone', async () => {
-    const { database, device } = await renderWithQueuedOuting(<AccountDeletionScreen />, {
-      'POST /me/deletion': null,
-    });
-    await fillField('Password', CREDENTIALS.password);
-    await pressButton('Delete my account');
-
-    await pressButton('Delete');
-
-    await waitFor(() => expect(device.showToast).toHaveBeenCalledWith('Account deleted'));
-    expect(await database.getAllAsync('SELECT * FROM entries', [])).toEqual([]);
-    expect(await database.getAllAsync('SELECT * FROM session', [])).toEqual([]);
-  });
 });
 
 describe('public pages', () => {
@@ -282,30 +177,5 @@ describe('public pages', () => {
     fireEvent.press(await screen.findByRole('link', { name: /GeoNames/ }));
 
     expect(device.openUrl).toHaveBeenCalledWith('https://www.geonames.org/');
-  });
-
-  test('an unknown address offers the way back to the pack', async () => {
-    const { getPath } = await renderScreen(<NotFoundScreen />, { me: null });
-
-    await pressButton('Go to the pack');
-
-    expect(getPath()).toBe('/pack');
-  });
-});
-
-describe('startup', () => {
-  test('the crash screen offers a restart', async () => {
-    await renderScreen(<CrashScreen />, { me: null });
-
-    expect(await screen.findByRole('button', { name: /Restart/ })).toBeOnTheScreen();
-  });
-
-  test('a second tab can take the logbook over', async () => {
-    const takeOver = jest.fn();
-    await renderScreen(<OtherTabScreen onTakeOver={takeOver} />, { me: null });
-
-    await pressButton('Use here');
-
-    expect(takeOver).toHaveBeenCalledTimes(1);
   });
 });

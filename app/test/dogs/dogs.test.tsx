@@ -1,11 +1,11 @@
-import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { act, screen, waitFor, within } from '@testing-library/react-native';
 import { DogEditor } from '@/features/dogs/dog-editor.tsx';
 import { DogScreen } from '@/features/dogs/dog-screen.tsx';
 import { EditDogScreen } from '@/features/dogs/edit-dog-screen.tsx';
 import { GroupScreen } from '@/features/dogs/group-screen.tsx';
 import { GroupsScreen } from '@/features/dogs/groups-screen.tsx';
 import { PackScreen } from '@/features/dogs/pack-screen.tsx';
-import { pressButton, pressByRole } from '../support/actions.ts';
+import { fillField, pressButton, pressByRole } from '../support/actions.ts';
 import { createDogView } from '../support/dog-views.ts';
 import { renderScreen } from '../support/render-screen.tsx';
 import { createErrorResponse, createPage, type StubResponses } from '../support/stub-api.ts';
@@ -65,7 +65,7 @@ describe('Pack', () => {
 
   test('a search ignores accents and the selected chip', async () => {
     await renderScreen(<PackScreen />, { api: packApi });
-    fireEvent.changeText(await screen.findByLabelText('Search by name'), 'VENUS');
+    await fillField('Search by name', 'VENUS');
     expect(await screen.findByText(/Vénus/)).toBeOnTheScreen();
   });
 });
@@ -75,9 +75,9 @@ describe('dog editor', () => {
     const { api, getPath } = await renderScreen(<DogEditor />, {
       api: { ...packApi, 'PUT /dogs/:id': tambour },
     });
-    fireEvent.changeText(await screen.findByLabelText('Name'), 'Sonate');
+    await fillField('Name', 'Sonate');
     await pressByRole('radio', 'Female');
-    fireEvent.changeText(screen.getByLabelText('Breed'), 'arieg');
+    await fillField('Breed', 'arieg');
     await pressButton('Ariégeois');
     await pressButton('Save');
 
@@ -189,10 +189,9 @@ describe('aptitudes', () => {
 
 describe('groups', () => {
   async function saveGroup(api: Awaited<ReturnType<typeof renderScreen>>['api']) {
-    fireEvent.changeText(await screen.findByLabelText('Name'), 'Boar pack');
+    await fillField('Name', 'Boar pack');
     await pressButton('Save');
-    await waitFor(() => expect(api.getRequests('PUT /dog-groups/:id')).toHaveLength(1));
-    return api.getRequests('PUT /dog-groups/:id')[0].body;
+    return (await api.waitForRequest('PUT /dog-groups/:id')).body;
   }
   const group = { id: 'group', name: 'Boar pack', dogIds: [tambour.id, venus.id] };
   const groupApi = { ...packApi, 'PUT /dog-groups/:id': group };
@@ -224,7 +223,7 @@ describe('groups', () => {
       },
     });
     await pressButton('Choose dogs');
-    fireEvent.changeText(await screen.findByLabelText('Search by name'), '69');
+    await fillField('Search by name', '69');
     await pressByRole('checkbox', 'Hound 69');
     await pressButton('Done');
     expect(await saveGroup(api)).toMatchObject({ dogIds: [hounds[69].id] });

@@ -6,7 +6,7 @@ import { DogAvatar } from '@/features/dogs/dog-avatar.tsx';
 import { CertificateCard } from '@/features/media/certificate-card.tsx';
 import { MediaGallery } from '@/features/media/media-gallery.tsx';
 import { Button } from '@/ui/button.tsx';
-import { pressButton } from '../support/actions.ts';
+import { advanceTime, pressButton } from '../support/actions.ts';
 import { renderScreen } from '../support/render-screen.tsx';
 import { createErrorResponse, type StubResponses } from '../support/stub-api.ts';
 import {
@@ -19,9 +19,9 @@ import {
   TICKET,
 } from './fixtures.tsx';
 
-const RESERVE = 'PUT /media/:id';
+const TICKET_ROUTE = 'PUT /media/:id';
 const HELD_TEXT = 'Will be sent with the outing';
-const RENEWAL = { 'GET /media/:id': { url: createSignedUrl('a', 'renewed') } };
+const RENEWAL_RESPONSES = { 'GET /media/:id': { url: createSignedUrl('a', 'renewed') } };
 
 async function renderAndPick(
   placement: 'editor' | 'detail',
@@ -29,7 +29,7 @@ async function renderAndPick(
   api: StubResponses = {},
 ) {
   const view = await renderScreen(<DraftMedia placement={placement} />, {
-    api: { [RESERVE]: TICKET, 'DELETE /media/:id': null, ...api },
+    api: { [TICKET_ROUTE]: TICKET, 'DELETE /media/:id': null, ...api },
     device: { pickMedia: async () => [PICKED_PHOTO], ...device },
   });
   await pickFromLibrary();
@@ -41,16 +41,16 @@ const waitForEmptyQueue = () =>
 const failOnce = () =>
   jest.fn().mockRejectedValueOnce(new Error('No response')).mockResolvedValue({ status: 204 });
 
-test("a draft's photo is announced, without its name, only once the draft is accepted", async () => {
+test("a draft's photo is uploaded, without its file name, only once the draft is accepted", async () => {
   const { api, device } = await renderAndPick('editor');
   await screen.findByText(HELD_TEXT);
   await pressButton('Submit draft');
   await screen.findByText(HELD_TEXT);
-  expect(api.getRequests(RESERVE)).toEqual([]);
+  expect(api.getRequests(TICKET_ROUTE)).toEqual([]);
 
   await pressButton('Accept draft');
   await waitForEmptyQueue();
-  expect(api.getRequests(RESERVE).map(({ body }) => body)).toEqual([
+  expect(api.getRequests(TICKET_ROUTE).map(({ body }) => body)).toEqual([
     { outingId: OUTING_ID, kind: 'photo', bytes: 1000 },
   ]);
   expect(device.sendUploadFile).toHaveBeenCalledTimes(1);
@@ -96,11 +96,11 @@ test('an upload shows its progress', async () => {
 test('a retry after a lost response keeps the id and does not send the file again', async () => {
   const { api, device } = await renderAndPick('detail', { sendUploadFile: failOnce() });
   await screen.findByText(/Sending failed/);
-  api.responses[RESERVE] = { ...TICKET, isUploaded: true };
+  api.responses[TICKET_ROUTE] = { ...TICKET, isUploaded: true };
   await pressButton('Retry sending');
 
   await waitForEmptyQueue();
-  const [first, second] = api.getRequests(RESERVE);
+  const [first, second] = api.getRequests(TICKET_ROUTE);
   expect(second.params).toEqual(first.params);
   expect(device.sendUploadFile).toHaveBeenCalledTimes(1);
 });
@@ -108,7 +108,7 @@ test('a retry after a lost response keeps the id and does not send the file agai
 test('a failed upload is retried without the user', async () => {
   const { device } = await renderAndPick('detail', { sendUploadFile: failOnce() });
   await screen.findByText(/Sending failed/);
-  await act(() => jest.advanceTimersByTimeAsync(60_000));
+  await advanceTime(60_000);
 
   await waitForEmptyQueue();
   expect(device.sendUploadFile).toHaveBeenCalledTimes(2);
@@ -118,12 +118,12 @@ test('a refused upload says why and is not retried', async () => {
   const { api } = await renderAndPick(
     'detail',
     {},
-    { [RESERVE]: () => createErrorResponse(413, 'media_quota_exceeded', { limit: 5 }) },
+    { [TICKET_ROUTE]: () => createErrorResponse(413, 'media_quota_exceeded', { limit: 5 }) },
   );
   await screen.findByText(/Your 5 GB of storage is full/);
-  await act(() => jest.advanceTimersByTimeAsync(60_000));
+  await advanceTime(60_000);
 
-  expect(api.getRequests(RESERVE)).toHaveLength(1);
+  expect(api.getRequests(TICKET_ROUTE)).toHaveLength(1);
 });
 
 test('a failed upload removed offline is later deleted from the server', async () => {
@@ -135,7 +135,7 @@ test('a failed upload removed offline is later deleted from the server', async (
   await waitForEmptyQueue();
   await setOnline(true);
 
-  const [{ params }] = api.getRequests(RESERVE);
+  const [{ params }] = api.getRequests(TICKET_ROUTE);
   await waitFor(() => expect(api.getRequests('DELETE /media/:id')).toMatchObject([{ params }]));
 });
 
@@ -148,7 +148,7 @@ test.each([
   });
 
   await waitFor(() => expect(device.showToast).toHaveBeenCalledWith(message, 'error'));
-  expect(api.getRequests(RESERVE)).toEqual([]);
+  expect(api.getRequests(TICKET_ROUTE)).toEqual([]);
 });
 
 test('a denied permission offers the settings', async () => {
@@ -178,7 +178,7 @@ test('an expired photo URL is renewed', async () => {
     .mockRejectedValueOnce(new Error('403'))
     .mockResolvedValue('file:///a');
   await renderScreen(<DogAvatar dog={{ name: 'Tambour', photoUrl: createSignedUrl('a') }} />, {
-    api: RENEWAL,
+    api: RENEWAL_RESPONSES,
     device: { downloadPhoto },
   });
 
@@ -187,7 +187,7 @@ test('an expired photo URL is renewed', async () => {
 
 test('a video that cannot play shows a message', async () => {
   await renderScreen(<MediaGallery media={[createMediaView('a', 'video')]} canDelete={false} />, {
-    api: RENEWAL,
+    api: RENEWAL_RESPONSES,
     device: { VideoPlayer: ({ onError }) => <Button label="Fail to decode" onPress={onError} /> },
   });
   await pressButton('Video 1 of 1');
@@ -214,7 +214,7 @@ test('the author removes the photo that the viewer is showing', async () => {
 test('a certificate opens from a fresh URL', async () => {
   const { device } = await renderScreen(
     <CertificateCard dog={{ id: 'dog-1', certificateUrl: createSignedUrl('a') }} />,
-    { api: RENEWAL },
+    { api: RENEWAL_RESPONSES },
   );
   await pressButton(/Open the PDF/);
 

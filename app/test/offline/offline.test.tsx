@@ -11,7 +11,7 @@ import { useUpdateMeMutation } from '@/lib/use-me.ts';
 import { Button } from '@/ui/button.tsx';
 import { DraftMedia, PICKED_PHOTO, pickFromLibrary, TICKET } from '../media/fixtures.tsx';
 import { acceptSave, createOutingView, SAVE_ROUTE } from '../outings/fixtures.ts';
-import { fillField, pressButton } from '../support/actions.ts';
+import { advanceTime, fillField, pressButton } from '../support/actions.ts';
 import { createDogView } from '../support/dog-views.ts';
 import { renderScreen } from '../support/render-screen.tsx';
 import { createErrorResponse, createPage } from '../support/stub-api.ts';
@@ -41,10 +41,6 @@ const responses = {
 const placePicker = <PlacePicker onSelect={jest.fn()} onClose={jest.fn()} />;
 
 const neverRespond = () => new Promise(() => {});
-
-function advanceTime(durationMs: number) {
-  return act(() => jest.advanceTimersByTimeAsync(durationMs));
-}
 
 /** Unmounts `view`, then opens `element` with the same database and no network. */
 async function restartOffline(

@@ -6,9 +6,8 @@ import { withContent } from '@/features/outings/editor/editor-store.ts';
 import { createApiClient } from '@/lib/api.ts';
 import { createRequestSender } from '@/lib/http.ts';
 import { createLocalCollection } from '@/lib/local-collection.ts';
-import { migrateLocalDatabase } from '@/lib/local-schema.ts';
-import { createStubApi, createErrorResponse, type StubResponses } from '../support/stub-api.ts';
-import { openTestDatabase } from '../support/test-database.ts';
+import { createErrorResponse, createStubApi, type StubResponses } from '../support/stub-api.ts';
+import { openMigratedDatabase } from '../support/test-database.ts';
 import { acceptSave, createOutingView, DELETE_ROUTE, SAVE_ROUTE } from './fixtures.ts';
 
 const failSave = () => createErrorResponse(503, 'service_unavailable');
@@ -19,8 +18,7 @@ afterEach(() => jest.useRealTimers());
 /** `startOutbox` stands for a start of the app: each outbox reads the same database. */
 async function setUpOutbox(saveResponse: StubResponses[string]) {
   const server = createStubApi({ [SAVE_ROUTE]: saveResponse, [DELETE_ROUTE]: null });
-  const database = await openTestDatabase();
-  await migrateLocalDatabase(database);
+  const database = await openMigratedDatabase();
   jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask'] });
 
   const startOutbox = async () =>

@@ -6,13 +6,12 @@ import { EditOutingScreen } from '@/features/outings/editor/edit-outing-screen.t
 import { NewOutingScreen } from '@/features/outings/editor/new-outing-screen.tsx';
 import { OutingsScreen } from '@/features/outings/list/outings-screen.tsx';
 import { createLocalCollection } from '@/lib/local-collection.ts';
-import { migrateLocalDatabase } from '@/lib/local-schema.ts';
-import { pressButton, pressByRole } from '../support/actions.ts';
+import { fillField, pressButton, pressByRole } from '../support/actions.ts';
 import { createDogView } from '../support/dog-views.ts';
 import { renderScreen } from '../support/render-screen.tsx';
-import { createErrorResponse } from '../support/stub-api.ts';
+import { createErrorResponse, createFieldErrorResponse, createPage } from '../support/stub-api.ts';
 import { TEST_ACCOUNT } from '../support/test-account.ts';
-import { openTestDatabase } from '../support/test-database.ts';
+import { openMigratedDatabase } from '../support/test-database.ts';
 import {
   acceptSave,
   createOutingDog,
@@ -35,8 +34,8 @@ const outing = createOutingView({
 });
 const params = { id: outing.id };
 const responses = {
-  'GET /dogs': { items: [sonate, tambour, restingDog], next: null },
-  'GET /outings': { items: [outing], next: null },
+  'GET /dogs': createPage(sonate, tambour, restingDog),
+  'GET /outings': createPage(outing),
   'GET /outings/:id': outing,
   'GET /outing-filters': { seasons: [{ season: 2026, outingCount: 1 }], games: ['wild_boar'] },
   'GET /outing-suggestions': { lastOuting: outing, places: [], games: [], huntNames: [] },
@@ -50,13 +49,12 @@ function pressScore(label: string, score: number) {
 }
 
 async function waitForSave(api, saveCount = 1) {
-  await waitFor(() => expect(api.getRequests(SAVE_ROUTE)).toHaveLength(saveCount));
-  return api.getRequests(SAVE_ROUTE).at(-1).body;
+  return (await api.waitForRequest(SAVE_ROUTE, saveCount)).body;
 }
 
 describe('list', () => {
   test('invites a new user to log an outing', async () => {
-    await renderScreen(<OutingsScreen />, { api: { 'GET /outings': { items: [], next: null } } });
+    await renderScreen(<OutingsScreen />, { api: { 'GET /outings': createPage() } });
     expect(await screen.findByText('Log your first outing')).toBeOnTheScreen();
   });
 
@@ -125,7 +123,7 @@ describe('editor', () => {
       me: { language: 'fr' },
     });
     await pressButton('Autre gibier');
-    fireEvent.changeText(await screen.findByLabelText('Autre espèce'), ' LIEVRE');
+    await fillField('Autre espèce', ' LIEVRE');
     await pressButton('Ajouter');
     await pressButton('Enregistrer');
     expect((await waitForSave(api)).game).toBe('hare');
@@ -140,7 +138,7 @@ describe('editor', () => {
 
   test('what was typed is there again after a restart', async () => {
     const { database, unmount } = await renderScreen(<NewOutingScreen />, { api: responses });
-    fireEvent.changeText(await screen.findByLabelText('Story'), 'Voie froide');
+    await fillField('Story', 'Voie froide');
     await screen.findByText('Draft kept');
     unmount();
     await renderScreen(<NewOutingScreen />, { device: { openDatabase: async () => database } });
@@ -189,8 +187,7 @@ describe('detail', () => {
 describe('refused draft', () => {
   /** Starts the app with `outing` queued; its first send gets `response`. */
   async function renderRefusedDraft(response: Response) {
-    const database = await openTestDatabase();
-    await migrateLocalDatabase(database);
+    const database = await openMigratedDatabase();
     const draft = createEditDraft(outing, randomUUID);
     const queuedDraft = { ...draft, submission: draft.content, refusal: null };
     await createLocalCollection(database, TEST_ACCOUNT.id, 'outing-drafts').set(
@@ -208,9 +205,8 @@ describe('refused draft', () => {
   const createConflict = () => createErrorResponse(409, 'outing_conflict', { current });
 
   test('a dog that is no longer shared is named, and the rest can be saved', async () => {
-    const fields = { 'dogs.1.dogId': { code: 'dog_unavailable' } };
     const { api } = await renderRefusedDraft(
-      createErrorResponse(422, 'dog_unavailable', { fields }),
+      createFieldErrorResponse(422, 'dogs.1.dogId', 'dog_unavailable'),
     );
     await screen.findByText('Tambour was deleted or is no longer shared with you.');
     await pressButton('Save the rest');

@@ -2,15 +2,13 @@ import { screen, userEvent } from '@testing-library/react-native';
 import { PlacePicker } from '@/features/places/place-picker.tsx';
 import { SavedPlacesScreen } from '@/features/places/saved-places-screen.tsx';
 import { renderScreen } from '../support/render-screen.tsx';
+import { createPage } from '../support/stub-api.ts';
 
 const commune = { name: 'Les Vans', commune: null, department: '07', lat: 44.4, lon: 4.13 };
 const wood = { ...commune, name: 'Païolive', commune: 'Les Vans' };
 const api = {
-  'GET /places': {
-    items: [{ ...commune, source: 'gazetteer', departmentName: 'Ardèche' }],
-    next: null,
-  },
-  'GET /saved-places': { items: [{ ...wood, id: 'wood' }], next: null },
+  'GET /places': createPage({ ...commune, source: 'gazetteer', departmentName: 'Ardèche' }),
+  'GET /saved-places': createPage({ ...wood, id: 'wood' }),
   'PUT /saved-places/:id': ({ params, body }) => ({ ...body, id: params.id }),
 };
 

@@ -6,6 +6,7 @@ import { SeasonScreen } from '@/features/seasons/review/season-screen.tsx';
 import { pressButton, pressByRole } from '../support/actions.ts';
 import { createDogView } from '../support/dog-views.ts';
 import { renderScreen } from '../support/render-screen.tsx';
+import { createPage } from '../support/stub-api.ts';
 import { createTokens } from '../support/test-account.ts';
 
 const tambour = createDogView({ name: 'Tambour' });
@@ -42,7 +43,7 @@ const hareOuting = {
 };
 
 const api = {
-  'GET /dogs': { items: [sonate, tambour], next: null },
+  'GET /dogs': createPage(sonate, tambour),
   'GET /dogs/:id': tambour,
   'GET /seasons/:season': ({ params }: { params: Record<string, string> }) =>
     createReview(Number(params.season)),

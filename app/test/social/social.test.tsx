@@ -7,7 +7,7 @@ import { LikesScreen } from '@/features/social/likes-screen.tsx';
 import { RelationsScreen } from '@/features/social/relations-screen.tsx';
 import { RulesScreen } from '@/features/social/rules-screen.tsx';
 import { SocialOutingScreen } from '@/features/social/social-outing-screen.tsx';
-import { pressButton } from '../support/actions.ts';
+import { fillField, pressButton, pressByRole } from '../support/actions.ts';
 import { renderScreen } from '../support/render-screen.tsx';
 import { createErrorResponse, createPage, type StubResponses } from '../support/stub-api.ts';
 import { TEST_ACCOUNT } from '../support/test-account.ts';
@@ -29,16 +29,16 @@ function renderOuting(responses: StubResponses = {}, rulesAccepted = true) {
 }
 
 test('a like shows before the server responds, and is undone if it is refused', async () => {
-  let answerLike: (response: Response) => void = jest.fn();
-  const likeResponse = new Promise((resolve) => (answerLike = resolve));
+  let resolveLike: (response: Response) => void = jest.fn();
+  const likeResponse = new Promise((resolve) => (resolveLike = resolve));
   await renderScreen(<FeedScreen />, {
     api: { 'GET /feed': createPage(FEED_ITEM), 'PUT /outings/:id/like': () => likeResponse },
   });
 
-  fireEvent.press(await screen.findByRole('checkbox', { name: 'Like (3)' }));
+  await pressByRole('checkbox', 'Like (3)');
   expect(await screen.findByRole('checkbox', { name: 'Like (4)' })).toBeChecked();
 
-  answerLike(createErrorResponse(429, 'rate_limited'));
+  resolveLike(createErrorResponse(429, 'rate_limited'));
   expect(await screen.findByRole('checkbox', { name: 'Like (3)' })).not.toBeChecked();
 });
 
@@ -80,13 +80,13 @@ test('a comment that failed is sent again with the same id and text', async () =
     [COMMENT_ROUTE]: () => createErrorResponse(503, 'service_unavailable'),
   });
   await pressButton('Add a comment');
-  fireEvent.changeText(await screen.findByLabelText('Your comment'), 'Belle menée');
+  await fillField('Your comment', 'Belle menée');
 
   await pressButton('Send');
   await screen.findByRole('alert');
   await pressButton('Send');
 
-  await waitFor(() => expect(api.getRequests(COMMENT_ROUTE)).toHaveLength(2));
+  await api.waitForRequest(COMMENT_ROUTE, 2);
   const [first, second] = api.getRequests(COMMENT_ROUTE);
   expect(second).toMatchObject({ params: first.params, body: { text: 'Belle menée' } });
 });
@@ -109,7 +109,7 @@ test('a report names its subject and its reason', async () => {
 
   await pressButton('More actions');
   await pressButton('Report');
-  fireEvent.press(await screen.findByRole('radio', { name: 'Advertising' }));
+  await pressByRole('radio', 'Advertising');
   await pressButton('Send the report');
 
   await waitFor(() => expect(device.showToast).toHaveBeenCalledWith('Report sent. Thank you.'));
@@ -140,7 +140,7 @@ test('a hunter followed from the search shows as requested', async () => {
   const { api } = await renderScreen(<HunterSearchScreen />, {
     api: { 'GET /hunters': createPage(HUNTER), 'PUT /hunters/:id/follow': HUNTER },
   });
-  fireEvent.changeText(screen.getByLabelText('Name or handle'), 'ral');
+  await fillField('Name or handle', 'ral');
   await screen.findByText('@tanargue');
   api.responses['GET /hunters'] = createPage({ ...HUNTER, outgoingFollow: 'pending' });
 

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
 
 export async function pressByRole(role: string, name: string | RegExp) {
   const element = await screen.findByRole(role, { name });
@@ -12,4 +12,18 @@ export function pressButton(name: string | RegExp) {
 
 export async function fillField(label: string, text: string) {
   fireEvent.changeText(await screen.findByLabelText(label), text);
+}
+
+export async function setSwitch(label: string, value: boolean) {
+  fireEvent(await screen.findByLabelText(label), 'valueChange', value);
+}
+
+/** Presses a button of the dialog titled `title`, where the screen has one of the same name. */
+export async function pressDialogButton(title: string, name: string) {
+  const dialog = await screen.findByLabelText(title);
+  await act(async () => void fireEvent.press(within(dialog).getByRole('button', { name })));
+}
+
+export function advanceTime(durationMs: number) {
+  return act(() => jest.advanceTimersByTimeAsync(durationMs));
 }

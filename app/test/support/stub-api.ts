@@ -1,3 +1,4 @@
+import { waitFor } from '@testing-library/react-native';
 import { Hono } from 'hono';
 
 export interface RecordedRequest {
@@ -21,6 +22,10 @@ export function createPage(...items: object[]) {
 
 export function createErrorResponse(status: number, code: string, details: object = {}) {
   return Response.json({ code, message: code, ...details }, { status });
+}
+
+export function createFieldErrorResponse(status: number, field: string, code: string) {
+  return createErrorResponse(status, code, { fields: { [field]: { code } } });
 }
 
 /** An API for the device's `fetch`. Tests can change `responses`; any other route gets a 404. */
@@ -53,9 +58,15 @@ export function createStubApi(responses: StubResponses) {
     return Promise.race([app.request(url, { method, headers }), abortRejection]);
   }
 
-  return {
-    responses,
-    fetch,
-    getRequests: (route: string) => requests.filter((request) => request.route === route),
-  };
+  function getRequests(route: string) {
+    return requests.filter((request) => request.route === route);
+  }
+
+  /** Waits until `route` has had exactly `requestCount` requests, and returns the last. */
+  async function waitForRequest(route: string, requestCount = 1) {
+    await waitFor(() => expect(getRequests(route)).toHaveLength(requestCount));
+    return getRequests(route)[requestCount - 1];
+  }
+
+  return { responses, fetch, getRequests, waitForRequest };
 }

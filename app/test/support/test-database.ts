@@ -1,5 +1,6 @@
 import initSqlJs from 'sql.js';
 import type { LocalDatabase } from '@/device/database.ts';
+import { migrateLocalDatabase } from '@/lib/local-schema.ts';
 
 /** Opens real SQLite in memory. */
 export async function openTestDatabase(): Promise<LocalDatabase> {
@@ -13,6 +14,12 @@ export async function openTestDatabase(): Promise<LocalDatabase> {
       return rows;
     },
   };
+}
+
+export async function openMigratedDatabase(): Promise<LocalDatabase> {
+  const database = await openTestDatabase();
+  await migrateLocalDatabase(database);
+  return database;
 }
 
 /** Makes every write fail until the returned function is called. */

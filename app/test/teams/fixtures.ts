@@ -1,6 +1,9 @@
 import type { DogView } from '@kennel/domain/dogs/views';
 import type { MeetView } from '@kennel/domain/meets/views';
 import type { TeamView } from '@kennel/domain/teams/views';
+import type { ReactElement } from 'react';
+import { renderScreen } from '../support/render-screen.tsx';
+import { createPage, type RecordedRequest, type StubResponses } from '../support/stub-api.ts';
 import { TEST_ACCOUNT } from '../support/test-account.ts';
 
 const ME = { id: TEST_ACCOUNT.id, handle: 'hunter', displayName: 'Hunter' };
@@ -59,3 +62,20 @@ export const MEET: MeetView = {
   ],
   usualDogIds: [DOG.id],
 };
+
+export function renderInTeam(element: ReactElement, responses: StubResponses = {}, params = {}) {
+  return renderScreen(element, {
+    params,
+    api: {
+      'GET /teams': createPage(TEAM),
+      'GET /teams/:id': TEAM,
+      'GET /teams/:id/meets': ({ query }: RecordedRequest) =>
+        query.period === 'upcoming' ? createPage(MEET) : createPage(),
+      'GET /team-invitations': createPage(),
+      'GET /meets/:id': MEET,
+      'GET /dogs': createPage(DOG),
+      'GET /dog-groups': createPage(),
+      ...responses,
+    },
+  });
+}

@@ -4,7 +4,7 @@ import { ExportScreen } from '@/features/transfer/export-screen.tsx';
 import { ImportScreen } from '@/features/transfer/import-screen.tsx';
 import { pressButton } from '../support/actions.ts';
 import { renderScreen } from '../support/render-screen.tsx';
-import { type StubResponses, createErrorResponse } from '../support/stub-api.ts';
+import { createErrorResponse, type StubResponses } from '../support/stub-api.ts';
 import { createTokens } from '../support/test-account.ts';
 
 const PREVIEW_ROUTE = 'POST /imports/dogs/preview';

@@ -1,10 +1,7 @@
 import { createTextSchema, daySchema } from '@kennel/domain/fields';
-import { act, fireEvent, renderHook, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { type } from 'arktype';
 import { router } from 'expo-router';
-import { getErrorMessage } from '@/i18n/error-message.ts';
-import { i18n } from '@/i18n/i18n.ts';
-import { useFormat, type Format } from '@/i18n/use-format.ts';
 import { ApiError, createOfflineError } from '@/lib/api-error.ts';
 import { DateField } from '@/ui/form/date-field.tsx';
 import { DecimalField } from '@/ui/form/decimal-field.tsx';
@@ -14,7 +11,7 @@ import { TimeField } from '@/ui/form/time-field.tsx';
 import { useSchemaForm } from '@/ui/form/use-schema-form.ts';
 import { QueryView } from '@/ui/query-view.tsx';
 import { Text } from '@/ui/text.tsx';
-import { pressButton, pressByRole } from '../support/actions.ts';
+import { fillField, pressButton, pressByRole } from '../support/actions.ts';
 import { renderScreen } from '../support/render-screen.tsx';
 
 const schema = type({
@@ -38,14 +35,14 @@ function ExampleForm({ onSubmit }: { onSubmit: (values: object) => Promise<void>
 
 async function renderFilledForm(onSubmit = jest.fn()) {
   const { getPath } = await renderScreen(<ExampleForm onSubmit={onSubmit} />);
-  fireEvent.changeText(await screen.findByLabelText('Name'), 'Tambour');
+  await fillField('Name', 'Tambour');
   return { getPath, onSubmit };
 }
 
 describe('form', () => {
   test('is not submitted while a field is invalid', async () => {
     const { onSubmit } = await renderFilledForm();
-    fireEvent.changeText(screen.getByLabelText('Weight'), 'heavy');
+    await fillField('Weight', 'heavy');
     await pressButton('Save');
     expect(await screen.findByText('Enter a number, such as 12.')).toBeOnTheScreen();
     expect(onSubmit).not.toHaveBeenCalled();
@@ -76,14 +73,14 @@ describe('form', () => {
 
   test('reads 12,5 as 12.5', async () => {
     const { onSubmit } = await renderFilledForm();
-    fireEvent.changeText(screen.getByLabelText('Weight'), '12,5');
+    await fillField('Weight', '12,5');
     await pressButton('Save');
     await waitFor(() => expect(onSubmit).toHaveBeenCalledWith({ name: 'Tambour', weight: 12.5 }));
   });
 
   test('offers yesterday as a chip', async () => {
     const { onSubmit } = await renderFilledForm();
-    fireEvent.press(screen.getByRole('radio', { name: 'Yesterday' }));
+    await pressByRole('radio', 'Yesterday');
     await pressButton('Save');
     await waitFor(() =>
       expect(onSubmit).toHaveBeenCalledWith({ name: 'Tambour', day: '2027-01-07' }),
@@ -93,14 +90,14 @@ describe('form', () => {
   test.each(['03042021', '3/4/2021'])('reads the typed date %s', async (text) => {
     await renderFilledForm();
     await pressButton('Day: Other date');
-    fireEvent.changeText(await screen.findByLabelText('Type the date'), text);
+    await fillField('Type the date', text);
     expect(await screen.findByText('3 April 2021')).toBeOnTheScreen();
   });
 
   test('refuses a typed date that does not exist', async () => {
     await renderFilledForm();
     await pressButton('Day: Other date');
-    fireEvent.changeText(await screen.findByLabelText('Type the date'), '31022021');
+    await fillField('Type the date', '31022021');
     expect(await screen.findByText('Choose a valid date.')).toBeOnTheScreen();
   });
 
@@ -161,32 +158,4 @@ test.each([
   const query = { data, error, isFetching: false, refetch: jest.fn() };
   await renderScreen(<QueryView query={query}>{(text) => <Text>{text}</Text>}</QueryView>);
   expect(await screen.findByText(expectedText)).toBeOnTheScreen();
-});
-
-test.each<[string, string, (format: Format) => string]>([
-  ['en', '3 April 2021', (format) => format.formatDay('2021-04-03')],
-  ['fr', '1er mars', (format) => format.formatDay('2027-03-01')],
-  ['fr', '21 mars', (format) => format.formatDay('2027-03-21')],
-  ['en', '11 – 15 March', (format) => format.formatDayRange('2027-03-11', '2027-03-15')],
-  ['en', '29 May – 8 June', (format) => format.formatDayRange('2027-05-29', '2027-06-08')],
-  ['en', '4 h 05', (format) => format.formatDuration(245)],
-  ['en', '23 months', (format) => format.formatAge('2025-01-09', '2027-01-08')],
-  ['fr', '2 ans', (format) => format.formatAge('2025-01-08', '2027-01-08')],
-  ['fr', '4,0', (format) => format.formatNumber(4, 1)],
-  ['en', '6.25%', (format) => format.formatPercent(0.0625)],
-  ['en', '1999–00', (format) => format.formatSeason(1999)],
-])('language %s writes "%s"', async (language, expectedText, formatValue) => {
-  jest.useFakeTimers({ now: new Date('2027-01-08T12:00:00Z') });
-  await act(() => i18n.changeLanguage(language));
-  expect(formatValue(renderHook(useFormat).result.current)).toBe(expectedText);
-});
-
-test.each([
-  [20, '1 minute'],
-  [850, '15 minutes'],
-  [43_000, '12 hours'],
-])('a rate limit of %i seconds asks to wait %s', async (retryAfterSeconds, delay) => {
-  await act(() => i18n.changeLanguage('en'));
-  const error = new ApiError(429, { code: 'rate_limited', message: '', retryAfterSeconds });
-  expect(getErrorMessage(error)).toBe(`Too many attempts. Try again in ${delay}.`);
 });

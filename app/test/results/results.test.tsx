@@ -1,0 +1,56 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import type { ReactElement } from 'react';
+import { DogScreen } from '@/features/dogs/dog-screen.tsx';
+import { EditResultScreen, NewResultScreen } from '@/features/results/editor-screens.tsx';
+import { FEMALE, FEMALE_RESPONSES } from '../pedigree/fixtures.ts';
+import { pressButton, pressDialogButton } from '../support/actions.ts';
+import { renderScreen } from '../support/render-screen.tsx';
+import { createPage, type StubResponses } from '../support/stub-api.ts';
+
+const RESULT = {
+  id: 'result',
+  kind: 'competition',
+  date: '2026-03-14',
+  event: 'Concours de Lozère',
+  points: null,
+  placing: 2,
+  grade: null,
+  judgeNotes: null,
+};
+
+function renderForFemale(
+  element: ReactElement,
+  params: object = {},
+  responses: StubResponses = {},
+) {
+  return renderScreen(element, {
+    params: { id: FEMALE.id, ...params },
+    api: { ...FEMALE_RESPONSES, ...responses },
+  });
+}
+
+test('a placing is listed as an ordinal', async () => {
+  const responses = { 'GET /dogs/:id/results': createPage(RESULT) };
+  await renderForFemale(<DogScreen />, { tab: 'results' }, responses);
+
+  expect(await screen.findByText('2nd place')).toBeOnTheScreen();
+});
+
+test('a result needs the name of its event', async () => {
+  await renderForFemale(<NewResultScreen />);
+
+  await pressButton('Save');
+
+  expect(await screen.findByText('This is required.')).toBeOnTheScreen();
+});
+
+test('a result is deleted after confirmation', async () => {
+  const route = 'DELETE /dogs/:id/results/:resultId';
+  const responses = { 'GET /dogs/:id/results/:resultId': RESULT, [route]: null };
+  const { api } = await renderForFemale(<EditResultScreen />, { resultId: RESULT.id }, responses);
+
+  await pressButton('Delete');
+  await pressDialogButton('Delete this result?', 'Delete');
+
+  await waitFor(() => expect(api.getRequests(route)).toHaveLength(1));
+});
