@@ -1,4 +1,4 @@
-import { ALL_FORMATS, BufferSource, Input } from 'mediabunny';
+import { ALL_FORMATS, BufferSource, EncodedPacketSink, Input } from 'mediabunny';
 import { expect, test } from 'vitest';
 import { readFixture, SECRET_PLACE } from '../support/media-files.ts';
 import { setUpTestApi } from '../support/test-api.ts';
@@ -21,6 +21,14 @@ async function describeTracks(bytes: Buffer) {
     audioCodec: await audio?.getCodec(),
     audioSeconds: Math.round((await audio?.computeDuration()) ?? 0),
   };
+}
+
+async function readBitstream(bytes: Buffer) {
+  const packets = [];
+  for (const track of await openVideo(bytes).getVideoTracks()) {
+    for await (const packet of new EncodedPacketSink(track).packets()) packets.push(packet.data);
+  }
+  return Buffer.concat(packets);
 }
 
 /** Shortens the duration in the movie header and leaves the footage, as a phone's trim tool does. */
@@ -48,6 +56,47 @@ test.each(VIDEOS)('%s loses its location, its titles and its data tracks', async
   const metadataPattern = new RegExp(`${SECRET_PLACE}|47\\.6161|loci|tmcd|udta`);
   expect(original.toString('latin1')).toMatch(metadataPattern);
   expect(metadataPattern.exec(bytes.toString('latin1'))?.[0]).toBeUndefined();
+});
+
+test.each(['user-data-h264.mp4', 'user-data-hevc.mp4', 'user-data-av1.mp4'])(
+  '%s loses the user data inside its bitstream',
+  async (fileName) => {
+    const author = await createAuthor(api);
+    const original = readFixture(fileName);
+    const { bytes } = await author.uploadAndDownload('video', original);
+
+    const userDataPattern = new RegExp(`${SECRET_PLACE}|MDPM|x264|x265`);
+    expect(original.includes(SECRET_PLACE)).toBe(true);
+    expect(userDataPattern.exec(bytes.toString('latin1'))?.[0]).toBeUndefined();
+  },
+);
+
+test.each([
+  { fileName: 'user-data-h264.mp4', lastUserData: SECRET_PLACE },
+  { fileName: 'user-data-hevc.mp4', lastUserData: 'vbv-live-multi-pass' },
+  { fileName: 'user-data-av1.mp4', lastUserData: SECRET_PLACE },
+])('$fileName keeps every byte of its frames', async ({ fileName, lastUserData }) => {
+  const author = await createAuthor(api);
+  const original = readFixture(fileName);
+  const { bytes } = await author.uploadAndDownload('video', original);
+
+  const bitstream = await readBitstream(original);
+  // The frames follow the user data and its stop byte.
+  const frames = bitstream.subarray(bitstream.lastIndexOf(lastUserData) + lastUserData.length + 1);
+  expect((await readBitstream(bytes)).subarray(-frames.length)).toEqual(frames);
+});
+
+test.each([
+  { message: 'content light level', nalUnit: '4e01900403e8019080' },
+  {
+    message: 'mastering display',
+    nalUnit: '4e01891833c286c41d4c0bb884d03e803d13404200989680000003000180',
+  },
+])('an HDR video keeps its $message', async ({ nalUnit }) => {
+  const author = await createAuthor(api);
+  const { bytes } = await author.uploadAndDownload('video', readFixture('user-data-hevc.mp4'));
+
+  expect((await readBitstream(bytes)).toString('hex')).toContain(nalUnit);
 });
 
 test('the index comes before the footage, so that playback starts early', async () => {

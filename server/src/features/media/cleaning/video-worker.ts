@@ -4,6 +4,7 @@ import { findDurationError } from '@kennel/domain/media/file-limits';
 import {
   Conversion,
   CustomSource,
+  EncodedVideoPacketSource,
   Input,
   type InputTrack,
   Logging,
@@ -19,6 +20,7 @@ import {
   UnsupportedInputFormatError,
 } from 'mediabunny';
 import { type ByteSource, isTruncated, readMovieDuration } from './iso-boxes.ts';
+import { filterUserData } from './video-bitstream.ts';
 
 // Covers the rewritten index. A sample table that repeats its data would otherwise fill the disk.
 const MAX_GROWTH_BYTES = 4 * MEGABYTE;
@@ -76,7 +78,8 @@ async function copyPrimaryTracks(
   // mediabunny converts the first half of a file without complaint.
   if (isTruncated(source)) return { status: 'damaged' };
   const videoTrack = await input.getPrimaryVideoTrack();
-  if (!videoTrack) return { status: 'unsupported' };
+  const videoCodec = await videoTrack?.getCodec();
+  if (!videoTrack || !videoCodec) return { status: 'unsupported' };
 
   // The tracks still hold any footage that the user trimmed off the end.
   const durationSec = Math.min(
@@ -112,7 +115,10 @@ async function copyPrimaryTracks(
     audio: countPackets,
   });
   if (conversion.discardedTracks.length > 0) return { status: 'unsupported' };
-  for (const track of output.tracks) delete track.metadata.name;
+  for (const track of output.tracks) {
+    delete track.metadata.name;
+    if (track.source instanceof EncodedVideoPacketSource) filterUserData(track.source, videoCodec);
+  }
   await conversion.execute();
 
   return {
@@ -124,7 +130,7 @@ async function copyPrimaryTracks(
   };
 }
 
-/** Copies the picture and the sound, without re-encoding, into a container with no metadata. */
+/** Copies the picture and the sound, without re-encoding and without their metadata. */
 export default async function remuxVideo({
   inputFd,
   outputFd,
