@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { mdiPlus } from '@mdi/js';
 import { Button } from './button.tsx';
-import { spacing } from './theme.ts';
+import { readableColumn, spacing } from './theme.ts';
 
 /** Bottom padding that lets scrolling content clear a floating action. */
 export const FLOATING_ACTION_CLEARANCE = 88;
@@ -16,16 +16,20 @@ interface Props {
 /** The main action of a list screen. Render it as the last child of `Screen`. */
 export function FloatingAction({ label, onPress, icon = mdiPlus }: Props): ReactNode {
   return (
-    <Button variant="main" icon={icon} label={label} onPress={onPress} style={styles.action} />
+    <View style={styles.column}>
+      <Button variant="main" icon={icon} label={label} onPress={onPress} style={styles.action} />
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  action: {
+  column: {
+    ...readableColumn,
     position: 'absolute',
-    right: spacing.lg,
-    bottom: spacing.lg,
-    maxWidth: '90%',
-    boxShadow: '0 3px 10px rgba(0, 0, 0, 0.28)',
+    bottom: 0,
+    padding: spacing.lg,
+    alignItems: 'flex-end',
+    pointerEvents: 'box-none',
   },
+  action: { maxWidth: '100%', boxShadow: '0 3px 10px rgba(0, 0, 0, 0.28)' },
 });

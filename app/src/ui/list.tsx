@@ -9,7 +9,7 @@ import { StyleSheet, View } from 'react-native';
 import { ScreenActivity } from '@/device/screen-activity';
 import { CardRow } from './card-row.tsx';
 import { FLOATING_ACTION_CLEARANCE } from './floating-action.tsx';
-import { spacing } from './theme.ts';
+import { readableColumn, spacing } from './theme.ts';
 import { useRefreshControl } from './use-refresh-control.tsx';
 import { useScrollToFocusedInput } from './use-scroll-to-focused-input.ts';
 
@@ -79,6 +79,7 @@ export function List<Item>(props: ListProps<Item>): ReactNode {
 
 const styles = StyleSheet.create({
   content: {
+    ...readableColumn,
     paddingHorizontal: spacing.lg,
     paddingTop: spacing.md,
     paddingBottom: FLOATING_ACTION_CLEARANCE,

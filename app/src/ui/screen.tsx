@@ -48,7 +48,8 @@ export function Screen({ header, footer, children }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   screen: { flex: 1 },
-  body: { ...readableColumn, flex: 1 },
+  // Full width, so that the margins of a wide window scroll too. Each child centres its own content.
+  body: { flex: 1 },
   footer: { borderTopWidth: 1 },
   footerContent: {
     ...readableColumn,

@@ -1,7 +1,7 @@
 import { useRef, type ReactNode, type RefObject } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { FLOATING_ACTION_CLEARANCE } from './floating-action.tsx';
-import { spacing } from './theme.ts';
+import { readableColumn, spacing } from './theme.ts';
 import { useRefreshControl } from './use-refresh-control.tsx';
 import { useScrollToFocusedInput } from './use-scroll-to-focused-input.ts';
 
@@ -33,6 +33,7 @@ export function ScrollBody({ children, gap = 'md', onRefresh, ref }: Props): Rea
 
 const styles = StyleSheet.create({
   content: {
+    ...readableColumn,
     flexGrow: 1,
     paddingHorizontal: spacing.lg,
     paddingTop: spacing.md,

@@ -16,7 +16,7 @@ import type { SchemaForm } from '@/ui/form/use-schema-form.ts';
 import { Column } from '@/ui/layout.tsx';
 import { Screen } from '@/ui/screen.tsx';
 import { SectionTitle } from '@/ui/section-title.tsx';
-import { spacing, useAppTheme } from '@/ui/theme.ts';
+import { readableColumn, spacing, useAppTheme } from '@/ui/theme.ts';
 import { EmailField } from './account-fields.tsx';
 import { useRetryingSubmit } from './use-retrying-submit.ts';
 import { WelcomeHeader } from './welcome-header.tsx';
@@ -60,7 +60,7 @@ export function CredentialsScreen({ mode, form, onSubmit, children }: Props): Re
       header={<View style={{ height: insets.top, backgroundColor: colors.hero }} />}
       footer={footer}
     >
-      <ScrollView keyboardShouldPersistTaps="handled">
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={readableColumn}>
         <WelcomeHeader />
         <Column gap="md" style={styles.form}>
           <SectionTitle title={t(`accounts.${mode}.title`)} />

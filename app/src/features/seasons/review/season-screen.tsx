@@ -10,7 +10,7 @@ import { useToday } from '@/lib/use-today.ts';
 import { HeroHeader } from '@/ui/hero-header.tsx';
 import { Screen } from '@/ui/screen.tsx';
 import { TabStrip } from '@/ui/tab-strip.tsx';
-import { spacing } from '@/ui/theme.ts';
+import { readableColumn, spacing } from '@/ui/theme.ts';
 import { useSeasonReviewQuery } from '../queries.ts';
 import { SeasonChips } from '../season-chips.tsx';
 import { PackTab } from './pack-tab.tsx';
@@ -66,5 +66,10 @@ export function SeasonScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  seasons: { paddingHorizontal: spacing.lg, paddingTop: spacing.sm, paddingBottom: spacing.xs },
+  seasons: {
+    ...readableColumn,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.xs,
+  },
 });

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { Icon } from '@/ui/icon.tsx';
 import { Text } from '@/ui/text.tsx';
-import { spacing, TOUCH_TARGET, useAppTheme } from '@/ui/theme.ts';
+import { readableColumn, spacing, TOUCH_TARGET, useAppTheme } from '@/ui/theme.ts';
 import { Touchable } from '@/ui/touchable.tsx';
 import { MAX_FIGURE_FONT_SCALE, useTableLayout } from './table-layout.ts';
 
@@ -62,6 +62,7 @@ export function TableHeadings({ order, onChange }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   headings: {
+    ...readableColumn,
     paddingTop: spacing.xs,
     paddingLeft: spacing.lg,
     paddingRight: spacing.sm,
