@@ -28,6 +28,12 @@ const MISSING_IN_HERMES = [
   ].map((property) => ({ object: 'Intl', property })),
 ].map((restriction) => ({ ...restriction, message: 'It is missing or incomplete on a phone.' }));
 
+const ROUTER_PUSH = {
+  object: 'router',
+  property: 'push',
+  message: 'A double tap would open the screen twice. Use router.navigate.',
+};
+
 // The DOM's types declare these everywhere, but React Native lacks them or most of their members.
 const BROWSER_GLOBALS = [
   'addEventListener',
@@ -95,7 +101,7 @@ export default defineConfig(
     ignores: ['**/*.web.{ts,tsx}'],
     rules: {
       'no-restricted-globals': ['error', ...BROWSER_GLOBALS],
-      'no-restricted-properties': ['error', ...MISSING_IN_HERMES],
+      'no-restricted-properties': ['error', ...MISSING_IN_HERMES, ROUTER_PUSH],
     },
   },
   {

@@ -3,11 +3,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { goBack } from './go-back.ts';
 import { IconButton } from './icon-button.tsx';
 import { Column, Row } from './layout.tsx';
 import { Text } from './text.tsx';
 import { readableColumn, spacing } from './theme.ts';
+import { useGoBack } from './use-go-back.ts';
 
 interface Props {
   title: string;
@@ -21,8 +21,9 @@ interface Props {
 }
 
 export function Header(props: Props): ReactNode {
-  const { title, subtitle, leading = 'back', onLeave = goBack, actions, children } = props;
+  const { title, subtitle, leading = 'back', onLeave, actions, children } = props;
   const { t } = useTranslation();
+  const goBack = useGoBack();
   const insets = useSafeAreaInsets();
   return (
     <Column style={[readableColumn, { paddingTop: Math.max(insets.top, spacing.sm) }]}>
@@ -30,7 +31,7 @@ export function Header(props: Props): ReactNode {
         <IconButton
           icon={leading === 'close' ? mdiClose : mdiArrowLeft}
           label={t(`common.${leading}`)}
-          onPress={onLeave}
+          onPress={onLeave ?? goBack}
         />
         <Column fill>
           <Text variant="title" role="heading" numberOfLines={2}>

@@ -6,12 +6,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Action } from './action-sheet.tsx';
-import { goBack } from './go-back.ts';
 import { IconButton } from './icon-button.tsx';
 import { Column, Row } from './layout.tsx';
 import { OverflowMenu } from './overflow-menu.tsx';
 import { Text } from './text.tsx';
 import { readableColumn, spacing, useAppTheme } from './theme.ts';
+import { useGoBack } from './use-go-back.ts';
 
 // The header does not scroll, so a long title or large text must leave room for the body.
 const LONG_TITLE_LENGTH = 28;
@@ -35,6 +35,7 @@ interface Props {
 export function HeroHeader(props: Props): ReactNode {
   const { title, subtitle, avatar, actions = [], overflowActions = [], badges, tabs } = props;
   const { t } = useTranslation();
+  const goBack = useGoBack();
   const { colors } = useAppTheme();
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();

@@ -1,4 +1,5 @@
-import { act, screen, waitFor, within } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { router } from 'expo-router';
 import { DogEditor } from '@/features/dogs/dog-editor.tsx';
 import { DogScreen } from '@/features/dogs/dog-screen.tsx';
 import { EditDogScreen } from '@/features/dogs/edit-dog-screen.tsx';
@@ -67,6 +68,19 @@ describe('Pack', () => {
     await renderScreen(<PackScreen />, { api: packApi });
     await fillField('Search by name', 'VENUS');
     expect(await screen.findByText(/Vénus/)).toBeOnTheScreen();
+  });
+
+  test('a double tap on a dog opens its profile once', async () => {
+    const { getPath } = await renderScreen(<PackScreen />, { api: packApi });
+    const row = await screen.findByRole('button', { name: /Tambour/ });
+    await act(async () => {
+      fireEvent.press(row);
+      fireEvent.press(row);
+    });
+
+    await act(async () => router.back());
+
+    expect(getPath()).toBe('/screen');
   });
 });
 

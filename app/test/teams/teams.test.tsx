@@ -1,7 +1,8 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
 import { TeamScreen } from '@/features/teams/team-screen.tsx';
 import { TeamTabScreen } from '@/features/teams/team-tab-screen.tsx';
-import { fillField, pressButton, pressByRole, setSwitch } from '../support/actions.ts';
+import { advanceTime, fillField, pressButton, pressByRole, setSwitch } from '../support/actions.ts';
 import { createFieldErrorResponse, createPage } from '../support/stub-api.ts';
 import { TEST_ACCOUNT } from '../support/test-account.ts';
 import { DOG, renderInTeam, TEAM, TEAMMATE } from './fixtures.ts';
@@ -68,6 +69,23 @@ describe('team screen', () => {
     await pressButton('Remove');
 
     expect((await api.waitForRequest(route)).params.userId).toBe(TEAMMATE.id);
+  });
+
+  test('a slow deletion does not close a screen that was opened meanwhile', async () => {
+    const { getPath } = await renderInTeam(
+      <TeamScreen />,
+      { 'DELETE /teams/:id': () => new Promise((resolve) => setTimeout(resolve, 5000)) },
+      { id: TEAM.id },
+    );
+    await pressButton('More actions');
+    await pressButton('Delete the team');
+    await pressButton('Delete');
+    await pressButton('Back');
+    await act(async () => router.navigate('/outings/new'));
+
+    await advanceTime(5000);
+
+    expect(getPath()).toBe('/outings/new');
   });
 
   test('an owner allows naming their shared dogs outside the team', async () => {

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { useDevice } from '@/device/device-context.ts';
 import { FormScreen } from '@/ui/form/form-screen.tsx';
 import { useSchemaForm } from '@/ui/form/use-schema-form.ts';
-import { goBack } from '@/ui/go-back.ts';
 import { Text } from '@/ui/text.tsx';
+import { useGoBack } from '@/ui/use-go-back.ts';
 import { CodeField } from './account-fields.tsx';
 import { useConfirmEmailMutation } from './queries.ts';
 import { ResendCodeButton } from './resend-code-button.tsx';
@@ -19,6 +19,7 @@ interface Props {
 
 export function EmailCodeForm({ email, sendCode, children }: Props): ReactNode {
   const { t } = useTranslation();
+  const goBack = useGoBack();
   const { showToast } = useDevice();
   const form = useSchemaForm(codeInputSchema, { code: '' });
   const confirmEmailMutation = useConfirmEmailMutation();

@@ -17,7 +17,7 @@ export function EmailNotice(): ReactNode {
       message={t('accounts.confirmation.notice', { email })}
       action={{
         label: t('accounts.confirmation.submit'),
-        onPress: () => router.push('/settings/confirm-email'),
+        onPress: () => router.navigate('/settings/confirm-email'),
       }}
     />
   );

@@ -5,12 +5,13 @@ import { useDevice } from '@/device/device-context.ts';
 import { FormScreen } from '@/ui/form/form-screen.tsx';
 import { PasswordField } from '@/ui/form/password-field.tsx';
 import { useSchemaForm } from '@/ui/form/use-schema-form.ts';
-import { goBack } from '@/ui/go-back.ts';
 import { Text } from '@/ui/text.tsx';
+import { useGoBack } from '@/ui/use-go-back.ts';
 import { useChangePasswordMutation } from './queries.ts';
 
 export function PasswordChangeScreen(): ReactNode {
   const { t } = useTranslation();
+  const goBack = useGoBack();
   const { showToast } = useDevice();
   const form = useSchemaForm(passwordChangeInputSchema, { password: '', newPassword: '' });
   const changePasswordMutation = useChangePasswordMutation();

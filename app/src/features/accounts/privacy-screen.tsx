@@ -35,7 +35,7 @@ export function PrivacyScreen(): ReactNode {
           <SettingsRow
             icon={mdiInformationOutline}
             title={t('accounts.credits.title')}
-            onPress={() => router.push('/credits')}
+            onPress={() => router.navigate('/credits')}
           />
         </RowGroup>
       </ScrollBody>

@@ -16,12 +16,12 @@ export function SignInScreen(): ReactNode {
       <Button
         variant="text"
         label={t('accounts.signIn.forgotPassword')}
-        onPress={() => router.push('/reset-password')}
+        onPress={() => router.navigate('/reset-password')}
       />
       <Button
         variant="tonal"
         label={t('accounts.signIn.createAccount')}
-        onPress={() => router.push('/sign-up')}
+        onPress={() => router.navigate('/sign-up')}
       />
     </CredentialsScreen>
   );

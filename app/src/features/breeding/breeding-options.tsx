@@ -20,7 +20,7 @@ export function BreedingOptions({
       <ListRow
         title={t('breeding.plan.title')}
         subtitle={t('breeding.plan.summary')}
-        onPress={() => router.push(`/dogs/${dogId}/planned-mating`)}
+        onPress={() => router.navigate(`/dogs/${dogId}/planned-mating`)}
       />
       <SwitchRow
         label={t('breeding.alerts')}

@@ -99,7 +99,7 @@ function CycleList({ dog, breeding, onRefresh }: Props): ReactNode {
       />
       <FloatingAction
         label={t('breeding.record')}
-        onPress={() => router.push(`/dogs/${dog.id}/breeding/new?kind=${suggestedKind}`)}
+        onPress={() => router.navigate(`/dogs/${dog.id}/breeding/new?kind=${suggestedKind}`)}
       />
     </>
   );

@@ -60,7 +60,7 @@ function EventRow({ dogId, event }: { dogId: string; event: BreedingEventView })
       title={t(`breeding.kinds.${kind}`)}
       subtitle={details.filter(Boolean).join(' · ')}
       trailing={<Icon path={mdiPencilOutline} size={18} color="onSurfaceVariant" />}
-      onPress={() => router.push(`/dogs/${dogId}/breeding/${id}`)}
+      onPress={() => router.navigate(`/dogs/${dogId}/breeding/${id}`)}
     >
       {puppies.length > 0 && (
         <Text variant="caption">{t('breeding.puppyNames', { count: puppies.length, names })}</Text>

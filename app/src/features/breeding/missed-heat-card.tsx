@@ -33,7 +33,7 @@ export function MissedHeatCard({ dogId, interval: { from, to } }: Props): ReactN
         <Button
           variant="primary"
           label={t('breeding.missedHeat.yes')}
-          onPress={() => router.push(`/dogs/${dogId}/breeding/new?kind=heat&date=${midpoint}`)}
+          onPress={() => router.navigate(`/dogs/${dogId}/breeding/new?kind=heat&date=${midpoint}`)}
           style={styles.answer}
         />
         <Button

@@ -73,7 +73,7 @@ function PlannedLitter({ damId, sireId }: { damId: string; sireId: string }): Re
         icon={mdiFamilyTree}
         label={t('breeding.plan.openPedigree')}
         onPress={() =>
-          router.push(isOwnDog ? `/dogs/${sireId}?tab=pedigree` : `/ancestors/${sireId}`)
+          router.navigate(isOwnDog ? `/dogs/${sireId}?tab=pedigree` : `/ancestors/${sireId}`)
         }
       />
     </>

@@ -7,7 +7,7 @@ import { usePushPermission } from '@/features/notifications/use-push-permission.
 import { useRecordId } from '@/lib/use-record-id.ts';
 import { FormScreen } from '@/ui/form/form-screen.tsx';
 import { useSchemaForm } from '@/ui/form/use-schema-form.ts';
-import { goBack } from '@/ui/go-back.ts';
+import { useGoBack } from '@/ui/use-go-back.ts';
 import { DateFields } from './date-fields.tsx';
 import { DetailFields } from './detail-fields.tsx';
 import { useDeleteCareMutation, useSaveCareMutation } from './queries.ts';
@@ -23,6 +23,7 @@ interface Props {
 
 export function CareEditor({ title, savedEntry, initialValues }: Props): ReactNode {
   const { t } = useTranslation();
+  const goBack = useGoBack();
   const { showToast } = useDevice();
   const { requestPermission } = usePushPermission();
   const entryId = useRecordId(savedEntry?.id);

@@ -51,7 +51,7 @@ export function CareScreen(): ReactNode {
       {view === 'kennel' && <CareLog />}
       <FloatingAction
         label={t('care.logCare')}
-        onPress={() => router.push(view === 'kennel' ? '/care/new?target=kennel' : '/care/new')}
+        onPress={() => router.navigate(view === 'kennel' ? '/care/new?target=kennel' : '/care/new')}
       />
     </Screen>
   );

@@ -32,7 +32,7 @@ const DogCareRow = memo(function DogCareRow({ dog, nextEntry }: RowProps): React
       leading={<DogAvatar dog={dog} />}
       title={dog.name}
       subtitle={nextEntry ? getTitle(nextEntry) : t('care.noReminder')}
-      onPress={() => router.push(`/dogs/${dog.id}?tab=care`)}
+      onPress={() => router.navigate(`/dogs/${dog.id}?tab=care`)}
     >
       {nextEntry && <DueDay dueOn={nextEntry.reminder.dueOn} />}
     </ListRow>
@@ -57,7 +57,7 @@ export function DogCareList(): ReactNode {
         icon={mdiDog}
         title={t('care.empty.pack.title')}
         message={t('care.empty.pack.message')}
-        action={{ label: t('dogs.addDog'), onPress: () => router.push('/dogs/new') }}
+        action={{ label: t('dogs.addDog'), onPress: () => router.navigate('/dogs/new') }}
       />
     ) : (
       <EmptyState icon={mdiMagnify} title={t('dogs.empty.search.title')} />

@@ -34,7 +34,7 @@ export function DogCareTab({ dog }: { dog: DogView }): ReactNode {
       <CareLog dogId={dog.id} header={header} />
       <FloatingAction
         label={t('care.logCare')}
-        onPress={() => router.push(`/care/new?dogId=${dog.id}`)}
+        onPress={() => router.navigate(`/care/new?dogId=${dog.id}`)}
       />
       {selectedEntry && (
         <ReminderSheet entry={selectedEntry} onClose={() => setSelectedEntry(null)} />

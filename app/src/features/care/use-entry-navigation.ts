@@ -15,7 +15,7 @@ export function useEntryNavigation(entry: CareEntryView): EntryNavigation {
 
   function openEditor(subpath: string): void {
     queryClient.setQueryData(getEntryKey(entry.id), entry);
-    router.push(`/care/${entry.id}/${subpath}`);
+    router.navigate(`/care/${entry.id}/${subpath}`);
   }
 
   return {

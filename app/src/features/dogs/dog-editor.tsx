@@ -17,8 +17,8 @@ import { FormScreen } from '@/ui/form/form-screen.tsx';
 import { SuggestionField } from '@/ui/form/suggestion-field.tsx';
 import { TextField } from '@/ui/form/text-field.tsx';
 import { useSchemaForm } from '@/ui/form/use-schema-form.ts';
-import { goBack } from '@/ui/go-back.ts';
 import { SectionTitle } from '@/ui/section-title.tsx';
+import { useGoBack } from '@/ui/use-go-back.ts';
 import { SUGGESTED_BREEDS } from './breeds.ts';
 import { usePackQuery, useSaveDogMutation } from './queries.ts';
 import { StatusFields } from './status-fields.tsx';
@@ -26,6 +26,7 @@ import { StatusFields } from './status-fields.tsx';
 /** Edits `dog`, or creates a dog without it. */
 export function DogEditor({ dog }: { dog?: OwnDogView }): ReactNode {
   const { t } = useTranslation();
+  const goBack = useGoBack();
   const { showToast } = useDevice();
   const today = useToday();
   const pack = usePackQuery().data ?? [];

@@ -7,12 +7,12 @@ import { DogPrintSheet } from '@/features/seasons/print/dog-print-sheet.tsx';
 import { useFormat } from '@/i18n/use-format.ts';
 import { useToday } from '@/lib/use-today.ts';
 import type { Action } from '@/ui/action-sheet.tsx';
-import { goBack } from '@/ui/go-back.ts';
 import { HeroHeader } from '@/ui/hero-header.tsx';
 import { QueryView } from '@/ui/query-view.tsx';
 import { Screen } from '@/ui/screen.tsx';
 import { TabStrip } from '@/ui/tab-strip.tsx';
 import { useConfirm } from '@/ui/use-confirm.tsx';
+import { useGoBack } from '@/ui/use-go-back.ts';
 import { DogAvatar } from './dog-avatar.tsx';
 import { SEX_SYMBOLS } from './dog-labels.ts';
 import { PROFILE_TABS } from './profile-tabs.ts';
@@ -30,6 +30,7 @@ export function DogScreen(): ReactNode {
 
 function DogProfile({ dog, tabName }: { dog: DogView; tabName?: string }): ReactNode {
   const { t } = useTranslation();
+  const goBack = useGoBack();
   const { formatAge } = useFormat();
   const today = useToday();
   const confirm = useConfirm();
@@ -58,7 +59,7 @@ function DogProfile({ dog, tabName }: { dog: DogView; tabName?: string }): React
     {
       icon: mdiPencilOutline,
       label: t('common.edit'),
-      onPress: () => router.push(`/dogs/${dog.id}/edit`),
+      onPress: () => router.navigate(`/dogs/${dog.id}/edit`),
     },
   ];
   const ownerOverflowActions: Action[] = [

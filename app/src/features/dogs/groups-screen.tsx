@@ -40,13 +40,16 @@ export function GroupsScreen(): ReactNode {
                 subtitle={t('dogs.dogCount', {
                   count: dogIds.filter((dogId) => !goneIds.has(dogId)).length,
                 })}
-                onPress={() => router.push(`/dog-groups/${id}`)}
+                onPress={() => router.navigate(`/dog-groups/${id}`)}
               />
             )}
           />
         )}
       </QueryView>
-      <FloatingAction label={t('dogs.groups.add')} onPress={() => router.push('/dog-groups/new')} />
+      <FloatingAction
+        label={t('dogs.groups.add')}
+        onPress={() => router.navigate('/dog-groups/new')}
+      />
     </Screen>
   );
 }

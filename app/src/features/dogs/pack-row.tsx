@@ -27,7 +27,7 @@ export const PackRow = memo(function PackRow({ dog, today, figures }: Props): Re
       titleSuffix={[SEX_SYMBOLS[dog.sex], age].filter(Boolean).join('\u00A0')}
       subtitle={[dog.breed, !dog.isOwn && dog.ownerName].filter(Boolean).join(' · ')}
       trailing={figures && <PackRowFigures figures={figures} />}
-      onPress={() => router.push(`/dogs/${dog.id}`)}
+      onPress={() => router.navigate(`/dogs/${dog.id}`)}
     >
       <StatusBadge dog={dog} />
       {figures && <BestDogBadge figures={figures} />}

@@ -77,7 +77,7 @@ export function PackScreen(): ReactNode {
   const importAction = {
     icon: mdiFileTableOutline,
     label: t('transfer.import.fromSpreadsheet'),
-    onPress: () => router.push('/dogs/import'),
+    onPress: () => router.navigate('/dogs/import'),
   };
 
   const header = (
@@ -95,7 +95,7 @@ export function PackScreen(): ReactNode {
             variant="tonal"
             icon={mdiTagMultipleOutline}
             label={t('dogs.groups.title')}
-            onPress={() => router.push('/dog-groups')}
+            onPress={() => router.navigate('/dog-groups')}
           />
         </Row>
       )}
@@ -136,7 +136,7 @@ export function PackScreen(): ReactNode {
           />
         )}
       </QueryView>
-      <FloatingAction label={t('dogs.addDog')} onPress={() => router.push('/dogs/new')} />
+      <FloatingAction label={t('dogs.addDog')} onPress={() => router.navigate('/dogs/new')} />
     </Screen>
   );
 }

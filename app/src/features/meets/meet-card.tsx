@@ -24,7 +24,7 @@ export const MeetCard = memo(function MeetCard({ meet }: { meet: MeetSummary }):
     meet.dogCount > 0 && t('dogs.dogCount', { count: meet.dogCount }),
   ];
   return (
-    <Card onPress={() => router.push(`/meets/${meet.id}`)} style={styles.card}>
+    <Card onPress={() => router.navigate(`/meets/${meet.id}`)} style={styles.card}>
       <Row gap="md">
         <DateTile day={meet.date} tone={isUpcoming(meet, today) ? 'primary' : 'neutral'} />
         <Column fill style={styles.lines}>

@@ -9,7 +9,7 @@ import { Button } from '@/ui/button.tsx';
 import { useConvertMeetMutation } from './queries.ts';
 
 function openReportEditor({ outingId }: MeetView): void {
-  router.push(`/outings/${outingId}/edit`);
+  router.navigate(`/outings/${outingId}/edit`);
 }
 
 /** Converts the meet, finishes its draft report or opens the saved one, as the user may. */
@@ -40,7 +40,7 @@ export function ReportButton({ meet }: { meet: MeetView }): ReactNode {
       variant="main"
       icon={mdiBookOpenPageVariantOutline}
       label={t('meets.report.open')}
-      onPress={() => router.push(`/outings/${meet.outingId}`)}
+      onPress={() => router.navigate(`/outings/${meet.outingId}`)}
     />
   );
 }

@@ -82,7 +82,7 @@ function RollRow({
           titleSuffix={user.id === me.id ? t('teams.you') : undefined}
           subtitle={dogs.map((dog) => dog.name).join(', ')}
           trailing={dogCount}
-          onPress={() => router.push(`/hunters/${user.id}`)}
+          onPress={() => router.navigate(`/hunters/${user.id}`)}
         />
       </CardRow>
     </Column>

@@ -5,13 +5,14 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useToday } from '@/lib/use-today.ts';
 import type { Action } from '@/ui/action-sheet.tsx';
-import { goBack } from '@/ui/go-back.ts';
 import { useConfirm } from '@/ui/use-confirm.tsx';
+import { useGoBack } from '@/ui/use-go-back.ts';
 import { useCancelMeetMutation, useDeleteMeetMutation } from './queries.ts';
 
 /** The header actions of a meet's planner and of the team's admin. */
 export function useMeetActions(meet: MeetView): { actions: Action[]; overflowActions: Action[] } {
   const { t } = useTranslation();
+  const goBack = useGoBack();
   const today = useToday();
   const confirm = useConfirm();
   const cancelMutation = useCancelMeetMutation(meet.id);
@@ -42,7 +43,7 @@ export function useMeetActions(meet: MeetView): { actions: Action[]; overflowAct
   const editAction = {
     icon: mdiPencilOutline,
     label: t('common.edit'),
-    onPress: () => router.push(`/meets/${meet.id}/edit`),
+    onPress: () => router.navigate(`/meets/${meet.id}/edit`),
   };
   const endAction = isUpcoming(meet, today)
     ? { icon: mdiCalendarRemoveOutline, label: t('meets.cancel.action'), onPress: cancelMeet }

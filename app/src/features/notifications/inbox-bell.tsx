@@ -17,7 +17,7 @@ export function InboxBell(): ReactNode {
       <IconButton
         icon={mdiBellOutline}
         label={count > 0 ? t('notifications.unreadCount', { count }) : t('notifications.title')}
-        onPress={() => router.push('/inbox')}
+        onPress={() => router.navigate('/inbox')}
       />
       {count > 0 && (
         <View aria-hidden style={[styles.badge, { backgroundColor: colors.action }]}>

@@ -27,7 +27,7 @@ export function InboxScreen(): ReactNode {
     <IconButton
       icon={mdiCogOutline}
       label={t('notifications.settings.open')}
-      onPress={() => router.push('/settings/notifications')}
+      onPress={() => router.navigate('/settings/notifications')}
     />
   );
 

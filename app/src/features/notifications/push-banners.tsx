@@ -44,7 +44,7 @@ export function BrowserReminderBanner(): ReactNode {
       message={t('notifications.browser.unconfirmed')}
       action={{
         label: t('notifications.browser.confirm'),
-        onPress: () => router.push('/settings/confirm-email'),
+        onPress: () => router.navigate('/settings/confirm-email'),
       }}
     />
   );

@@ -4,10 +4,10 @@ import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SEX_SYMBOLS } from '@/features/dogs/dog-labels.ts';
-import { goBack } from '@/ui/go-back.ts';
 import { HeroHeader } from '@/ui/hero-header.tsx';
 import { QueryView } from '@/ui/query-view.tsx';
 import { Screen } from '@/ui/screen.tsx';
+import { useGoBack } from '@/ui/use-go-back.ts';
 import { AncestorFormSheet } from './ancestor-form-sheet.tsx';
 import { PedigreeBody } from './pedigree-body.tsx';
 import { useAncestorQuery } from './queries.ts';
@@ -26,6 +26,7 @@ export function AncestorScreen(): ReactNode {
 
 function AncestorProfile({ ancestor }: { ancestor: AncestorView }): ReactNode {
   const { t } = useTranslation();
+  const goBack = useGoBack();
   const [isEditing, setIsEditing] = useState(false);
   const deleteAction = useDeleteAncestor(ancestor, goBack);
   const editLabel = t('pedigree.actions.edit');

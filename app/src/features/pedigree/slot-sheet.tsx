@@ -72,7 +72,7 @@ export function SlotSheet(props: Props): ReactNode {
     {
       icon: mdiDog,
       label: t('pedigree.actions.openDog'),
-      onPress: () => router.push(`/dogs/${id}`),
+      onPress: () => router.navigate(`/dogs/${id}`),
     },
   ];
   const ancestorActions: Action[] = [
@@ -84,7 +84,7 @@ export function SlotSheet(props: Props): ReactNode {
     {
       icon: mdiFamilyTree,
       label: t('pedigree.actions.openPedigree'),
-      onPress: () => router.push(`/ancestors/${id}`),
+      onPress: () => router.navigate(`/ancestors/${id}`),
     },
   ];
   const actions: Action[] = [

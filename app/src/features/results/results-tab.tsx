@@ -29,13 +29,13 @@ export function ResultsTab({ dog }: { dog: DogView }): ReactNode {
         renderItem={(result) => (
           <ResultCard
             result={result}
-            onPress={() => router.push(`/dogs/${dog.id}/results/${result.id}`)}
+            onPress={() => router.navigate(`/dogs/${dog.id}/results/${result.id}`)}
           />
         )}
       />
       <FloatingAction
         label={t('results.add')}
-        onPress={() => router.push(`/dogs/${dog.id}/results/new`)}
+        onPress={() => router.navigate(`/dogs/${dog.id}/results/new`)}
       />
     </>
   );

@@ -15,7 +15,7 @@ export function ReviewLink({ season }: { season?: string }): ReactNode {
         leading={<IconDisc icon={mdiChartBar} tone="gold" />}
         title={t('seasons.review')}
         subtitle={t('seasons.reviewHint')}
-        onPress={() => router.push(season ? `/seasons?season=${season}` : '/seasons')}
+        onPress={() => router.navigate(season ? `/seasons?season=${season}` : '/seasons')}
       />
     </RowGroup>
   );

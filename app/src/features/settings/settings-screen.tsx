@@ -39,18 +39,18 @@ export function SettingsScreen(): ReactNode {
             title={me.displayName ?? ''}
             subtitle={`@${me.handle}`}
             leading={<Avatar name={me.displayName ?? ''} />}
-            onPress={() => router.push('/settings/profile')}
+            onPress={() => router.navigate('/settings/profile')}
           />
           <SettingsRow
             icon={mdiEmailOutline}
             title={t('accounts.fields.email')}
             subtitle={me.email}
-            onPress={() => router.push('/settings/email')}
+            onPress={() => router.navigate('/settings/email')}
           />
           <SettingsRow
             icon={mdiKeyOutline}
             title={t('accounts.fields.password')}
-            onPress={() => router.push('/settings/password')}
+            onPress={() => router.navigate('/settings/password')}
           />
         </RowGroup>
 
@@ -61,12 +61,12 @@ export function SettingsScreen(): ReactNode {
           <SettingsRow
             icon={mdiBellOutline}
             title={t('notifications.title')}
-            onPress={() => router.push('/settings/notifications')}
+            onPress={() => router.navigate('/settings/notifications')}
           />
           <SettingsRow
             icon={mdiMapMarkerStarOutline}
             title={t('places.saved')}
-            onPress={() => router.push('/settings/places')}
+            onPress={() => router.navigate('/settings/places')}
           />
         </RowGroup>
 
@@ -78,12 +78,12 @@ export function SettingsScreen(): ReactNode {
           <SettingsRow
             icon={mdiShieldLockOutline}
             title={t('accounts.privacy.title')}
-            onPress={() => router.push('/privacy')}
+            onPress={() => router.navigate('/privacy')}
           />
           <SettingsRow
             icon={mdiInformationOutline}
             title={t('accounts.credits.title')}
-            onPress={() => router.push('/credits')}
+            onPress={() => router.navigate('/credits')}
           />
           <ContactRow />
         </RowGroup>
@@ -94,7 +94,7 @@ export function SettingsScreen(): ReactNode {
             icon={mdiAccountRemoveOutline}
             title={t('accounts.deletion.title')}
             titleColor="error"
-            onPress={() => router.push('/settings/delete-account')}
+            onPress={() => router.navigate('/settings/delete-account')}
           />
         </RowGroup>
       </ScrollBody>

@@ -11,7 +11,7 @@ import { Touchable } from '@/ui/touchable.tsx';
 /** The author of an outing or a comment, as a link to their profile. It fills its `Row`. */
 export function Byline({ author, caption }: { author: UserSummary; caption: string }): ReactNode {
   return (
-    <Touchable onPress={() => router.push(`/hunters/${author.id}`)} style={styles.byline}>
+    <Touchable onPress={() => router.navigate(`/hunters/${author.id}`)} style={styles.byline}>
       <Avatar name={author.displayName} size={40} />
       <Column fill>
         <Text variant="strong" numberOfLines={1}>

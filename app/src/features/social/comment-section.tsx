@@ -27,7 +27,7 @@ export function CommentSection({ outingId, children }: Props): ReactNode {
     <Button
       variant="text"
       label={t('social.likes.count', { count: likeCount })}
-      onPress={() => router.push(`/outings/${outingId}/likes`)}
+      onPress={() => router.navigate(`/outings/${outingId}/likes`)}
     />
   );
 

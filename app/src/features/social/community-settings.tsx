@@ -28,7 +28,7 @@ export function CommunitySettings(): ReactNode {
             icon={RELATION_ICONS[kind]}
             title={t(`social.relations.${kind}.title`)}
             titleSuffix={counts?.[kind] ? formatNumber(counts[kind]) : undefined}
-            onPress={() => router.push(`/relations/${kind}`)}
+            onPress={() => router.navigate(`/relations/${kind}`)}
           />
         ))}
         <SwitchRow
@@ -40,12 +40,12 @@ export function CommunitySettings(): ReactNode {
         <SettingsRow
           icon={mdiNewspaperVariantOutline}
           title={t('social.settings.profile')}
-          onPress={() => router.push(`/hunters/${me.id}`)}
+          onPress={() => router.navigate(`/hunters/${me.id}`)}
         />
         <SettingsRow
           icon={mdiScaleBalance}
           title={t('social.rules.title')}
-          onPress={() => router.push('/rules')}
+          onPress={() => router.navigate('/rules')}
         />
       </RowGroup>
     </>

@@ -46,7 +46,7 @@ export const FeedCard = memo(function FeedCard({ outing, showsAuthor }: Props): 
           label={t(`outings.audiences.${outing.visibility}`)}
         />
       </Row>
-      <Touchable onPress={() => router.push(`/outings/${outing.id}`)} style={styles.content}>
+      <Touchable onPress={() => router.navigate(`/outings/${outing.id}`)} style={styles.content}>
         <FeedCardContent outing={outing} />
       </Touchable>
       <Row style={[styles.footer, { borderColor: colors.outlineVariant }]}>
@@ -56,7 +56,7 @@ export const FeedCard = memo(function FeedCard({ outing, showsAuthor }: Props): 
           aria-label={t('social.comments.count', { count: outing.commentCount })}
           icon={mdiCommentOutline}
           count={outing.commentCount}
-          onPress={() => router.push(`/outings/${outing.id}?section=comments`)}
+          onPress={() => router.navigate(`/outings/${outing.id}?section=comments`)}
         />
         <Column fill />
         <IconButton

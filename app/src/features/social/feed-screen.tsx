@@ -27,7 +27,7 @@ export function FeedScreen(): ReactNode {
   const searchAction = {
     icon: mdiAccountSearchOutline,
     label: t('social.search.title'),
-    onPress: () => router.push('/hunters'),
+    onPress: () => router.navigate('/hunters'),
   };
   const requestBanner = requestCount > 0 && (
     <Banner
@@ -36,7 +36,7 @@ export function FeedScreen(): ReactNode {
       message={t('social.feed.requests', { count: requestCount })}
       action={{
         label: t('social.feed.answerRequests'),
-        onPress: () => router.push('/relations/requests'),
+        onPress: () => router.navigate('/relations/requests'),
       }}
     />
   );

@@ -6,14 +6,15 @@ import { useDevice } from '@/device/device-context.ts';
 import type { Action } from '@/ui/action-sheet.tsx';
 import { Avatar } from '@/ui/avatar.tsx';
 import { Badge } from '@/ui/badge.tsx';
-import { goBack } from '@/ui/go-back.ts';
 import { HeroHeader } from '@/ui/hero-header.tsx';
+import { useGoBack } from '@/ui/use-go-back.ts';
 import { RELATION_ICONS } from './relation-icons.ts';
 import { ReportSheet } from './report-sheet.tsx';
 import { useHunterActions } from './use-hunter-actions.ts';
 
 export function HunterHeader({ hunter, isOwn }: { hunter: HunterView; isOwn: boolean }): ReactNode {
   const { t } = useTranslation();
+  const goBack = useGoBack();
   const { showToast } = useDevice();
   const { changeRelation } = useHunterActions(hunter);
   const [isReporting, setIsReporting] = useState(false);

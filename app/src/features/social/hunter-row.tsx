@@ -19,7 +19,7 @@ export function HunterRow({ hunter, action, opensProfile = true }: Props): React
       subtitle={`@${hunter.handle}`}
       leading={<Avatar name={hunter.displayName} size={40} />}
       action={action}
-      onPress={opensProfile ? () => router.push(`/hunters/${hunter.id}`) : undefined}
+      onPress={opensProfile ? () => router.navigate(`/hunters/${hunter.id}`) : undefined}
     />
   );
 }

@@ -28,7 +28,10 @@ function RelationList({ kind }: { kind: RelationKind }): ReactNode {
   const { t } = useTranslation();
   const { handle } = useMe();
   const query = useRelationsQuery(kind);
-  const searchAction = { label: t('social.search.title'), onPress: () => router.push('/hunters') };
+  const searchAction = {
+    label: t('social.search.title'),
+    onPress: () => router.navigate('/hunters'),
+  };
 
   return (
     <Screen header={<Header title={t(`social.relations.${kind}.title`)} />}>

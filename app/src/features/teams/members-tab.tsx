@@ -38,7 +38,7 @@ export function MembersTab({ team, onRefresh }: Props): ReactNode {
         title={name}
         titleSuffix={id === me.id ? t('teams.you') : undefined}
         subtitle={details.filter(Boolean).join(' · ')}
-        onPress={() => router.push(`/hunters/${id}`)}
+        onPress={() => router.navigate(`/hunters/${id}`)}
         action={
           actions.length > 0 && (
             <OverflowMenu

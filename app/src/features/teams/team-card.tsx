@@ -22,7 +22,7 @@ export function TeamCard({ team }: { team: TeamSummary }): ReactNode {
   const visibleMembers = getActiveMembers(details).slice(0, MAX_AVATAR_COUNT);
   return (
     <Card
-      onPress={() => router.push(`/teams/${team.id}`)}
+      onPress={() => router.navigate(`/teams/${team.id}`)}
       style={{ backgroundColor: colors.hero, borderColor: colors.hero }}
     >
       <Row>

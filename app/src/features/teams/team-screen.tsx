@@ -44,7 +44,7 @@ function TeamProfile({ team, tabName, onRefresh }: Props): ReactNode {
   const reviewAction = {
     icon: mdiChartBar,
     label: t('seasons.review'),
-    onPress: () => router.push(`/seasons?teamId=${team.id}`),
+    onPress: () => router.navigate(`/seasons?teamId=${team.id}`),
   };
   const renameAction = {
     icon: mdiPencilOutline,

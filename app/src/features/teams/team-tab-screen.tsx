@@ -97,7 +97,7 @@ export function TeamTabScreen(): ReactNode {
           />
           <FloatingAction
             label={t('meets.plan')}
-            onPress={() => router.push(`/meets/new?teamId=${team.id}`)}
+            onPress={() => router.navigate(`/meets/new?teamId=${team.id}`)}
           />
         </>
       ) : (

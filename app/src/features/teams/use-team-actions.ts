@@ -4,13 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { useDevice } from '@/device/device-context.ts';
 import { useMe } from '@/lib/use-me.ts';
 import type { Action } from '@/ui/action-sheet.tsx';
-import { goBack } from '@/ui/go-back.ts';
 import { useConfirm } from '@/ui/use-confirm.tsx';
+import { useGoBack } from '@/ui/use-go-back.ts';
 import { useDeleteTeamMutation, useLeaveTeamMutation } from './mutations.ts';
 
 /** Leaving the team and, for its admin, deleting it. */
 export function useTeamActions(team: TeamSummary): Action[] {
   const { t } = useTranslation();
+  const goBack = useGoBack();
   const { showToast } = useDevice();
   const confirm = useConfirm();
   const isAdmin = useMe().id === team.adminId;

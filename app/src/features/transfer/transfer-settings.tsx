@@ -15,12 +15,12 @@ export function TransferSettings(): ReactNode {
         <SettingsRow
           icon={mdiFileTableOutline}
           title={t('transfer.import.title')}
-          onPress={() => router.push('/dogs/import')}
+          onPress={() => router.navigate('/dogs/import')}
         />
         <SettingsRow
           icon={mdiTrayArrowDown}
           title={t('transfer.export.title')}
-          onPress={() => router.push('/settings/export')}
+          onPress={() => router.navigate('/settings/export')}
         />
       </RowGroup>
     </>

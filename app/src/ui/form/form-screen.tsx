@@ -4,12 +4,12 @@ import type { ReactNode } from 'react';
 import { useFormState, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { getErrorMessage } from '@/i18n/error-message.ts';
-import { goBack } from '../go-back.ts';
 import { Header } from '../header.tsx';
 import { IconButton } from '../icon-button.tsx';
 import { Screen } from '../screen.tsx';
 import { ScrollBody } from '../scroll-body.tsx';
 import { useConfirm } from '../use-confirm.tsx';
+import { useGoBack } from '../use-go-back.ts';
 import { ReturnKeyProvider } from './return-key.tsx';
 import { SubmitButton } from './submit-button.tsx';
 import { useDiscardGuard } from './use-discard-guard.ts';
@@ -41,6 +41,7 @@ interface Props<Input extends FieldValues, Output, Result> {
 export function FormScreen<Input extends FieldValues, Output, Result>(
   props: Props<Input, Output, Result>,
 ): ReactNode {
+  const goBack = useGoBack();
   const {
     title,
     subtitle,
@@ -71,7 +72,7 @@ export function FormScreen<Input extends FieldValues, Output, Result>(
     try {
       await onDelete();
       allowLeaving();
-      if (navigation.isFocused()) goBack();
+      goBack();
     } catch (error) {
       form.setError('root', { message: getErrorMessage(error) });
     }

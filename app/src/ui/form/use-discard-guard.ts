@@ -3,8 +3,8 @@ import { usePreventRemove } from 'expo-router/react-navigation';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePageGuard } from '@/device/use-page-guard';
-import { goBack } from '../go-back.ts';
 import { useConfirm } from '../use-confirm.tsx';
+import { useGoBack } from '../use-go-back.ts';
 
 export function useConfirmDiscard(): () => Promise<boolean> {
   const { t } = useTranslation();
@@ -22,6 +22,7 @@ export function useConfirmDiscard(): () => Promise<boolean> {
 /** Asks before the screen is left while `isDirty`. Call `allowLeaving` once the input is saved. */
 export function useDiscardGuard(isDirty: boolean): { allowLeaving: () => void } {
   const navigation = useNavigation();
+  const goBack = useGoBack();
   const confirmDiscard = useConfirmDiscard();
   const isLeavingAllowed = useRef(false);
 

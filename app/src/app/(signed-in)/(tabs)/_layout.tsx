@@ -23,7 +23,7 @@ export default function TabLayout(): ReactNode {
       <IconButton
         icon={mdiAccountCircleOutline}
         label={t('common.settings')}
-        onPress={() => router.push('/settings')}
+        onPress={() => router.navigate('/settings')}
       />
     </>
   );

@@ -21,7 +21,7 @@ export function AuthorNotice({ outing }: { outing: OutingView }): ReactNode {
         message={t(`outings.detail.${notice}.message`)}
         action={{
           label: t(`outings.detail.${notice}.action`),
-          onPress: () => router.push(`/outings/${outing.id}/edit`),
+          onPress: () => router.navigate(`/outings/${outing.id}/edit`),
         }}
       />
     );

@@ -26,7 +26,7 @@ export function OutingHeader({ outing, overflowActions, isQueued }: Props): Reac
   const editAction = {
     label: t('common.edit'),
     icon: mdiPencilOutline,
-    onPress: (): void => router.push(`/outings/${outing.id}/edit`),
+    onPress: (): void => router.navigate(`/outings/${outing.id}/edit`),
   };
 
   const badges = (

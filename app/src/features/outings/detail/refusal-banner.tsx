@@ -46,7 +46,7 @@ export function RefusalBanner({ draft, localCopy }: Props): ReactNode {
       case 'deleted':
         return saveAsNewOuting();
       case 'invalid':
-        return router.push(`/outings/${draft.outingId}/edit`);
+        return router.navigate(`/outings/${draft.outingId}/edit`);
       case 'participants':
         return outbox.resubmitDraft({
           ...draft,

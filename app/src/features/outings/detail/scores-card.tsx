@@ -44,7 +44,7 @@ function ScoreRow({ dog, isLink }: { dog: OutingDogView; isLink: boolean }): Rea
   );
 
   return isLink ? (
-    <Touchable role="link" aria-label={label} onPress={() => router.push(`/dogs/${dog.dogId}`)}>
+    <Touchable role="link" aria-label={label} onPress={() => router.navigate(`/dogs/${dog.dogId}`)}>
       {content}
     </Touchable>
   ) : (

@@ -1,8 +1,9 @@
 import { mdiTrashCanOutline } from '@mdi/js';
+import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import type { Action } from '@/ui/action-sheet.tsx';
-import { goBack } from '@/ui/go-back.ts';
 import { useConfirm } from '@/ui/use-confirm.tsx';
+import { useGoBack } from '@/ui/use-go-back.ts';
 import { useDeleteOutingMutation } from '../queries.ts';
 import type { Draft } from './draft.ts';
 import { useOutbox } from './outbox-context.ts';
@@ -16,18 +17,17 @@ export function getDiscardTarget({ base }: Draft): Exclude<DiscardTarget, 'outin
 }
 
 /** An action that asks first, discards `target` and leaves the screen. */
-export function useDiscardAction(
-  outingId: string,
-  target: DiscardTarget,
-  leaveScreen: () => void = goBack,
-): Action {
+export function useDiscardAction(outingId: string, target: DiscardTarget): Action {
   const { t } = useTranslation();
+  const goBack = useGoBack();
   const confirm = useConfirm();
   const outbox = useOutbox();
   const { mutate: deleteOuting } = useDeleteOutingMutation(outingId);
 
   function discardDraftAndLeave(): void {
-    leaveScreen();
+    // The previous screen may show the draft that is being discarded.
+    if (target === 'draft') router.dismissTo('/outings');
+    else goBack();
     void outbox.discardDraft(outingId);
   }
 

@@ -1,7 +1,5 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { goBack } from '@/ui/go-back.ts';
 import { Header } from '@/ui/header.tsx';
 import { IconButton } from '@/ui/icon-button.tsx';
 import { useDraft, useHasWriteError } from '../drafts/outbox-context.ts';
@@ -15,9 +13,7 @@ export function EditorHeader({ editor }: EditorProps): ReactNode {
   const isStored = useDraft(outingId, (draft) => draft !== undefined);
   const hasWriteError = useHasWriteError();
   const target = useDraft(outingId, (draft) => getDiscardTarget(draft ?? initialDraft));
-  // The previous screen may show the draft that is being discarded.
-  const leaveScreen = target === 'draft' ? (): void => router.dismissTo('/outings') : goBack;
-  const { icon, label, onPress } = useDiscardAction(outingId, target, leaveScreen);
+  const { icon, label, onPress } = useDiscardAction(outingId, target);
 
   return (
     <Header

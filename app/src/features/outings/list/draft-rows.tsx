@@ -36,7 +36,9 @@ const DraftRow = memo(function DraftRow({ draft }: { draft: StoredDraft }): Reac
       leading={<DateTile day={content.date} />}
       title={getTitle(content)}
       subtitle={getRefusalMessage(draft)}
-      onPress={() => router.push(`/outings/${draft.outingId}${draft.submission ? '' : '/edit'}`)}
+      onPress={() =>
+        router.navigate(`/outings/${draft.outingId}${draft.submission ? '' : '/edit'}`)
+      }
     >
       <Badge {...STATE_BADGES[state]} label={t(`outings.drafts.states.${state}`)} />
     </ListRow>

@@ -41,7 +41,7 @@ export const OutingRow = memo(function OutingRow({
           label={t(`outings.audiences.${audience}`)}
         />
       }
-      onPress={() => router.push(`/outings/${outing.id}${isMeetReport ? '/edit' : ''}`)}
+      onPress={() => router.navigate(`/outings/${outing.id}${isMeetReport ? '/edit' : ''}`)}
     >
       <Row wrap gap="xs">
         {isMeetReport && (

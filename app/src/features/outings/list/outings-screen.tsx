@@ -79,7 +79,10 @@ export function OutingsScreen(): ReactNode {
         }
         empty={empty}
       />
-      <FloatingAction label={t('outings.list.add')} onPress={() => router.push('/outings/new')} />
+      <FloatingAction
+        label={t('outings.list.add')}
+        onPress={() => router.navigate('/outings/new')}
+      />
     </Screen>
   );
 }

@@ -37,7 +37,7 @@ export const DogOutingRow = memo(function DogOutingRow({
       leading={<DateTile day={date} />}
       title={getTitle(outing)}
       trailing={<Score score={score} />}
-      onPress={() => router.push(`/outings/${outing.id}`)}
+      onPress={() => router.navigate(`/outings/${outing.id}`)}
     >
       {outing.isBestDog && <Badge tone="gold" icon={mdiTrophy} label={t('outings.bestDog')} />}
     </ListRow>

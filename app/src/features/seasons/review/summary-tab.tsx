@@ -30,7 +30,10 @@ export function SummaryTab({ scope }: { scope: SeasonScope }): ReactNode {
             icon={mdiChartBar}
             title={t('seasons.noOuting')}
             message={scopeNote}
-            action={{ label: t('outings.list.add'), onPress: () => router.push('/outings/new') }}
+            action={{
+              label: t('outings.list.add'),
+              onPress: () => router.navigate('/outings/new'),
+            }}
           />
         </ScrollBody>
       );

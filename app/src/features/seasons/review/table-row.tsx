@@ -106,7 +106,7 @@ export const TableRow = memo(function TableRow({
     <Touchable
       {...rowProps}
       role="link"
-      onPress={() => router.push(`/dogs/${dog.dogId}?tab=outings`)}
+      onPress={() => router.navigate(`/dogs/${dog.dogId}?tab=outings`)}
     >
       {content}
     </Touchable>
