@@ -42,14 +42,12 @@ function toPickedFile({ uri, duration }: Asset): PickedFile {
   if (!uri) throw new Error('The image picker returned an asset without a uri');
   // Both platforms report a duration for videos only.
   const kind = duration === undefined ? 'photo' : 'video';
-  return { kind, uri, bytes: new File(uri).size, durationSec: duration ?? null };
+  // iOS returns a uri without a file for an iCloud photo that it could not download.
+  const file = new File(uri);
+  return { kind, uri, bytes: file.exists ? file.size : 0, durationSec: duration ?? null };
 }
 
-export async function pickMedia({
-  source,
-  mediaType,
-  maxCount,
-}: MediaPickRequest): Promise<PickResult> {
+async function openPicker({ source, mediaType, maxCount }: MediaPickRequest): Promise<PickResult> {
   const {
     assets = [],
     errorCode,
@@ -61,4 +59,20 @@ export async function pickMedia({
   if (errorCode === 'camera_unavailable') return errorCode;
   if (errorCode) throw new Error(`The image picker failed: ${errorMessage}`);
   return assets.map(toPickedFile);
+}
+
+let isPickPending = false;
+
+/**
+ * The picker keeps converting files after it has closed, and stores a single callback. Opening it
+ * again meanwhile loses the second pick on Android, and crashes the app on iOS.
+ */
+export async function pickMedia(pickRequest: MediaPickRequest): Promise<PickResult> {
+  if (isPickPending) return 'busy';
+  isPickPending = true;
+  try {
+    return await openPicker(pickRequest);
+  } finally {
+    isPickPending = false;
+  }
 }

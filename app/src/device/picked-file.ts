@@ -15,4 +15,4 @@ export interface MediaPickRequest {
 }
 
 /** The array is empty when the user cancels. */
-export type PickResult = PickedFile[] | 'permission_denied' | 'camera_unavailable';
+export type PickResult = PickedFile[] | 'permission_denied' | 'camera_unavailable' | 'busy';

@@ -76,6 +76,12 @@ test('a photo that the picker delivers after the save is still sent', async () =
   await waitFor(() => expect(device.sendUploadFile).toHaveBeenCalledTimes(1));
 });
 
+test('the button is busy until the picker delivers its files', async () => {
+  await renderAndPick('editor', { pickMedia: () => new Promise(() => {}) });
+
+  await waitFor(() => expect(screen.getByRole('button', { name: /^Add photos/ })).toBeBusy());
+});
+
 test('discarding a draft deletes its files', async () => {
   const { device } = await renderAndPick('editor', { deleteUploadFile: jest.fn() });
   await screen.findByText(HELD_TEXT);
@@ -140,6 +146,7 @@ test('a failed upload removed offline is later deleted from the server', async (
 });
 
 test.each([
+  [{ bytes: 0 }, 'This file is damaged or incomplete.'],
   [{ bytes: LIMITS.photoBytes + 1 }, 'This photo is too big. The limit is 15 MB.'],
   [{ kind: 'video', durationSec: 61 }, 'This video is too long. Trim it to 60 seconds.'],
 ] as const)('a file with %j is refused when picked', async (fields, message) => {

@@ -50,9 +50,13 @@ export function AddMediaButton({ outingId, media, placement, onPicked }: Props):
 
   function renderButton(): ReactNode {
     const commonProps = { variant: 'tonal', onPress: handlePress } as const;
+    // A phone takes many seconds to convert a video or a batch of photos.
+    const { isPending } = addMutation;
     if (placement === 'detail')
-      return <Button {...commonProps} icon={mdiCameraPlusOutline} label={label} />;
-    if (mediaCount === 0)
+      return (
+        <Button {...commonProps} icon={mdiCameraPlusOutline} label={label} loading={isPending} />
+      );
+    if (mediaCount === 0 && !isPending)
       return <IconButton {...commonProps} icon={mdiCameraOutline} label={label} />;
     // The gallery is usually scrolled out of sight, so the count confirms the pick.
     return (
@@ -61,6 +65,7 @@ export function AddMediaButton({ outingId, media, placement, onPicked }: Props):
         icon={mdiCameraOutline}
         label={String(mediaCount)}
         aria-label={`${label} (${mediaCount})`}
+        loading={isPending}
       />
     );
   }

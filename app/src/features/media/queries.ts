@@ -35,8 +35,7 @@ export function useVideoUrlQuery(mediaId: string): UseQueryResult<string> {
     queryFn: () => fetchFreshUrl(api, device, mediaId),
     meta: { isTransient: true },
     gcTime: 0,
-    refetchOnWindowFocus: false,
-    refetchOnReconnect: false,
+    staleTime: 'static',
   });
 }
 

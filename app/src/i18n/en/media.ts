@@ -34,6 +34,7 @@ export const media = {
     openSettings: 'Open settings',
   },
   pickErrors: {
+    busy: 'The previous files are still being prepared.',
     camera_unavailable: 'No camera is available.',
     unreadable: 'This file could not be read.',
     storage: 'Not enough space on this device.',

@@ -37,6 +37,7 @@ export const media: typeof english = {
     openSettings: 'Ouvrir les réglages',
   },
   pickErrors: {
+    busy: 'Les fichiers précédents sont encore en préparation.',
     camera_unavailable: 'Aucun appareil photo disponible.',
     unreadable: 'Ce fichier est illisible.',
     storage: 'Espace insuffisant sur cet appareil.',

@@ -57,7 +57,9 @@ export function MediaViewer({ media, initialIndex, canDelete, onClose }: Props):
         {
           backgroundColor: colors.photoBackground,
           paddingTop: insets.top,
+          paddingRight: insets.right,
           paddingBottom: insets.bottom,
+          paddingLeft: insets.left,
         },
       ]}
     >
