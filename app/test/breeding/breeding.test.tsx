@@ -134,13 +134,16 @@ test('the notification permission is requested once there is an alert', async ()
   await waitFor(() => expect(push.requestPermission).toHaveBeenCalledTimes(1));
 });
 
-test('deleting an event returns to the previous screen', async () => {
+test.each([
+  ['an event', createBreeding()],
+  ['an event that is already deleted', () => createErrorResponse(404, 'not_found')],
+])('deleting %s returns to the previous screen', async (_name, response) => {
   const { getPath } = await renderForFemale(
     <EditEventScreen />,
     { eventId: '2027-01-02' },
     {
       'GET /dogs/:id/breeding': createBreeding(['heat', '2027-01-02']),
-      'DELETE /dogs/:id/breeding/:eventId': createBreeding(),
+      'DELETE /dogs/:id/breeding/:eventId': response,
     },
   );
 

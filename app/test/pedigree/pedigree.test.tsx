@@ -76,14 +76,17 @@ describe('pedigree', () => {
     });
   });
 
-  test('deleting an ancestor leaves its screen', async () => {
+  test.each([
+    ['an ancestor', null],
+    ['an ancestor that is already deleted', () => createErrorResponse(404, 'not_found')],
+  ])('deleting %s leaves its screen', async (_name, response) => {
     const { getPath } = await renderForFemale(
       <AncestorScreen />,
       { id: STUD.id },
       {
         'GET /ancestors/:id': STUD,
         'GET /ancestors/:id/pedigree': { ...PEDIGREE, slots: [] },
-        'DELETE /ancestors/:id': null,
+        'DELETE /ancestors/:id': response,
       },
     );
 

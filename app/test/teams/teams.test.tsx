@@ -1,9 +1,9 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { TeamScreen } from '@/features/teams/team-screen.tsx';
 import { TeamTabScreen } from '@/features/teams/team-tab-screen.tsx';
 import { advanceTime, fillField, pressButton, pressByRole, setSwitch } from '../support/actions.ts';
-import { createFieldErrorResponse, createPage } from '../support/stub-api.ts';
+import { createErrorResponse, createFieldErrorResponse, createPage } from '../support/stub-api.ts';
 import { TEST_ACCOUNT } from '../support/test-account.ts';
 import { DOG, renderInTeam, TEAM, TEAMMATE } from './fixtures.ts';
 
@@ -71,15 +71,26 @@ describe('team screen', () => {
     expect((await api.waitForRequest(route)).params.userId).toBe(TEAMMATE.id);
   });
 
-  test('a slow deletion does not close a screen that was opened meanwhile', async () => {
-    const { getPath } = await renderInTeam(
+  async function deleteTeam(response: () => unknown) {
+    const view = await renderInTeam(
       <TeamScreen />,
-      { 'DELETE /teams/:id': () => new Promise((resolve) => setTimeout(resolve, 5000)) },
+      { 'DELETE /teams/:id': response },
       { id: TEAM.id },
     );
     await pressButton('More actions');
     await pressButton('Delete the team');
     await pressButton('Delete');
+    return view;
+  }
+
+  test('deleting a team that is already deleted leaves its screen', async () => {
+    const { getPath } = await deleteTeam(() => createErrorResponse(404, 'not_found'));
+
+    await waitFor(() => expect(getPath()).toBe('/'));
+  });
+
+  test('a slow deletion does not close a screen that was opened meanwhile', async () => {
+    const { getPath } = await deleteTeam(() => new Promise((resolve) => setTimeout(resolve, 5000)));
     await pressButton('Back');
     await act(async () => router.navigate('/outings/new'));
 

@@ -6,7 +6,7 @@ import type { UseMutationResult, UseQueryResult } from '@tanstack/react-query';
 import { DOGS_KEY } from '@/features/dogs/queries.ts';
 import { PEDIGREE_KEY } from '@/features/pedigree/queries.ts';
 import { useScopedEdit } from '@/features/pedigree/use-scoped-edit.ts';
-import { ApiError } from '@/lib/api-error.ts';
+import { ApiError, ignoreNotFound } from '@/lib/api-error.ts';
 import { readJson } from '@/lib/api.ts';
 import { useApi } from '@/lib/session-context.ts';
 
@@ -17,7 +17,7 @@ export type EventParams = Record<'id' | 'eventId', string>;
 
 type BreedingMutation<Input> = UseMutationResult<BreedingView, Error, Input>;
 
-/** Every write responds with the female's whole record, which replaces the cached one. */
+/** A save responds with the female's whole record, which replaces the cached one. */
 function useCacheBreeding(id: string): (breeding: BreedingView) => void {
   const queryClient = useQueryClient();
   return (breeding) => void queryClient.setQueryData([...BREEDING_KEY, id], breeding);
@@ -68,12 +68,13 @@ export function useSaveEventMutation(param: EventParams): BreedingMutation<Breed
   });
 }
 
-export function useDeleteEventMutation(param: EventParams): BreedingMutation<void> {
+export function useDeleteEventMutation(param: EventParams): UseMutationResult<void, Error, void> {
   const route = useApi().dogs[':id'].breeding[':eventId'];
+  const queryClient = useQueryClient();
   return useMutation({
     meta: { showsOwnError: true },
-    mutationFn: () => readJson(route.$delete({ param })),
-    onSuccess: useCacheBreeding(param.id),
+    mutationFn: () => ignoreNotFound(route.$delete({ param })),
+    onSuccess: () => queryClient.invalidateQueries({ queryKey: [...BREEDING_KEY, param.id] }),
   });
 }
 

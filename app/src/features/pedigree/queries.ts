@@ -3,6 +3,7 @@ import type { Slot } from '@kennel/domain/pedigree/slots';
 import type { AncestorView, PedigreeView } from '@kennel/domain/pedigree/views';
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import type { UseMutationResult, UseQueryResult } from '@tanstack/react-query';
+import { ignoreNotFound } from '@/lib/api-error.ts';
 import { readJson } from '@/lib/api.ts';
 import { fetchAllPages } from '@/lib/paging.ts';
 import { useApi } from '@/lib/session-context.ts';
@@ -102,7 +103,9 @@ export function useDeleteAncestorMutation(id: string): UseMutationResult<unknown
   const invalidatePedigrees = useInvalidatePedigrees();
   return useMutation({
     mutationFn: () =>
-      sendScopedEdit((query) => api.ancestors[':id'].$delete({ param: { id }, query })),
+      sendScopedEdit((query) =>
+        ignoreNotFound(api.ancestors[':id'].$delete({ param: { id }, query })),
+      ),
     onSuccess: () => void invalidatePedigrees(),
   });
 }

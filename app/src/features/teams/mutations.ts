@@ -2,6 +2,7 @@ import type { InvitationInput, TeamInput } from '@kennel/domain/teams/schemas';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import type { UseMutationOptions, UseMutationResult } from '@tanstack/react-query';
 import { DOGS_KEY } from '@/features/dogs/queries.ts';
+import { ignoreNotFound } from '@/lib/api-error.ts';
 import { useApi } from '@/lib/session-context.ts';
 import { useMe } from '@/lib/use-me.ts';
 import { TEAMS_KEY } from './queries.ts';
@@ -34,7 +35,7 @@ export function useSaveTeamMutation(id: string): TeamMutation<TeamInput> {
 export function useDeleteTeamMutation(id: string, onSuccess: () => void): TeamMutation {
   const api = useApi();
   return useTeamMutation({
-    mutationFn: () => api.teams[':id'].$delete({ param: { id } }),
+    mutationFn: () => ignoreNotFound(api.teams[':id'].$delete({ param: { id } })),
     onSuccess,
   });
 }
@@ -60,7 +61,8 @@ export function useLeaveTeamMutation(id: string, onSuccess?: () => void): TeamMu
   const api = useApi();
   const userId = useMe().id;
   return useTeamMutation({
-    mutationFn: () => api.teams[':id'].members[':userId'].$delete({ param: { id, userId } }),
+    mutationFn: () =>
+      ignoreNotFound(api.teams[':id'].members[':userId'].$delete({ param: { id, userId } })),
     onSuccess,
   });
 }
