@@ -47,7 +47,7 @@ function findCellError(
   field: ImportField,
   cell: string,
   dog: ImportedDog,
-  today: Day,
+  { dateOrder, today }: ReadContext,
 ): RowErrorCode | null {
   if (FORMULA_ERROR.test(cell)) return 'formula_error';
   const text = readCellText(cell);
@@ -64,7 +64,8 @@ function findCellError(
       return EXPONENT_NOTATION.test(cell) || DATE_CELL.test(cell) ? 'value_converted' : null;
     case 'birthDate':
     case 'restingUntil': {
-      const day = dog[field];
+      // Not `dog[field]`, which is also null for a rest that is over.
+      const day = parseDate(text, dateOrder, today);
       if (!day) return parseDate(text, 'monthFirst', today) ? 'mixed_date_order' : 'invalid_date';
       return field === 'birthDate' && day > today ? 'date_in_future' : null;
     }
@@ -75,11 +76,11 @@ function findCellError(
 
 /** Leaves the schema to `listRowErrors`: loading arktype would delay the start of a worker thread. */
 export function readRow(row: SheetRow, context: ReadContext): DogRow {
-  const { header, columns, today } = context;
+  const { header, columns } = context;
   const dog = readDog(row, context);
   const errors = IMPORT_FIELDS.flatMap((field): RowError[] => {
     const cell = getCell(row, columns, field).trim();
-    const code = findCellError(field, cell, dog, today);
+    const code = findCellError(field, cell, dog, context);
     return code ? [{ code, field, value: readCellText(cell) ?? cell }] : [];
   });
   // An unquoted delimiter in a value has moved the following values to other columns.

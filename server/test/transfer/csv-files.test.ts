@@ -101,6 +101,17 @@ test.each([
   expect(rows).toMatchObject([{ line: 2, errors: [{ field, code }] }]);
 });
 
+test.each([
+  ['Au repos;08/01/2027', 'resting', '2027-01-08'],
+  [';08/01/2027', 'resting', '2027-01-08'],
+  ['Au repos;07/01/2027', 'hunting', null],
+  ['Mort;25/02/2027', 'dead', null],
+])('on 8 January, the status and rest %s are read as %s', async (cells, status, restingUntil) => {
+  const rows = await previewRows(`Nom;Sexe;Statut;Fin du repos\nNéron;M;${cells}`);
+
+  expect(rows).toMatchObject([{ dog: { status, restingUntil }, errors: [] }]);
+});
+
 test('dates are month-first when the file shows it', async () => {
   const preview = await previewFile(user, 'Name,Sex,Born\nA,M,3/4/2021\nB,F,12/25/2020');
 
