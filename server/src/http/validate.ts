@@ -15,6 +15,9 @@ type Validator<Key extends Target, Schema extends Type> = MiddlewareHandler<
   { in: Record<Key, Schema['inferIn']>; out: Record<Key, Schema['infer']> }
 >;
 
+// The media types that Hono's validator parses. It takes any other body for an empty object.
+const JSON_CONTENT_TYPE = /^\s*application\/([\w.-]+\+)?json\s*(;|$)/i;
+
 const limitBodySize = bodyLimit({
   maxSize: LIMITS.jsonBodyBytes,
   onError() {
@@ -29,7 +32,7 @@ const limitBodySize = bodyLimit({
 });
 
 function hasJsonBody(c: Context): boolean {
-  return /json/i.test(c.req.header('Content-Type') ?? '');
+  return JSON_CONTENT_TYPE.test(c.req.header('Content-Type') ?? '');
 }
 
 /** `bodyLimit` buffers chunked bodies, so file uploads count their own bytes instead. */

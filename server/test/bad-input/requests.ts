@@ -78,7 +78,7 @@ function listJsonVariants(schema: Schema, request: RawRequest) {
     ...nestVariants('text', createVariants(malformedTexts, extremeTexts), String),
     ...nestVariants('JSON', listVariants(schema, JSON.parse(text)), JSON.stringify),
   ];
-  const contentTypes = createVariants(['text/plain', 'multipart/form-data'], ['text/json']);
+  const contentTypes = createVariants(['text/plain', 'multipart/form-data', 'text/json']);
   return [
     ...nestVariants('body', variants, (body) => ({ ...request, body })),
     ...nestVariants('Content-Type', contentTypes, (contentType) => ({
