@@ -88,6 +88,14 @@ describe('list', () => {
       games: ['fox', 'hare'],
     });
   });
+
+  test('a game typed in two cases is one filter option', async () => {
+    const user = await api.createUser();
+    await createOuting(user, { date: '2026-10-01', game: 'bécasse' });
+    await createOuting(user, { game: 'Bécasse' });
+
+    expect((await user.ok.get('/outing-filters')).games).toEqual(['Bécasse']);
+  });
 });
 
 describe('suggestions', () => {

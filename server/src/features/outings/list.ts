@@ -1,9 +1,12 @@
+import { groupBy } from '@kennel/domain/collections';
 import { daySchema, uuidSchema } from '@kennel/domain/fields';
 import type { OutingListQuery } from '@kennel/domain/outings/schemas';
 import type { OutingCardView, OutingFilterOptions } from '@kennel/domain/outings/views';
 import type { Page } from '@kennel/domain/paging';
 import { getSeason, getSeasonRange } from '@kennel/domain/season';
+import { getSpeciesKey } from '@kennel/domain/seasons/totals';
 import { type } from 'arktype';
+import { uniqBy } from 'es-toolkit';
 import { type RawBuilder, sql } from 'kysely';
 import { canSeeOuting, getOutingDogDisplay } from '../../access/outings.ts';
 import {
@@ -79,13 +82,10 @@ export async function listOutings(
 
 export async function getFilterOptions({ db, viewerId }: Caller): Promise<OutingFilterOptions> {
   const { rows } = await selectLogbook(viewerId, [sql`status <> 'draft'`], null).execute(db);
-  const outingCounts = new Map<number, number>();
-  for (const { date } of rows) {
-    const season = getSeason(date);
-    outingCounts.set(season, (outingCounts.get(season) ?? 0) + 1);
-  }
+  const outingsBySeason = groupBy(rows, ({ date }) => getSeason(date));
+  const games = rows.flatMap(({ game }) => game ?? []);
   return {
-    seasons: [...outingCounts].map(([season, outingCount]) => ({ season, outingCount })),
-    games: [...new Set(rows.flatMap(({ game }) => game ?? []))],
+    seasons: [...outingsBySeason].map(([season, { length }]) => ({ season, outingCount: length })),
+    games: uniqBy(games, getSpeciesKey),
   };
 }
