@@ -150,6 +150,21 @@ describe('a vet visit', () => {
     expect(await getDog()).toMatchObject({ status: 'resting', restingUntil: '2027-01-20' });
   });
 
+  test('extends its own rest when edited', async () => {
+    await updateCareEntry(owner, await logVisit(), { restingUntil: '2027-01-25' });
+
+    expect(await getDog()).toMatchObject({ status: 'resting', restingUntil: '2027-01-25' });
+  });
+
+  test('does not restore a longer rest that the owner ended, when shortened', async () => {
+    await logVisit('2027-01-30');
+    await setStatus({ status: 'hunting' });
+
+    await updateCareEntry(owner, await logVisit('2027-01-15'), { restingUntil: '2027-01-12' });
+
+    expect((await getDog()).restingUntil).toBe('2027-01-12');
+  });
+
   test('does not rest the dog again when its notes are edited', async () => {
     const visit = await logVisit();
     await setStatus({ status: 'hunting' });

@@ -25,11 +25,12 @@ export async function updateRest(
 
   const releasedIds = getChangedDogIds(previous, next);
   if (previous.restingUntil && releasedIds.length > 0) {
+    // A longer rest of another visit is no longer in force, since the dog's rest ends earlier.
     const remainingRestEnd = sql<Day | null>`(
       select max(entry.resting_until)
       from care_targets target join care_entries entry on entry.id = target.entry_id
       where target.owner_id = dogs.owner_id and target.dog_id = dogs.id
-        and entry.resting_until >= ${today})`;
+        and entry.resting_until between ${today} and ${previous.restingUntil})`;
     await ownDogs
       .set({
         status: sql`case when ${remainingRestEnd} is null then 'hunting' else status end`,
