@@ -1,11 +1,13 @@
 import { randomUUID } from 'node:crypto';
+import { Readable } from 'node:stream';
 import { sql } from 'kysely';
-import { afterAll, beforeEach, expect, onTestFinished, test } from 'vitest';
+import { afterAll, beforeEach, expect, onTestFinished, test, vi } from 'vitest';
 import { createLogger } from '../../src/logger.ts';
+import { createAuthor } from '../media/create-author.ts';
 import { createScenario } from '../privacy/scenario/create-scenario.ts';
 import { findTablesContaining } from '../removal/database-dump.ts';
-import { createPhoto } from '../support/media-files.ts';
-import { attemptUpload } from '../support/media.ts';
+import { createPhoto, getFirstHalf, PDF } from '../support/media-files.ts';
+import { attemptUpload, fetchSignedUrl } from '../support/media.ts';
 import { registerDevice } from '../support/notifications.ts';
 import { createOuting, LES_VANS } from '../support/outings.ts';
 import { createAdapters, startOutsideServices } from '../support/outside-services.ts';
@@ -111,6 +113,35 @@ test('a failed upload is logged without its signed URL', async () => {
   await attemptUpload(api, user, { kind: 'photo', outingId }, await createPhoto());
 
   expectSafeLogWith({ route: '/api/v1/media/:id/file', status: 503 });
+});
+
+test('a file that fails during its download is logged without the message', async () => {
+  const author = await createAuthor(api);
+  const { url } = await author.uploadFile('certificate', PDF);
+  async function* readThenFail() {
+    yield getFirstHalf(PDF);
+    throw new Error(`Cannot read the file of ${author.email}.`);
+  }
+  vi.spyOn(api.services.mediaStore, 'readFile').mockResolvedValueOnce(
+    Readable.from(readThenFail()),
+  );
+
+  await expect(fetchSignedUrl(api, url)).rejects.toThrow(/terminated|fetch failed/);
+
+  expectSafeLogWith({ msg: 'download failed', route: '/api/v1/media/:id/file' });
+});
+
+test('a PDF that fails during its download is logged by its code', async () => {
+  const user = await api.createUser();
+  await createOuting(user);
+  await sql`alter table outings rename story to missing_story`.execute(api.db);
+  onTestFinished(async () => {
+    await sql`alter table outings rename missing_story to story`.execute(api.db);
+  });
+
+  await expect(user.get('/seasons/2026/book')).rejects.toThrow(/terminated|fetch failed/);
+
+  expectSafeLogWith({ msg: 'download failed', err: expect.objectContaining({ code: '42703' }) });
 });
 
 test("a place search is logged without the user's position", async () => {

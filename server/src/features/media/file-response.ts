@@ -1,8 +1,8 @@
-import { finished } from 'node:stream';
 import type { Context } from 'hono';
 import parseRange from 'range-parser';
 import type { PublicEnv } from '../../http/api-env.ts';
 import { ApiError } from '../../http/api-error.ts';
+import { createStreamBody } from '../../http/stream-body.ts';
 import type { ByteRange } from '../../ports.ts';
 import type { StoredFile } from './download.ts';
 import { callMediaStore } from './storage.ts';
@@ -28,12 +28,9 @@ export async function createFileResponse(
 ): Promise<Response> {
   const range = getRequestedRange(c, file.byteCount);
   const content = await callMediaStore(c.var.services, (store) => store.readFile(file.key, range));
-  // The body is never read for a HEAD request, or when the client has already disconnected.
-  finished(c.env.outgoing, () => content.destroy());
 
   if (range) c.header('Content-Range', `bytes ${range.start}-${range.end}/${file.byteCount}`);
-  // Unlike Readable.toWeb, this reads no faster than the client does.
-  return c.body(ReadableStream.from(content), range ? 206 : 200, {
+  return c.body(createStreamBody(c, content), range ? 206 : 200, {
     'Content-Type': file.contentType,
     'Content-Length': String(range ? range.end - range.start + 1 : file.byteCount),
     'Accept-Ranges': 'bytes',

@@ -1,3 +1,4 @@
+import type { Readable } from 'node:stream';
 import { NUMBER_FORMATS } from '@kennel/domain/number-format';
 import { SEASON_LABELS } from '@kennel/domain/seasons/labels';
 import type { PrintOptions, SeasonScope } from '@kennel/domain/seasons/schemas';
@@ -22,7 +23,7 @@ export async function streamSeasonBook(
   caller: Caller,
   scope: SeasonScope,
   options: PrintOptions,
-): Promise<ReadableStream<Uint8Array>> {
+): Promise<Readable> {
   const holderName = await requireHolderName(caller, scope.teamId);
   const review = await getSeasonReview(caller, scope);
   const pack = await loadBookPack(caller, scope);

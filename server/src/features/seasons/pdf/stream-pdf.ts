@@ -1,3 +1,4 @@
+import { Readable } from 'node:stream';
 import type { Language } from '@kennel/domain/language';
 import type { RateLimit } from '../../../http/rate-limiter.ts';
 import type { Caller } from '../../../services.ts';
@@ -12,7 +13,7 @@ export async function streamPdf(
   caller: Caller,
   { title, language }: { title: string; language: Language },
   writePages: (pdf: PdfWriter) => Promise<void>,
-): Promise<ReadableStream<Uint8Array>> {
+): Promise<Readable> {
   await caller.rateLimiter.countRequest(PDF_RATE_LIMIT, caller.viewerId);
   const createdAt = caller.clock.now();
   const printDay = formatDay(language, caller.today, 'full');
@@ -23,10 +24,6 @@ export async function streamPdf(
   const pdf = new PdfWriter({ language, title, footer, createdAt }, output);
   void writePages(pdf)
     .then(() => pdf.end())
-    .catch((err: unknown) => {
-      // `desiredSize` is null once the client has cancelled the stream.
-      if (output.desiredSize !== null) caller.logger.error({ err }, 'PDF generation failed');
-      return output.abort(err);
-    });
-  return readable;
+    .catch((error: unknown) => output.abort(error));
+  return Readable.fromWeb(readable);
 }

@@ -1,3 +1,4 @@
+import type { Readable } from 'node:stream';
 import type { PrintOptions } from '@kennel/domain/seasons/schemas';
 import type { Caller } from '../../../services.ts';
 import { joinDetails } from '../pdf/format.ts';
@@ -14,7 +15,7 @@ export async function streamDogSheet(
   caller: Caller,
   dogId: string,
   options: PrintOptions,
-): Promise<ReadableStream<Uint8Array>> {
+): Promise<Readable> {
   const sheet = await loadDogSheet(caller, dogId);
   const language = options.language ?? caller.language;
   const title = joinDetails([PRINT_PHRASES[language].dogSheet, sheet.dog.name]);
