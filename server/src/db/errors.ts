@@ -12,8 +12,8 @@ const NETWORK_ERROR_CODE =
 const CONNECTION_ERROR_MESSAGE =
   /^(connect E|Connection terminated|Query read timeout|timeout exceeded when trying to connect|Client has encountered a connection error)/;
 
-export function violatesConstraint(error: unknown, constraintName: string): boolean {
-  return error instanceof pg.DatabaseError && error.constraint === constraintName;
+export function getViolatedConstraint(error: unknown): string | undefined {
+  return error instanceof pg.DatabaseError ? error.constraint : undefined;
 }
 
 export function isForeignKeyViolation(error: unknown): boolean {

@@ -4,11 +4,14 @@ import { routePath } from 'hono/route';
 import { isForeignKeyViolation, isTransientError } from '../db/errors.ts';
 import type { PublicEnv } from './api-env.ts';
 import { ApiError, createNotFoundError } from './api-error.ts';
+import { findConstraintError } from './constraint-errors.ts';
 
 function toApiError(error: Error): ApiError {
   if (error instanceof ApiError) return error;
   if (error instanceof HTTPException)
     return new ApiError(error.status, 'invalid_request', error.message);
+  const constraintError = findConstraintError(error);
+  if (constraintError) return constraintError;
   // The referenced record was deleted between the access check and the write.
   if (isForeignKeyViolation(error)) return createNotFoundError();
   if (isTransientError(error)) {

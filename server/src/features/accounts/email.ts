@@ -1,7 +1,5 @@
 import type { Credentials } from '@kennel/domain/accounts/schemas';
 import { runInTransaction } from '../../db/database.ts';
-import { violatesConstraint } from '../../db/errors.ts';
-import { type ApiError, createFieldError } from '../../http/api-error.ts';
 import type { RateLimit } from '../../http/rate-limiter.ts';
 import type { Caller } from '../../services.ts';
 import { issueCode, redeemCode } from './codes.ts';
@@ -13,10 +11,6 @@ const CONFIRMATION_LIMIT: RateLimit = {
   maxRequests: 5,
   windowMinutes: 60,
 };
-
-export function createEmailTakenError(): ApiError {
-  return createFieldError(409, 'email', 'email_taken', 'email belongs to another account.');
-}
 
 async function sendConfirmationCode(caller: Caller, email: string): Promise<void> {
   await caller.rateLimiter.countRequest(CONFIRMATION_LIMIT, caller.viewerId);
@@ -43,17 +37,13 @@ export async function confirmEmail(caller: Caller, code: string): Promise<void> 
     { userId: caller.viewerId, purpose: 'confirm_email' },
     code,
   );
-  try {
-    await runInTransaction(caller, async ({ db, clock, viewerId }) => {
-      await db
-        .updateTable('users')
-        .set({ email, emailConfirmedAt: clock.now() })
-        .where('id', '=', viewerId)
-        .execute();
-      // A reset code sent to the previous address must stop working.
-      await db.deleteFrom('verificationCodes').where('userId', '=', viewerId).execute();
-    });
-  } catch (error) {
-    throw violatesConstraint(error, 'users_email_key') ? createEmailTakenError() : error;
-  }
+  await runInTransaction(caller, async ({ db, clock, viewerId }) => {
+    await db
+      .updateTable('users')
+      .set({ email, emailConfirmedAt: clock.now() })
+      .where('id', '=', viewerId)
+      .execute();
+    // A reset code sent to the previous address must stop working.
+    await db.deleteFrom('verificationCodes').where('userId', '=', viewerId).execute();
+  });
 }

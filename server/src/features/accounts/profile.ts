@@ -2,8 +2,6 @@ import type { AccountUpdate } from '@kennel/domain/accounts/schemas';
 import type { AccountView } from '@kennel/domain/accounts/views';
 import { normalizeSearchText } from '@kennel/domain/text';
 import { runInTransaction } from '../../db/database.ts';
-import { violatesConstraint } from '../../db/errors.ts';
-import { createFieldError } from '../../http/api-error.ts';
 import { createUnauthorizedError } from '../../http/token-signer.ts';
 import type { Caller } from '../../services.ts';
 import { notifyUsers } from '../notifications/notify.ts';
@@ -32,17 +30,12 @@ async function approveFollowRequests(caller: Caller): Promise<void> {
 export async function updateAccount(caller: Caller, update: AccountUpdate): Promise<void> {
   if (Object.keys(update).length === 0) return;
   const searchName = update.displayName && normalizeSearchText(update.displayName);
-  try {
-    await runInTransaction(caller, async (transaction) => {
-      await transaction.db
-        .updateTable('users')
-        .set({ ...update, searchName })
-        .where('id', '=', caller.viewerId)
-        .execute();
-      if (update.acceptsAllFollowers) await approveFollowRequests(transaction);
-    });
-  } catch (error) {
-    if (!violatesConstraint(error, 'users_handle_key')) throw error;
-    throw createFieldError(409, 'handle', 'handle_taken', 'handle belongs to another account.');
-  }
+  await runInTransaction(caller, async (transaction) => {
+    await transaction.db
+      .updateTable('users')
+      .set({ ...update, searchName })
+      .where('id', '=', caller.viewerId)
+      .execute();
+    if (update.acceptsAllFollowers) await approveFollowRequests(transaction);
+  });
 }

@@ -1,11 +1,11 @@
 import type { Credentials, SignUpInput } from '@kennel/domain/accounts/schemas';
 import type { TokenPair } from '@kennel/domain/accounts/views';
 import { runInTransaction } from '../../db/database.ts';
-import { ApiError } from '../../http/api-error.ts';
+import { ApiError, createFieldError } from '../../http/api-error.ts';
+import { EMAIL_TAKEN } from '../../http/constraint-errors.ts';
 import type { RateLimit } from '../../http/rate-limiter.ts';
 import type { Services } from '../../services.ts';
 import { issueCode } from './codes.ts';
-import { createEmailTakenError } from './email.ts';
 import { hashPassword, verifyPassword } from './password-hash.ts';
 import { startSession } from './sessions.ts';
 
@@ -26,9 +26,10 @@ export async function signUp(
     const user = await transaction.db
       .insertInto('users')
       .values({ email, passwordHash, language, timeZone, createdAt: services.clock.now() })
+      // PostgreSQL would write the address to its log if the constraint were violated.
       .onConflict((conflict) => conflict.column('email').doNothing())
       .returning('id')
-      .executeTakeFirstOrThrow(createEmailTakenError);
+      .executeTakeFirstOrThrow(() => createFieldError(409, ...EMAIL_TAKEN));
     await issueCode(transaction, { userId: user.id, purpose: 'confirm_email' }, email);
     return startSession(transaction, user.id);
   });

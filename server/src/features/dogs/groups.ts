@@ -6,10 +6,8 @@ import { type SelectQueryBuilder, sql } from 'kysely';
 import { requireOwnDogs } from '../../access/dogs.ts';
 import { deleteOwnRow, upsertOwnRow } from '../../access/own-rows.ts';
 import { requireWithinLimit } from '../../count-limits.ts';
-import { violatesConstraint } from '../../db/errors.ts';
 import { runWithAccountLock } from '../../db/locks.ts';
 import type { DB } from '../../db/schema.ts';
-import { createFieldError } from '../../http/api-error.ts';
 import { createSinglePage } from '../../http/paging.ts';
 import type { Caller } from '../../services.ts';
 
@@ -25,15 +23,6 @@ function selectGroups({ db, viewerId }: Caller): SelectQueryBuilder<DB, 'dogGrou
 /** An account's groups fit one page. */
 export async function listGroups(caller: Caller): Promise<Page<DogGroupView>> {
   return createSinglePage(await selectGroups(caller).orderBy('name').execute());
-}
-
-async function upsertGroup({ db, viewerId }: Caller, groupId: string, name: string): Promise<void> {
-  try {
-    await upsertOwnRow(db, 'dogGroups', { id: groupId, ownerId: viewerId }, { name });
-  } catch (error) {
-    if (!violatesConstraint(error, 'dog_groups_name_key')) throw error;
-    throw createFieldError(409, 'name', 'group_name_taken', 'name belongs to another group.');
-  }
 }
 
 async function replaceMembers(
@@ -53,7 +42,8 @@ export function saveGroup(
   { name, dogIds }: DogGroupInput,
 ): Promise<DogGroupView> {
   return runWithAccountLock(caller, async (transaction) => {
-    await upsertGroup(transaction, groupId, name);
+    const { db, viewerId } = transaction;
+    await upsertOwnRow(db, 'dogGroups', { id: groupId, ownerId: viewerId }, { name });
     await requireWithinLimit('too_many_groups', selectGroups(transaction));
     if (dogIds) await replaceMembers(transaction, groupId, dogIds);
     return selectGroups(transaction).where('id', '=', groupId).executeTakeFirstOrThrow();

@@ -7,7 +7,6 @@ import type { DB } from '../../db/schema.ts';
 import { createNotFoundError } from '../../http/api-error.ts';
 import { ID_ORDER, loadPage } from '../../http/paging.ts';
 import type { Caller } from '../../services.ts';
-import { rethrowSexConflict } from '../dogs/sex-conflict.ts';
 import { requireWithinScope } from './edit-scope.ts';
 import { insertAncestors, prunePlaceholders } from './graph.ts';
 
@@ -55,12 +54,7 @@ export function saveAncestor(
     if (name !== stored.name || studbookNo !== stored.studbookNo) {
       await requireWithinScope(db, [id], scope);
     }
-    await db
-      .updateTable('ancestors')
-      .set(input)
-      .where('id', '=', id)
-      .execute()
-      .catch(rethrowSexConflict);
+    await db.updateTable('ancestors').set(input).where('id', '=', id).execute();
   });
 }
 

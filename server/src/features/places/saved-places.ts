@@ -8,9 +8,7 @@ import { type } from 'arktype';
 import { sql } from 'kysely';
 import { deleteOwnRow, upsertOwnRow } from '../../access/own-rows.ts';
 import { requireWithinLimit } from '../../count-limits.ts';
-import { violatesConstraint } from '../../db/errors.ts';
 import { runWithAccountLock } from '../../db/locks.ts';
-import { createFieldError } from '../../http/api-error.ts';
 import { loadPage, type SortOrder } from '../../http/paging.ts';
 import type { Caller } from '../../services.ts';
 import { toSavedPlaceView } from './views.ts';
@@ -30,24 +28,18 @@ export function listSavedPlaces(
   return loadPage(query, NAME_ORDER, cursor, toSavedPlaceView);
 }
 
-export async function savePlace(
+export function savePlace(
   caller: Caller,
   placeId: string,
   input: SavedPlaceInput,
 ): Promise<SavedPlaceView> {
   const values = { ...input, searchName: normalizeSearchText(input.name) };
-  try {
-    return await runWithAccountLock(caller, async ({ db, viewerId }) => {
-      const row = await upsertOwnRow(db, 'savedPlaces', { id: placeId, ownerId: viewerId }, values);
-      const ownPlaces = db.selectFrom('savedPlaces').where('ownerId', '=', viewerId);
-      await requireWithinLimit('too_many_places', ownPlaces);
-      return toSavedPlaceView(row);
-    });
-  } catch (error) {
-    if (!violatesConstraint(error, 'saved_places_name_key')) throw error;
-    const message = 'name is already used by a saved place in this commune.';
-    throw createFieldError(409, 'name', 'place_name_taken', message);
-  }
+  return runWithAccountLock(caller, async ({ db, viewerId }) => {
+    const row = await upsertOwnRow(db, 'savedPlaces', { id: placeId, ownerId: viewerId }, values);
+    const ownPlaces = db.selectFrom('savedPlaces').where('ownerId', '=', viewerId);
+    await requireWithinLimit('too_many_places', ownPlaces);
+    return toSavedPlaceView(row);
+  });
 }
 
 export function deleteSavedPlace({ db, viewerId }: Caller, placeId: string): Promise<void> {
