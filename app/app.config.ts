@@ -58,6 +58,7 @@ const config: ExpoConfig = {
   web: { output: 'single', favicon: './assets/favicon.png' },
   plugins: [
     ['expo-router', { sitemap: false }],
+    'expo-background-task',
     ['expo-calendar', { writeOnlyAccess: true, remindersPermission: false }],
     ['expo-localization', { supportedLocales: ['en', 'fr'] }],
     [

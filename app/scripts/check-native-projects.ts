@@ -98,6 +98,12 @@ for (const language of ['en', 'fr']) {
   });
 }
 
+test('iOS may run the background task', () => {
+  const infoPlist = readProjectFile('ios/KennelLog/Info.plist');
+  assert.match(infoPlist, /<string>processing</);
+  assert.match(infoPlist, /<string>com.expo.modules.backgroundtask.processing</);
+});
+
 test("iOS opens the server's links", () => {
   assert.match(readProjectFile('ios/KennelLog/KennelLog.entitlements'), /applinks:kennel.example/);
 });

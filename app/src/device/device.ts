@@ -1,5 +1,6 @@
 // A module with a `.web.ts` twin is imported without its extension, so Metro picks the platform's.
 import { randomUUID } from 'expo-crypto';
+import { setBackgroundTaskEnabled } from './background-task';
 import { openCalendarForm } from './calendar';
 import { setContentLanguage } from './content-language';
 import { getServerUrl, getWebAppUrl } from './server-url';
@@ -58,6 +59,7 @@ export const device = {
   requestLocationPermission,
   saveFile,
   sendUploadFile,
+  setBackgroundTaskEnabled,
   setContentLanguage,
   shareLink,
   shouldDeferDatabase,

@@ -1,9 +1,11 @@
+import { focusManager } from '@tanstack/react-query';
 import { createContext, use } from 'react';
 import type { LocalDatabase } from '@/device/database.ts';
 import type { Device } from '@/device/device.ts';
 import { createDeferredDatabase } from './deferred-database.ts';
 import { createLanguageStore, type LanguageStore } from './language-preference.ts';
 import { migrateLocalDatabase } from './local-schema.ts';
+import { memoizeLoad } from './memoize-load.ts';
 import { connectQueryManagers } from './query-client.ts';
 import { createSessionManager, type SessionManager } from './session.ts';
 
@@ -21,20 +23,24 @@ async function prepareDatabase(database: LocalDatabase, device: Device): Promise
   return database;
 }
 
-/** Reads only the device, so the app starts without a network. */
-export async function createAppServices(
-  unmigratedDatabase: LocalDatabase,
+async function createAppServices(
   device: Device,
+  onBlocked: (takeOver: () => void) => void = () => undefined,
 ): Promise<AppServices> {
+  const unmigratedDatabase = await device.openDatabase(onBlocked);
   device.registerServiceWorker();
   connectQueryManagers(device);
   const database = await prepareDatabase(unmigratedDatabase, device);
-  return {
-    database,
-    sessionManager: await createSessionManager(database, device),
-    languageStore: await createLanguageStore(database, device),
-  };
+  const sessionManager = await createSessionManager(database, device);
+  focusManager.subscribe(() => void sessionManager.restoreSession());
+  return { database, sessionManager, languageStore: await createLanguageStore(database, device) };
 }
+
+/**
+ * Reads only the device, so the app starts without a network. The screens and the background task
+ * share the result: two copies of a session would revoke each other's refresh token.
+ */
+export const loadAppServices = memoizeLoad(createAppServices);
 
 export function useAppServices(): AppServices {
   const services = use(AppServicesContext);

@@ -6,6 +6,8 @@ export interface CollectionWriter {
   state: RetryLoop['state'];
   /** Resolves after the first attempt to write the current value of `key`. Never rejects. */
   writeKey(key: string): Promise<void>;
+  /** Resolves after an attempt to write every pending change. Never rejects. */
+  flush(): Promise<void>;
   /** Drops the pending writes. */
   stop(): void;
 }
@@ -43,6 +45,7 @@ export function createCollectionWriter<Value>(
       dirtyKeys.add(key);
       return retryLoop.run();
     },
+    flush: retryLoop.run,
     stop() {
       dirtyKeys.clear();
       retryLoop.stop();

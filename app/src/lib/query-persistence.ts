@@ -8,7 +8,7 @@ import {
   type QueryClient,
 } from '@tanstack/react-query';
 import type { LocalDatabase } from '@/device/database.ts';
-import { createCollectionWriter } from './collection-writer.ts';
+import { createCollectionWriter, type CollectionWriter } from './collection-writer.ts';
 import { createLocalCollection, type LocalCollection } from './local-collection.ts';
 
 // Start-up parses every stored row, so these bound its cost. Age alone never evicts a row.
@@ -16,6 +16,8 @@ const MAX_PERSISTED_QUERIES = 500;
 const MAX_PERSISTED_PAGES = 4;
 
 type PersistedQuery = DehydratedState['queries'][number];
+
+export type CacheWriter = Pick<CollectionWriter, 'flush' | 'stop'>;
 
 function getCollection(
   database: LocalDatabase,
@@ -54,12 +56,12 @@ export async function restoreQueries(
   }
 }
 
-/** Keeps one row per query, so a change rewrites only that query. Returns the unsubscriber. */
+/** Keeps one row per query, so a change rewrites only that query. */
 export function persistQueries(
   queryClient: QueryClient,
   database: LocalDatabase,
   accountId: string,
-): () => void {
+): CacheWriter {
   const queryCache = queryClient.getQueryCache();
   const writer = createCollectionWriter(getCollection(database, accountId), (queryHash) => {
     const query = queryCache.get(queryHash);
@@ -69,9 +71,12 @@ export function persistQueries(
     if (!isDataChange(event) || event.query.meta?.isTransient) return;
     void writer.writeKey(event.query.queryHash);
   });
-  return () => {
-    unsubscribe();
-    writer.stop();
+  return {
+    flush: writer.flush,
+    stop() {
+      unsubscribe();
+      writer.stop();
+    },
   };
 }
 

@@ -1,8 +1,7 @@
-import { createContext, use, useMemo } from 'react';
+import { createContext, use } from 'react';
 import { useStore } from 'zustand';
 import type { ApiClient } from './api.ts';
 import { useAppServices } from './app-services.ts';
-import { createLocalCollection, type LocalCollection } from './local-collection.ts';
 import type { Session } from './session.ts';
 
 export const SessionContext = createContext<Session | null>(null);
@@ -20,14 +19,4 @@ export function useSession(): Session {
 
 export function useApi(): ApiClient {
   return useSession().api;
-}
-
-/** The signed-in account's values under `name`. They survive restarts and sign-out. */
-export function useLocalCollection<Value>(name: string): LocalCollection<Value> {
-  const { database } = useAppServices();
-  const { accountId } = useSession();
-  return useMemo(
-    () => createLocalCollection<Value>(database, accountId, name),
-    [database, accountId, name],
-  );
 }

@@ -32,6 +32,8 @@ export interface SessionManager {
   /** For the routes that take no token. */
   publicApi: ApiClient;
   startSession: (tokens: TokenPair) => Promise<void>;
+  /** Reads the stored tokens again if start-up found none, as when the key store was locked. */
+  restoreSession(): Promise<void>;
 }
 
 function isTokenRefusal(error: unknown): boolean {
@@ -53,8 +55,10 @@ export async function createSessionManager(
   const serverUrl = device.getServerUrl();
   const sendRequest = createRequestSender(device.fetch);
   const publicApi = createApiClient(serverUrl, sendRequest);
+  let hasHadSession = false;
 
   function createSession(initialTokens: TokenPair): Session {
+    hasHadSession = true;
     const accountId = jwtDecode<{ sub: string }>(initialTokens.accessToken).sub;
     let tokens = initialTokens;
     let pendingRefresh: Promise<string> | null = null;
@@ -124,12 +128,17 @@ export async function createSessionManager(
     return { accountId, api, refreshAccessToken, end, signOut };
   }
 
-  const storedTokens = await tokenStore.read();
-  if (storedTokens) store.setState({ session: createSession(storedTokens) });
+  async function restoreSession(): Promise<void> {
+    if (hasHadSession) return;
+    const storedTokens = await tokenStore.read();
+    if (storedTokens && !hasHadSession) store.setState({ session: createSession(storedTokens) });
+  }
 
+  await restoreSession();
   return {
     store,
     publicApi,
+    restoreSession,
     async startSession(tokens) {
       await tokenStore.write(tokens);
       store.setState({ session: createSession(tokens), wasRevoked: false });

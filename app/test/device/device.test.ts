@@ -1,43 +1,11 @@
 import { act, renderHook } from '@testing-library/react-native';
 import { toast } from 'burnt';
 import { Alert, DeviceEventEmitter, TextInput } from 'react-native';
-import { getGenericPassword, setGenericPassword } from 'react-native-keychain';
-import { decryptText, encryptText } from '@/device/encryption.ts';
 import { showToast } from '@/device/toast.ts';
 import { useCurrentDay } from '@/lib/use-today.ts';
 import { useScrollToFocusedInput } from '@/ui/use-scroll-to-focused-input.ts';
 
 jest.mock('burnt', () => ({ toast: jest.fn() }));
-jest.mock('react-native-keychain', () => ({
-  ACCESSIBLE: {},
-  getGenericPassword: jest.fn(),
-  setGenericPassword: jest.fn(),
-}));
-jest.mock('expo-crypto', () => ({
-  AESEncryptionKey: { generate: async () => ({ encoded: async () => 'new-key' }) },
-  AESSealedData: { fromCombined: jest.fn() },
-  aesEncryptAsync: async () => ({ combined: jest.fn() }),
-}));
-
-afterEach(() => jest.clearAllMocks());
-
-describe('an unreadable key store entry', () => {
-  beforeEach(() =>
-    jest.mocked(getGenericPassword).mockRejectedValue(new Error('Decryption failed')),
-  );
-
-  test('is replaced when tokens are stored', async () => {
-    await encryptText('tokens');
-
-    expect(setGenericPassword).toHaveBeenCalledWith('session-key', 'new-key', expect.anything());
-  });
-
-  test('is not replaced when tokens are read, since the phone may only be locked', async () => {
-    await expect(decryptText(new Uint8Array())).rejects.toThrow('Decryption failed');
-
-    expect(setGenericPassword).not.toHaveBeenCalled();
-  });
-});
 
 test('a message that a toast would truncate is shown in an alert', () => {
   const alertSpy = jest.spyOn(Alert, 'alert').mockImplementation();

@@ -20,8 +20,9 @@ export async function createTestDevice(responses: StubResponses, overrides?: Par
     decryptText: async (bytes) => Buffer.from(bytes).toString(),
     deleteDownloads: jest.fn(async () => undefined),
     encryptText: async (text) => Buffer.from(text),
-    fetch: (url, init) =>
+    fetch: jest.fn((url, init) =>
       isOnline ? api.fetch(url, init) : Promise.reject(new TypeError('Network request failed')),
+    ),
     getCoarseLocation: async () => null,
     getLanguageCodes: () => ['en'],
     getServerUrl: () => 'https://kennel.example',
@@ -36,6 +37,7 @@ export async function createTestDevice(responses: StubResponses, overrides?: Par
     registerServiceWorker: jest.fn(),
     requestLocationPermission: async () => false,
     saveFile: jest.fn(async () => undefined),
+    setBackgroundTaskEnabled: jest.fn(async () => undefined),
     setContentLanguage: jest.fn(),
     shareLink: jest.fn(async () => 'shared'),
     shouldDeferDatabase: async () => false,

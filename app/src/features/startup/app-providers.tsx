@@ -1,7 +1,7 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { DeviceContext } from '@/device/device-context.ts';
 import type { Device } from '@/device/device.ts';
-import { AppServicesContext, createAppServices, type AppServices } from '@/lib/app-services.ts';
+import { AppServicesContext, loadAppServices, type AppServices } from '@/lib/app-services.ts';
 import { applyLanguagePreference } from '@/lib/language-preference.ts';
 import { QueryProvider } from '@/lib/query-provider.tsx';
 import { UiProvider } from '@/ui/ui-provider.tsx';
@@ -19,9 +19,7 @@ function useStartup(device: Device): StartupState {
   useEffect(() => {
     // The stored preference is in the database, which may stay locked or fail to open.
     applyLanguagePreference('device', device);
-    device
-      .openDatabase((takeOver) => setState({ status: 'blocked', takeOver }))
-      .then((database) => createAppServices(database, device))
+    loadAppServices(device, (takeOver) => setState({ status: 'blocked', takeOver }))
       .then((services) => setState({ status: 'ready', services }))
       .catch((error: unknown) => setState({ status: 'failed', error }));
   }, [device]);

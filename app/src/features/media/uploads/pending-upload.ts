@@ -33,3 +33,8 @@ export interface PendingUpload {
   status: UploadStatus;
   refusal?: FieldError;
 }
+
+/** Whether the upload worker has a request to make for it, without any action of the user. */
+export function isUploadDue({ status }: PendingUpload): boolean {
+  return status === 'queued' || status === 'failed' || status === 'cancelled';
+}

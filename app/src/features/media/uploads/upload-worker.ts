@@ -2,9 +2,8 @@ import type { FieldError } from '@kennel/domain/errors';
 import { onlineManager } from '@tanstack/react-query';
 import type { Device } from '@/device/device.ts';
 import type { ApiClient } from '@/lib/api.ts';
-import { createRetryLoop } from '@/lib/retry-loop.ts';
-import { runOnReconnect } from '@/lib/run-on-reconnect.ts';
-import type { PendingUpload, UploadParent } from './pending-upload.ts';
+import { createRetryLoop, type RetryLoop } from '@/lib/retry-loop.ts';
+import { isUploadDue, type PendingUpload, type UploadParent } from './pending-upload.ts';
 import { sendUpload, type SendOutcome } from './send-upload.ts';
 import type { UploadStore } from './upload-store.ts';
 
@@ -20,24 +19,24 @@ interface WorkerOptions {
   onRefused: (refusal: FieldError) => void;
 }
 
-/** Sends uploads one at a time, which suits a weak signal. Returns a function that stops it. */
+/** Sends uploads one at a time, which suits a weak signal. */
 export function startUploadWorker({
   store,
   api,
   device,
   onDone,
   onRefused,
-}: WorkerOptions): () => void {
+}: WorkerOptions): RetryLoop {
   const retryLoop = createRetryLoop(sendAll, RETRY_DELAYS);
   let attempt: { upload: PendingUpload; controller: AbortController } | null = null;
   let isStopped = false;
 
   function findNextUpload(failedIds: Set<string>): PendingUpload | undefined {
     if (isStopped || !onlineManager.isOnline()) return undefined;
-    const dueUploads = store.listUploads().filter(({ id, status }) => {
-      const isRetryable = status === 'failed' || status === 'cancelled';
-      return status === 'queued' || (isRetryable && !failedIds.has(id));
-    });
+    const dueUploads = store
+      .listUploads()
+      .filter(isUploadDue)
+      .filter(({ id, status }) => status === 'queued' || !failedIds.has(id));
     // A video can take many minutes, so photos do not wait behind it.
     return dueUploads.find(({ kind }) => kind !== 'video') ?? dueUploads[0];
   }
@@ -81,13 +80,14 @@ export function startUploadWorker({
       void retryLoop.run();
     }
   });
-  const unsubscribeFromNetwork = runOnReconnect(retryLoop);
 
-  return () => {
-    isStopped = true;
-    unsubscribeFromStore();
-    unsubscribeFromNetwork();
-    retryLoop.stop();
-    attempt?.controller.abort();
+  return {
+    ...retryLoop,
+    stop() {
+      isStopped = true;
+      unsubscribeFromStore();
+      retryLoop.stop();
+      attempt?.controller.abort();
+    },
   };
 }

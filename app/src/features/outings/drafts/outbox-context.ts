@@ -7,7 +7,7 @@ export const OutboxContext = createContext<Outbox | null>(null);
 
 export function useOutbox(): Outbox {
   const outbox = use(OutboxContext);
-  if (!outbox) throw new Error('useOutbox requires an OutboxProvider');
+  if (!outbox) throw new Error('useOutbox requires a signed-in route');
   return outbox;
 }
 

@@ -1,0 +1,38 @@
+import type { Device } from '@/device/device.ts';
+import { isUploadDue } from '@/features/media/uploads/pending-upload.ts';
+import type { UploadQueue } from '@/features/media/uploads/upload-queue.ts';
+import type { DraftStore } from '@/features/outings/drafts/draft-store.ts';
+import { createRetryLoop } from '@/lib/retry-loop.ts';
+
+/** Enables the task only while something is queued, to spare the battery. Returns its canceller. */
+export function scheduleBackgroundTask(
+  drafts: DraftStore,
+  uploadQueue: UploadQueue,
+  device: Device,
+): () => void {
+  let isEnabled: boolean | undefined;
+  // One call at a time, since a slow registration must not outlast the call that undoes it.
+  const registration = createRetryLoop(() => device.setBackgroundTaskEnabled(isEnabled === true));
+
+  function setEnabled(nextIsEnabled: boolean): void {
+    if (nextIsEnabled === isEnabled) return;
+    isEnabled = nextIsEnabled;
+    void registration.run();
+  }
+
+  function handleQueueChange(): void {
+    setEnabled(
+      drafts.state.getState().some(({ submission, refusal }) => submission && !refusal) ||
+        uploadQueue.state.getState().uploads.some(isUploadDue),
+    );
+  }
+
+  handleQueueChange();
+  const unsubscribers = [drafts, uploadQueue].map(({ state }) =>
+    state.subscribe(handleQueueChange),
+  );
+  return () => {
+    unsubscribers.forEach((unsubscribe) => unsubscribe());
+    setEnabled(false);
+  };
+}
