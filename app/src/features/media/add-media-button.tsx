@@ -4,7 +4,6 @@ import { mdiCameraOutline, mdiCameraPlusOutline } from '@mdi/js';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDevice } from '@/device/device-context.ts';
-import type { PickedFile } from '@/device/picked-file.ts';
 import { getFieldErrorMessage } from '@/i18n/error-message.ts';
 import { Button } from '@/ui/button.tsx';
 import { IconButton } from '@/ui/icon-button.tsx';
@@ -17,11 +16,9 @@ interface Props {
   media: MediaView[];
   /** In the editor the button is compact, and files wait for the outing to be saved. */
   placement: 'editor' | 'detail';
-  /** Called when a pick yields files, unless the screen has been left by then. */
-  onPicked?: () => void;
 }
 
-export function AddMediaButton({ outingId, media, placement, onPicked }: Props): ReactNode {
+export function AddMediaButton({ outingId, media, placement }: Props): ReactNode {
   const { t } = useTranslation();
   const { showToast } = useDevice();
   const uploads = usePendingUploads(outingId);
@@ -36,12 +33,8 @@ export function AddMediaButton({ outingId, media, placement, onPicked }: Props):
     title: label,
     mediaType: 'mixed',
     maxCount: limit - mediaCount,
-    onPick: addFiles,
+    onPick: addMutation.mutate,
   });
-
-  function addFiles(files: Promise<PickedFile[]>): void {
-    addMutation.mutate(files, { onSuccess: (fileCount) => fileCount > 0 && onPicked?.() });
-  }
 
   function handlePress(): void {
     if (mediaCount < limit) openSheet();
