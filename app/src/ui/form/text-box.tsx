@@ -1,6 +1,7 @@
 import { useImperativeHandle, useRef, type ComponentProps, type ReactNode, type Ref } from 'react';
 import { StyleSheet, type TextInput as NativeTextInput } from 'react-native';
 import { TextInput } from 'react-native-paper';
+import { GROWING_INPUT_STYLE } from '@/device/multiline-style';
 import { radius, spacing, useAppTheme } from '../theme.ts';
 import { Field } from './field.tsx';
 import { useReturnKey } from './return-key.tsx';
@@ -43,5 +44,11 @@ export function TextBox({ label, hint, error, ref, ...inputProps }: TextBoxProps
 
 const styles = StyleSheet.create({
   outline: { borderRadius: radius.md },
-  multiline: { minHeight: 112, paddingTop: spacing.md, paddingBottom: spacing.md },
+  multiline: {
+    ...GROWING_INPUT_STYLE,
+    minHeight: 112,
+    lineHeight: 22,
+    paddingTop: spacing.md,
+    paddingBottom: spacing.md,
+  },
 });

@@ -1,0 +1,1 @@
+export const GROWING_INPUT_STYLE = { fieldSizing: 'content' };
