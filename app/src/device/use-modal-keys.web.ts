@@ -21,7 +21,9 @@ export function useModalKeys(panelRef: RefObject<View | null>, onClose: () => vo
     return () => {
       document.removeEventListener('focusin', containFocus);
       panel.removeEventListener('keydown', handleKeyDown);
-      if (opener instanceof HTMLElement) opener.focus({ preventScroll: true });
+      // A sheet that replaces this one may already have focused its field.
+      const isFocusLost = document.activeElement === document.body;
+      if (isFocusLost && opener instanceof HTMLElement) opener.focus({ preventScroll: true });
     };
   }, [panelRef, opener]);
 }

@@ -1,6 +1,7 @@
 import type { Place } from '@kennel/domain/places/views';
 import { mdiMapMarkerOutline, mdiMapMarkerStar } from '@mdi/js';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Icon } from '@/ui/icon.tsx';
 import { ListRow, type ListRowProps } from '@/ui/list-row.tsx';
 
@@ -10,9 +11,10 @@ interface Props extends Pick<ListRowProps, 'onPress' | 'action'> {
 }
 
 export function PlaceRow({ place, isOwn, ...rowProps }: Props): ReactNode {
-  const department = place.departmentName
-    ? `${place.departmentName} (${place.department})`
-    : place.department;
+  const { t } = useTranslation();
+  const area = place.commune ?? place.departmentName;
+  const code = place.department;
+  const location = area ? `${area} (${code})` : t('places.department', { code });
   return (
     <ListRow
       {...rowProps}
@@ -24,7 +26,7 @@ export function PlaceRow({ place, isOwn, ...rowProps }: Props): ReactNode {
         )
       }
       title={place.name}
-      subtitle={[place.commune, department].filter(Boolean).join(' · ')}
+      subtitle={code ? location : area}
       trailing={null}
     />
   );

@@ -72,6 +72,19 @@ export function PlaceSearchSheet({
   const prefersSavedMatches = searchQuery.isPlaceholderData && savedMatches.length > 0;
   const matches = prefersSavedMatches ? savedMatches : (searchQuery.data ?? savedMatches);
 
+  function renderFooter(): ReactNode {
+    if (renderOtherChoices) {
+      return text ? (
+        renderOtherChoices(text)
+      ) : (
+        <Text variant="caption">{t('places.searchHint')}</Text>
+      );
+    }
+    const hasNoMatch =
+      text !== '' && searchQuery.data?.length === 0 && !searchQuery.isPlaceholderData;
+    return hasNoMatch && <Banner message={t('places.noCommune')} />;
+  }
+
   function selectMatch({ name, commune, department, lat, lon }: PlaceMatch): void {
     onSelect({ name, commune, department, lat, lon });
   }
@@ -99,14 +112,7 @@ export function PlaceSearchSheet({
         items={matches}
         getKey={({ name, commune, lat, lon }) => [name, commune, lat, lon].join()}
         header={searchQuery.isError && <Banner message={t('places.searchUnavailable')} />}
-        footer={
-          renderOtherChoices &&
-          (text === '' ? (
-            <Text variant="caption">{t('places.searchHint')}</Text>
-          ) : (
-            renderOtherChoices(text)
-          ))
-        }
+        footer={renderFooter()}
         renderItem={(match) => (
           <PlaceRow
             place={match}

@@ -4,6 +4,8 @@ export const places = {
   searchHint: 'Type a commune, or the name that you give to a wood or a valley.',
   searchUnavailable:
     'Communes cannot be searched right now. Type a name and pick its commune later.',
+  noCommune: 'No commune has this name. Type the name of the nearest village, or its postcode.',
+  department: 'Département {{code}}',
   nearMe: 'Nearest first',
   positionUnavailable: 'Your position is not available',
   useAsTyped: 'Use “{{name}}” as typed',

@@ -6,6 +6,9 @@ export const places: typeof english = {
   searchHint: 'Saisissez une commune, ou le nom que vous donnez à un bois ou à un vallon.',
   searchUnavailable:
     'La recherche de communes est indisponible. Saisissez un nom, vous choisirez sa commune plus tard.',
+  noCommune:
+    'Aucune commune de ce nom. Saisissez le nom du village le plus proche, ou son code postal.',
+  department: 'Département {{code}}',
   nearMe: 'Les plus proches d’abord',
   positionUnavailable: 'Votre position n’est pas disponible',
   useAsTyped: 'Garder « {{name}} » tel quel',
