@@ -9,15 +9,22 @@ interface Props {
   label: string;
   tone?: Tone;
   icon?: string;
+  /** Truncates the label, for a name in a list row. */
+  singleLine?: boolean;
 }
 
-export function Badge({ label, tone = 'neutral', icon }: Props): ReactNode {
+export function Badge({ label, tone = 'neutral', icon, singleLine }: Props): ReactNode {
   const { colors } = useAppTheme();
   const { background, foreground } = tones[tone];
   return (
     <Row gap="xs" style={[styles.badge, { backgroundColor: colors[background] }]}>
       {icon !== undefined && <Icon path={icon} size={14} color={foreground} />}
-      <Text variant="label" color={foreground} style={styles.label}>
+      <Text
+        variant="label"
+        color={foreground}
+        numberOfLines={singleLine ? 1 : undefined}
+        style={styles.label}
+      >
         {label}
       </Text>
     </Row>

@@ -13,27 +13,37 @@ import { Text } from './text.tsx';
 import { readableColumn, spacing, useAppTheme } from './theme.ts';
 import { useGoBack } from './use-go-back.ts';
 
-// The header does not scroll, so a long title or large text must leave room for the body.
-const LONG_TITLE_LENGTH = 28;
+// A long title or large text must leave room for the body.
+const LONG_TITLE_LENGTH = 22;
 const MAX_FONT_SCALE = 1.3;
 
-interface Props {
+interface BarProps {
   title: string;
-  subtitle?: string;
-  avatar?: ReactNode;
+  showsTitle?: boolean;
   /** Shown as icon buttons. */
   actions?: Action[];
   /** Shown in a sheet behind the "More actions" button. */
   overflowActions?: Action[];
+}
+
+interface IdentityProps {
+  title: string;
+  subtitle?: string;
+  avatar?: ReactNode;
   /** `Badge` elements with `tone="hero"`. */
   badges?: ReactNode;
   /** A `TabStrip`. */
   tabs?: ReactNode;
 }
 
-/** The green header of a record's own screen: a dog, an outing, a hunter, a meet. */
-export function HeroHeader(props: Props): ReactNode {
-  const { title, subtitle, avatar, actions = [], overflowActions = [], badges, tabs } = props;
+export type HeroHeaderProps = Omit<BarProps, 'showsTitle'> & IdentityProps;
+
+export function HeroBar({
+  title,
+  showsTitle,
+  actions = [],
+  overflowActions = [],
+}: BarProps): ReactNode {
   const { t } = useTranslation();
   const goBack = useGoBack();
   const { colors } = useAppTheme();
@@ -42,20 +52,29 @@ export function HeroHeader(props: Props): ReactNode {
   return (
     <View style={{ backgroundColor: colors.hero, paddingTop: insets.top }}>
       {isFocused && <StatusBar style="light" />}
+      <Row style={styles.bar}>
+        <IconButton icon={mdiArrowLeft} label={t('common.back')} color="onHero" onPress={goBack} />
+        <Column fill>
+          {showsTitle && (
+            <Text aria-hidden variant="heading" color="onHero" numberOfLines={1}>
+              {title}
+            </Text>
+          )}
+        </Column>
+        {actions.map(({ icon, label, onPress }) => (
+          <IconButton key={label} icon={icon} label={label} color="onHero" onPress={onPress} />
+        ))}
+        <OverflowMenu title={title} actions={overflowActions} color="onHero" />
+      </Row>
+    </View>
+  );
+}
+
+export function HeroIdentity({ title, subtitle, avatar, badges, tabs }: IdentityProps): ReactNode {
+  const { colors } = useAppTheme();
+  return (
+    <View style={{ backgroundColor: colors.hero }}>
       <View style={readableColumn}>
-        <Row style={styles.bar}>
-          <IconButton
-            icon={mdiArrowLeft}
-            label={t('common.back')}
-            color="onHero"
-            onPress={goBack}
-          />
-          <Column fill />
-          {actions.map(({ icon, label, onPress }) => (
-            <IconButton key={label} icon={icon} label={label} color="onHero" onPress={onPress} />
-          ))}
-          <OverflowMenu title={title} actions={overflowActions} color="onHero" />
-        </Row>
         <Column gap="sm" style={[styles.identity, !tabs && styles.identityWithoutTabs]}>
           <Row gap="md">
             {avatar}
@@ -84,8 +103,18 @@ export function HeroHeader(props: Props): ReactNode {
   );
 }
 
+/** The green header of a record's own screen: a dog, a hunter, a meet. */
+export function HeroHeader(props: HeroHeaderProps): ReactNode {
+  return (
+    <>
+      <HeroBar {...props} />
+      <HeroIdentity {...props} />
+    </>
+  );
+}
+
 const styles = StyleSheet.create({
-  bar: { gap: 0, paddingHorizontal: spacing.xs, paddingTop: spacing.xs },
+  bar: { ...readableColumn, gap: 0, paddingHorizontal: spacing.xs, paddingVertical: 2 },
   identity: { paddingHorizontal: spacing.lg, paddingBottom: spacing.xs },
   identityWithoutTabs: { paddingBottom: spacing.lg },
 });

@@ -40,3 +40,5 @@ const styles = StyleSheet.create({
     paddingBottom: FLOATING_ACTION_CLEARANCE,
   },
 });
+
+export const bodyContentStyle = styles.content;

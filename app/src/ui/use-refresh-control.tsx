@@ -1,10 +1,12 @@
 import { useState, type ReactElement } from 'react';
 import { RefreshControl, type RefreshControlProps } from 'react-native';
-import { useAppTheme } from './theme.ts';
+import { useAppTheme, type ColorName } from './theme.ts';
 
 /** Spins only for a pull: a query's `isRefetching` would also show every background refetch. */
 export function useRefreshControl(
   onRefresh: (() => Promise<unknown>) | undefined,
+  /** For iOS, whose spinner has no background of its own. */
+  tintColor: ColorName = 'primary',
 ): ReactElement<RefreshControlProps> | undefined {
   const { colors } = useAppTheme();
   const [isRefreshing, setIsRefreshing] = useState(false);
@@ -19,7 +21,7 @@ export function useRefreshControl(
     <RefreshControl
       refreshing={isRefreshing}
       onRefresh={startRefresh}
-      tintColor={colors.primary}
+      tintColor={colors[tintColor]}
       colors={[colors.primary]}
       progressBackgroundColor={colors.surface}
     />

@@ -58,9 +58,16 @@ describe('list', () => {
     expect(await screen.findByText('Log your first outing')).toBeOnTheScreen();
   });
 
+  test('on 1 July, the review opens on the season that has just ended', async () => {
+    const now = '2027-07-01T08:00:00Z';
+    const { getPath } = await renderScreen(<OutingsScreen />, { api: responses, now });
+    await pressButton(/Season review/);
+    expect(getPath()).toBe('/seasons?season=2026');
+  });
+
   test('asks the server for the chosen game', async () => {
     const { api } = await renderScreen(<OutingsScreen />, { api: responses });
-    await pressButton('Game: All');
+    await pressButton('Game: All game');
     await pressByRole('radio', 'Wild boar');
     await waitFor(() =>
       expect(api.getRequests('GET /outings').at(-1).query.game).toBe('wild_boar'),
@@ -164,6 +171,14 @@ describe('detail', () => {
     expect(await screen.findByText('Seasonal average')).toBeOnTheScreen();
   });
 
+  test('picking the commune of a wood says what to type', async () => {
+    const wood = { ...outing, placeName: 'Le Serre', lat: null, lon: null };
+    const api = { 'GET /outings/:id': wood, 'GET /places': createPage() };
+    await renderScreen(<OutingDetailScreen />, { api, params });
+    await pressButton('Pick the commune');
+    expect(await screen.findByText(/^No commune has this name/)).toBeOnTheScreen();
+  });
+
   test('deleting asks first, then leaves the screen', async () => {
     const { api, getPath } = await renderScreen(<OutingDetailScreen />, { api: responses, params });
     await pressButton('More actions');
@@ -214,6 +229,12 @@ describe('refused draft', () => {
       story: 'Belle menée',
       dogs: [sonate, restingDog].map(({ id }) => ({ dogId: id, score: 3 })),
     });
+  });
+
+  test('a conflict names the fields that differ', async () => {
+    await renderRefusedDraft(createConflict());
+    await pressButton('Choose a version');
+    expect(await screen.findByText('What differs: story.')).toBeOnTheScreen();
   });
 
   test("in a conflict, the phone's version can replace the server's", async () => {

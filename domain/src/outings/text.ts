@@ -8,6 +8,8 @@ import type { OutingDogView, OutingSummary } from './views.ts';
 export interface OutingText {
   /** "Wild boar at Les Vans" */
   getTitle: (outing: Pick<OutingSummary, 'game' | 'kind' | 'placeName'>) => string;
+  /** "Formal hunt · Rallye du Tanargue", without what the title says. Empty for a plain hunt. */
+  formatKind: (outing: Pick<OutingSummary, 'game' | 'kind' | 'huntName'>) => string;
   getSpeciesLabel: (species: string) => string;
   /** The noun that follows `count`: "hares". */
   getSpeciesNoun: (item: BagItem) => string;
@@ -92,6 +94,10 @@ function createOutingText(language: Language): OutingText {
     getTitle({ game, kind, placeName }) {
       const subject = game ? getSpeciesLabel(game) : OUTING_LABELS[language].kinds[kind];
       return placeName ? `${subject} ${vocabulary.placeSeparator} ${placeName}` : subject;
+    },
+    formatKind({ game, kind, huntName }) {
+      const kindLabel = kind !== 'hunt' && game && OUTING_LABELS[language].kinds[kind];
+      return [kindLabel, huntName].filter(Boolean).join(' · ');
     },
     getDogLabel: ({ display, name }) =>
       display === 'named' ? (name ?? '') : vocabulary.unnamedDogs[display],

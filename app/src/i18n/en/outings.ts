@@ -12,9 +12,13 @@ export const outings = {
   },
   list: {
     add: 'Log an outing',
+    seasonCount_zero: 'No outing yet this season',
     seasonCount_one: '{{count, number}} outing this season',
     seasonCount_other: '{{count, number}} outings this season',
     season: 'Season',
+    allDogs: 'All dogs',
+    allGame: 'All game',
+    allSeasons: 'All seasons',
     byAuthor: 'By {{name}}',
     emptyTitle: 'Log your first outing',
     emptyMessage: 'The place, the dogs and the bag, in a few taps. It works without a signal too.',
@@ -99,7 +103,7 @@ export const outings = {
   weather: {
     ...WEATHER_LABELS.en,
     title: 'Weather',
-    pending: 'The weather is on its way…',
+    pending: 'The weather will be added automatically.',
     none: 'No weather recorded',
     add: 'Add the weather',
     correct: 'Correct the weather',
@@ -123,7 +127,7 @@ export const outings = {
     },
   },
   refusal: {
-    title: 'This outing is not saved yet',
+    title: 'Not saved yet',
     dogs_one: '{{names}} was deleted or is no longer shared with you.',
     dogs_other: '{{names}} were deleted or are no longer shared with you.',
     deleted: 'The outing that you edited has been deleted.',
@@ -135,7 +139,8 @@ export const outings = {
     },
   },
   conflict: {
-    title: 'Which version do you keep?',
+    title: 'Keep which version?',
+    differences: 'What differs: {{fields}}.',
     local: 'This device',
     server: 'Other device',
     keep: 'Keep this version',

@@ -13,9 +13,13 @@ export const outings: typeof english = {
   },
   list: {
     add: 'Noter une sortie',
+    seasonCount_zero: 'Pas encore de sortie cette saison',
     seasonCount_one: '{{count, number}} sortie cette saison',
     seasonCount_other: '{{count, number}} sorties cette saison',
     season: 'Saison',
+    allDogs: 'Tous les chiens',
+    allGame: 'Tout le gibier',
+    allSeasons: 'Toutes les saisons',
     byAuthor: 'Par {{name}}',
     emptyTitle: 'Notez votre première sortie',
     emptyMessage: 'Le lieu, les chiens et le tableau, en quelques gestes. Même sans réseau.',
@@ -108,7 +112,7 @@ export const outings: typeof english = {
   weather: {
     ...WEATHER_LABELS.fr,
     title: 'Météo',
-    pending: 'La météo arrive…',
+    pending: 'La météo sera ajoutée automatiquement.',
     none: 'Pas de météo enregistrée',
     add: 'Ajouter la météo',
     correct: 'Corriger la météo',
@@ -126,13 +130,13 @@ export const outings: typeof english = {
       'Le brouillon n’a pas pu être conservé. Libérez de l’espace sur ce téléphone, sans fermer l’application.',
     states: {
       unfinished: 'Brouillon à terminer',
-      edited: 'Modifications non enregistrées',
+      edited: 'Modification à terminer',
       queued: 'En attente d’envoi',
       refused: 'À corriger',
     },
   },
   refusal: {
-    title: 'Cette sortie n’est pas encore enregistrée',
+    title: 'Pas encore enregistrée',
     dogs_one: 'Ce chien a été supprimé ou n’est plus partagé avec vous : {{names}}.',
     dogs_other: 'Ces chiens ont été supprimés ou ne sont plus partagés avec vous : {{names}}.',
     deleted: 'La sortie que vous avez modifiée a été supprimée.',
@@ -145,6 +149,7 @@ export const outings: typeof english = {
   },
   conflict: {
     title: 'Quelle version garder ?',
+    differences: 'Ce qui diffère : {{fields}}.',
     local: 'Cet appareil',
     server: 'L’autre appareil',
     keep: 'Garder cette version',

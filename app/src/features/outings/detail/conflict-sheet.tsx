@@ -5,9 +5,10 @@ import { useTranslation } from 'react-i18next';
 import { BottomSheet } from '@/ui/bottom-sheet.tsx';
 import { Button } from '@/ui/button.tsx';
 import { ChipGroup } from '@/ui/chip-group.tsx';
-import { toDraftBase, type StoredDraft } from '../drafts/draft.ts';
+import { toContent, toDraftBase, type StoredDraft } from '../drafts/draft.ts';
 import { useOutbox } from '../drafts/outbox-context.ts';
 import { cacheOuting } from '../query-cache.ts';
+import { ConflictSummary } from './conflict-summary.tsx';
 import { OutingPreview } from './outing-preview.tsx';
 
 const SOURCES = ['local', 'server'] as const;
@@ -52,6 +53,7 @@ export function ConflictSheet({ draft, copies, onClose }: Props): ReactNode {
         </>
       }
     >
+      <ConflictSummary local={toContent(copies.local)} server={toContent(copies.server)} />
       <OutingPreview outing={copies[source]} />
     </BottomSheet>
   );

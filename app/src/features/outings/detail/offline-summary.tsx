@@ -4,10 +4,8 @@ import { mdiCloudOffOutline } from '@mdi/js';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '@/ui/banner.tsx';
-import { Screen } from '@/ui/screen.tsx';
-import { ScrollBody } from '@/ui/scroll-body.tsx';
 import { OutingCards } from './outing-cards.tsx';
-import { OutingHeader } from './outing-header.tsx';
+import { OutingLayout } from './outing-layout.tsx';
 
 interface Props {
   card: OutingCardView;
@@ -25,15 +23,13 @@ export function OfflineSummary({ card, onRetry }: Props): ReactNode {
     bestDogId: card.bestDog?.dogId ?? null,
   };
   return (
-    <Screen header={<OutingHeader outing={outing} overflowActions={[]} />}>
-      <ScrollBody>
-        <Banner
-          icon={mdiCloudOffOutline}
-          message={t('outings.detail.summaryOnly')}
-          action={{ label: t('common.retry'), onPress: onRetry }}
-        />
-        <OutingCards isPreview outing={outing} />
-      </ScrollBody>
-    </Screen>
+    <OutingLayout outing={outing}>
+      <Banner
+        icon={mdiCloudOffOutline}
+        message={t('outings.detail.summaryOnly')}
+        action={{ label: t('common.retry'), onPress: onRetry }}
+      />
+      <OutingCards isPreview outing={outing} />
+    </OutingLayout>
   );
 }

@@ -3,7 +3,6 @@ import { mdiLockOutline } from '@mdi/js';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AddMediaButton } from '@/features/media/add-media-button.tsx';
-import { MediaGallery } from '@/features/media/media-gallery.tsx';
 import { UploadList } from '@/features/media/upload-list.tsx';
 import { Card } from '@/ui/card.tsx';
 import { DetailRow } from '@/ui/detail-row.tsx';
@@ -35,24 +34,17 @@ export function OutingCards({ outing, isPreview = false }: Props): ReactNode {
     <>
       {bestDog && <BestDogCard dog={bestDog} />}
       <WeatherCard outing={outing} />
-      <ReportCard outing={outing} />
-      <MediaGallery media={outing.media} canDelete={outing.isAuthor && !isPreview} />
+      <ReportCard outing={outing} canDeleteMedia={outing.isAuthor && !isPreview} />
       {!isPreview && <UploadList parentId={outing.id} />}
       {canAddMedia && (
         <AddMediaButton placement="detail" outingId={outing.id} media={outing.media} />
       )}
       {outing.dogs.length > 0 && <ScoresCard dogs={outing.dogs} hasLinks={!isPreview} />}
-      <RowGroup>
-        {outing.placeName ? (
+      {outing.placeName ? (
+        <RowGroup>
           <DetailRow label={t('outings.fields.place')} value={formatPlace(outing)} />
-        ) : null}
-        {outing.kind !== 'hunt' && (
-          <DetailRow label={t('outings.fields.kind')} value={t(`outings.kinds.${outing.kind}`)} />
-        )}
-        {outing.huntName ? (
-          <DetailRow label={t('outings.fields.huntName')} value={outing.huntName} />
-        ) : null}
-      </RowGroup>
+        </RowGroup>
+      ) : null}
       {outing.privateNotes ? (
         <Card tone="neutral">
           <Row>

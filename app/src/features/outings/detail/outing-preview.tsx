@@ -13,10 +13,11 @@ import { OutingCards } from './outing-cards.tsx';
 export function OutingPreview({ outing }: { outing: OutingView }): ReactNode {
   const { t } = useTranslation();
   const { formatDay } = useFormat();
-  const { getTitle, formatTimes } = useOutingText();
+  const { getTitle, formatKind, formatTimes } = useOutingText();
   const details = [
     capitalizeFirstLetter(formatDay(outing.date, 'weekday')),
     formatTimes(outing),
+    formatKind(outing),
     t(`outings.audiences.${getAudience(outing)}`),
     outing.teamName,
     outing.hidePlace && t('outings.detail.placeHidden.others'),

@@ -5,13 +5,11 @@ import { useState, type ReactNode, type RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScrollView } from 'react-native';
 import type { Action } from '@/ui/action-sheet.tsx';
-import { Screen } from '@/ui/screen.tsx';
-import { ScrollBody } from '@/ui/scroll-body.tsx';
 import { getAudience } from '../audience.ts';
 import { useDiscardAction } from '../drafts/use-discard-action.ts';
 import { AuthorNotice } from './author-notice.tsx';
 import { OutingCards } from './outing-cards.tsx';
-import { OutingHeader } from './outing-header.tsx';
+import { OutingLayout } from './outing-layout.tsx';
 import { PreviewSheet } from './preview-sheet.tsx';
 import { WeatherSheet } from './weather-sheet.tsx';
 
@@ -54,18 +52,19 @@ export function SavedOuting({
   if (outing.isAuthor) actions.push(deleteAction);
 
   return (
-    <Screen
-      header={<OutingHeader outing={outing} overflowActions={actions} />}
+    <OutingLayout
+      outing={outing}
+      overflowActions={actions}
       footer={slots.renderFooter?.(outing)}
+      scrollRef={scrollRef}
+      onRefresh={() => queryClient.refetchQueries({ type: 'active' })}
     >
-      <ScrollBody ref={scrollRef} onRefresh={() => queryClient.refetchQueries({ type: 'active' })}>
-        {outing.isAuthor && <AuthorNotice outing={outing} />}
-        {slots.renderStart?.(outing)}
-        <OutingCards outing={outing} />
-        {slots.renderEnd?.(outing)}
-      </ScrollBody>
+      {outing.isAuthor && <AuthorNotice outing={outing} />}
+      {slots.renderStart?.(outing)}
+      <OutingCards outing={outing} />
+      {slots.renderEnd?.(outing)}
       {openSheet === 'weather' && <WeatherSheet outing={outing} onClose={closeSheet} />}
       {openSheet === 'preview' && <PreviewSheet outingId={outing.id} onClose={closeSheet} />}
-    </Screen>
+    </OutingLayout>
   );
 }

@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/ui/button.tsx';
 import { Card } from '@/ui/card.tsx';
-import { Row } from '@/ui/layout.tsx';
+import { Column, Row } from '@/ui/layout.tsx';
 import { Text } from '@/ui/text.tsx';
 import { radius, spacing, TOUCH_TARGET, useAppTheme } from '@/ui/theme.ts';
 import { Touchable } from '@/ui/touchable.tsx';
@@ -17,26 +17,36 @@ import { OutingDogAvatar } from './outing-dog-avatar.tsx';
 
 const COLLAPSED_DOG_COUNT = 12;
 
+function ScoreBar({ score, isBest }: { score: number; isBest: boolean }): ReactNode {
+  const { colors } = useAppTheme();
+  const backgroundColor = isBest ? colors.gold : colors.primary;
+  return (
+    <View style={[styles.track, { backgroundColor: colors.surfaceVariant }]}>
+      <View style={[styles.bar, { flex: score / MAX_SCORE, backgroundColor }]} />
+    </View>
+  );
+}
+
 function ScoreRow({ dog, isLink }: { dog: OutingDogView; isLink: boolean }): ReactNode {
   const { t } = useTranslation();
-  const { colors } = useAppTheme();
   const name = useOutingText().getDogLabel(dog);
-  const { score, isBest } = dog;
+  const { breed, score, isBest } = dog;
   const label =
     score === null
       ? t('outings.detail.unscoredDog', { name })
       : t('outings.detail.scoredDog', { name, score });
-  const barStyle = {
-    flex: (score ?? 0) / MAX_SCORE,
-    backgroundColor: isBest ? colors.gold : colors.primary,
-  };
   const content = (
     <Row gap="md" style={styles.row}>
       <OutingDogAvatar dog={dog} size={32} />
-      <Text style={styles.name}>{name}</Text>
-      <View style={[styles.track, { backgroundColor: colors.surfaceVariant }]}>
-        <View style={[styles.bar, barStyle]} />
-      </View>
+      <Column fill>
+        <Text>{name}</Text>
+        {breed ? (
+          <Text variant="small" numberOfLines={1}>
+            {breed}
+          </Text>
+        ) : null}
+      </Column>
+      {score !== null && <ScoreBar score={score} isBest={isBest} />}
       <Text variant="strong" style={styles.score}>
         {score ?? '–'}
       </Text>
@@ -88,9 +98,8 @@ export function ScoresCard({ dogs, hasLinks }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   card: { gap: 0, paddingVertical: spacing.sm },
-  row: { minHeight: TOUCH_TARGET },
-  name: { flex: 1 },
-  track: { flex: 1, flexDirection: 'row', height: 10, borderRadius: radius.full },
+  row: { minHeight: TOUCH_TARGET, paddingVertical: spacing.xs },
+  track: { width: '30%', flexDirection: 'row', height: 10, borderRadius: radius.full },
   bar: { borderRadius: radius.full },
   score: { minWidth: spacing.md, textAlign: 'right' },
 });

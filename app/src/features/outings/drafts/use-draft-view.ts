@@ -28,7 +28,12 @@ export function useDraftView(draft: Draft, viewer: 'author' | 'others'): OutingV
     const dog = dogsById.get(dogId);
     const row = { dogId, score, isBest: dogId === bestDogId, breed: null, photoUrl: null };
     if (isOutsider && dog?.isOwn === false) return { ...row, display: 'teammate', name: null };
-    return { ...row, ...getDogIdentity(draft, dogId), photoUrl: dog?.photoUrl ?? null };
+    return {
+      ...row,
+      ...getDogIdentity(draft, dogId),
+      breed: dog?.breed ?? null,
+      photoUrl: dog?.photoUrl ?? null,
+    };
   });
 
   const keepsWeather = savedOuting && !invalidatesWeather(toContent(savedOuting), content);

@@ -16,6 +16,8 @@ type Choice = Option<string | undefined>;
 
 interface Props {
   label: string;
+  /** The choice that turns the filter off. */
+  allLabel: string;
   options: Option<string>[];
   /** Undefined when the filter is off. */
   value: string | undefined;
@@ -27,11 +29,11 @@ function getChoiceKey(choice: Choice): string {
 }
 
 function FilterSheet(props: Props & { onClose: () => void }): ReactNode {
-  const { label, options, value, onChange, onClose } = props;
+  const { label, allLabel, options, value, onChange, onClose } = props;
   const { t } = useTranslation();
   const [search, setSearch] = useState('');
   const choices = [
-    { value: undefined, label: t('common.all') },
+    { value: undefined, label: allLabel },
     ...options.filter((option) => matchesSearch(option.label, search)),
   ];
 
@@ -74,7 +76,7 @@ function FilterSheet(props: Props & { onClose: () => void }): ReactNode {
 }
 
 export function FilterChip(props: Props): ReactNode {
-  const { label, options, value } = props;
+  const { label, allLabel, options, value } = props;
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
   if (options.length === 0 && value === undefined) return null;
@@ -85,7 +87,7 @@ export function FilterChip(props: Props): ReactNode {
       <Chip
         icon={mdiChevronDown}
         label={selectedLabel ?? label}
-        aria-label={t('common.form.fieldValue', { label, value: selectedLabel ?? t('common.all') })}
+        aria-label={t('common.form.fieldValue', { label, value: selectedLabel ?? allLabel })}
         selected={value !== undefined}
         onPress={() => setIsOpen(true)}
       />

@@ -24,6 +24,7 @@ export function FilterChips({ options, filters, onChange }: Props): ReactNode {
     <ChipRow scroll>
       <FilterChip
         label={t('dogs.dog')}
+        allLabel={t('outings.list.allDogs')}
         options={dogs.map((dog) => ({
           value: dog.id,
           label: dog.isOwn ? dog.name : `${dog.name} (${dog.ownerName})`,
@@ -33,12 +34,14 @@ export function FilterChips({ options, filters, onChange }: Props): ReactNode {
       />
       <FilterChip
         label={t('outings.fields.game')}
+        allLabel={t('outings.list.allGame')}
         options={options.games.map((game) => ({ value: game, label: getSpeciesLabel(game) }))}
         value={filters.game}
         onChange={(game) => onChange({ ...filters, game })}
       />
       <FilterChip
         label={t('outings.list.season')}
+        allLabel={t('outings.list.allSeasons')}
         options={options.seasons.map(({ season }) => ({
           value: String(season),
           label: formatSeason(season),

@@ -12,18 +12,19 @@ import { ListRow } from '@/ui/list-row.tsx';
 import { AUDIENCE_ICONS, getAudience } from '../audience.ts';
 import { useOutingText } from '../use-outing-text.ts';
 
-export const OutingRow = memo(function OutingRow({
-  outing,
-}: {
+interface Props {
   outing: OutingCardView;
-}): ReactNode {
+  showsTeam: boolean;
+}
+
+export const OutingRow = memo(function OutingRow({ outing, showsTeam }: Props): ReactNode {
   const { t } = useTranslation();
-  const { getTitle, getDogLabel, formatBag } = useOutingText();
+  const { getTitle, getDogLabel, formatBag, formatKind } = useOutingText();
   const audience = getAudience(outing);
   const isMeetReport = outing.status === 'draft';
   const details = [
     !outing.isAuthor && t('outings.list.byAuthor', { name: outing.author.displayName }),
-    outing.kind !== 'hunt' && outing.game && (outing.huntName ?? t(`outings.kinds.${outing.kind}`)),
+    formatKind(outing),
     outing.dogCount > 0 && t('dogs.dogCount', { count: outing.dogCount }),
     formatBag(outing.bag ?? []),
   ];
@@ -52,9 +53,11 @@ export const OutingRow = memo(function OutingRow({
           />
         )}
         {outing.bestDog && (
-          <Badge tone="gold" icon={mdiTrophy} label={getDogLabel(outing.bestDog)} />
+          <Badge singleLine tone="gold" icon={mdiTrophy} label={getDogLabel(outing.bestDog)} />
         )}
-        {outing.teamName !== null && <Badge icon={mdiAccountGroup} label={outing.teamName} />}
+        {showsTeam && outing.teamName !== null && (
+          <Badge singleLine icon={mdiAccountGroup} label={outing.teamName} />
+        )}
         <UploadBadge parentId={outing.id} />
       </Row>
     </ListRow>

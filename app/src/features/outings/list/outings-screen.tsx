@@ -5,6 +5,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { ReviewLink } from '@/features/seasons/review-link.tsx';
+import { useTeamsQuery } from '@/features/teams/queries.ts';
 import { useRefetchOnFocus } from '@/lib/use-refetch-on-focus.ts';
 import { useToday } from '@/lib/use-today.ts';
 import { EmptyState } from '@/ui/empty-state.tsx';
@@ -25,6 +26,7 @@ export function OutingsScreen(): ReactNode {
   const [filters, setFilters] = useState<OutingFilters>({});
   const query = useOutingsQuery(filters);
   const options = useFilterOptionsQuery().data;
+  const hasSeveralTeams = (useTeamsQuery().data ?? []).length > 1;
   const hasDrafts = useStore(useOutbox().drafts.state, (drafts) => drafts.length > 0);
   useRefetchOnFocus(OUTINGS_KEY);
 
@@ -32,6 +34,9 @@ export function OutingsScreen(): ReactNode {
   const isFiltered = Object.values(filters).some(Boolean);
   const hasReviewLink = hasOutings && !filters.dogId && !filters.game;
   const count = options?.seasons.find(({ season }) => season === currentSeason)?.outingCount ?? 0;
+
+  // From 1 July to the first outing, the season to review is the one that has just ended.
+  const reviewSeason = filters.season ?? options?.seasons[0]?.season.toString();
 
   const header = (
     <TabHeader
@@ -68,11 +73,11 @@ export function OutingsScreen(): ReactNode {
       <PagedList
         query={query}
         getKey={(outing) => outing.id}
-        renderItem={(outing) => <OutingRow outing={outing} />}
+        renderItem={(outing) => <OutingRow outing={outing} showsTeam={hasSeveralTeams} />}
         header={
           (hasReviewLink || hasDrafts) && (
             <>
-              {hasReviewLink && <ReviewLink season={filters.season} />}
+              {hasReviewLink && <ReviewLink season={reviewSeason} />}
               {hasDrafts && <DraftRows />}
             </>
           )

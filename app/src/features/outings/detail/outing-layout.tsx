@@ -1,26 +1,32 @@
 import type { OutingView } from '@kennel/domain/outings/views';
 import { capitalizeFirstLetter } from '@kennel/domain/text';
-import { mdiAccountGroup, mdiCloudUploadOutline, mdiPencilOutline } from '@mdi/js';
+import { mdiAccountGroup, mdiBugle, mdiCloudUploadOutline, mdiPencilOutline } from '@mdi/js';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '@/i18n/use-format.ts';
 import type { Action } from '@/ui/action-sheet.tsx';
 import { Badge } from '@/ui/badge.tsx';
-import { HeroHeader } from '@/ui/hero-header.tsx';
+import { HeroScreen, type HeroScreenProps } from '@/ui/hero-screen.tsx';
 import { AUDIENCE_ICONS, getAudience } from '../audience.ts';
 import { useOutingText } from '../use-outing-text.ts';
 
-interface Props {
+interface Props extends Omit<HeroScreenProps, 'header'> {
   outing: OutingView;
-  overflowActions: Action[];
+  overflowActions?: Action[];
   isQueued?: boolean;
 }
 
-export function OutingHeader({ outing, overflowActions, isQueued }: Props): ReactNode {
+export function OutingLayout({
+  outing,
+  overflowActions,
+  isQueued,
+  ...screenProps
+}: Props): ReactNode {
   const { t } = useTranslation();
   const { formatDay } = useFormat();
-  const { getTitle, formatTimes } = useOutingText();
+  const { getTitle, formatKind, formatTimes } = useOutingText();
+  const kind = formatKind(outing);
   const audience = getAudience(outing);
   const viewer = outing.isAuthor ? 'author' : 'others';
   const editAction = {
@@ -33,9 +39,10 @@ export function OutingHeader({ outing, overflowActions, isQueued }: Props): Reac
     <>
       <Badge
         tone="hero"
-        icon={AUDIENCE_ICONS[audience]}
+        icon={AUDIENCE_ICONS[outing.visibility]}
         label={t(`outings.audiences.${audience}`)}
       />
+      {kind !== '' && <Badge tone="hero" icon={mdiBugle} label={kind} />}
       {outing.teamName !== null && (
         <Badge tone="hero" icon={mdiAccountGroup} label={outing.teamName} />
       )}
@@ -47,15 +54,15 @@ export function OutingHeader({ outing, overflowActions, isQueued }: Props): Reac
     </>
   );
 
-  return (
-    <HeroHeader
-      title={getTitle(outing)}
-      subtitle={[capitalizeFirstLetter(formatDay(outing.date, 'weekday')), formatTimes(outing)]
-        .filter(Boolean)
-        .join(' · ')}
-      actions={outing.isAuthor ? [editAction] : []}
-      overflowActions={overflowActions}
-      badges={badges}
-    />
-  );
+  const header = {
+    title: getTitle(outing),
+    subtitle: [capitalizeFirstLetter(formatDay(outing.date, 'weekday')), formatTimes(outing)]
+      .filter(Boolean)
+      .join(' · '),
+    actions: outing.isAuthor ? [editAction] : [],
+    overflowActions,
+    badges,
+  };
+
+  return <HeroScreen {...screenProps} header={header} />;
 }
