@@ -52,6 +52,27 @@ test("a feed card shares its outing's link", async () => {
   expect(device.shareLink).toHaveBeenCalledWith(`https://kennel.example/outings/${OUTING.id}`);
 });
 
+test('an outing that is no longer available leaves the feed', async () => {
+  const getFeed = jest.fn(() => createPage()).mockReturnValueOnce(createPage(FEED_ITEM));
+  let respondToOuting: (response: Response) => void = jest.fn();
+  const outingResponse = new Promise((resolve) => (respondToOuting = resolve));
+  await renderScreen(
+    <>
+      <FeedScreen />
+      <SocialOutingScreen />
+    </>,
+    {
+      params: { id: OUTING.id },
+      api: { 'GET /feed': getFeed, 'GET /outings/:id': () => outingResponse },
+    },
+  );
+  await screen.findByText('A long line');
+
+  respondToOuting(createErrorResponse(404, 'not_found'));
+
+  await waitFor(() => expect(screen.queryByText('A long line')).toBeNull());
+});
+
 test('declining the community rules opens no comment form', async () => {
   await renderOuting({}, false);
 

@@ -1,12 +1,14 @@
 import type { PhotoSize } from '@kennel/domain/media/photo-sizes';
 import type { MediaView } from '@kennel/domain/media/views';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Column } from '@/ui/layout.tsx';
 import { Text } from '@/ui/text.tsx';
 import { radius, spacing, useAppTheme } from '@/ui/theme.ts';
 import { MediaThumbnail } from './media-thumbnail.tsx';
 import { tileContentStyle } from './tile-grid.tsx';
+
+const WIDE_WINDOW_WIDTH = 600;
 
 interface TileProps {
   media: MediaView;
@@ -25,10 +27,12 @@ function Tile({ media, size = 'thumbnail' }: TileProps): ReactNode {
 /** An outing's first images. They are not buttons, since the card around them is one. */
 export function MediaPreview({ media }: { media: MediaView[] }): ReactNode {
   const { colors } = useAppTheme();
+  // Flatter in a wide window, where a card would otherwise be taller than the screen.
+  const aspectRatio = useWindowDimensions().width < WIDE_WINDOW_WIDTH ? 3 / 2 : 9 / 4;
   const [first, second, third, ...others] = media;
   if (!first) return null;
   return (
-    <View aria-hidden style={styles.mosaic}>
+    <View aria-hidden style={[styles.mosaic, { aspectRatio }]}>
       <View style={styles.mainColumn}>
         <Tile media={first} size="display" />
       </View>
@@ -51,7 +55,6 @@ const styles = StyleSheet.create({
   mosaic: {
     flexDirection: 'row',
     gap: spacing.xs,
-    aspectRatio: 3 / 2,
     borderRadius: radius.md,
     overflow: 'hidden',
   },

@@ -19,13 +19,16 @@ export function FeedCardContent({ outing }: { outing: FeedCardView }): ReactNode
     <>
       <Text variant="title">{getTitle(outing)}</Text>
       <MediaPreview media={outing.media} />
-      {storyExcerpt !== null && <Text numberOfLines={3}>{storyExcerpt}</Text>}
+      {/* A paragraph break would spend one of the three lines. */}
+      {storyExcerpt !== null && <Text numberOfLines={3}>{storyExcerpt.replace(/\n+/g, ' ')}</Text>}
       {hasBadges && (
         <Row wrap gap="xs">
-          {bestDog && <Badge tone="gold" icon={mdiTrophy} label={getDogLabel(bestDog)} />}
+          {bestDog && (
+            <Badge singleLine tone="gold" icon={mdiTrophy} label={getDogLabel(bestDog)} />
+          )}
           {bag !== '' && <Badge tone="primary" icon={mdiBugle} label={bag} />}
           {dogCount > 0 && <Badge icon={mdiPaw} label={t('dogs.dogCount', { count: dogCount })} />}
-          {teamName !== null && <Badge icon={mdiAccountGroup} label={teamName} />}
+          {teamName !== null && <Badge singleLine icon={mdiAccountGroup} label={teamName} />}
         </Row>
       )}
     </>

@@ -1,5 +1,9 @@
 import type { FeedScope } from '@kennel/domain/social/schemas';
 import type { FeedItemView } from '@kennel/domain/social/views';
+import { useQueryClient } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { useOutingQuery } from '@/features/outings/queries.ts';
+import { isNotFoundError } from '@/lib/api-error.ts';
 import { readJson } from '@/lib/api.ts';
 import { usePagedQuery, type PagedQuery } from '@/lib/paging.ts';
 import { useApi } from '@/lib/session-context.ts';
@@ -17,6 +21,15 @@ export function useFeedQuery(scope: FeedScope): PagedQuery<FeedItemView> {
     staleTime: FEED_STALE_TIME_MS,
     fetchPage: (cursor) => readJson(api.feed.$get({ query: { scope, cursor } })),
   });
+}
+
+/** Refetches the feed once an outing turns out to be deleted or private, so that its card goes too. */
+export function useRefetchFeedIfUnavailable(outingId: string): void {
+  const queryClient = useQueryClient();
+  const isUnavailable = isNotFoundError(useOutingQuery(outingId, { enabled: false }).error);
+  useEffect(() => {
+    if (isUnavailable) void queryClient.invalidateQueries({ queryKey: FEED_KEY });
+  }, [queryClient, isUnavailable]);
 }
 
 export function useHunterOutingsQuery(id: string): PagedQuery<FeedItemView> {

@@ -10,6 +10,7 @@ import { getAudience } from '../outings/audience.ts';
 import { OutingDetailScreen } from '../outings/detail/outing-detail-screen.tsx';
 import { Byline } from './byline.tsx';
 import { CommentSection } from './comment-section.tsx';
+import { useRefetchFeedIfUnavailable } from './feed-queries.ts';
 import { ReactionBar } from './reaction-bar.tsx';
 import { ReportSheet } from './report-sheet.tsx';
 import { useShareOuting } from './use-share-outing.ts';
@@ -35,6 +36,7 @@ export function SocialOutingScreen(): ReactNode {
   const scrollRef = useRef<ScrollView>(null);
   const [isReporting, setIsReporting] = useState(false);
   const [scrollRequestCount, setScrollRequestCount] = useState(section === 'comments' ? 1 : 0);
+  useRefetchFeedIfUnavailable(id);
 
   function getActions(outing: OutingView): Action[] {
     if (!isShared(outing)) return [];

@@ -35,7 +35,7 @@ export const social: typeof english = {
     emptyMessages: {
       own: 'Les sorties que vous publiez paraîtront ici.',
       none: 'Suivez {{name}} pour voir les sorties réservées à ses abonnés.',
-      pending: 'Vous verrez les sorties réservées aux abonnés dès que {{name}} aura accepté.',
+      pending: 'Vous verrez les sorties réservées aux abonnés quand {{name}} aura accepté.',
       approved: '{{name}} n’a encore rien publié.',
     },
   },
@@ -86,7 +86,7 @@ export const social: typeof english = {
     },
     blocked: {
       title: 'Chasseurs bloqués',
-      emptyTitle: 'Personne n’est bloqué',
+      emptyTitle: 'Aucun chasseur bloqué',
       emptyMessage: 'Pour bloquer un chasseur, ouvrez le menu de son profil.',
     },
   },
@@ -116,7 +116,7 @@ export const social: typeof english = {
     edit: 'Modifier le commentaire',
     edited: 'modifié',
     showEarlier: 'Voir les commentaires précédents',
-    actions: 'Commentaire de {{name}}',
+    actions: 'Commentaire écrit par {{name}}',
     deleteTitle: 'Supprimer ce commentaire ?',
     unavailable: 'Vous ne pouvez ni aimer ni commenter cette sortie.',
   },
