@@ -107,9 +107,9 @@ test('a hunter creates a team and invites another, who joins and shares the whol
   await page.getByRole('textbox', { name: 'Team name' }).fill('Tanargue');
   await page.getByRole('button', { name: 'Create the team' }).click();
   await page.getByRole('button', { name: 'Invite' }).click();
-  await page.getByRole('textbox', { name: 'Handle' }).fill(invitee.handle);
-  await page.getByRole('button', { name: 'Send the invitation' }).click();
-  await expect(page.getByRole('dialog')).toBeHidden();
+  await page.getByRole('searchbox').fill(invitee.handle);
+  await page.getByRole('button', { name: 'Invite Hunter' }).click();
+  await expect(page.getByText('Invitation sent')).toBeVisible();
 
   const inviteePage = await openPageAs(invitee, '/team');
   await inviteePage.getByRole('button', { name: 'Join' }).click();

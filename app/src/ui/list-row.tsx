@@ -58,12 +58,13 @@ export function ListRow(props: ListRowProps): ReactNode {
       {hasChevron ? <Icon path={mdiChevronRight} color="outline" /> : trailing}
     </>
   );
+  const bodyStyle = action ? [styles.body, styles.bodyBeforeAction] : styles.body;
   const body = onPress ? (
-    <Touchable {...pressableProps} onPress={() => void onPress()} style={styles.body}>
+    <Touchable {...pressableProps} onPress={() => void onPress()} style={bodyStyle}>
       {content}
     </Touchable>
   ) : (
-    <View style={styles.body}>{content}</View>
+    <View style={bodyStyle}>{content}</View>
   );
   if (!action) return body;
   return (
@@ -83,6 +84,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
   },
+  bodyBeforeAction: { paddingRight: spacing.sm },
   lines: { gap: 1 },
   suffix: { fontWeight: '400' },
   withAction: { gap: 0, paddingRight: spacing.md },

@@ -29,6 +29,7 @@ export const DOG = {
   ownerId: ME.id,
   name: 'Tambour',
   sex: 'm',
+  birthDate: null,
   isOwn: true,
   isAvailable: true,
   status: 'hunting',

@@ -43,7 +43,6 @@ export function useDeleteTeamMutation(id: string, onSuccess: () => void): TeamMu
 export function useInviteMutation(id: string): TeamMutation<InvitationInput> {
   const api = useApi();
   return useTeamMutation({
-    meta: { showsOwnError: true },
     mutationFn: (json) => api.teams[':id'].invitations.$post({ param: { id }, json }),
   });
 }

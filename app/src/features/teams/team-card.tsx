@@ -8,7 +8,7 @@ import { Card } from '@/ui/card.tsx';
 import { Icon } from '@/ui/icon.tsx';
 import { Column, Row } from '@/ui/layout.tsx';
 import { Text } from '@/ui/text.tsx';
-import { spacing, useAppTheme } from '@/ui/theme.ts';
+import { useAppTheme } from '@/ui/theme.ts';
 import { useTeamQuery } from './queries.ts';
 import { getActiveMembers, useTeamSummary } from './team-summary.ts';
 
@@ -25,20 +25,20 @@ export function TeamCard({ team }: { team: TeamSummary }): ReactNode {
       onPress={() => router.navigate(`/teams/${team.id}`)}
       style={{ backgroundColor: colors.hero, borderColor: colors.hero }}
     >
+      <Column>
+        <Text variant="heading" color="onHero">
+          {team.name}
+        </Text>
+        <Text color="onHeroVariant">{summary}</Text>
+      </Column>
       <Row>
-        <Column fill>
-          <Text variant="title" color="onHero">
-            {team.name}
-          </Text>
-          <Text color="onHeroVariant">{summary}</Text>
-          <View style={styles.avatars}>
-            {visibleMembers.map((member) => (
-              <View key={member.id} style={styles.avatar}>
-                <Avatar name={member.displayName} size={AVATAR_SIZE} ringed />
-              </View>
-            ))}
-          </View>
-        </Column>
+        <View style={styles.avatars}>
+          {visibleMembers.map((member) => (
+            <View key={member.id} style={styles.avatar}>
+              <Avatar name={member.displayName} size={AVATAR_SIZE} ringed />
+            </View>
+          ))}
+        </View>
         <Icon path={mdiChevronRight} color="onHeroVariant" />
       </Row>
     </Card>
@@ -46,6 +46,6 @@ export function TeamCard({ team }: { team: TeamSummary }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  avatars: { flexDirection: 'row', height: AVATAR_SIZE, marginTop: spacing.md },
+  avatars: { flex: 1, flexDirection: 'row', height: AVATAR_SIZE },
   avatar: { marginRight: -6 },
 });

@@ -6,6 +6,7 @@ import { StyleSheet } from 'react-native';
 import { useMe } from '@/lib/use-me.ts';
 import { Button } from '@/ui/button.tsx';
 import { Row } from '@/ui/layout.tsx';
+import { spacing } from '@/ui/theme.ts';
 import { InviteSheet } from './invite-sheet.tsx';
 import { ShareDogsSheet } from './share-dogs-sheet.tsx';
 
@@ -38,4 +39,7 @@ export function TeamShortcuts({ team }: { team: TeamSummary }): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ button: { flexGrow: 1, maxWidth: '100%' } });
+// The padding keeps both French labels on one line at 360 px.
+const styles = StyleSheet.create({
+  button: { flexGrow: 1, maxWidth: '100%', paddingHorizontal: spacing.md },
+});

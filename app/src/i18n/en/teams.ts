@@ -27,11 +27,9 @@ export const teams = {
   },
   invite: {
     action: 'Invite',
+    actionFor: 'Invite {{name}}',
     title: 'Invite a hunter',
-    handle: 'Handle',
-    hint: 'Ask them for it: it is at the top of their Settings.',
-    submit: 'Send the invitation',
-    sent: 'Invitation sent to @{{handle}}',
+    member: 'Already a member',
   },
   sharing: {
     action: 'Share my dogs',

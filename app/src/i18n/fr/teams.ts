@@ -29,11 +29,9 @@ export const teams: typeof english = {
   },
   invite: {
     action: 'Inviter',
+    actionFor: 'Inviter {{name}}',
     title: 'Inviter un chasseur',
-    handle: 'Pseudo',
-    hint: 'Demandez-lui son pseudo : il figure en haut de ses réglages.',
-    submit: 'Envoyer l’invitation',
-    sent: 'Invitation envoyée à @{{handle}}',
+    member: 'Déjà membre',
   },
   sharing: {
     action: 'Partager mes chiens',
