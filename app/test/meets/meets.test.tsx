@@ -2,8 +2,8 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { EditMeetScreen, NewMeetScreen } from '@/features/meets/editor-screens.tsx';
 import { MeetScreen } from '@/features/meets/meet-screen.tsx';
 import { fillField, pressButton, pressByRole } from '../support/actions.ts';
-import type { StubResponses } from '../support/stub-api.ts';
-import { MEET, renderInTeam, TEAM } from '../teams/fixtures.ts';
+import { createPage, type StubResponses } from '../support/stub-api.ts';
+import { DOG, MEET, renderInTeam, TEAM } from '../teams/fixtures.ts';
 
 function renderMeet(fields: object, responses: StubResponses = {}) {
   return renderInTeam(
@@ -56,6 +56,24 @@ describe('meet screen', () => {
     await pressButton('I’m coming');
 
     expect(await screen.findByText(/Tambour will be shared with Tanargue/)).toBeOnTheScreen();
+  });
+
+  test('a reply offers no dog that still rests on the day of the meet', async () => {
+    const restingDog = { ...DOG, status: 'resting', isAvailable: false };
+    await renderMeet(
+      { date: '2027-01-09', usualDogIds: [] },
+      {
+        'GET /dogs': createPage(
+          { ...restingDog, id: 'sonate', name: 'Sonate', restingUntil: '2027-01-08' },
+          { ...restingDog, id: 'ulysse', name: 'Ulysse', restingUntil: '2027-01-09' },
+        ),
+      },
+    );
+
+    await pressButton('I’m coming');
+
+    expect(await screen.findByText('Resting on that day: Ulysse.')).toBeOnTheScreen();
+    expect(screen.getByRole('checkbox')).toHaveTextContent('Sonate');
   });
 
   test('an offline reply says that it needs the connection, and keeps its dogs', async () => {

@@ -5,8 +5,8 @@ import { mdiCalendarBlankOutline } from '@mdi/js';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useToday } from '@/lib/use-today.ts';
+import { Banner } from '@/ui/banner.tsx';
 import { ChipGroup } from '@/ui/chip-group.tsx';
-import { EmptyState } from '@/ui/empty-state.tsx';
 import { PagedList } from '@/ui/paged-list.tsx';
 import { SectionTitle } from '@/ui/section-title.tsx';
 import { MeetCard } from './meet-card.tsx';
@@ -59,7 +59,8 @@ export function MeetList({ teamId, header, onRefresh }: Props): ReactNode {
         </>
       }
       empty={
-        <EmptyState
+        <Banner
+          tone="neutral"
           icon={mdiCalendarBlankOutline}
           title={t(`meets.empty.${period}.title`)}
           message={t(`meets.empty.${period}.message`)}

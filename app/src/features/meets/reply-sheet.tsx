@@ -1,3 +1,4 @@
+import { getCurrentStatus } from '@kennel/domain/dogs/status';
 import type { DogView } from '@kennel/domain/dogs/views';
 import { meetReplyInputSchema, type MeetAnswer } from '@kennel/domain/meets/schemas';
 import type { MeetView } from '@kennel/domain/meets/views';
@@ -52,6 +53,16 @@ function ReplyForm(props: Props & { title: string; pack: DogView[] }): ReactNode
   const unsharedNames = pack
     .filter((dog) => !dog.teamIds.includes(meet.teamId) && dogIds.includes(dog.id))
     .map((dog) => dog.name);
+  const restingDogs = pack.filter(
+    (dog) => dog.isOwn && getCurrentStatus(dog, meet.date).status === 'resting',
+  );
+  const restingNames = restingDogs.map((dog) => dog.name).join(', ');
+
+  function canAttendMeet(dog: DogView): boolean {
+    return (
+      dog.isOwn && getCurrentStatus(dog, meet.date).status === 'hunting' && !isPuppy(dog, meet.date)
+    );
+  }
 
   return (
     <FormSheet
@@ -78,7 +89,8 @@ function ReplyForm(props: Props & { title: string; pack: DogView[] }): ReactNode
       )}
       <DogPicker
         label={t('meets.reply.dogs')}
-        filter={(dog) => dog.isOwn && dog.status !== 'retired' && !isPuppy(dog, meet.date)}
+        hint={restingNames && t('meets.reply.resting', { names: restingNames })}
+        filter={canAttendMeet}
         value={dogIds}
         onChange={field.onChange}
         error={fieldState.error?.message}

@@ -41,7 +41,8 @@ export const meets = {
   reply: {
     label: 'Your answer',
     current: '{{answer}}, your current answer',
-    dogs: 'Dogs that you bring',
+    dogs: 'The dogs you are bringing',
+    resting: 'Resting on that day: {{names}}.',
     sharing_one: '{{names}} will be shared with {{team}}. Its chip, results and care stay private.',
     sharing_other:
       '{{names}} will be shared with {{team}}. Their chips, results and care stay private.',

@@ -44,6 +44,7 @@ export const meets: typeof english = {
     label: 'Votre réponse',
     current: '{{answer}}, votre réponse actuelle',
     dogs: 'Les chiens que vous amenez',
+    resting: 'Au repos ce jour-là : {{names}}.',
     sharing_one:
       'Vous partagerez {{names}} avec « {{team}} ». Sa puce, ses résultats et ses soins restent privés.',
     sharing_other:
