@@ -24,12 +24,12 @@ interface ExpoOptions {
   timeoutMs?: number;
 }
 
-function toMessage({ pushToken, title, body, path, notificationId }: Push): ExpoPushMessage {
+function toMessage({ pushToken, title, body, event, path, notificationId }: Push): ExpoPushMessage {
   return {
     to: pushToken,
     title,
     body: Array.from(body).slice(0, MAX_BODY_CHARACTERS).join(''),
-    data: { notificationId, path } satisfies PushData,
+    data: { notificationId, event, path } satisfies PushData,
     channelId: PUSH_CHANNEL_ID,
     sound: 'default',
     // Android delays a push of normal priority while the phone sleeps.

@@ -43,9 +43,9 @@ function subscribe({ onReceive, onOpen }: PushListeners): () => void {
   function handleResponse({ notification }: Notifications.NotificationResponse): void {
     // Otherwise the next subscriber would open the same screen again.
     Notifications.clearLastNotificationResponse();
-    const { notificationId, path } = notification.request.content.data ?? {};
+    const { notificationId, event, path } = notification.request.content.data ?? {};
     if (typeof notificationId === 'string' && typeof path === 'string') {
-      onOpen({ notificationId, path });
+      onOpen({ notificationId, path, event: typeof event === 'string' ? event : undefined });
     }
   }
 

@@ -54,6 +54,14 @@ test('opening the inbox marks what it shows as read', async () => {
   });
 });
 
+test("a comment opens its outing's comments", async () => {
+  const { getPath } = await renderWithInbox(<InboxScreen />);
+
+  await pressButton(/Huntsman: Bravo/);
+
+  expect(getPath()).toBe('/outings/1?section=comments');
+});
+
 test('a phone with the permission registers its token', async () => {
   const { api } = await renderWithInbox(<PushConnection />);
 

@@ -34,5 +34,7 @@ export const PUSH_CHANNEL_ID = 'default';
 /** What a push carries for the app, besides its text. */
 export interface PushData {
   notificationId: string;
+  /** A `NotificationEvent`. A push sent by version 1.0.0 has none. */
+  event?: string;
   path: string;
 }

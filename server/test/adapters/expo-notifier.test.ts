@@ -70,7 +70,7 @@ test('a push carries its text and the screen to open', async () => {
       to: pushToken,
       title: 'Care due',
       body: 'Food: kennel',
-      data: { notificationId: notification?.id, path: '/care' },
+      data: { notificationId: notification?.id, event: 'care-reminder', path: '/care' },
     },
   ]);
 });

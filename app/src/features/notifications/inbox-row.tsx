@@ -50,18 +50,22 @@ export const InboxRow = memo(function InboxRow(props: {
     <Icon path={mdiCircle} size={12} color="accent" label={t('notifications.unread')} />
   );
   return (
-    <Touchable onPress={() => openPath(path)} style={styles.row}>
+    <Touchable onPress={() => openPath({ event, path })} style={styles.row}>
       <IconDisc icon={EVENT_ICONS[event]} tone={isRead ? 'neutral' : 'primary'} />
       <Column fill>
-        <Text variant={isRead ? 'body' : 'strong'}>{body}</Text>
-        <Row wrap style={styles.details}>
-          <Text variant="label" color={event === 'meet-cancelled' ? 'error' : 'onSurfaceVariant'}>
+        <Row>
+          <Text
+            variant="label"
+            color={event === 'meet-cancelled' ? 'error' : 'onSurfaceVariant'}
+            style={styles.title}
+          >
             {title}
           </Text>
-          <Text variant="small">{formatInstant(sentAt)}</Text>
+          {!isRead && unreadDot}
         </Row>
+        <Text>{body}</Text>
+        <Text variant="small">{formatInstant(sentAt)}</Text>
       </Column>
-      {!isRead && unreadDot}
     </Touchable>
   );
 });
@@ -69,10 +73,9 @@ export const InboxRow = memo(function InboxRow(props: {
 const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
-    alignItems: 'center',
     gap: spacing.md,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
   },
-  details: { rowGap: 0, alignItems: 'baseline' },
+  title: { flex: 1 },
 });

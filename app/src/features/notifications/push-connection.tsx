@@ -20,9 +20,9 @@ export function PushConnection(): null {
     if (isStarting) return undefined;
     return push?.subscribe({
       onReceive: () => void queryClient.invalidateQueries({ queryKey: NOTIFICATIONS_KEY }),
-      onOpen: ({ notificationId, path }) => {
-        markRead({ id: notificationId });
-        openPath(path);
+      onOpen: (data) => {
+        markRead({ id: data.notificationId });
+        openPath(data);
       },
     });
   }, [isStarting, push, queryClient, markRead, openPath]);

@@ -1,3 +1,4 @@
+import type { PushData } from '@kennel/domain/notifications/views';
 import { useQueryClient } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { useCallback } from 'react';
@@ -7,15 +8,15 @@ const TAB_PATHS = ['/pack', '/care', '/team'];
 const APP_PATH_PATTERN = /^\/[a-z]/;
 
 /** Opens the screen of a notification. A tab is returned to, not stacked on the open screens. */
-export function useOpenPath(): (path: string) => void {
+export function useOpenPath(): (notification: Pick<PushData, 'event' | 'path'>) => void {
   const queryClient = useQueryClient();
   return useCallback(
-    (path) => {
+    ({ event, path }) => {
       if (!APP_PATH_PATTERN.test(path)) return;
       // The screen may be mounted already, with data from before the event.
       void queryClient.invalidateQueries();
       if (TAB_PATHS.includes(path) && router.canDismiss()) router.dismissTo(path);
-      else router.navigate(path);
+      else router.navigate(event === 'comment' ? `${path}?section=comments` : path);
     },
     [queryClient],
   );
