@@ -1,15 +1,38 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { CrashScreen } from '@/features/startup/crash-screen.tsx';
+import { HomeRedirect } from '@/features/startup/home-redirect.tsx';
 import { NotFoundScreen } from '@/features/startup/not-found-screen.tsx';
+import { OfflineDataLoader } from '@/features/startup/offline-data-loader.tsx';
 import { OtherTabScreen } from '@/features/startup/other-tab-screen.tsx';
 import { toReturnPath } from '@/features/startup/return-path.ts';
-import { pressButton } from '../support/actions.ts';
+import { createOutingView } from '../outings/fixtures.ts';
+import { advanceTime, pressButton } from '../support/actions.ts';
+import { createDogView } from '../support/dog-views.ts';
 import { renderScreen } from '../support/render-screen.tsx';
+import { createPage } from '../support/stub-api.ts';
 
 test('the crash screen offers a restart', async () => {
   await renderScreen(<CrashScreen />, { me: null });
 
   expect(await screen.findByRole('button', { name: /Restart/ })).toBeOnTheScreen();
+});
+
+test.each([
+  ['outings and no dog', [], createOutingView(), '/outings'],
+  ['outings and a dog', [createDogView({ name: 'Sonate' })], createOutingView(), '/pack'],
+  ['an empty logbook', [], null, '/pack'],
+])('a hunter with %s starts on the expected tab', async (_case, dogs, lastOuting, expectedPath) => {
+  const { database, unmount } = await renderScreen(<OfflineDataLoader />, {
+    api: { 'GET /dogs': createPage(...dogs), 'GET /outing-suggestions': { lastOuting } },
+  });
+  await advanceTime(1000);
+  unmount();
+
+  const { getPath } = await renderScreen(<HomeRedirect />, {
+    device: { openDatabase: async () => database },
+  });
+
+  await waitFor(() => expect(getPath()).toBe(expectedPath));
 });
 
 test('a second tab can take over the database', async () => {
