@@ -2,6 +2,7 @@ import {
   passwordResetRequestSchema,
   passwordResetInputSchema,
 } from '@kennel/domain/accounts/schemas';
+import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PasswordField } from '@/ui/form/password-field.tsx';
@@ -18,7 +19,8 @@ import { ResendCodeButton } from './resend-code-button.tsx';
 
 function EmailStep({ onCodeSent }: { onCodeSent: (email: string) => void }): ReactNode {
   const { t } = useTranslation();
-  const form = useSchemaForm(passwordResetRequestSchema, { email: '' });
+  const params = useLocalSearchParams<{ email?: string }>();
+  const form = useSchemaForm(passwordResetRequestSchema, { email: params.email ?? '' });
   const requestCodeMutation = useRequestResetCodeMutation();
 
   async function sendCode({ email }: { email: string }): Promise<void> {

@@ -16,7 +16,12 @@ export function SignInScreen(): ReactNode {
       <Button
         variant="text"
         label={t('accounts.signIn.forgotPassword')}
-        onPress={() => router.navigate('/reset-password')}
+        onPress={() =>
+          router.navigate({
+            pathname: '/reset-password',
+            params: { email: form.getValues('email') },
+          })
+        }
       />
       <Button
         variant="tonal"

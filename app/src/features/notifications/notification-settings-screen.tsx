@@ -2,6 +2,7 @@ import { mdiBellCheckOutline, mdiClockOutline } from '@mdi/js';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDevice } from '@/device/device-context.ts';
+import { useTimeZoneNames } from '@/features/accounts/use-time-zone-names.ts';
 import { useEditableMe } from '@/lib/use-me.ts';
 import { Banner } from '@/ui/banner.tsx';
 import { Header } from '@/ui/header.tsx';
@@ -18,6 +19,7 @@ export function NotificationSettingsScreen(): ReactNode {
   const { t } = useTranslation();
   const { openSystemSettings } = useDevice();
   const { me, updateMe } = useEditableMe();
+  const timeZone = useTimeZoneNames()[me.timeZone] ?? me.timeZone;
   const { permission } = usePushPermission();
   const registration = useDeviceRegistration();
 
@@ -45,7 +47,7 @@ export function NotificationSettingsScreen(): ReactNode {
           <SettingsRow
             icon={mdiClockOutline}
             title={t('notifications.settings.reminders')}
-            subtitle={t('notifications.settings.remindersHint', { timeZone: me.timeZone })}
+            subtitle={t('notifications.settings.remindersHint', { timeZone })}
           />
         </RowGroup>
         <RowGroup>

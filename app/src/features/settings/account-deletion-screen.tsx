@@ -1,8 +1,10 @@
 import { passwordInputSchema } from '@kennel/domain/accounts/schemas';
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDevice } from '@/device/device-context.ts';
 import { Banner } from '@/ui/banner.tsx';
+import { Button } from '@/ui/button.tsx';
 import { PasswordField } from '@/ui/form/password-field.tsx';
 import { ReturnKeyProvider } from '@/ui/form/return-key.tsx';
 import { SubmitButton } from '@/ui/form/submit-button.tsx';
@@ -50,6 +52,11 @@ export function AccountDeletionScreen(): ReactNode {
           message={t('accounts.deletion.warning')}
         />
         <Text color="onSurfaceVariant">{t('accounts.deletion.consequences')}</Text>
+        <Button
+          variant="tonal"
+          label={t('accounts.deletion.exportFirst')}
+          onPress={() => router.navigate('/settings/export')}
+        />
         <ReturnKeyProvider form={form} onSubmit={confirmDeletion}>
           <PasswordField
             control={form.control}

@@ -1,11 +1,11 @@
-import { mdiCheck, mdiClockOutline } from '@mdi/js';
+import { mdiClockOutline } from '@mdi/js';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDevice } from '@/device/device-context.ts';
+import { useTimeZoneNames } from '@/features/accounts/use-time-zone-names.ts';
 import { useEditableMe } from '@/lib/use-me.ts';
 import { BottomSheet } from '@/ui/bottom-sheet.tsx';
-import { Icon } from '@/ui/icon.tsx';
-import { ListRow } from '@/ui/list-row.tsx';
+import { CheckRow } from '@/ui/check-row.tsx';
 import { RowGroup } from '@/ui/row-group.tsx';
 import { SettingsRow } from '@/ui/settings-row.tsx';
 import { Text } from '@/ui/text.tsx';
@@ -15,7 +15,7 @@ export function TimeZoneRow(): ReactNode {
   const { me, updateMe } = useEditableMe();
   const deviceTimeZone = useDevice().getTimeZone();
   const [isOpen, setIsOpen] = useState(false);
-  const names: Record<string, string> = t('accounts.timeZones', { returnObjects: true });
+  const names = useTimeZoneNames();
   const getName = (timeZone: string): string => names[timeZone] ?? timeZone;
   const timeZones = new Set([deviceTimeZone ?? me.timeZone, me.timeZone, ...Object.keys(names)]);
 
@@ -40,13 +40,12 @@ export function TimeZoneRow(): ReactNode {
         <Text variant="caption">{t('accounts.settings.timeZoneHint')}</Text>
         <RowGroup>
           {[...timeZones].map((timeZone) => (
-            <ListRow
+            <CheckRow
               key={timeZone}
               role="radio"
-              aria-checked={timeZone === me.timeZone}
+              checked={timeZone === me.timeZone}
               title={getName(timeZone)}
               subtitle={timeZone === deviceTimeZone ? t('accounts.settings.deviceTimeZone') : null}
-              trailing={timeZone === me.timeZone && <Icon path={mdiCheck} color="primary" />}
               onPress={() => selectTimeZone(timeZone)}
             />
           ))}

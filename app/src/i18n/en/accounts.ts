@@ -15,7 +15,8 @@ export const accounts = {
     displayName: 'Display name',
     displayNameHint: 'Shown to your teammates, and on what you publish.',
     handle: 'Handle',
-    handleHint: 'Others find and invite you by it. 3 to 20 letters or digits, no spaces.',
+    handleHint:
+      'Others find and invite you by it. 3 to 20 letters or digits, no accents or spaces.',
   },
   signIn: {
     title: 'Open your logbook',
@@ -90,7 +91,8 @@ export const accounts = {
     warning:
       'Your dogs, outings, care, breeding, results, photos, videos and comments are erased for good.',
     consequences:
-      'Your teammates keep their outings, where your dogs become “deleted dog”. A team you run passes to its longest-standing member. To keep a copy, export your logbook from Settings first.',
+      'Your teammates keep their outings, where your dogs become “deleted dog”. A team you run passes to its longest-standing member.',
+    exportFirst: 'Export my logbook first',
     submit: 'Delete my account',
     question: 'Delete your account for good?',
     done: 'Account deleted',

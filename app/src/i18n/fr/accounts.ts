@@ -17,7 +17,7 @@ export const accounts: typeof english = {
     displayNameHint: 'Visible par vos équipiers, et sur ce que vous publiez.',
     handle: 'Pseudo',
     handleHint:
-      'Il sert à vous trouver et à vous inviter. 3 à 20 lettres ou chiffres, sans espace.',
+      'Il sert à vous trouver et à vous inviter. 3 à 20 lettres ou chiffres, sans accent ni espace.',
   },
   signIn: {
     title: 'Ouvrez votre carnet',
@@ -98,7 +98,8 @@ export const accounts: typeof english = {
     warning:
       'Vos chiens, sorties, soins, portées, résultats, photos, vidéos et commentaires seront effacés pour toujours.',
     consequences:
-      'Vos équipiers gardent leurs sorties, où vos chiens deviennent « chien supprimé ». Une équipe que vous dirigez passe à son plus ancien membre. Pour garder une copie, exportez d’abord votre carnet depuis les réglages.',
+      'Vos équipiers gardent leurs sorties, où vos chiens deviennent « chien supprimé ». Une équipe que vous dirigez passe à son plus ancien membre.',
+    exportFirst: 'Exporter d’abord mon carnet',
     submit: 'Supprimer mon compte',
     question: 'Supprimer définitivement votre compte ?',
     done: 'Compte supprimé',

@@ -32,6 +32,6 @@ export const notifications: typeof english = {
     reminders: 'Soins et élevage',
     remindersHint: 'À 8 h le jour même ({{timeZone}})',
     social: 'Commentaires et abonnés',
-    socialHint: 'Sinon, ils n’apparaissent que dans l’application.',
+    socialHint: 'Sans notification, ils restent visibles dans l’application.',
   },
 };
