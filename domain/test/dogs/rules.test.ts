@@ -23,7 +23,7 @@ test('a dog rests up to and including the last day of its rest', () => {
       const rest = { status: 'resting' as const, restingUntil: addDays(TODAY, dayOffset) };
       expect(getCurrentStatus(rest, TODAY).status).toBe(dayOffset >= 0 ? 'resting' : 'hunting');
     }),
-    { seed: 1, examples: [[0], [-1]] },
+    { examples: [[0], [-1]] },
   );
 });
 
@@ -39,6 +39,5 @@ test('spaces anywhere in a chip are ignored', () => {
       const dog = dogInputSchema.assert({ name: 'Tambour', sex: 'm', chip: parts.flat().join('') });
       expect(dog.chip).toBe(parts.map(([digit]) => digit).join(''));
     }),
-    { seed: 1 },
   );
 });

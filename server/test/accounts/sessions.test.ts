@@ -23,7 +23,7 @@ test('an access token expires after 15 minutes', async () => {
   expect(await getAccountStatus(accessToken)).toBe(401);
 });
 
-test('a refresh token whose reply was lost is accepted two hours later', async () => {
+test('a refresh token whose response was lost is accepted two hours later', async () => {
   const { refreshToken } = await signIn();
   await refreshTokens(refreshToken);
   api.clock.advanceMinutes(120);
@@ -33,12 +33,12 @@ test('a refresh token whose reply was lost is accepted two hours later', async (
   expect(await getAccountStatus(retry.body.accessToken)).toBe(200);
 });
 
-test('the first of two replies to one refresh token stays usable', async () => {
+test('the first of two responses to one refresh token stays usable', async () => {
   const { refreshToken } = await signIn();
-  const firstReply = await refreshTokens(refreshToken);
+  const firstResponse = await refreshTokens(refreshToken);
   await refreshTokens(refreshToken);
 
-  expect((await refreshTokens(firstReply.body.refreshToken)).status).toBe(200);
+  expect((await refreshTokens(firstResponse.body.refreshToken)).status).toBe(200);
 });
 
 test('using a refresh token after its successor ends the session', async () => {

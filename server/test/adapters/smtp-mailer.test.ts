@@ -1,9 +1,8 @@
-import { once } from 'node:events';
-import type { AddressInfo } from 'node:net';
 import { text } from 'node:stream/consumers';
 import { SMTPServer, type SMTPServerOptions } from 'smtp-server';
 import { expect, onTestFinished, test } from 'vitest';
 import { createSmtpMailer } from '../../adapters/smtp-mailer.ts';
+import { listenOnLoopback } from '../support/listen.ts';
 
 const MAIL = { to: 'hunter@example.org', subject: 'Soins à faire', text: 'Désinfection du chenil' };
 const PASSWORD = 'p@ss/word';
@@ -24,11 +23,9 @@ async function startSmtpServer(options: SMTPServerOptions = {}, timeoutMs?: numb
     },
     ...options,
   });
-  const server = smtpServer.listen(0, '127.0.0.1');
-  await once(server, 'listening');
+  const port = await listenOnLoopback(smtpServer.server);
   onTestFinished(() => new Promise<void>((resolve) => smtpServer.close(resolve)));
 
-  const { port } = server.address() as AddressInfo;
   const url = `smtp://club:${encodeURIComponent(PASSWORD)}@127.0.0.1:${port}`;
   return {
     messages,

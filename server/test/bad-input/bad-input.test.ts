@@ -44,7 +44,7 @@ function sendAndRollBack(request: RawRequest) {
   return database.runAndRollBack(() => sendRawRequest(api.origin, request));
 }
 
-function isClearRefusal({ status, text }: { status: number; text: string }) {
+function isCodedClientError({ status, text }: { status: number; text: string }) {
   return status >= 400 && status < 500 && isErrorCode(JSON.parse(text || '{}').code);
 }
 
@@ -62,8 +62,8 @@ test.each(ROUTES)(
     const failures: string[] = [];
     for (const { label, value: request, isInvalid } of variants) {
       const response = await sendAndRollBack(request);
-      const isRightlyAccepted = response.status < 300 && !isInvalid;
-      if (!isRightlyAccepted && !isClearRefusal(response)) {
+      const isExpectedSuccess = response.status < 300 && !isInvalid;
+      if (!isExpectedSuccess && !isCodedClientError(response)) {
         failures.push(`${label} returned ${response.status} ${response.text.slice(0, 80)}`);
       }
     }

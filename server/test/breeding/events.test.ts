@@ -3,7 +3,7 @@ import { expect, test } from 'vitest';
 import { createFemale } from '../support/breeding.ts';
 import { createDog } from '../support/dogs.ts';
 import { createAncestor, fillSlot } from '../support/pedigree.ts';
-import { addMember, createTeam, shareDog } from '../support/teams.ts';
+import { shareWithNewTeam } from '../support/teams.ts';
 import { setUpTestApi } from '../support/test-api.ts';
 
 const api = setUpTestApi();
@@ -124,9 +124,7 @@ test('a teammate who sees the female gets 404 on every route', async () => {
   const sire = await createDog(owner);
   const teammate = await api.createUser();
   const ownFemale = await createFemale(teammate);
-  const team = await createTeam(owner);
-  await addMember(owner, team.id, teammate);
-  await shareDog(owner, team.id, female.id);
+  await shareWithNewTeam(owner, female.id, teammate);
   const mating = { kind: 'mating', date: '2027-01-05' };
 
   const responses = await Promise.all([

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 import { createFemale } from '../support/breeding.ts';
-import { createDog } from '../support/dogs.ts';
+import { createDog, insertDogs } from '../support/dogs.ts';
 import { createAncestor, fillSlot, getSlotNames } from '../support/pedigree.ts';
 import { setUpTestApi } from '../support/test-api.ts';
 
@@ -112,11 +112,7 @@ test('puppies cannot be born after today', async () => {
 
 test('a litter that would pass 2,000 dogs is refused whole', async () => {
   const { owner, female, whelping, path } = await createPregnancy();
-  await api.pool.query(
-    `insert into dogs (id, owner_id, name, sex)
-     select gen_random_uuid(), $1, 'Hound', 'm' from generate_series(1, 1997)`,
-    [owner.id],
-  );
+  await insertDogs(api, owner.id, 1_997);
 
   const response = await owner.put(path, whelping);
 

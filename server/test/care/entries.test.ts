@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { createCareEntry, listReminders, updateCareEntry } from '../support/care.ts';
 import { createDog } from '../support/dogs.ts';
-import { addMember, createTeam, shareDog } from '../support/teams.ts';
+import { shareWithNewTeam } from '../support/teams.ts';
 import { setUpTestApi, type TestUser } from '../support/test-api.ts';
 
 const api = setUpTestApi();
@@ -193,9 +193,7 @@ describe('a teammate with whom the dog is shared', () => {
 
   beforeEach(async () => {
     teammate = await api.createUser();
-    const team = await createTeam(owner);
-    await addMember(owner, team.id, teammate);
-    await shareDog(owner, team.id, dogId);
+    await shareWithNewTeam(owner, dogId, teammate);
     entryId = (await createCareEntry(owner, { dogIds: [dogId], nextOn: '2027-02-01' })).id;
   });
 

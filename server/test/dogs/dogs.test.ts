@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { expect, test, vi } from 'vitest';
-import { createDog } from '../support/dogs.ts';
+import { expect, test } from 'vitest';
+import { createDog, insertDogs } from '../support/dogs.ts';
 import { setUpTestApi, type TestUser } from '../support/test-api.ts';
 
 const api = setUpTestApi();
@@ -8,16 +8,6 @@ const CHIP = '250269801234567';
 
 function putDog(user: TestUser, fields: object, id: string = randomUUID()) {
   return user.put(`/dogs/${id}`, { name: 'Tambour', sex: 'm', ...fields });
-}
-
-function insertDogs(ownerId: string, dogCount: number) {
-  const dogs = Array.from({ length: dogCount }, (_, index) => ({
-    id: randomUUID(),
-    ownerId,
-    name: `Hound ${index % 7}`,
-    sex: 'm' as const,
-  }));
-  return api.db.insertInto('dogs').values(dogs).execute();
 }
 
 test('a name and a sex are enough to create a dog', async () => {
@@ -66,11 +56,7 @@ test('a birth date is compared with today in the time zone of the user', async (
   expect((await putDog(user, { birthDate: '2027-07-01' })).status).toBe(200);
 });
 
-test('a server in Paris returns the birth date that a user in Martinique entered', async ({
-  onTestFinished,
-}) => {
-  vi.stubEnv('TZ', 'Europe/Paris');
-  onTestFinished(() => void vi.unstubAllEnvs());
+test('a server in Paris returns the birth date that a user in Martinique entered', async () => {
   const user = await api.createUser({ timeZone: 'America/Martinique' });
   expect((await createDog(user, { birthDate: '2021-04-03' })).birthDate).toBe('2021-04-03');
 });
@@ -114,7 +100,7 @@ test('a new rest does not inherit the end of a finished one', async () => {
 
 test('pages hold each dog once, namesakes included', async () => {
   const user = await api.createUser();
-  await insertDogs(user.id, 70);
+  await insertDogs(api, user.id, 70);
   const firstPage = await user.ok.get('/dogs');
   const secondPage = await user.ok.get(`/dogs?cursor=${firstPage.next}`);
 
@@ -128,7 +114,7 @@ test('pages hold each dog once, namesakes included', async () => {
 
 test('concurrent requests cannot exceed 2,000 dogs', async () => {
   const user = await api.createUser();
-  await insertDogs(user.id, 1_999);
+  await insertDogs(api, user.id, 1_999);
   const responses = await Promise.all([1, 2, 3].map(() => putDog(user, {})));
 
   const refusal = { status: 409, body: { code: 'too_many_dogs', limit: 2_000 } };
@@ -138,6 +124,6 @@ test('concurrent requests cannot exceed 2,000 dogs', async () => {
 test('a dog of a full account can still be edited', async () => {
   const user = await api.createUser();
   const { id } = await createDog(user);
-  await insertDogs(user.id, 1_999);
+  await insertDogs(api, user.id, 1_999);
   expect((await putDog(user, { name: 'Taïaut' }, id)).body.name).toBe('Taïaut');
 });

@@ -1,46 +1,15 @@
-import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 import { createDog } from '../support/dogs.ts';
-import { setUpTestApi, type TestUser } from '../support/test-api.ts';
+import { inviteMember, shareWithNewTeam } from '../support/teams.ts';
+import { setUpTestApi } from '../support/test-api.ts';
 
 const api = setUpTestApi();
-
-async function shareWithNewTeam(
-  dog: { id: string; ownerId: string },
-  member: TestUser,
-  status: 'active' | 'invited' = 'active',
-) {
-  const teamId = randomUUID();
-  await api.db.transaction().execute(async (db) => {
-    await db
-      .insertInto('teams')
-      .values({ id: teamId, name: 'Rallye', adminId: dog.ownerId })
-      .execute();
-    await db
-      .insertInto('teamMembers')
-      .values([
-        { teamId, userId: dog.ownerId, status: 'active', joinedAt: api.clock.now() },
-        {
-          teamId,
-          userId: member.id,
-          status,
-          joinedAt: status === 'active' ? api.clock.now() : null,
-        },
-      ])
-      .execute();
-    await db
-      .insertInto('teamDogShares')
-      .values({ teamId, dogId: dog.id, ownerId: dog.ownerId })
-      .execute();
-  });
-  return teamId;
-}
 
 async function setUpSharedDog(fields: object = {}) {
   const owner = await api.createUser({ displayName: 'Owner' });
   const teammate = await api.createUser();
   const dog = await createDog(owner, fields);
-  return { owner, teammate, dog, teamId: await shareWithNewTeam(dog, teammate) };
+  return { owner, teammate, dog, teamId: await shareWithNewTeam(owner, dog.id, teammate) };
 }
 
 test('a shared dog is in the pack of a teammate, with the name of its owner', async () => {
@@ -67,14 +36,14 @@ test('a teammate gets availability, but no chip, tattoo or status', async () => 
 });
 
 test('a dog shared through two teams is listed once', async () => {
-  const { teammate, dog } = await setUpSharedDog();
-  await shareWithNewTeam(dog, teammate);
+  const { owner, teammate, dog } = await setUpSharedDog();
+  await shareWithNewTeam(owner, dog.id, teammate);
   expect((await teammate.ok.get('/dogs')).items).toHaveLength(1);
 });
 
 test('a teammate does not learn the other teams of a dog', async () => {
-  const { teammate, dog, teamId } = await setUpSharedDog();
-  await shareWithNewTeam(dog, await api.createUser());
+  const { owner, teammate, dog, teamId } = await setUpSharedDog();
+  await shareWithNewTeam(owner, dog.id, await api.createUser());
   expect((await teammate.ok.get(`/dogs/${dog.id}`)).teamIds).toEqual([teamId]);
 });
 
@@ -101,9 +70,9 @@ test.each(['', '/aptitudes/2026'])('a teammate cannot write /dogs/:id%s', async 
 });
 
 test('a member who is only invited sees nothing of a shared dog', async () => {
+  const { owner, dog, teamId } = await setUpSharedDog();
   const invitee = await api.createUser();
-  const dog = await createDog(await api.createUser());
-  await shareWithNewTeam(dog, invitee, 'invited');
+  await inviteMember(owner, teamId, invitee);
 
   expect((await invitee.ok.get('/dogs')).items).toEqual([]);
   expect((await invitee.get(`/dogs/${dog.id}`)).status).toBe(404);

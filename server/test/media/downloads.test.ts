@@ -3,7 +3,7 @@ import { createDog } from '../support/dogs.ts';
 import { createPhoto, PDF, readFixture } from '../support/media-files.ts';
 import { fetchSignedUrl, uploadMedia } from '../support/media.ts';
 import { createOuting, updateOuting } from '../support/outings.ts';
-import { addMember, createTeam, shareDog, unshareDog } from '../support/teams.ts';
+import { shareWithNewTeam, unshareDog } from '../support/teams.ts';
 import { setUpTestApi } from '../support/test-api.ts';
 import { createAuthor } from './create-author.ts';
 
@@ -24,9 +24,7 @@ async function publishPhoto() {
 async function shareDogWithPhoto() {
   const [owner, teammate] = [await api.createUser(), await api.createUser()];
   const dogId = (await createDog(owner)).id;
-  const teamId = (await createTeam(owner)).id;
-  await addMember(owner, teamId, teammate);
-  await shareDog(owner, teamId, dogId);
+  const teamId = await shareWithNewTeam(owner, dogId, teammate);
   const photo = await uploadMedia(api, owner, { kind: 'photo', dogId }, PHOTO);
   return { owner, teammate, teamId, dogId, photo };
 }

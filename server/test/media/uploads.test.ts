@@ -85,7 +85,7 @@ test('a used upload URL is refused', async () => {
   });
 });
 
-test('a reservation repeated after a lost reply ends with one copy', async () => {
+test('a reservation repeated after a lost response ends with one copy', async () => {
   const { author, id, input, listMedia } = await reservePhoto();
   const ticket = await author.ok.put(`/media/${id}`, input);
   await sendFile(api, ticket.uploadUrl, PHOTO);
@@ -94,7 +94,7 @@ test('a reservation repeated after a lost reply ends with one copy', async () =>
   expect(await listMedia()).toMatchObject([{ id }]);
 });
 
-test('a client that lost the reply to its upload learns that the file is stored', async () => {
+test('a client that lost the response to its upload learns that the file is stored', async () => {
   const { author, id, input, uploadUrl } = await reservePhoto();
   await sendFile(api, uploadUrl, PHOTO);
 

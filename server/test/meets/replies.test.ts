@@ -1,8 +1,7 @@
-import { randomUUID } from 'node:crypto';
 import { addDays } from '@kennel/domain/calendar';
 import { LIMITS } from '@kennel/domain/limits';
 import { expect, test } from 'vitest';
-import { createDog } from '../support/dogs.ts';
+import { createDog, insertDogs } from '../support/dogs.ts';
 import { answerMeet, createMeet } from '../support/meets.ts';
 import { createOuting, TEST_DAY } from '../support/outings.ts';
 import { blockHunter } from '../support/social.ts';
@@ -114,11 +113,7 @@ test.each([
 
 test('a meet takes no more dogs than an outing holds', async () => {
   const { admin, meetId } = await announceDog();
-  const dogIds = Array.from({ length: LIMITS.dogsPerOuting }, () => randomUUID());
-  await api.db
-    .insertInto('dogs')
-    .values(dogIds.map((id) => ({ id, ownerId: admin.id, name: 'Hound', sex: 'm' })))
-    .execute();
+  const dogIds = await insertDogs(api, admin.id, LIMITS.dogsPerOuting);
 
   const response = await admin.put(`/meets/${meetId}/reply`, { answer: 'yes', dogIds });
 

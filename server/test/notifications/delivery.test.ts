@@ -1,23 +1,16 @@
 import { beforeEach, describe, expect, test } from 'vitest';
 import { createCareEntry } from '../support/care.ts';
 import { confirmEmail, registerDevice, runReminderJob } from '../support/notifications.ts';
-import { setUpTestApi, type TestUser } from '../support/test-api.ts';
+import { type TestUser } from '../support/test-api.ts';
+import {
+  setUpOwnerWithDevice,
+  TODAY,
+  TOMORROW,
+  TOMORROW_AT_0755,
+  TOMORROW_AT_0800,
+} from './reminder-fixture.ts';
 
-const TODAY = '2027-01-08';
-const TOMORROW = '2027-01-09';
-const TOMORROW_AT_0755 = '2027-01-09T06:55:00Z';
-const TOMORROW_AT_0800 = '2027-01-09T07:00:00Z';
-
-const api = setUpTestApi();
-let owner: TestUser;
-let pushToken: string;
-
-beforeEach(async () => {
-  owner = await api.createUser();
-  pushToken = await registerDevice(owner);
-});
-
-const getPushes = () => api.notifier.getPushesTo(owner.id);
+const { api, owner, getPushes } = setUpOwnerWithDevice();
 
 describe('devices', () => {
   async function getReachedTokens(user: TestUser) {
@@ -28,9 +21,9 @@ describe('devices', () => {
 
   test('a token belongs to the last user who registered it', async () => {
     const nextUser = await api.createUser();
-    await registerDevice(nextUser, pushToken);
+    await registerDevice(nextUser, owner.pushToken);
 
-    expect(await getReachedTokens(nextUser)).toEqual([pushToken]);
+    expect(await getReachedTokens(nextUser)).toEqual([owner.pushToken]);
   });
 
   test('a new token replaces the earlier one of its session', async () => {
@@ -42,7 +35,7 @@ describe('devices', () => {
   test('opening the app between 07:55 and 08:00 keeps the queued push', async () => {
     await createCareEntry(owner, { nextOn: TOMORROW });
     await runReminderJob(api, TOMORROW_AT_0755);
-    await registerDevice(owner, pushToken);
+    await registerDevice(owner, owner.pushToken);
 
     await runReminderJob(api, TOMORROW_AT_0800);
 
@@ -54,7 +47,7 @@ describe('devices', () => {
     const { accessToken } = await api.anonymous.ok.post('/auth/sign-in', { email, password });
     const secondToken = await registerDevice(api.createClient(accessToken));
 
-    expect((await getReachedTokens(owner)).sort()).toEqual([pushToken, secondToken].sort());
+    expect((await getReachedTokens(owner)).sort()).toEqual([owner.pushToken, secondToken].sort());
   });
 
   test('a malformed token is refused', async () => {

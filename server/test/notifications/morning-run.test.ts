@@ -1,28 +1,20 @@
-import { beforeEach, describe, expect, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { announceRemindersJob } from '../../src/features/notifications/announce-reminders.ts';
 import { createCareEntry, updateCareEntry } from '../support/care.ts';
 import { createDog } from '../support/dogs.ts';
 import { waitForLockWaiters } from '../support/lock-waiters.ts';
 import { listInbox, registerDevice, runReminderJob } from '../support/notifications.ts';
-import { setUpTestApi, type TestUser } from '../support/test-api.ts';
+import {
+  setUpOwnerWithDevice,
+  TODAY,
+  TOMORROW,
+  TOMORROW_AT_0755,
+  TOMORROW_AT_0800,
+} from './reminder-fixture.ts';
 
-const TODAY = '2027-01-08';
-const TOMORROW = '2027-01-09';
-const TOMORROW_AT_0755 = '2027-01-09T06:55:00Z';
-const TOMORROW_AT_0800 = '2027-01-09T07:00:00Z';
+const { api, owner, getPushes } = setUpOwnerWithDevice();
 
-const api = setUpTestApi();
-let owner: TestUser;
-let pushToken: string;
-
-beforeEach(async () => {
-  owner = await api.createUser();
-  pushToken = await registerDevice(owner);
-});
-
-const getPushes = () => api.notifier.getPushesTo(owner.id);
-
-test('acceptance 7: a care entry due today yields one push', async () => {
+test('a care entry due today yields one push', async () => {
   const dog = await createDog(owner, { name: 'Ulysse' });
   await createCareEntry(owner, {
     type: 'vaccine',
@@ -36,7 +28,7 @@ test('acceptance 7: a care entry due today yields one push', async () => {
 
   expect(getPushes()).toMatchObject([
     {
-      pushToken,
+      pushToken: owner.pushToken,
       event: 'care-reminder',
       payload: [{ dogNames: ['Ulysse'], type: 'vaccine', date: TODAY }],
       title: 'Care due',
@@ -265,7 +257,7 @@ describe('no push is sent for', () => {
   test('a queued reminder once another user has signed in on the phone', async () => {
     await createCareEntry(owner, { nextOn: TOMORROW });
     await runReminderJob(api, TOMORROW_AT_0755);
-    await registerDevice(await api.createUser(), pushToken);
+    await registerDevice(await api.createUser(), owner.pushToken);
 
     expect(await getMorningPushes()).toEqual([]);
   });

@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { createDog } from '../support/dogs.ts';
 import { createAncestor, fillSlot, getSlotNames } from '../support/pedigree.ts';
-import { addMember, createTeam, shareDog } from '../support/teams.ts';
+import { shareWithNewTeam } from '../support/teams.ts';
 import { setUpTestApi } from '../support/test-api.ts';
 
 const api = setUpTestApi();
@@ -22,9 +22,7 @@ async function createFamily() {
 async function createSharedFamily() {
   const family = await createFamily();
   const teammate = await api.createUser();
-  const team = await createTeam(family.owner);
-  await addMember(family.owner, team.id, teammate);
-  await shareDog(family.owner, team.id, family.dog.id);
+  await shareWithNewTeam(family.owner, family.dog.id, teammate);
   return { ...family, teammate };
 }
 

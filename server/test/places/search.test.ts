@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { beforeAll, expect, test } from 'vitest';
 import { loadGazetteer } from '../../adapters/gazetteer/load.ts';
+import { createOuting } from '../support/outings.ts';
 import { setUpTestApi, type TestUser } from '../support/test-api.ts';
 
 const api = setUpTestApi();
@@ -73,7 +74,7 @@ test.each([
 
 test('without a position, past outings bias the search', async () => {
   const user = await api.createUser();
-  await user.ok.put(`/outings/${randomUUID()}`, {
+  await createOuting(user, {
     date: '2026-11-01',
     placeName: 'Blois',
     lat: 47.59,
@@ -87,7 +88,7 @@ test('without a position, past outings bias the search', async () => {
 test('a commune already hunted is listed once', async () => {
   const user = await api.createUser();
   const [{ name, lat, lon }] = await searchPlaces(user, { q: 'rambouillet' });
-  await user.ok.put(`/outings/${randomUUID()}`, { date: '2026-11-01', placeName: name, lat, lon });
+  await createOuting(user, { date: '2026-11-01', placeName: name, lat, lon });
 
   const matches = await searchPlaces(user, { q: 'rambouillet' });
 

@@ -102,8 +102,11 @@ describe.each(OTHER_ROLES)('%s', (role) => {
     exchanges = await callEveryRoute(scenario, role);
   });
 
-  test('gets the markers shared with them, and no other', () => {
+  test('gets no marker that is not shared with them', () => {
     expect(findLeaks(scenario, role, exchanges)).toEqual([]);
+  });
+
+  test('gets every marker shared with them', () => {
     expect(findUnseenMarkers(scenario, role, exchanges)).toEqual([]);
   });
 

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 import { createDog } from '../support/dogs.ts';
-import { addMember, createTeam, shareDog } from '../support/teams.ts';
+import { shareWithNewTeam } from '../support/teams.ts';
 import { setUpTestApi } from '../support/test-api.ts';
 
 const api = setUpTestApi();
@@ -73,9 +73,7 @@ test('a teammate who sees the dog gets 404 on every route', async () => {
   const { owner, dog, id, listPath, path } = await createResult();
   const teammate = await api.createUser();
   const ownDog = await createDog(teammate);
-  const team = await createTeam(owner);
-  await addMember(owner, team.id, teammate);
-  await shareDog(owner, team.id, dog.id);
+  await shareWithNewTeam(owner, dog.id, teammate);
 
   const responses = await Promise.all([
     teammate.get(listPath),

@@ -1,10 +1,9 @@
-import { once } from 'node:events';
 import { createServer, type RequestListener } from 'node:http';
-import type { AddressInfo } from 'node:net';
 import { expect, inject, onTestFinished, test } from 'vitest';
 import { createS3MediaStore } from '../../adapters/s3-media-store.ts';
 import { createAuthor } from '../media/create-author.ts';
 import { createKey, saveText, testMediaStoreContract } from '../media/media-store-contract.ts';
+import { listenOnLoopback } from '../support/listen.ts';
 import { createPhoto, readFixture } from '../support/media-files.ts';
 import { fetchSignedUrl } from '../support/media.ts';
 import { setUpTestApi } from '../support/test-api.ts';
@@ -16,10 +15,9 @@ const store = createS3MediaStore(options);
 const api = setUpTestApi({ ports: { mediaStore: store } });
 
 async function startFaultyService(listener: RequestListener) {
-  const server = createServer(listener).listen(0, '127.0.0.1');
-  await once(server, 'listening');
+  const server = createServer(listener);
   onTestFinished(() => server.close().closeAllConnections());
-  return `http://127.0.0.1:${(server.address() as AddressInfo).port}/media`;
+  return `http://127.0.0.1:${await listenOnLoopback(server)}/media`;
 }
 
 testMediaStoreContract(() => store);

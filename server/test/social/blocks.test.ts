@@ -59,11 +59,16 @@ test('a follow sent at the same time as a block does not survive it', async () =
   expect(await follows.execute()).toEqual([]);
 });
 
-test('a repeated block succeeds, and is listed for the blocker alone', async () => {
+test('a repeated block is listed once', async () => {
   await blockHunter(blocker, blocked);
   await blockHunter(blocker, blocked);
 
   expect(await listIds(blocker, '/me/relations/blocked')).toEqual([blocked.id]);
+});
+
+test('a block is not listed for the blocked user', async () => {
+  await blockHunter(blocker, blocked);
+
   expect(await listIds(blocked, '/me/relations/blocked')).toEqual([]);
 });
 

@@ -1,5 +1,5 @@
 import { beforeEach, expect, test } from 'vitest';
-import { registerDevice } from '../support/notifications.ts';
+import { listInbox, registerDevice } from '../support/notifications.ts';
 import { createOuting } from '../support/outings.ts';
 import { addComment, addFollower, blockHunter, requestFollow } from '../support/social.ts';
 import { setUpTestApi, type TestUser } from '../support/test-api.ts';
@@ -22,8 +22,7 @@ async function followLikeAndComment() {
 }
 
 async function listInboxEvents(user: TestUser) {
-  const { items } = await user.ok.get('/notifications');
-  return items.map((item: { event: string }) => item.event).sort();
+  return (await listInbox(user)).map(({ event }) => event).sort();
 }
 
 async function listPushEvents(user: TestUser) {

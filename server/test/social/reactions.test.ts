@@ -66,12 +66,16 @@ test("the outing's author deletes any comment", async () => {
   expect(await listIds(reader, commentsPath)).toEqual([]);
 });
 
-test("a reader deletes their own comment but not another user's", async () => {
-  const own = await addComment(reader, outingId);
-  const other = await addComment(author, outingId);
+test('a reader deletes their own comment', async () => {
+  const { id } = await addComment(reader, outingId);
 
-  expect((await reader.delete(`${commentsPath}/${own.id}`)).status).toBe(204);
-  expect((await reader.delete(`${commentsPath}/${other.id}`)).status).toBe(404);
+  expect((await reader.delete(`${commentsPath}/${id}`)).status).toBe(204);
+});
+
+test("a reader cannot delete another user's comment", async () => {
+  const { id } = await addComment(author, outingId);
+
+  expect((await reader.delete(`${commentsPath}/${id}`)).status).toBe(404);
 });
 
 test('a late retry does not restore a deleted comment', async () => {

@@ -35,3 +35,15 @@ export async function shareDog(owner: ApiClient, teamId: string, dogId: string) 
 export async function unshareDog(owner: ApiClient, teamId: string, dogId: string) {
   await owner.ok.delete(`/teams/${teamId}/dogs/${dogId}`);
 }
+
+/** Resolves to the id of a new team of `owner` and `teammate`. */
+export async function shareWithNewTeam(
+  owner: ApiClient,
+  dogId: string,
+  teammate: ApiClient & { handle: string },
+) {
+  const { id: teamId } = await createTeam(owner);
+  await addMember(owner, teamId, teammate);
+  await shareDog(owner, teamId, dogId);
+  return teamId;
+}

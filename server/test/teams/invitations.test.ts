@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { LIMITS } from '@kennel/domain/limits';
 import { expect, test } from 'vitest';
 import { listInbox, registerDevice } from '../support/notifications.ts';
+import { blockHunter } from '../support/social.ts';
 import { createTeamWithMember } from '../support/team-fixtures.ts';
 import { createTeam, inviteMember, removeMember } from '../support/teams.ts';
 import { setUpTestApi } from '../support/test-api.ts';
@@ -21,6 +22,11 @@ test("an invitation shows only the team's name", async () => {
   expect((await invitee.ok.get('/team-invitations')).items).toEqual([
     { teamId, teamName: 'Équipe du Tanargue' },
   ]);
+});
+
+test('an invited user does not see the team', async () => {
+  const { invitee, teamId } = await createInvitation();
+
   expect((await invitee.ok.get('/teams')).items).toEqual([]);
   expect((await invitee.get(`/teams/${teamId}`)).status).toBe(404);
 });
@@ -89,7 +95,7 @@ test('a member cannot be invited again', async () => {
 test('inviting a user who blocked the admin gets the response of an unknown handle', async () => {
   const [admin, blocker] = await Promise.all([api.createUser(), api.createUser()]);
   const path = `/teams/${(await createTeam(admin)).id}/invitations`;
-  await blocker.ok.put(`/hunters/${admin.id}/block`);
+  await blockHunter(blocker, admin);
 
   const blocked = await admin.post(path, { handle: blocker.handle });
   const unknown = await admin.post(path, { handle: 'nobody' });
@@ -100,7 +106,7 @@ test('inviting a user who blocked the admin gets the response of an unknown hand
 
 test('an invitation is void once the team passes to an admin whom the invitee blocked', async () => {
   const { admin, member, invitee, teamId } = await createInvitation();
-  await invitee.ok.put(`/hunters/${member.id}/block`);
+  await blockHunter(invitee, member);
 
   await admin.ok.put(`/teams/${teamId}/admin`, { userId: member.id });
 

@@ -1,10 +1,9 @@
-import { randomUUID } from 'node:crypto';
 import { kebabCase } from 'es-toolkit';
 import { sql } from 'kysely';
 import { expect, test } from 'vitest';
 import { createFullAccount } from '../removal/account-fixture.ts';
 import { createCareEntry } from '../support/care.ts';
-import { createDog } from '../support/dogs.ts';
+import { createDog, insertDogs } from '../support/dogs.ts';
 import { PDF } from '../support/media-files.ts';
 import { uploadMedia } from '../support/media.ts';
 import { createOuting, updateOuting } from '../support/outings.ts';
@@ -111,11 +110,7 @@ test('a CSV has the byte order mark, semicolons and decimal commas of a French E
 
 test('a table longer than one batch is exported whole', async () => {
   const user = await api.createUser();
-  const dogs = Array.from(
-    { length: 1000 },
-    () => ({ id: randomUUID(), ownerId: user.id, name: 'Tambour', sex: 'm' }) as const,
-  );
-  await api.db.insertInto('dogs').values(dogs).execute();
+  await insertDogs(api, user.id, 1000);
 
   expect(JSON.parse(await exportText(user, 'json/dogs.json'))).toHaveLength(1000);
 });

@@ -69,9 +69,9 @@ export function findExistenceLeaks(
 ) {
   const forbiddenTexts = markers.listForbidden(role).map(({ text }) => text);
   const hiddenIds = targets.map(({ id }) => id).filter((id) => forbiddenTexts.includes(id));
-  const formatAnswer = ({ response }: Exchange) => `${response.status} ${response.text}`;
+  const formatResponse = ({ response }: Exchange) => `${response.status} ${response.text}`;
   const responses = new Map(
-    exchanges.map((exchange) => [formatRequest(exchange), formatAnswer(exchange)]),
+    exchanges.map((exchange) => [formatRequest(exchange), formatResponse(exchange)]),
   );
 
   return exchanges.flatMap((exchange) => {
@@ -84,7 +84,7 @@ export function findExistenceLeaks(
         : exchange.routeCase.createsBodyIds;
       if (!request.includes(id) || namesNewRecord) return [];
       const expected = responses.get(request.replaceAll(id, UNUSED_ID));
-      const actual = formatAnswer(exchange);
+      const actual = formatResponse(exchange);
       return actual === expected ? [] : `${request} returned ${actual}, not ${expected}`;
     });
   });
