@@ -53,7 +53,7 @@ export const loadCentresCommand: Command = {
   summary: 'Load exact commune centres: INSEE code, latitude, longitude',
   async run({ db }, path) {
     const centres = readCentres(await readRows(path), await loadCommunesByCode(db));
-    await saveCentres(db, centres);
+    await db.transaction().execute((transaction) => saveCentres(transaction, centres));
     return [`Centres loaded: ${centres.length}`];
   },
 };
