@@ -1,5 +1,6 @@
 import type { Weather, WeatherCondition } from '@kennel/domain/weather';
 import { type } from 'arktype';
+import { mean, round } from 'es-toolkit';
 import { LoggableError } from '../src/logger.ts';
 import type { WeatherQuery, WeatherSource } from '../src/ports.ts';
 
@@ -49,10 +50,6 @@ function findPrevailingCondition(codes: number[]): WeatherCondition {
   return condition;
 }
 
-function getRoundedMean(values: number[]): number {
-  return Number((values.reduce((sum, value) => sum + value) / values.length).toFixed(1));
-}
-
 function summarizeHours(hourly: HourlyData, { from, to }: WeatherQuery): Weather {
   const hours = hourly.time.map((time) => new Date(`${time}Z`));
   const indexes = hours.flatMap((hour, index) => (from <= hour && hour <= to ? index : []));
@@ -65,8 +62,8 @@ function summarizeHours(hourly: HourlyData, { from, to }: WeatherQuery): Weather
   }
 
   return {
-    tempC: getRoundedMean(listValues('temperature_2m')),
-    windKph: getRoundedMean(listValues('wind_speed_10m')),
+    tempC: round(mean(listValues('temperature_2m')), 1),
+    windKph: round(mean(listValues('wind_speed_10m')), 1),
     condition: findPrevailingCondition(listValues('weather_code')),
     source: 'open-meteo',
   };

@@ -1,6 +1,8 @@
 import { listPlaceKeys } from '@kennel/domain/places/search-key';
+import { chunk } from 'es-toolkit';
 import { sql } from 'kysely';
 import type { Database } from '../../src/db/database.ts';
+import { lockKey } from '../../src/db/locks.ts';
 import { type GazetteerEntry, readGazetteerFile } from './gazetteer-file.ts';
 
 // Bounds the memory that one statement takes.
@@ -32,13 +34,11 @@ async function insertCommunes(
 export function loadGazetteer(db: Database): Promise<void> {
   return db.transaction().execute(async (transaction) => {
     await sql`set local statement_timeout = 0`.execute(transaction);
-    await sql`select pg_advisory_xact_lock(hashtext('gazetteer'))`.execute(transaction);
+    await lockKey(transaction, 'gazetteer');
     if (await transaction.selectFrom('communes').select('id').limit(1).executeTakeFirst()) return;
 
     const communes = (await readGazetteerFile()).map((entry, id) => ({ ...entry, id }));
-    for (let offset = 0; offset < communes.length; offset += BATCH_SIZE) {
-      await insertCommunes(transaction, communes.slice(offset, offset + BATCH_SIZE));
-    }
+    for (const batch of chunk(communes, BATCH_SIZE)) await insertCommunes(transaction, batch);
     await sql`analyze communes, commune_keys`.execute(transaction);
   });
 }

@@ -32,7 +32,7 @@ export async function endSession(
   await db.deleteFrom('sessions').where('id', '=', sessionId).execute();
 }
 
-/** A token stays valid until its successor is used, so a lost reply signs nobody out. */
+/** A token stays valid until its successor is used, so a lost response signs nobody out. */
 export async function refreshSession(services: Services, refreshToken: string): Promise<TokenPair> {
   const { db, clock, tokenSigner } = services;
   const { sessionId, generation } = tokenSigner.verifyRefreshToken(refreshToken);

@@ -11,7 +11,8 @@ import { toBreedingView } from './views.ts';
 
 export async function requireOwnFemale({ db, viewerId }: Caller, dogId: string): Promise<void> {
   const { sex } = await requireDog(db, viewerId, dogId, 'own');
-  if (sex !== 'f') throw new ApiError(400, 'not_a_female', 'Only a female has breeding records.');
+  if (sex !== 'f')
+    throw new ApiError(400, 'not_a_female', `The dog has sex "${sex}", expected "f".`);
 }
 
 export function loadEvents(db: Database, dogId: string): Promise<BreedingEventView[]> {

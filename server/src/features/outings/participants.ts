@@ -76,7 +76,12 @@ export async function requireReportParticipants(
   if (meetTeamId === null || content.teamId !== meetTeamId) return;
   const { adminId } = await lockTeam(caller.db, caller.viewerId, meetTeamId, 'member');
   if (adminId !== caller.viewerId) {
-    throw createFieldError(422, 'teamId', 'admin_changed', "Only the admin signs a meet's report.");
+    throw createFieldError(
+      422,
+      'teamId',
+      'admin_changed',
+      'The author is no longer the admin of teamId.',
+    );
   }
 }
 

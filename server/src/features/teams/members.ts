@@ -13,7 +13,11 @@ export function removeMember(caller: Caller, teamId: string, userId: string): Pr
     const role = userId === viewerId ? 'invitedOrMember' : 'admin';
     const team = await lockTeam(db, viewerId, teamId, role);
     if (userId === team.adminId) {
-      throw new ApiError(409, 'admin_cannot_leave', 'The admin must hand the team over first.');
+      throw new ApiError(
+        409,
+        'admin_cannot_leave',
+        'userId is the admin. Set another admin first.',
+      );
     }
     await db
       .deleteFrom('teamMembers')

@@ -14,7 +14,7 @@ import type { PdfWriter } from '../pdf/pdf-writer.ts';
 import { type TableColumn, writeTable } from '../pdf/table.ts';
 import { TEXT_STYLES } from '../pdf/theme.ts';
 
-/** A table shorter than this would be a stub at the foot of the summary. */
+/** With less space left below the summary, the table starts on a new page. */
 const MIN_FIRST_PAGE_HEIGHT = 240;
 
 interface BookDog extends PackDogFigures {
