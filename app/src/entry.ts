@@ -1,3 +1,4 @@
+import './features/startup/preload-services.ts';
 import 'expo-router/entry';
 import { defineBackgroundTask } from './device/background-task';
 import { device } from './device/device.ts';

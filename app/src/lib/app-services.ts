@@ -1,9 +1,14 @@
 import { focusManager } from '@tanstack/react-query';
 import { createContext, use } from 'react';
+import { create } from 'zustand';
 import type { LocalDatabase } from '@/device/database.ts';
 import type { Device } from '@/device/device.ts';
 import { createDeferredDatabase } from './deferred-database.ts';
-import { createLanguageStore, type LanguageStore } from './language-preference.ts';
+import {
+  applyLanguagePreference,
+  createLanguageStore,
+  type LanguageStore,
+} from './language-preference.ts';
 import { migrateLocalDatabase } from './local-schema.ts';
 import { memoizeLoad } from './memoize-load.ts';
 import { connectQueryManagers } from './query-client.ts';
@@ -17,17 +22,21 @@ export interface AppServices {
 
 export const AppServicesContext = createContext<AppServices | null>(null);
 
+/** `takeOver` is set once another browser tab is found to have the database open. */
+export const useDatabaseLock = create<{ takeOver?: () => void }>(() => ({}));
+
 async function prepareDatabase(database: LocalDatabase, device: Device): Promise<LocalDatabase> {
   if (await device.shouldDeferDatabase()) return createDeferredDatabase(database);
   await migrateLocalDatabase(database);
   return database;
 }
 
-async function createAppServices(
-  device: Device,
-  onBlocked: (takeOver: () => void) => void = () => undefined,
-): Promise<AppServices> {
-  const unmigratedDatabase = await device.openDatabase(onBlocked);
+async function createAppServices(device: Device): Promise<AppServices> {
+  // The stored preference is in the database, which may stay locked or fail to open.
+  applyLanguagePreference('device', device);
+  const unmigratedDatabase = await device.openDatabase((takeOver) =>
+    useDatabaseLock.setState({ takeOver }),
+  );
   device.registerServiceWorker();
   connectQueryManagers(device);
   const database = await prepareDatabase(unmigratedDatabase, device);

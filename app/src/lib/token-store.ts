@@ -8,17 +8,22 @@ export interface TokenStore {
   clear(): Promise<void>;
 }
 
+function decodeHex(hex: string): Uint8Array {
+  return Uint8Array.from(hex.match(/../g) ?? [], (digits) => parseInt(digits, 16));
+}
+
 /** Keeps the tokens in one encrypted SQLite row. */
 export function createTokenStore(database: LocalDatabase, device: Device): TokenStore {
   return {
     async read() {
-      const [row] = await database.getAllAsync<{ encrypted_tokens: Uint8Array }>(
-        'SELECT encrypted_tokens FROM session',
+      // In a browser a BLOB is a view of SQLite's memory, all of which would be copied with it.
+      const [row] = await database.getAllAsync<{ hex: string }>(
+        'SELECT hex(encrypted_tokens) AS hex FROM session',
         [],
       );
       if (!row) return null;
       try {
-        return JSON.parse(await device.decryptText(row.encrypted_tokens)) as TokenPair;
+        return JSON.parse(await device.decryptText(decodeHex(row.hex))) as TokenPair;
       } catch {
         // The key stays behind when a backup is restored to another phone.
         return null;

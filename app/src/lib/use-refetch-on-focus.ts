@@ -1,6 +1,6 @@
 import { useQueryClient, type QueryKey } from '@tanstack/react-query';
-import { useFocusEffect } from 'expo-router';
-import { useCallback } from 'react';
+import { useNavigation } from 'expo-router';
+import { useEffect } from 'react';
 
 /**
  * Refetches the stale queries under `queryKey`, a constant, whenever a tab is shown again: other
@@ -8,10 +8,15 @@ import { useCallback } from 'react';
  */
 export function useRefetchOnFocus(queryKey: QueryKey): void {
   const queryClient = useQueryClient();
-  useFocusEffect(
-    useCallback(() => {
-      const filters = { queryKey, type: 'active', stale: true } as const;
-      void queryClient.refetchQueries(filters, { cancelRefetch: false });
-    }, [queryClient, queryKey]),
+  const navigation = useNavigation();
+
+  // Not `useFocusEffect`, which renders the screen a second time as it mounts.
+  useEffect(
+    () =>
+      navigation.addListener('focus', () => {
+        const filters = { queryKey, type: 'active', stale: true } as const;
+        void queryClient.refetchQueries(filters, { cancelRefetch: false });
+      }),
+    [navigation, queryClient, queryKey],
   );
 }

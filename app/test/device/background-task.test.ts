@@ -13,6 +13,7 @@ jest.mock('expo-background-task', () => ({
 jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
 jest.mock('expo-router/entry', () => ({}));
 jest.mock('@/device/device.ts', () => ({}));
+jest.mock('@/features/startup/preload-services.ts', () => ({}));
 jest.mock('@/features/startup/send-in-background.ts', () => ({ sendInBackground: jest.fn() }));
 
 test('the entry point defines the registered task without loading a route', async () => {

@@ -7,7 +7,7 @@ import { loadDraftStore } from '@/features/outings/drafts/draft-store.ts';
 import type { Outbox } from '@/features/outings/drafts/outbox.ts';
 import { startOutbox } from '@/features/outings/drafts/start-outbox.ts';
 import { getErrorMessage } from '@/i18n/error-message.ts';
-import type { AppServices } from '@/lib/app-services.ts';
+import { loadAppServices, type AppServices } from '@/lib/app-services.ts';
 import { createLocalCollection } from '@/lib/local-collection.ts';
 import { memoizeLoad } from '@/lib/memoize-load.ts';
 import { createQueryClient } from '@/lib/query-client.ts';
@@ -70,3 +70,11 @@ async function createAccountServices(
 }
 
 export const loadAccountServices = memoizeLoad(createAccountServices);
+
+/** Resolves to the services of the account that is signed in on this device, or to null. */
+export async function loadSignedInServices(device: Device): Promise<AccountServices | null> {
+  const appServices = await loadAppServices(device);
+  await appServices.sessionManager.restoreSession();
+  const { session } = appServices.sessionManager.store.getState();
+  return session && loadAccountServices(session, appServices, device);
+}

@@ -1,6 +1,6 @@
 import { PHOTO_SIZES } from '@kennel/domain/media/photo-sizes';
-import { QueryClientProvider } from '@tanstack/react-query';
-import { useEffect, useState, type ReactNode } from 'react';
+import { IsRestoringProvider, QueryClientProvider } from '@tanstack/react-query';
+import { useDeferredValue, useEffect, useState, type ReactNode } from 'react';
 import { useDevice } from '@/device/device-context.ts';
 import { UploadQueueContext } from '@/features/media/uploads/use-upload-queue.ts';
 import { OutboxContext } from '@/features/outings/drafts/outbox-context.ts';
@@ -35,6 +35,12 @@ function useAccountServices(session: Session): AccountServices | null {
   return services?.session === session ? services : null;
 }
 
+/** Keeps the queries of `children` from fetching until their cached data has been painted. */
+function CachedDataFirst({ children }: { children: ReactNode }): ReactNode {
+  const isFirstRender = useDeferredValue(false, true);
+  return <IsRestoringProvider value={isFirstRender}>{children}</IsRestoringProvider>;
+}
+
 /** Sheets render in `ConfirmProvider`, so it sits inside the account's contexts. */
 export function SignedInProviders(props: { session: Session; children: ReactNode }): ReactNode {
   const services = useAccountServices(props.session);
@@ -42,16 +48,18 @@ export function SignedInProviders(props: { session: Session; children: ReactNode
   return (
     <SessionContext value={services.session}>
       <QueryClientProvider client={services.queryClient}>
-        <MeProvider>
-          <RefetchOnNavigation />
-          <UploadQueueContext value={services.uploadQueue}>
-            <OutboxContext value={services.outbox}>
-              <ConfirmProvider>
-                <OverlayBackground>{props.children}</OverlayBackground>
-              </ConfirmProvider>
-            </OutboxContext>
-          </UploadQueueContext>
-        </MeProvider>
+        <CachedDataFirst>
+          <MeProvider>
+            <RefetchOnNavigation />
+            <UploadQueueContext value={services.uploadQueue}>
+              <OutboxContext value={services.outbox}>
+                <ConfirmProvider>
+                  <OverlayBackground>{props.children}</OverlayBackground>
+                </ConfirmProvider>
+              </OutboxContext>
+            </UploadQueueContext>
+          </MeProvider>
+        </CachedDataFirst>
       </QueryClientProvider>
     </SessionContext>
   );
