@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { Icon } from './icon.tsx';
+import { memoizeControl } from './memoize-control.tsx';
 import { Text } from './text.tsx';
 import { radius, spacing, TOUCH_TARGET, useAppTheme, type ColorName } from './theme.ts';
 import { Touchable } from './touchable.tsx';
@@ -29,7 +30,7 @@ interface Props {
   style?: StyleProp<ViewStyle>;
 }
 
-export function Button(props: Props): ReactNode {
+export const Button = memoizeControl(function Button(props: Props): ReactNode {
   const { label, onPress, variant = 'outlined', icon, loading = false, disabled, style } = props;
   const { colors } = useAppTheme();
   const { foreground, background, border } = VARIANT_COLORS[variant];
@@ -54,7 +55,7 @@ export function Button(props: Props): ReactNode {
       </Text>
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   button: {

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { getColorStyle } from './color-style.ts';
 import { radius, useAppTheme } from './theme.ts';
 
 interface Props {
@@ -11,7 +12,10 @@ interface Props {
 /** One row's part of a card outline, so that the rows of a virtualised list form one card. */
 export function CardRow({ isFirst, isLast, children }: Props): ReactNode {
   const { colors } = useAppTheme();
-  const rowColors = { backgroundColor: colors.surface, borderColor: colors.outlineVariant };
+  const rowColors = [
+    getColorStyle('backgroundColor', colors.surface),
+    getColorStyle('borderColor', colors.outlineVariant),
+  ];
   return (
     <View style={[styles.row, rowColors, isFirst && styles.first, isLast && styles.last]}>
       {children}

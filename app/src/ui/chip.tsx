@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Icon } from './icon.tsx';
+import { memoizeControl } from './memoize-control.tsx';
 import { Text } from './text.tsx';
 import { radius, spacing, TOUCH_TARGET, useAppTheme } from './theme.ts';
 import { Touchable } from './touchable.tsx';
@@ -17,7 +18,7 @@ interface Props {
   'aria-label'?: string;
 }
 
-export function Chip({
+export const Chip = memoizeControl(function Chip({
   label,
   selected = false,
   role = 'button',
@@ -46,7 +47,7 @@ export function Chip({
       )}
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   chip: {

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useFormat } from '@/i18n/use-format.ts';
 import { useToday } from '@/lib/use-today.ts';
+import { getColorStyle } from './color-style.ts';
 import { Column } from './layout.tsx';
 import { Text } from './text.tsx';
 import { radius, spacing, tones, useAppTheme, type Tone } from './theme.ts';
@@ -14,7 +15,7 @@ export function DateTile({ day, tone = 'primary' }: { day: Day; tone?: Tone }): 
   const today = useToday();
   const { background, foreground } = tones[tone];
   return (
-    <Column style={[styles.tile, { backgroundColor: colors[background] }]}>
+    <Column style={[styles.tile, getColorStyle('backgroundColor', colors[background])]}>
       <Text variant="heading" color={foreground}>
         {Number(day.slice(8))}
       </Text>

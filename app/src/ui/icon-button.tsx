@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Icon } from './icon.tsx';
+import { memoizeControl } from './memoize-control.tsx';
 import { radius, TOUCH_TARGET, useAppTheme, type ColorName } from './theme.ts';
 import { Touchable } from './touchable.tsx';
 
@@ -14,7 +15,14 @@ interface Props {
   disabled?: boolean;
 }
 
-export function IconButton({ icon, label, onPress, variant, color, disabled }: Props): ReactNode {
+export const IconButton = memoizeControl(function IconButton({
+  icon,
+  label,
+  onPress,
+  variant,
+  color,
+  disabled,
+}: Props): ReactNode {
   const { colors } = useAppTheme();
   const isTonal = variant === 'tonal';
   return (
@@ -27,7 +35,7 @@ export function IconButton({ icon, label, onPress, variant, color, disabled }: P
       <Icon path={icon} color={color ?? (isTonal ? 'onPrimaryContainer' : 'onSurface')} />
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   button: {

@@ -9,12 +9,23 @@ interface Props extends ViewProps {
 }
 
 export function Column({ gap, fill, style, ...props }: Props): ReactNode {
-  return <View {...props} style={[gap && { gap: spacing[gap] }, fill && styles.fill, style]} />;
+  return <View {...props} style={[gap && gapStyles[gap], fill && styles.fill, style]} />;
 }
 
-export function Row({ gap = 'sm', wrap, style, ...props }: Props & { wrap?: boolean }): ReactNode {
-  return <Column {...props} gap={gap} style={[styles.row, wrap && styles.wrap, style]} />;
+export function Row({
+  gap = 'sm',
+  fill,
+  wrap,
+  style,
+  ...props
+}: Props & { wrap?: boolean }): ReactNode {
+  const rowStyle = [styles.row, gapStyles[gap], fill && styles.fill, wrap && styles.wrap, style];
+  return <View {...props} style={rowStyle} />;
 }
+
+const gapStyles = StyleSheet.create(
+  Object.fromEntries(Object.entries(spacing).map(([name, gap]) => [name, { gap }])),
+);
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },

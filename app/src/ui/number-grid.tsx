@@ -1,5 +1,7 @@
-import { memo, useCallback, useLayoutEffect, useRef, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { getColorStyle } from './color-style.ts';
+import { memoizeControl } from './memoize-control.tsx';
 import { Text } from './text.tsx';
 import { radius, useAppTheme } from './theme.ts';
 import { Touchable } from './touchable.tsx';
@@ -9,11 +11,11 @@ const CELL_PADDING = 2;
 interface KeyProps {
   value: string;
   isSelected: boolean;
-  onPress: (value: string) => void;
+  onPress: () => void;
   disabled?: boolean;
 }
 
-const NumberKey = memo(function NumberKey(props: KeyProps): ReactNode {
+const NumberKey = memoizeControl(function NumberKey(props: KeyProps): ReactNode {
   const { value, isSelected, onPress, disabled } = props;
   const { colors } = useAppTheme();
   const backgroundColor = isSelected ? colors.primary : colors.surfaceVariant;
@@ -22,13 +24,13 @@ const NumberKey = memo(function NumberKey(props: KeyProps): ReactNode {
       role="radio"
       aria-checked={isSelected}
       disabled={disabled}
-      onPress={() => onPress(value)}
+      onPress={onPress}
       style={styles.cell}
     >
       <Text
         variant="strong"
         color={isSelected ? 'onPrimary' : 'onSurface'}
-        style={[styles.key, { backgroundColor }]}
+        style={[styles.key, getColorStyle('backgroundColor', backgroundColor)]}
       >
         {value}
       </Text>
@@ -36,22 +38,17 @@ const NumberKey = memo(function NumberKey(props: KeyProps): ReactNode {
   );
 });
 
-interface Props extends Pick<KeyProps, 'onPress' | 'disabled'> {
+interface Props {
   /** The accessible name of the group. */
   label: string;
   values: readonly string[];
   selectedValue: string | null;
+  onPress: (value: string) => void;
+  disabled?: boolean;
 }
 
 /** One number among a few, as thumb-sized keys, six to a row. */
 export function NumberGrid({ label, values, selectedValue, onPress, disabled }: Props): ReactNode {
-  // The keys get a stable handler, so that a press renders two of them and not the whole grid.
-  const onPressRef = useRef(onPress);
-  useLayoutEffect(() => {
-    onPressRef.current = onPress;
-  });
-  const pressKey = useCallback((value: string) => onPressRef.current(value), []);
-
   return (
     <View role="radiogroup" aria-label={label} style={styles.grid}>
       {values.map((value) => (
@@ -60,7 +57,7 @@ export function NumberGrid({ label, values, selectedValue, onPress, disabled }: 
           value={value}
           isSelected={value === selectedValue}
           disabled={disabled}
-          onPress={pressKey}
+          onPress={() => onPress(value)}
         />
       ))}
     </View>

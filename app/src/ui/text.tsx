@@ -1,5 +1,6 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, Text as NativeText, type TextProps } from 'react-native';
+import { getColorStyle } from './color-style.ts';
 import { TITLE_FONT, useAppTheme, type ColorName } from './theme.ts';
 
 interface Props extends TextProps {
@@ -8,12 +9,18 @@ interface Props extends TextProps {
   color?: ColorName;
 }
 
-export function Text({ variant = 'body', color, style, ...props }: Props): ReactNode {
+export const Text = memo(function Text({
+  variant = 'body',
+  color,
+  style,
+  ...props
+}: Props): ReactNode {
   const { colors } = useAppTheme();
   const isMuted = variant === 'caption' || variant === 'small';
   const colorName = color ?? (isMuted ? 'onSurfaceVariant' : 'onSurface');
-  return <NativeText {...props} style={[variants[variant], { color: colors[colorName] }, style]} />;
-}
+  const colorStyle = getColorStyle('color', colors[colorName]);
+  return <NativeText {...props} style={[variants[variant], colorStyle, style]} />;
+});
 
 const variants = StyleSheet.create({
   display: { fontFamily: TITLE_FONT, fontSize: 26, lineHeight: 32 },

@@ -2,13 +2,11 @@ import { mdiCloudUploadOutline } from '@mdi/js';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Badge } from '@/ui/badge.tsx';
+import type { PendingUpload } from './uploads/pending-upload.ts';
 import { usePendingUploads } from './uploads/use-upload-queue.ts';
 
-/** Marks a list row whose record has unsent files. */
-export function UploadBadge({ parentId }: { parentId: string }): ReactNode {
+function UnsentFilesBadge({ uploads }: { uploads: PendingUpload[] }): ReactNode {
   const { t } = useTranslation();
-  const uploads = usePendingUploads(parentId);
-  if (uploads.length === 0) return null;
   const hasFailure = uploads.some(({ status }) => status === 'failed' || status === 'refused');
   return (
     <Badge
@@ -17,4 +15,10 @@ export function UploadBadge({ parentId }: { parentId: string }): ReactNode {
       label={t('media.unsentCount', { count: uploads.length })}
     />
   );
+}
+
+/** Marks a list row whose record has unsent files. */
+export function UploadBadge({ parentId }: { parentId: string }): ReactNode {
+  const uploads = usePendingUploads(parentId);
+  return uploads.length > 0 && <UnsentFilesBadge uploads={uploads} />;
 }

@@ -7,6 +7,7 @@ import { StyleSheet } from 'react-native';
 import { GroupChips } from '@/features/dogs/group-chips.tsx';
 import { isReadyToHunt } from '@/features/dogs/pack-filters.ts';
 import { usePackQuery } from '@/features/dogs/queries.ts';
+import { useDeferredStore } from '@/lib/use-deferred-store.ts';
 import { useToday } from '@/lib/use-today.ts';
 import { ChipRow } from '@/ui/chip-row.tsx';
 import { ErrorText } from '@/ui/error-text.tsx';
@@ -21,9 +22,13 @@ import { getSelectedDogIds, useEditorState, type EditorProps } from './editor-st
 import { ScoreKeys } from './score-keys.tsx';
 import { TeamSignature } from './team-signature.tsx';
 
+interface Props extends EditorProps {
+  dogs: DogView[];
+}
+
 const Title = memo(function Title({ editor }: EditorProps): ReactNode {
   const { t } = useTranslation();
-  const count = useEditorState(editor, ({ draft }) => draft.content.dogs.length);
+  const count = useDeferredStore(editor, ({ draft }) => draft.content.dogs.length);
   const isCollapsed = useEditorState(editor, (state) => state.isSelectionCollapsed);
   return (
     <Row style={styles.title}>
@@ -44,15 +49,14 @@ const Title = memo(function Title({ editor }: EditorProps): ReactNode {
 /** The keys are shown before any dog is selected, so that a selection moves no row under the thumb. */
 const TitleWithBulkScore = memo(function TitleWithBulkScore({ editor }: EditorProps): ReactNode {
   const { t } = useTranslation();
-  const { hasTargets, coversAllDogs, sharedScore } = useEditorState(editor, (state) => {
-    const targets = getBulkScoreTargets(state);
-    const firstScore = targets[0]?.score ?? null;
-    return {
-      hasTargets: targets.length > 0,
-      coversAllDogs: targets.length === state.draft.content.dogs.length,
-      sharedScore: targets.every((dog) => dog.score === firstScore) ? firstScore : null,
-    };
+  const sharedScore = useEditorState(editor, (state) => {
+    const [first, ...others] = getBulkScoreTargets(state);
+    return first && others.every((dog) => dog.score === first.score) ? first.score : null;
   });
+  const { hasDogs, coversAllDogs } = useDeferredStore(editor, (state) => ({
+    hasDogs: state.draft.content.dogs.length > 0,
+    coversAllDogs: getBulkScoreTargets(state).length === state.draft.content.dogs.length,
+  }));
   const label = t(coversAllDogs ? 'outings.editor.scoreAll' : 'outings.editor.scoreOthers');
   return (
     <Column>
@@ -65,29 +69,36 @@ const TitleWithBulkScore = memo(function TitleWithBulkScore({ editor }: EditorPr
       <ScoreKeys
         label={label}
         score={sharedScore}
-        disabled={!hasTargets}
+        disabled={!hasDogs}
         onChange={(score) => scoreInBulk(editor, score)}
       />
     </Column>
   );
 });
 
-/** The count of selected dogs, and the shortcuts that select or score many of `dogs` at once. */
-export const ChecklistHeader = memo(function ChecklistHeader({
-  editor,
-  dogs,
-}: EditorProps & { dogs: DogView[] }): ReactNode {
-  const { t } = useTranslation();
-  const packQuery = usePackQuery();
+const SelectionChips = memo(function SelectionChips({ editor, dogs }: Props): ReactNode {
   const dogsById = useDogsById();
   const selectedIds = useEditorState(editor, ({ draft }) => getSelectedDogIds(draft.content));
-  const isCollapsed = useEditorState(editor, (state) => state.isSelectionCollapsed);
-  const count = selectedIds.length;
   const today = useToday();
-  const availableDogs = useMemo(
-    () => dogs.filter((dog) => isReadyToHunt(dog, today)),
-    [dogs, today],
+  const readyDogs = useMemo(() => dogs.filter((dog) => isReadyToHunt(dog, today)), [dogs, today]);
+  if (readyDogs.length < 2) return null;
+  return (
+    <ChipRow scroll>
+      <GroupChips
+        dogs={readyDogs}
+        value={selectedIds}
+        onChange={(dogIds) => selectDogs(editor, dogIds, dogsById)}
+      />
+    </ChipRow>
   );
+});
+
+/** The count of selected dogs, and the shortcuts that select or score many of `dogs` at once. */
+export const ChecklistHeader = memo(function ChecklistHeader({ editor, dogs }: Props): ReactNode {
+  const { t } = useTranslation();
+  const packQuery = usePackQuery();
+  const count = useDeferredStore(editor, ({ draft }) => draft.content.dogs.length);
+  const isCollapsed = useEditorState(editor, (state) => state.isSelectionCollapsed);
 
   return (
     <Column gap="sm" style={styles.header}>
@@ -104,15 +115,7 @@ export const ChecklistHeader = memo(function ChecklistHeader({
         <Text variant="caption">{t('outings.editor.noDogs')}</Text>
       )}
       <Column gap="sm" style={isCollapsed && styles.hidden}>
-        {availableDogs.length > 1 && (
-          <ChipRow scroll>
-            <GroupChips
-              dogs={availableDogs}
-              value={selectedIds}
-              onChange={(dogIds) => selectDogs(editor, dogIds, dogsById)}
-            />
-          </ChipRow>
-        )}
+        <SelectionChips editor={editor} dogs={dogs} />
         <TeamSignature editor={editor} />
       </Column>
     </Column>

@@ -1,6 +1,7 @@
-import { memo, useDeferredValue, useMemo, type ReactElement, type ReactNode } from 'react';
+import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useDeferredStore } from '@/lib/use-deferred-store.ts';
 import { List } from '@/ui/list.tsx';
 import { Text } from '@/ui/text.tsx';
 import { spacing } from '@/ui/theme.ts';
@@ -9,8 +10,7 @@ import { ChecklistHeader } from './checklist-header.tsx';
 import { buildChecklistItems, type ChecklistItem } from './checklist-items.ts';
 import { isSelectable } from './dog-actions.ts';
 import { DogRow } from './dog-row.tsx';
-import { getSelectedDogIds, useContentField, useEditorState } from './editor-store.ts';
-import type { EditorProps } from './editor-store.ts';
+import { getSelectedDogIds, type EditorProps } from './editor-store.ts';
 
 const HEADER_ITEM = { type: 'header', key: 'header' } as const;
 // Selecting a group renders every mounted row again, so few are kept mounted off screen.
@@ -22,38 +22,18 @@ interface Props extends EditorProps {
   fieldsBelow: ReactNode;
 }
 
-interface RowsProps extends Props {
-  teamId: string | null;
-  leadingDogIds: readonly string[];
-  unlistedDogIds: readonly string[];
-}
-
 /** The rows are reordered after the paint that answers the tap. */
-export function DogChecklist(props: Props): ReactNode {
-  const { editor } = props;
+export function DogChecklist({ editor, fieldsAbove, fieldsBelow }: Props): ReactNode {
+  const { t } = useTranslation();
   const dogsById = useDogsById();
-  const teamId = useContentField(editor, 'teamId');
-  const leadingDogIds = useEditorState(editor, (state) => state.leadingDogIds);
-  const unlistedDogIds = useEditorState(editor, ({ draft: { content } }) =>
+  const teamId = useDeferredStore(editor, ({ draft }) => draft.content.teamId);
+  const leadingDogIds = useDeferredStore(editor, (state) => state.leadingDogIds);
+  const unlistedDogIds = useDeferredStore(editor, ({ draft: { content } }) =>
     getSelectedDogIds(content).filter((dogId) => {
       const dog = dogsById.get(dogId);
       return !dog || !isSelectable(dog, content.teamId);
     }),
   );
-  return (
-    <ChecklistRows
-      {...props}
-      teamId={useDeferredValue(teamId)}
-      leadingDogIds={useDeferredValue(leadingDogIds)}
-      unlistedDogIds={useDeferredValue(unlistedDogIds)}
-    />
-  );
-}
-
-const ChecklistRows = memo(function ChecklistRows(props: RowsProps): ReactNode {
-  const { editor, teamId, leadingDogIds, unlistedDogIds, fieldsAbove, fieldsBelow } = props;
-  const { t } = useTranslation();
-  const dogsById = useDogsById();
   const dogs = useMemo(
     () => [...dogsById.values()].filter((dog) => isSelectable(dog, teamId)),
     [dogsById, teamId],
@@ -85,7 +65,7 @@ const ChecklistRows = memo(function ChecklistRows(props: RowsProps): ReactNode {
       footer={fieldsBelow}
     />
   );
-});
+}
 
 const styles = StyleSheet.create({
   owner: { paddingHorizontal: spacing.md, paddingTop: spacing.lg, paddingBottom: spacing.sm },

@@ -1,9 +1,9 @@
 import type { OutingContent } from '@kennel/domain/outings/content';
 import type { ScoredDog } from '@kennel/domain/outings/schemas';
-import { useDeferredValue } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { createStore, type StoreApi } from 'zustand/vanilla';
+import { useDeferredStore } from '@/lib/use-deferred-store.ts';
 import type { Draft } from '../drafts/draft.ts';
 
 export interface EditorState {
@@ -65,15 +65,12 @@ export function useEditorState<Selection>(
  * `useEditorState` for a dog's row. Only the active dog's row renders before the next paint, so a
  * control that changes every dog answers first and the rows follow.
  */
-export function useDogRowState<Selection extends object>(
+export function useDogRowState<Selection>(
   editor: Editor,
   dogId: string,
   select: (state: EditorState) => Selection,
 ): Selection {
-  const current = useEditorState(editor, (state) => ({ ...select(state), dogId }));
-  const deferred = useDeferredValue(current);
-  const isRecycled = deferred.dogId !== dogId;
-  return isRecycled || editor.getState().activeDogId === dogId ? current : deferred;
+  return useDeferredStore(editor, select, ({ activeDogId }) => activeDogId === dogId);
 }
 
 export function useContentField<Field extends keyof OutingContent>(

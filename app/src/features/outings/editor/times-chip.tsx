@@ -1,6 +1,6 @@
 import { findContentErrors } from '@kennel/domain/outings/content';
 import { mdiClockOutline, mdiBackspaceOutline } from '@mdi/js';
-import { useState, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ChipGroup } from '@/ui/chip-group.tsx';
 import { ErrorText } from '@/ui/error-text.tsx';
@@ -21,7 +21,7 @@ export function TimesError({ editor }: EditorProps): ReactNode {
   return <ErrorText message={t(`errors.${code}`)} />;
 }
 
-function TimesPanel({ editor }: EditorProps): ReactNode {
+const TimesPanel = memo(function TimesPanel({ editor }: EditorProps): ReactNode {
   const { t } = useTranslation();
   const times = { start: useContentField(editor, 'start'), end: useContentField(editor, 'end') };
   const [bound, setBound] = useState<(typeof BOUNDS)[number]>('start');
@@ -53,7 +53,7 @@ function TimesPanel({ editor }: EditorProps): ReactNode {
       <TimeGrid time={times[bound]} onChange={setTime} onComplete={() => setBound('end')} />
     </>
   );
-}
+});
 
 export function TimesChip({ editor }: EditorProps): ReactNode {
   const { t } = useTranslation();

@@ -1,13 +1,14 @@
 import { mdiAlertCircleOutline, mdiCloudUploadOutline, mdiPencilOutline } from '@mdi/js';
 import { router } from 'expo-router';
-import { memo, useDeferredValue, type ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useDeferredStore } from '@/lib/use-deferred-store.ts';
 import { Badge } from '@/ui/badge.tsx';
 import { DateTile } from '@/ui/date-tile.tsx';
 import { ListRow } from '@/ui/list-row.tsx';
 import { RowGroup } from '@/ui/row-group.tsx';
 import type { StoredDraft } from '../drafts/draft.ts';
-import { useDrafts } from '../drafts/outbox-context.ts';
+import { useOutbox } from '../drafts/outbox-context.ts';
 import { QueueBanner } from '../drafts/queue-banner.tsx';
 import { useRefusalMessage } from '../drafts/use-refusal-message.ts';
 import { useOutingText } from '../use-outing-text.ts';
@@ -48,7 +49,7 @@ const DraftRow = memo(function DraftRow({ draft }: { draft: StoredDraft }): Reac
 /** The outings that exist only on this phone, newest first. */
 export function DraftRows(): ReactNode {
   // The editor changes a draft on every tap; this list, hidden behind it, can follow later.
-  const drafts = useDeferredValue(useDrafts());
+  const drafts = useDeferredStore(useOutbox().drafts.state, (state) => state);
   return (
     <>
       {drafts.some((draft) => getDraftState(draft) === 'queued') && <QueueBanner />}
