@@ -1,5 +1,5 @@
 import { defineConfig } from '@playwright/test';
-import { CHROMIUM_ARGUMENTS, findChromium } from './e2e/support/chromium.ts';
+import { CHROMIUM_ARGUMENTS, findChromium, PHONE_CONTEXT_OPTIONS } from './e2e/support/chromium.ts';
 
 // The API's worker threads load their TypeScript outside Playwright's loader.
 process.env.NODE_OPTIONS = `${process.env.NODE_OPTIONS ?? ''} --require tsx/cjs`;
@@ -14,10 +14,7 @@ export default defineConfig({
   reporter: 'list',
   use: {
     launchOptions: { executablePath: findChromium(), args: CHROMIUM_ARGUMENTS },
-    viewport: { width: 390, height: 844 },
-    hasTouch: true,
-    locale: 'en-GB',
-    timezoneId: 'Europe/Paris',
+    ...PHONE_CONTEXT_OPTIONS,
     actionTimeout: 15_000,
     // Caching the whole app costs every test time, so only the tests that go offline allow it.
     serviceWorkers: 'block',

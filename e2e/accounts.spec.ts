@@ -1,16 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import type { Page } from '@playwright/test';
 import { createDog } from '../server/test/support/dogs.ts';
 import { signIn, submitSignInForm } from './support/actions.ts';
+import { fillField, getButton, pressButton, pressDialogButton } from './support/controls.ts';
 import { expect, test } from './support/fixtures.ts';
-
-function getButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true });
-}
-
-function fillField(page: Page, name: string, value: string) {
-  return page.getByRole('textbox', { name, exact: true }).fill(value);
-}
 
 test('a new hunter signs up, chooses a handle and confirms the address', async ({
   page,
@@ -18,19 +10,19 @@ test('a new hunter signs up, chooses a handle and confirms the address', async (
 }) => {
   const email = `${randomUUID()}@example.org`;
   await page.goto('/');
-  await getButton(page, 'Create an account').click();
+  await pressButton(page, 'Create an account');
   await expect(page.getByText('Start your logbook')).toBeVisible();
   await fillField(page, 'E-mail', email);
   await fillField(page, 'Password', randomUUID());
-  await getButton(page, 'Sign up').click();
+  await pressButton(page, 'Sign up');
   await fillField(page, 'Display name', 'Piqueux des Vans');
   await fillField(page, 'Handle', `piqueux${email.slice(0, 8)}`);
-  await getButton(page, 'Continue').click();
+  await pressButton(page, 'Continue');
 
   await expect(page.getByText(`Is ${email} your address?`)).toBeVisible();
-  await getButton(page, 'Confirm').click();
+  await pressButton(page, 'Confirm');
   await fillField(page, '6-digit code', await readMailedCode(email));
-  await getButton(page, 'Confirm').click();
+  await pressButton(page, 'Confirm');
 
   await expect(page.getByRole('heading', { name: 'Add your first dog' })).toBeVisible();
   await expect(page.getByText(email)).toHaveCount(0);
@@ -52,10 +44,10 @@ test('a forgotten password is replaced with a mailed code', async ({
 }) => {
   await page.goto('/reset-password');
   await fillField(page, 'E-mail', user.email);
-  await getButton(page, 'Send the code').click();
+  await pressButton(page, 'Send the code');
   await fillField(page, '6-digit code', await readMailedCode(user.email));
   await fillField(page, 'New password', randomUUID());
-  await getButton(page, 'Save and sign in').click();
+  await pressButton(page, 'Save and sign in');
 
   await expect(page.getByRole('heading', { name: 'Add your first dog' })).toBeVisible();
 });
@@ -70,9 +62,9 @@ test('the address changes once the code sent to the new one is entered', async (
   await page.getByRole('button', { name: user.email }).click();
   await fillField(page, 'New e-mail', newEmail);
   await fillField(page, 'Password', user.password);
-  await getButton(page, 'Send the code').click();
+  await pressButton(page, 'Send the code');
   await fillField(page, '6-digit code', await readMailedCode(newEmail));
-  await getButton(page, 'Confirm').click();
+  await pressButton(page, 'Confirm');
 
   await expect(page.getByRole('button', { name: newEmail })).toBeVisible();
 });
@@ -95,9 +87,9 @@ test('the next user of a phone sees nothing of the previous one', async ({
   await createDog(user, { name: 'Tambour' });
   await signIn(page, user);
   await expect(page.getByText('Tambour')).toBeVisible();
-  await getButton(page, 'Settings').click();
-  await getButton(page, 'Sign out').click();
-  await page.getByRole('alertdialog').getByRole('button', { name: 'Sign out' }).click();
+  await pressButton(page, 'Settings');
+  await pressButton(page, 'Sign out');
+  await pressDialogButton(page, 'Sign out');
 
   await page.route('**/api/v1/dogs*', (route) => route.abort());
   await submitSignInForm(page, await createUser());
@@ -128,8 +120,8 @@ test('the privacy page and the contact address are open to a signed-out visitor'
 test('the account can be deleted from a browser', async ({ page, user }) => {
   await signIn(page, user, '/settings/delete-account');
   await fillField(page, 'Password', user.password);
-  await getButton(page, 'Delete my account').click();
-  await getButton(page, 'Delete').click();
+  await pressButton(page, 'Delete my account');
+  await pressButton(page, 'Delete');
 
   await expect(getButton(page, 'Sign in')).toBeVisible();
   expect((await user.get('/me')).status).toBe(401);

@@ -3,15 +3,16 @@ import { createFemale } from '../server/test/support/breeding.ts';
 import { createDog } from '../server/test/support/dogs.ts';
 import { getSlotNames } from '../server/test/support/pedigree.ts';
 import { signIn } from './support/actions.ts';
+import { pressButton } from './support/controls.ts';
 import { expect, test } from './support/fixtures.ts';
 
 // Dates of another year than the current one are shown with it, so assertions match the start.
 async function recordEvent(page: Page, kind: string, typedDate: string) {
-  await page.getByRole('button', { name: 'Record', exact: true }).click();
+  await pressButton(page, 'Record');
   await page.getByRole('radio', { name: kind }).click();
   await page.getByRole('button', { name: 'Other date' }).click();
   await page.getByRole('textbox', { name: 'Type the date' }).pressSequentially(typedDate);
-  await page.getByRole('button', { name: 'Save' }).click();
+  await pressButton(page, 'Save');
 }
 
 test('acceptance 8: a heat on 1 March is favourable on 11–15 March, with an alert on 11 March', async ({
@@ -45,13 +46,13 @@ test('a whelping creates its litter, with their pedigree, in one form', async ({
   await createDog(user, { name: 'Tambour' });
   await signIn(page, user, `/dogs/${female.id}?tab=breeding`);
 
-  await page.getByRole('button', { name: 'Record', exact: true }).click();
+  await pressButton(page, 'Record');
   await page.getByRole('radio', { name: 'Whelping' }).click();
   await page.getByRole('button', { name: 'Choose the sire' }).click();
   await page.getByRole('dialog').getByRole('button', { name: 'Tambour' }).click();
   await page.getByRole('button', { name: 'Add a male' }).click();
   await page.getByRole('textbox', { name: 'Puppy 1' }).fill('Clairon');
-  await page.getByRole('button', { name: 'Save' }).click();
+  await pressButton(page, 'Save');
 
   await expect(page.getByText('1 puppy: Clairon')).toBeVisible();
   const { events } = await female.getBreeding();

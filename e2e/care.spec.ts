@@ -2,12 +2,13 @@ import { addMonths, getToday } from '@kennel/domain/calendar';
 import { announceRemindersJob } from '../server/src/features/notifications/announce-reminders.ts';
 import { createCareEntry, listReminders } from '../server/test/support/care.ts';
 import { createDog } from '../server/test/support/dogs.ts';
-import { signIn, startInputCounter } from './support/actions.ts';
+import { findNoonTimeZone } from '../server/test/support/noon-time-zone.ts';
+import { signIn } from './support/actions.ts';
+import { pressButton } from './support/controls.ts';
 import { expect, test } from './support/fixtures.ts';
+import { startInputCounter } from './support/input-counter.ts';
 
-// It is about noon in this zone: past the morning run, and far from a change of day.
-const hoursBehindUtc = new Date().getUTCHours() - 12;
-const timeZone = `Etc/GMT${hoursBehindUtc < 0 ? '' : '+'}${hoursBehindUtc}`;
+const timeZone = findNoonTimeZone();
 const today = getToday(new Date(), timeZone);
 
 test.use({ timezoneId: timeZone });
@@ -22,7 +23,7 @@ test('worming 70 hounds takes at most 8 taps', async ({ page, createUser }) => {
   await page.getByRole('button', { name: 'Log care' }).click();
   await page.getByRole('checkbox', { name: /^All/ }).click();
   await page.getByRole('radio', { name: '+3 months' }).click();
-  await page.getByRole('button', { name: 'Save' }).click();
+  await pressButton(page, 'Save');
 
   await expect(page.getByRole('button', { name: /Dewormer All 70 dogs/ })).toBeVisible();
   expect(await counter.getCounts()).toEqual({ tapCount: 5, keyboardInputCount: 0 });
@@ -45,10 +46,10 @@ test('a reminder leads from the inbox to Care, where two taps log it again', asy
   await signIn(page, user, '/care');
   await page.getByRole('radio', { name: 'By dog' }).click();
   await page.getByRole('button', { name: 'Notifications, 1 unread' }).click();
-  await page.getByRole('button', { name: /Food: kennel/ }).click();
+  await pressButton(page, /Food: kennel/);
 
   await page.getByRole('button', { name: 'Done: Food' }).click();
-  await page.getByRole('button', { name: 'Save' }).click();
+  await pressButton(page, 'Save');
 
   await expect(page.getByRole('heading', { name: 'Later' })).toBeVisible();
   expect(await listReminders(user)).toMatchObject([{ doneOn: today, nextOn: addMonths(today, 1) }]);

@@ -2,8 +2,9 @@ import { addDays, toDay } from '@kennel/domain/calendar';
 import type { Page } from '@playwright/test';
 import { createDog } from '../server/test/support/dogs.ts';
 import { signIn } from './support/actions.ts';
+import { pressButton, pressDialogButton } from './support/controls.ts';
+import { createDogs } from './support/dogs.ts';
 import { expect, test } from './support/fixtures.ts';
-import { createDogs } from './support/outings.ts';
 
 async function pressBrowserBack(page: Page) {
   // `page.goBack()` would wait for the navigation that the form cancels.
@@ -23,10 +24,10 @@ test('acceptance 1: a new dog appears in Pack, and its chip on its profile', asy
   await page.getByRole('textbox', { name: 'Name' }).fill('Tambour');
   await page.getByRole('radio', { name: 'Male', exact: true }).click();
   await page.getByRole('textbox', { name: 'Chip' }).fill('250269801234567');
-  await page.getByRole('button', { name: 'Save' }).click();
+  await pressButton(page, 'Save');
   await expect(page.getByText('250 269 801 234 567')).toBeVisible();
 
-  await page.getByRole('button', { name: 'Back' }).click();
+  await pressButton(page, 'Back');
   await expect(page.getByRole('button', { name: /Tambour/ })).toBeVisible();
 });
 
@@ -38,10 +39,10 @@ test('a birth date typed in Martinique is saved and shown as that day', async ({
   const dog = await createDog(user);
   const page = await openPageAs(user, `/dogs/${dog.id}`, { timezoneId: 'America/Martinique' });
 
-  await page.getByRole('button', { name: 'Edit', exact: true }).click();
+  await pressButton(page, 'Edit');
   await page.getByRole('button', { name: 'Birth date' }).click();
   await page.getByRole('textbox', { name: 'Type the date' }).pressSequentially('03042021');
-  await page.getByRole('button', { name: 'Save' }).click();
+  await pressButton(page, 'Save');
 
   await expect(page.getByRole('tab', { name: 'Details' })).toBeVisible();
   await expect(page.getByText('3 April 2021')).toBeVisible();
@@ -79,7 +80,7 @@ test('a long pack mounts no further rows while a profile covers it', async ({ pa
   );
   await signIn(page, user);
 
-  await page.getByRole('button', { name: /^Hound 10/ }).click();
+  await pressButton(page, /^Hound 10/);
   await page.getByRole('tab', { name: 'Results' }).click();
   await expect(page.getByRole('button', { name: 'Add a result' })).toBeVisible();
 
@@ -116,10 +117,10 @@ test('a list that lost its last row while covered shows the other rows', async (
   await createDog(user, { name: 'Vénus' });
   await signIn(page, user, '/pack');
 
-  await page.getByRole('button', { name: /^Vénus/ }).click();
-  await page.getByRole('button', { name: 'More actions' }).click();
-  await page.getByRole('button', { name: /^Delete/ }).click();
-  await page.getByRole('alertdialog').getByRole('button', { name: 'Delete' }).click();
+  await pressButton(page, /^Vénus/);
+  await pressButton(page, 'More actions');
+  await pressButton(page, /^Delete/);
+  await pressDialogButton(page, 'Delete');
 
   await expect(page.getByRole('button', { name: /^(Aubade|Vénus)/ })).toHaveText([/Aubade/]);
 });

@@ -1,43 +1,19 @@
 import { randomBytes } from 'node:crypto';
-import { readFile } from 'node:fs/promises';
-import type { Locator, Page } from '@playwright/test';
+import type { Locator } from '@playwright/test';
 import sharp from 'sharp';
 import { createDog } from '../server/test/support/dogs.ts';
 import { createPhoto, PDF, readFixture, WEB_PAGE } from '../server/test/support/media-files.ts';
 import { listStoredKeys, uploadMedia } from '../server/test/support/media.ts';
 import { createOuting } from '../server/test/support/outings.ts';
 import { goOffline, signIn } from './support/actions.ts';
+import { fillField, pressButton, pressDialogButton } from './support/controls.ts';
 import { startCuttingProxy } from './support/cutting-proxy.ts';
+import { downloadFile, pickFiles } from './support/files.ts';
 import { expect, test } from './support/fixtures.ts';
-import { dropSaveResponses, getSavedOutings, pressButton } from './support/outings.ts';
+import { dropSaveResponses, getSavedOutings } from './support/outings.ts';
 
 const ADD_MEDIA = /^Add photos or videos/;
 const PAST_OUTING = { date: '2024-11-09' };
-const MIME_TYPES = {
-  jpg: 'image/jpeg',
-  png: 'image/png',
-  mp4: 'video/mp4',
-  pdf: 'application/pdf',
-};
-
-async function pickFiles(
-  page: Page,
-  buttonName: RegExp,
-  extension: keyof typeof MIME_TYPES,
-  buffers: Buffer[],
-) {
-  const chooser = page.waitForEvent('filechooser');
-  await page.getByRole('button', { name: buttonName }).click();
-  await (
-    await chooser
-  ).setFiles(
-    buffers.map((buffer, index) => ({
-      name: `${index}.${extension}`,
-      mimeType: MIME_TYPES[extension],
-      buffer,
-    })),
-  );
-}
 
 async function expectLoadedPhoto(container: Locator) {
   await expect(container.locator('img').last()).toHaveJSProperty('naturalHeight', 128);
@@ -125,7 +101,7 @@ test.describe('offline', () => {
       .getByRole('button', { name: /^Add .*dog$/ })
       .first()
       .click();
-    await page.getByRole('textbox', { name: 'Name', exact: true }).fill('Tambour');
+    await fillField(page, 'Name', 'Tambour');
     await page.getByRole('radio', { name: 'Male', exact: true }).click();
     await pickFiles(page, /^Add a photo/, 'jpg', [await createPhoto()]);
     await pressButton(page, 'Save');
@@ -148,7 +124,7 @@ test('signing out removes the cached photos', async ({ page, user, server }) => 
 
   await page.goto('/settings');
   await pressButton(page, 'Sign out');
-  await page.getByRole('alertdialog').getByRole('button', { name: 'Sign out' }).click();
+  await pressDialogButton(page, 'Sign out');
 
   await expect.poll(listCaches).toEqual([]);
 });
@@ -203,8 +179,6 @@ test('a web page renamed .pdf is refused, and a real certificate then opens', as
   await pressButton(page, 'Remove the certificate');
   await pressButton(page, 'Remove');
   await pickFiles(page, /^Attach the certificate/, 'pdf', [PDF]);
-  const download = page.waitForEvent('download');
-  await page.getByRole('button', { name: /Open the PDF/ }).click();
 
-  expect(await readFile(await (await download).path())).toEqual(PDF);
+  expect(await downloadFile(page, /Open the PDF/)).toEqual(PDF);
 });

@@ -1,13 +1,9 @@
 import { addMember, createTeam, removeMember, shareDog } from '../server/test/support/teams.ts';
 import { goOffline, signIn } from './support/actions.ts';
+import { pressButton } from './support/controls.ts';
+import { createDogs } from './support/dogs.ts';
 import { expect, test } from './support/fixtures.ts';
-import {
-  createDogs,
-  dropSaveResponses,
-  getSavedOutings,
-  pressButton,
-  selectAndScoreDog,
-} from './support/outings.ts';
+import { dropSaveResponses, getSavedOutings, selectAndScoreDog } from './support/outings.ts';
 
 test.describe('in airplane mode', () => {
   test.use({ serviceWorkers: 'allow' });

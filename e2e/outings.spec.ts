@@ -2,15 +2,12 @@ import { randomUUID } from 'node:crypto';
 import type { Page } from '@playwright/test';
 import { createOuting, LES_VANS } from '../server/test/support/outings.ts';
 import { createTeam } from '../server/test/support/teams.ts';
-import { signIn, startInputCounter } from './support/actions.ts';
+import { signIn } from './support/actions.ts';
+import { pressButton } from './support/controls.ts';
+import { createDogs } from './support/dogs.ts';
 import { expect, test } from './support/fixtures.ts';
-import {
-  createDogs,
-  getSavedOutings,
-  pressButton,
-  pressScore,
-  selectAndScoreDog,
-} from './support/outings.ts';
+import { startInputCounter } from './support/input-counter.ts';
+import { getSavedOutings, pressScore, selectAndScoreDog } from './support/outings.ts';
 
 const LAST_OUTING = { ...LES_VANS, date: '2024-11-09', game: 'wild_boar' };
 
@@ -43,7 +40,7 @@ test('acceptance 3: an outing at a searched place shows its weather and sun time
 
   await pressButton(page, 'Search for a place');
   await page.getByRole('searchbox').fill('les vans');
-  await page.getByRole('button', { name: /^Les Vans/ }).click();
+  await pressButton(page, /^Les Vans/);
   await pressButton(page, 'Save');
 
   const weatherCard = page.getByRole('group', { name: 'Weather' });
@@ -109,7 +106,7 @@ test('three dogs can be scored without scrolling after "Same as last time"', asy
   await createOuting(user, { ...LAST_OUTING, dogs: dogIds.map((dogId) => ({ dogId })) });
   await signIn(page, user, '/outings/new');
 
-  await page.getByRole('button', { name: /Same as last time.*4 dogs/ }).click();
+  await pressButton(page, /Same as last time.*4 dogs/);
 
   await expect(page.getByRole('radiogroup', { name: 'Score of Tambour' })).toBeInViewport({
     ratio: 1,

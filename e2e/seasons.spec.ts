@@ -1,21 +1,18 @@
-import { readFile } from 'node:fs/promises';
 import type { Page } from '@playwright/test';
 import { createDog } from '../server/test/support/dogs.ts';
 import { createOuting, LES_VANS } from '../server/test/support/outings.ts';
 import { readPdfText } from '../server/test/support/pdf.ts';
 import { addMember, createTeam } from '../server/test/support/teams.ts';
 import { goOffline, signIn } from './support/actions.ts';
+import { pressButton, pressDialogButton } from './support/controls.ts';
+import { downloadFile } from './support/files.ts';
 import { expect, test } from './support/fixtures.ts';
-import { pressButton, selectAndScoreDog } from './support/outings.ts';
+import { selectAndScoreDog } from './support/outings.ts';
 
 const PAST_DAY = '2024-11-09';
 
 async function downloadPdfText(page: Page) {
-  const [download] = await Promise.all([
-    page.waitForEvent('download'),
-    pressButton(page, 'Create the PDF'),
-  ]);
-  return readPdfText(await readFile(await download.path()));
+  return readPdfText(await downloadFile(page, 'Create the PDF'));
 }
 
 test('the book of a past season is printed from the Outings tab', async ({ page, user }) => {
@@ -95,10 +92,10 @@ test.describe('the figures of the Pack tab', () => {
   test('go when their outing is deleted', async ({ page }) => {
     await getDogRow(page).click();
     await page.getByRole('tab', { name: 'Outings' }).click();
-    await page.getByRole('button', { name: /Best dog/ }).click();
+    await pressButton(page, /Best dog/);
     await pressButton(page, 'More actions');
     await pressButton(page, 'Delete the outing');
-    await page.getByRole('alertdialog').getByRole('button', { name: 'Delete' }).click();
+    await pressDialogButton(page, 'Delete');
     await expect(page.getByText('No outing yet')).toBeVisible();
     await pressButton(page, 'Back');
 

@@ -1,17 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { getToday } from '@kennel/domain/calendar';
-import type { Page } from '@playwright/test';
 import { createOuting, LES_VANS } from '../server/test/support/outings.ts';
 import { addFollower } from '../server/test/support/social.ts';
 import { signIn } from './support/actions.ts';
+import { getButton, pressButton } from './support/controls.ts';
 import { expect, test } from './support/fixtures.ts';
 
 const STORY = 'Cold line from the chestnut wood.';
 const BOAR_HUNT = { date: getToday(new Date(), 'Europe/Paris'), game: 'wild_boar', story: STORY };
-
-function getButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true });
-}
 
 test('acceptance 4: a follower opens a followers outing, and a non-follower gets "Not available"', async ({
   page,
@@ -25,16 +21,16 @@ test('acceptance 4: a follower opens a followers outing, and a non-follower gets
   await signIn(page, follower, '/feed');
   await getButton(page, 'Find hunters').first().click();
   await page.getByRole('searchbox').fill(author.handle);
-  await getButton(page, 'Follow: Rallye du Tanargue').click();
+  await pressButton(page, 'Follow: Rallye du Tanargue');
   await expect(getButton(page, 'Requested: Rallye du Tanargue')).toBeVisible();
 
   const authorPage = await openPageAs(author, '/feed');
-  await getButton(authorPage, 'Answer').click();
-  await getButton(authorPage, 'Accept: Hunter').click();
+  await pressButton(authorPage, 'Answer');
+  await pressButton(authorPage, 'Accept: Hunter');
   await expect(authorPage.getByText('No request waiting')).toBeVisible();
 
-  await getButton(page, /^Rallye du Tanargue/).click();
-  await getButton(page, /^Wild boar at Les Vans/).click();
+  await pressButton(page, /^Rallye du Tanargue/);
+  await pressButton(page, /^Wild boar at Les Vans/);
   await expect(page.getByRole('heading', { name: 'Wild boar at Les Vans' })).toBeVisible();
 
   const strangerPage = await openPageAs(await createUser(), `/outings/${outing.id}`);
@@ -71,17 +67,17 @@ test('a shared link opens the outing after sign-in, where the reader likes and c
   const outing = await createOuting(author, { ...BOAR_HUNT, visibility: 'public' });
   await context.grantPermissions(['clipboard-read', 'clipboard-write']);
   await signIn(page, author, `/outings/${outing.id}`);
-  await getButton(page, 'More actions').click();
-  await getButton(page, 'Share the link').click();
+  await pressButton(page, 'More actions');
+  await pressButton(page, 'Share the link');
   await expect(page.getByText('Link copied')).toBeVisible();
   const link = await page.evaluate(() => navigator.clipboard.readText());
 
   const readerPage = await openPageAs(await createUser(), link);
   await readerPage.getByRole('checkbox', { name: 'Like (0)' }).click();
-  await getButton(readerPage, 'Add a comment').click();
-  await getButton(readerPage, 'I accept').click();
+  await pressButton(readerPage, 'Add a comment');
+  await pressButton(readerPage, 'I accept');
   await readerPage.getByRole('textbox', { name: 'Your comment' }).fill('Belle menée <b>!</b>');
-  await getButton(readerPage, 'Send').click();
+  await pressButton(readerPage, 'Send');
   await expect(getButton(readerPage, 'Comment by Hunter')).toBeInViewport();
 
   await page.reload();

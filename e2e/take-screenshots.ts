@@ -2,20 +2,18 @@
 import { fileURLToPath } from 'node:url';
 import { chromium, type Page } from '@playwright/test';
 import sharp from 'sharp';
-import type { TestServer } from '../server/test/support/test-server.ts';
-import { createUser } from '../server/test/support/test-user.ts';
 import { signIn } from './support/actions.ts';
-import { CHROMIUM_ARGUMENTS, findChromium } from './support/chromium.ts';
+import { CHROMIUM_ARGUMENTS, findChromium, PHONE_CONTEXT_OPTIONS } from './support/chromium.ts';
+import { createConfirmedUser } from './support/confirmed-user.ts';
 import setUpBrowserTests from './support/global-setup.ts';
 import { pressScore } from './support/outings.ts';
 import { addSampleData, findSampleIds, type SampleIds } from './support/sample.ts';
 import { startAppServer } from './support/server.ts';
 
 const OUTPUT_FILE = fileURLToPath(new URL('../docs/screenshots.webp', import.meta.url));
-const VIEWPORT = { width: 390, height: 844 };
 const SCALE = 1.5;
-const WIDTH = VIEWPORT.width * SCALE;
-const HEIGHT = VIEWPORT.height * SCALE;
+const WIDTH = PHONE_CONTEXT_OPTIONS.viewport.width * SCALE;
+const HEIGHT = PHONE_CONTEXT_OPTIONS.viewport.height * SCALE;
 const GAP = 30;
 
 async function fillOutingEditor(page: Page) {
@@ -47,14 +45,7 @@ async function captureScreens(page: Page, ids: SampleIds) {
   ];
 }
 
-async function createSampleUser(server: TestServer) {
-  const user = await createUser(server, { displayName: 'Rallye des Cévennes' });
-  await server.db.updateTable('users').set({ emailConfirmedAt: new Date() }).execute();
-  await addSampleData(server, user.id);
-  return user;
-}
-
-async function writeStrip(screenshots: Buffer[]) {
+async function writeCompositeImage(screenshots: Buffer[]) {
   const cornerMask = Buffer.from(
     `<svg width="${WIDTH}" height="${HEIGHT}"><rect width="100%" height="100%" rx="${GAP}"/></svg>`,
   );
@@ -81,18 +72,16 @@ const browser = await chromium.launch({
   args: [...CHROMIUM_ARGUMENTS, '--disable-lcd-text'],
 });
 try {
-  const user = await createSampleUser(server);
+  const user = await createConfirmedUser(server, { displayName: 'Rallye des Cévennes' });
+  await addSampleData(server, user.id);
   const page = await browser.newPage({
     baseURL: server.origin,
-    viewport: VIEWPORT,
+    ...PHONE_CONTEXT_OPTIONS,
     deviceScaleFactor: SCALE,
-    hasTouch: true,
-    locale: 'en-GB',
-    timezoneId: 'Europe/Paris',
     serviceWorkers: 'block',
   });
   await signIn(page, user);
-  await writeStrip(await captureScreens(page, await findSampleIds(server, user)));
+  await writeCompositeImage(await captureScreens(page, await findSampleIds(server, user)));
 } finally {
   await browser.close();
   await server.stop();

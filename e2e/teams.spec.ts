@@ -1,12 +1,14 @@
 import { randomUUID } from 'node:crypto';
-import { text } from 'node:stream/consumers';
 import { addDays, getToday } from '@kennel/domain/calendar';
 import { createDog } from '../server/test/support/dogs.ts';
 import { answerMeet, createMeet } from '../server/test/support/meets.ts';
 import { addMember, createTeam, shareDog } from '../server/test/support/teams.ts';
 import type { TestUser } from '../server/test/support/test-api.ts';
-import { signIn, startInputCounter } from './support/actions.ts';
+import { signIn } from './support/actions.ts';
+import { pressButton } from './support/controls.ts';
+import { downloadFile } from './support/files.ts';
 import { expect, test } from './support/fixtures.ts';
+import { startInputCounter } from './support/input-counter.ts';
 
 function getDayFromToday(dayCount: number) {
   return addDays(getToday(new Date(), 'Europe/Paris'), dayCount);
@@ -34,7 +36,7 @@ test('acceptance 6: a teammate views a shared dog without its chip or results', 
 
   const packResponse = page.waitForResponse(/\/api\/v1\/dogs(\?|$)/);
   await signIn(page, user);
-  await page.getByRole('button', { name: /Tambour.*Chenil du Chassezac/ }).click();
+  await pressButton(page, /Tambour.*Chenil du Chassezac/);
 
   await expect(page.getByText('Identification')).toBeVisible();
   await expect(page.getByText(/chip|250 ?269/i)).toHaveCount(0);
@@ -66,8 +68,8 @@ test('acceptance 10: the admin converts a meet, and the editor opens signed with
   }
   expect((await member.ok.get(`/meets/${meet.id}`)).status).toBe('converted');
 
-  await page.getByRole('button', { name: 'Save', exact: true }).click();
-  await page.getByRole('button', { name: 'Back' }).click();
+  await pressButton(page, 'Save');
+  await pressButton(page, 'Back');
   await expect(page.getByRole('button', { name: 'Read the report' })).toBeVisible();
 });
 
@@ -85,7 +87,7 @@ test('answering a meet with the usual dogs takes 3 taps from the Team tab', asyn
   await signIn(page, user, '/team');
   const counter = await startInputCounter(page);
 
-  await page.getByRole('button', { name: /Les Vans/ }).click();
+  await pressButton(page, /Les Vans/);
   await page.getByRole('button', { name: 'I’m coming' }).click();
   await page.getByRole('button', { name: 'Confirm with 2 dogs' }).click();
 
@@ -115,7 +117,7 @@ test('a hunter creates a team and invites another, who joins and shares the whol
   await inviteePage.getByRole('button', { name: 'Join' }).click();
   await inviteePage.getByRole('button', { name: 'Share my dogs' }).click();
   await inviteePage.getByRole('checkbox', { name: /^All/ }).click();
-  await inviteePage.getByRole('button', { name: 'Save' }).click();
+  await pressButton(inviteePage, 'Save');
 
   await expect(inviteePage.getByText('2 members · 2 dogs')).toBeVisible();
 });
@@ -132,10 +134,9 @@ test('a member plans a meet and saves it as a calendar file', async ({
   await page.getByRole('radio', { name: /^Sat/ }).click();
   await page.getByRole('button', { name: 'Search' }).click();
   await page.getByLabel('Commune, postcode or place').fill('les vans');
-  await page.getByRole('button', { name: /^Les Vans/ }).click();
+  await pressButton(page, /^Les Vans/);
   await page.getByRole('button', { name: 'Save and tell the team' }).click();
-  const download = page.waitForEvent('download');
-  await page.getByRole('button', { name: 'Add to my calendar' }).click();
+  const calendarFile = await downloadFile(page, 'Add to my calendar');
 
-  expect(await text(await (await download).createReadStream())).toContain('LOCATION:Les Vans (07)');
+  expect(String(calendarFile)).toContain('LOCATION:Les Vans (07)');
 });

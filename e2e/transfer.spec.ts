@@ -1,9 +1,9 @@
-import { readFile } from 'node:fs/promises';
 import { createDog } from '../server/test/support/dogs.ts';
 import { unzipArchive } from '../server/test/support/transfer.ts';
 import { signIn } from './support/actions.ts';
+import { pressButton } from './support/controls.ts';
+import { downloadFile, pickFiles } from './support/files.ts';
 import { expect, test } from './support/fixtures.ts';
-import { pressButton } from './support/outings.ts';
 
 const PACK_FILE = [
   'Meute 2026',
@@ -19,10 +19,7 @@ test('a new user imports a spreadsheet, assigning a column and leaving out a lin
 }) => {
   await signIn(page, user);
   await pressButton(page, 'Import a spreadsheet');
-  const chooser = page.waitForEvent('filechooser');
-  await pressButton(page, 'Choose a file');
-  const file = { name: 'meute.csv', mimeType: 'text/csv', buffer: Buffer.from(PACK_FILE) };
-  await (await chooser).setFiles(file);
+  await pickFiles(page, 'Choose a file', 'csv', [Buffer.from(PACK_FILE)]);
 
   await expect(page.getByText(/^Line 5\. Sex is missing/)).toBeVisible();
   await pressButton(page, 'Leave out line 5');
@@ -41,9 +38,8 @@ test('Settings downloads an archive with the pack in it', async ({ page, user })
   await createDog(user, { name: 'Néron' });
   await signIn(page, user, '/settings');
   await pressButton(page, 'Export my data');
-  const download = page.waitForEvent('download');
-  await pressButton(page, 'Export');
 
-  const files = await unzipArchive(await readFile(await (await download).path()));
+  const files = await unzipArchive(await downloadFile(page, 'Export'));
+
   expect(String(files['dogs.csv'])).toContain('Néron;Male');
 });

@@ -30,14 +30,3 @@ export async function goOffline(page: Page) {
   await page.context().setOffline(true);
   await waitForLocalWrites(page);
 }
-
-/** Counts the taps and key presses that reach the page from now until it reloads. */
-export async function startInputCounter(page: Page) {
-  const counts = await page.evaluateHandle(() => {
-    const inputCounts = { tapCount: 0, keyboardInputCount: 0 };
-    addEventListener('pointerdown', () => inputCounts.tapCount++, { capture: true });
-    addEventListener('input', () => inputCounts.keyboardInputCount++, { capture: true });
-    return inputCounts;
-  });
-  return { getCounts: () => counts.jsonValue() };
-}

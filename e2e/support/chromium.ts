@@ -18,6 +18,13 @@ export const CHROMIUM_ARGUMENTS = [
   '--no-first-run',
 ];
 
+export const PHONE_CONTEXT_OPTIONS = {
+  viewport: { width: 390, height: 844 },
+  hasTouch: true,
+  locale: 'en-GB',
+  timezoneId: 'Europe/Paris',
+};
+
 export function findChromium() {
   const directories = (process.env.PATH ?? '').split(delimiter);
   const candidates = EXECUTABLE_NAMES.flatMap((name) =>

@@ -1,6 +1,6 @@
-import { once } from 'node:events';
-import { connect, createServer, type AddressInfo } from 'node:net';
+import { connect, createServer } from 'node:net';
 import { pipeline } from 'node:stream';
+import { listenOnLoopback } from '../../server/test/support/listen.ts';
 
 /** Forwards to a loopback `origin`, and cuts each connection that has sent it `maxSentBytes`. */
 export async function startCuttingProxy(origin: string, maxSentBytes: number) {
@@ -12,10 +12,10 @@ export async function startCuttingProxy(origin: string, maxSentBytes: number) {
       if (isCutting && client.bytesRead > maxSentBytes) client.destroy();
     });
   });
-  await once(proxy.listen(0, '127.0.0.1').unref(), 'listening');
+  const port = await listenOnLoopback(proxy.unref());
 
   return {
-    origin: `http://127.0.0.1:${(proxy.address() as AddressInfo).port}`,
+    origin: `http://127.0.0.1:${port}`,
     stopCutting() {
       isCutting = false;
     },

@@ -2,14 +2,13 @@ import { test as base, expect } from '@playwright/test';
 import type { BrowserContext, BrowserContextOptions, Page } from '@playwright/test';
 import type { TestUser } from '../../server/test/support/test-api.ts';
 import type { TestServer } from '../../server/test/support/test-server.ts';
-import { createUser } from '../../server/test/support/test-user.ts';
 import { signIn } from './actions.ts';
+import { createConfirmedUser } from './confirmed-user.ts';
 import { trackLocalWrites } from './local-writes.ts';
 import { startAppServer } from './server.ts';
 
 interface TestFixtures {
   pageErrors: string[];
-  /** Creates an onboarded user with a confirmed address, who is also an API client. */
   createUser: (profile?: object) => Promise<TestUser>;
   user: TestUser;
   /** Signs `user` in at `path` in a browser profile of their own. */
@@ -18,8 +17,9 @@ interface TestFixtures {
   readMailedCode: (address: string, mailCount?: number) => Promise<string>;
 }
 
-function recordPageErrors(context: BrowserContext, pageErrors: string[]) {
+async function instrumentContext(context: BrowserContext, pageErrors: string[]) {
   context.on('weberror', (event) => pageErrors.push(event.error().stack || String(event.error())));
+  await trackLocalWrites(context);
 }
 
 export const test = base.extend<TestFixtures, { server: TestServer }>({
@@ -43,21 +43,11 @@ export const test = base.extend<TestFixtures, { server: TestServer }>({
   },
 
   context: async ({ context, pageErrors }, provide) => {
-    recordPageErrors(context, pageErrors);
-    await trackLocalWrites(context);
+    await instrumentContext(context, pageErrors);
     await provide(context);
   },
 
-  createUser: ({ server }, provide) =>
-    provide(async (profile) => {
-      const user = await createUser(server, profile);
-      await server.db
-        .updateTable('users')
-        .set({ emailConfirmedAt: new Date() })
-        .where('id', '=', user.id)
-        .execute();
-      return user;
-    }),
+  createUser: ({ server }, provide) => provide((profile) => createConfirmedUser(server, profile)),
 
   user: async ({ createUser }, provide) => provide(await createUser()),
 
@@ -66,8 +56,7 @@ export const test = base.extend<TestFixtures, { server: TestServer }>({
     await provide(async (user, path, options) => {
       const context = await browser.newContext(options);
       contexts.push(context);
-      recordPageErrors(context, pageErrors);
-      await trackLocalWrites(context);
+      await instrumentContext(context, pageErrors);
       const page = await context.newPage();
       await signIn(page, user, path);
       return page;

@@ -1,20 +1,10 @@
 import type { Page } from '@playwright/test';
 import type { ApiClient } from '../../server/test/support/api-client.ts';
-import { createDog } from '../../server/test/support/dogs.ts';
-
-/** Resolves to the ids of the new dogs, in the order of `names`. */
-export function createDogs(owner: ApiClient, names: string[]) {
-  return Promise.all(names.map(async (name) => (await createDog(owner, { name })).id));
-}
 
 /** Resolves to the full view of every outing in the user's list, newest first. */
 export async function getSavedOutings(user: ApiClient) {
   const { items } = await user.ok.get('/outings');
   return Promise.all(items.map(({ id }: { id: string }) => user.ok.get(`/outings/${id}`)));
-}
-
-export function pressButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true }).click();
 }
 
 /** `label` is "Score them all" or "Score of" a dog. */

@@ -1,11 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { createApiClient } from '../support/api-client.ts';
-
-/** The compiled server reads the real clock. In this zone, reminders are due and midnight is far. */
-export function findNoonTimeZone() {
-  const hoursAfterNoon = new Date().getUTCHours() - 12;
-  return `Etc/GMT${hoursAfterNoon < 0 ? '' : '+'}${hoursAfterNoon}`;
-}
+import { findNoonTimeZone } from '../support/noon-time-zone.ts';
 
 async function authenticate(getOrigin: () => string, path: string, credentials: object) {
   const { accessToken } = await createApiClient(getOrigin).ok.post(path, credentials);

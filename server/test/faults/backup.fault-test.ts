@@ -5,7 +5,8 @@ import { promisify } from 'node:util';
 import { expect, onTestFinished, test } from 'vitest';
 import { listReadablePaths, takeApiSnapshot } from '../releases/api-snapshot.ts';
 import { startSampleServer } from '../releases/sample-server.ts';
-import { findNoonTimeZone, signIn } from './accounts.ts';
+import { findNoonTimeZone } from '../support/noon-time-zone.ts';
+import { signIn } from './accounts.ts';
 import { createInstallation } from './installation.ts';
 
 const manual = await readFile(new URL('../../../docs/operations.md', import.meta.url), 'utf8');
