@@ -80,7 +80,7 @@ export function CredentialsScreen({ mode, form, onSubmit, children }: Props): Re
             <Button
               variant="text"
               label={t('accounts.privacy.title')}
-              onPress={() => router.push('/privacy')}
+              onPress={() => router.navigate('/privacy')}
             />
           </Column>
         </Column>
