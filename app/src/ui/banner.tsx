@@ -53,7 +53,8 @@ export function Banner({ message, title, tone = 'info', icon, action }: Props): 
 
 const styles = StyleSheet.create({
   banner: { padding: spacing.md, borderRadius: radius.md, justifyContent: 'flex-end' },
-  content: { flexGrow: 1, flexShrink: 1, flexBasis: 190 },
+  // With `flexShrink`, a phone would ignore the basis and never wrap the action.
+  content: { flexGrow: 1, flexBasis: 190 },
   fullWidth: { flexBasis: '100%' },
   action: { paddingHorizontal: spacing.md, maxWidth: '100%', borderWidth: 0 },
 });
