@@ -28,7 +28,7 @@ export function IntervalField({
   const doneOn = useWatch({ control, name: 'doneOn' });
   const label = t(`care.fields.${name}`);
   return (
-    <Field label={label} hint={hint} error={fieldState.error?.message}>
+    <Field ref={field.ref} label={label} hint={hint} error={fieldState.error?.message}>
       <DateChips
         label={label}
         value={field.value}

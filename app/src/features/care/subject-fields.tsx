@@ -63,6 +63,7 @@ export function DogsField({ form: { control } }: { form: CareForm }): ReactNode 
   if (!field.value) return null;
   return (
     <DogPicker
+      ref={field.ref}
       label={t('care.fields.dogIds')}
       value={field.value}
       onChange={field.onChange}

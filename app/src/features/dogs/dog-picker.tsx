@@ -1,10 +1,10 @@
 import type { DogView } from '@kennel/domain/dogs/views';
 import { mdiFormatListChecks } from '@mdi/js';
-import { useState, type ReactNode } from 'react';
+import { useState, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ChipRow } from '@/ui/chip-row.tsx';
 import { Chip } from '@/ui/chip.tsx';
-import { Field } from '@/ui/form/field.tsx';
+import { Field, type FieldHandle } from '@/ui/form/field.tsx';
 import { QueryView } from '@/ui/query-view.tsx';
 import { Text } from '@/ui/text.tsx';
 import { DogChecklistSheet } from './dog-checklist-sheet.tsx';
@@ -20,12 +20,13 @@ interface Props extends DogSelection {
   label: string;
   hint?: string;
   error?: string;
+  ref?: Ref<FieldHandle>;
   /** Narrows the dogs offered, which are the user's own that are not gone. */
   filter?: (dog: DogView) => boolean;
 }
 
 /** A form field that selects any number of the user's dogs: all, by group, or one by one. */
-export function DogPicker({ label, hint, error, filter, value, onChange }: Props): ReactNode {
+export function DogPicker({ label, hint, error, ref, filter, value, onChange }: Props): ReactNode {
   // A dog that was selected before it left stays listed, so that it can be deselected.
   const [initialIds] = useState(() => new Set(value));
 
@@ -34,7 +35,7 @@ export function DogPicker({ label, hint, error, filter, value, onChange }: Props
   }
 
   return (
-    <Field label={label} hint={hint} error={error}>
+    <Field ref={ref} label={label} hint={hint} error={error}>
       <QueryView query={usePackQuery()}>
         {(pack) => (
           <DogChoices

@@ -9,7 +9,7 @@ export function ChoiceField<Input extends FieldValues, Output>(
   const { control, name, label, hint, options } = props;
   const { field, fieldState } = useController({ control, name });
   return (
-    <Field label={label} hint={hint} error={fieldState.error?.message}>
+    <Field ref={field.ref} label={label} hint={hint} error={fieldState.error?.message}>
       <ChipGroup label={label} options={options} value={field.value} onChange={field.onChange} />
     </Field>
   );

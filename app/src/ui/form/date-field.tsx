@@ -10,7 +10,7 @@ export function DateField<Input extends FieldValues, Output>(
   const { control, name, label, hint, clearable, ...choices } = props;
   const { field, fieldState } = useController({ control, name });
   return (
-    <Field label={label} hint={hint} error={fieldState.error?.message}>
+    <Field ref={field.ref} label={label} hint={hint} error={fieldState.error?.message}>
       <DateChips
         {...choices}
         label={label}

@@ -1,8 +1,9 @@
 import { mdiTrashCanOutline } from '@mdi/js';
 import { useNavigation } from 'expo-router';
-import type { ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { useFormState, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import type { ScrollView } from 'react-native';
 import { getErrorMessage } from '@/i18n/error-message.ts';
 import { Header } from '../header.tsx';
 import { IconButton } from '../icon-button.tsx';
@@ -10,6 +11,7 @@ import { Screen } from '../screen.tsx';
 import { ScrollBody } from '../scroll-body.tsx';
 import { useConfirm } from '../use-confirm.tsx';
 import { useGoBack } from '../use-go-back.ts';
+import { FormScrollContext } from './field.tsx';
 import { ReturnKeyProvider } from './return-key.tsx';
 import { SubmitButton } from './submit-button.tsx';
 import { useDiscardGuard } from './use-discard-guard.ts';
@@ -56,6 +58,7 @@ export function FormScreen<Input extends FieldValues, Output, Result>(
   const { t } = useTranslation();
   const navigation = useNavigation();
   const confirm = useConfirm();
+  const scrollRef = useRef<ScrollView>(null);
   const { isDirty } = useFormState({ control: form.control });
   const { allowLeaving } = useDiscardGuard(isDirty || hasOtherChanges);
 
@@ -92,10 +95,12 @@ export function FormScreen<Input extends FieldValues, Output, Result>(
       header={<Header title={title} subtitle={subtitle} leading="close" actions={deleteButton} />}
       footer={<SubmitButton form={form} label={submitLabel} onSubmit={saveAndLeave} />}
     >
-      <ScrollBody gap="lg">
-        <ReturnKeyProvider form={form} onSubmit={saveAndLeave}>
-          {children}
-        </ReturnKeyProvider>
+      <ScrollBody ref={scrollRef} gap="lg">
+        <FormScrollContext value={scrollRef}>
+          <ReturnKeyProvider form={form} onSubmit={saveAndLeave}>
+            {children}
+          </ReturnKeyProvider>
+        </FormScrollContext>
       </ScrollBody>
     </Screen>
   );

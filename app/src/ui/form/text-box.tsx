@@ -3,7 +3,7 @@ import { StyleSheet, type TextInput as NativeTextInput } from 'react-native';
 import { TextInput } from 'react-native-paper';
 import { GROWING_INPUT_STYLE } from '@/device/multiline-style';
 import { radius, spacing, useAppTheme } from '../theme.ts';
-import { Field } from './field.tsx';
+import { Field, type FieldHandle } from './field.tsx';
 import { useReturnKey } from './return-key.tsx';
 
 export interface TextBoxProps extends Omit<
@@ -13,7 +13,7 @@ export interface TextBoxProps extends Omit<
   label: string;
   hint?: string;
   error?: string;
-  ref?: Ref<{ focus: () => void }>;
+  ref?: Ref<FieldHandle>;
 }
 
 /** A labelled text input that is not bound to a form. */
@@ -21,9 +21,19 @@ export function TextBox({ label, hint, error, ref, ...inputProps }: TextBoxProps
   const { colors } = useAppTheme();
   const inputRef = useRef<NativeTextInput>(null);
   const returnKeyProps = useReturnKey(inputRef);
-  useImperativeHandle(ref, () => ({ focus: () => inputRef.current?.focus() }), []);
+  const fieldRef = useRef<FieldHandle>(null);
+  useImperativeHandle(
+    ref,
+    () => ({
+      focus: () => {
+        inputRef.current?.focus();
+        fieldRef.current?.focus();
+      },
+    }),
+    [],
+  );
   return (
-    <Field label={label} hint={hint} error={error}>
+    <Field ref={fieldRef} label={label} hint={hint} error={error}>
       <TextInput
         ref={inputRef}
         mode="outlined"
