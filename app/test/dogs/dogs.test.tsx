@@ -20,6 +20,7 @@ const ulysse = createDogView({
 });
 const venus = createDogView({ name: 'Vénus', status: 'rehomed', isAvailable: false });
 const sultan = createDogView({ name: 'Sultan', isOwn: false, ownerName: 'Rallye du Tanargue' });
+const puppy = createDogView({ name: 'Baron', birthDate: '2026-11-20' });
 const ratings = {
   season: 2026,
   speed: 1,
@@ -118,11 +119,37 @@ describe('dog profile', () => {
     await renderProfile(tambour, 'details', {
       'PUT /dogs/:id': ({ body }) => ({ ...tambour, ...(body as object) }),
     });
-    await pressButton('Change the status');
+    await pressButton(/Change the status/);
     await pressByRole('radio', 'Resting');
     await pressByRole('radio', '2 weeks');
     await pressButton('Save');
     expect(await screen.findByText('Resting until 22 Jan')).toBeOnTheScreen();
+  });
+
+  test('gives one status to several dogs', async () => {
+    const { api } = await renderProfile(tambour, 'details', { 'PUT /dogs/:id': tambour });
+    await pressButton(/Change the status/);
+    await pressByRole('radio', 'Retired');
+    await pressButton('Apply to other dogs');
+    await pressByRole('checkbox', 'Ulysse');
+    await pressButton('Save for 2 dogs');
+    await waitFor(() =>
+      expect(api.getRequests('PUT /dogs/:id')).toMatchObject([
+        { params: { id: tambour.id }, body: { name: 'Tambour', status: 'retired' } },
+        { params: { id: ulysse.id }, body: { name: 'Ulysse', status: 'retired' } },
+      ]),
+    );
+  });
+
+  test('gives no age for a dead dog', async () => {
+    await renderProfile(createDogView({ birthDate: '2022-04-03', status: 'dead' }), 'details');
+    await screen.findByText('3 April 2022');
+    expect(screen.queryByText(/4 years/)).toBeNull();
+  });
+
+  test('does not call a puppy a hunting dog', async () => {
+    await renderProfile(puppy, 'details');
+    expect(await screen.findByText('Too young to hunt')).toBeOnTheScreen();
   });
 
   test('deletes a dog only after confirmation', async () => {
@@ -189,6 +216,26 @@ describe('aptitudes', () => {
     await waitFor(() => expect(getSpeed()).toHaveTextContent('1'));
   });
 
+  test('an unrated season can start from the last rated one', async () => {
+    const { api } = await renderProfile(tambour, 'aptitudes', {
+      'GET /dogs/:id/aptitudes': createPage({ ...ratings, season: 2025 }),
+      [RATING_ROUTE]: createPage(ratings),
+    });
+    await pressButton('Start from 2025–26');
+    expect(await api.waitForRequest(RATING_ROUTE)).toMatchObject({
+      params: { season: '2026' },
+      body: { speed: 1, bay: 5, stamina: null },
+    });
+  });
+
+  test('the next dog opens on the same season', async () => {
+    await renderProfile(tambour, 'aptitudes');
+    await pressByRole('radio', '2024–25');
+    await pressButton('Next: Ulysse');
+    expect(await screen.findByRole('heading', { name: 'Ulysse' })).toBeOnTheScreen();
+    expect(await screen.findByRole('radio', { name: '2024–25' })).toBeChecked();
+  });
+
   test('a past season can be rated', async () => {
     const { api } = await renderProfile(tambour, 'aptitudes', { [RATING_ROUTE]: createPage() });
     await pressByRole('radio', '2024–25');
@@ -221,6 +268,14 @@ describe('groups', () => {
     const { api } = await renderScreen(<GroupScreen />, { api: groupApi });
     await pressByRole('checkbox', 'All 2 dogs');
     expect(await saveGroup(api)).toMatchObject({ dogIds: [tambour.id, ulysse.id] });
+  });
+
+  test('"Puppies" selects the dogs under six months', async () => {
+    const { api } = await renderScreen(<GroupScreen />, {
+      api: { ...groupApi, 'GET /dogs': createPage(tambour, puppy) },
+    });
+    await pressByRole('checkbox', 'Puppies');
+    expect(await saveGroup(api)).toMatchObject({ dogIds: [puppy.id] });
   });
 
   test('the picker finds a dog beyond the first page', async () => {

@@ -1,7 +1,9 @@
 import { APTITUDES, FIRST_RATED_SEASON, MAX_RATING } from '@kennel/domain/dogs/aptitudes';
 import type { DogView, SeasonRatingsView } from '@kennel/domain/dogs/views';
 import { getSeason } from '@kennel/domain/season';
-import { useState, type ReactNode } from 'react';
+import { mdiHistory } from '@mdi/js';
+import { router, useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '@/i18n/use-format.ts';
 import { useToday } from '@/lib/use-today.ts';
@@ -17,6 +19,7 @@ import { Text } from '@/ui/text.tsx';
 import { useConfirm } from '@/ui/use-confirm.tsx';
 import { AptitudeChart } from './aptitude-chart.tsx';
 import { useAptitudesQuery } from './aptitude-queries.ts';
+import { NextDogButton } from './next-dog-button.tsx';
 import { UNRATED, useEditableRatings } from './use-editable-ratings.ts';
 
 /** Past seasons offered for a dog with no birth date. */
@@ -57,9 +60,17 @@ function SeasonRatings({
   const { getRatings, changeRatings } = useEditableRatings(dog.id, savedSeasons);
   const ratedSeasons = savedSeasons.map((saved) => saved.season);
   const seasons = listSeasons(dog, currentSeason, ratedSeasons);
-  const [season, setSeason] = useState(seasons[0] ?? currentSeason);
+  // Held in the route, so that the next dog opens on the same season.
+  const params = useLocalSearchParams<{ season?: string }>();
+  const season =
+    seasons.find((value) => value === Number(params.season)) ?? seasons[0] ?? currentSeason;
   const ratings = getRatings(season);
   const previous = savedSeasons.find((saved) => saved.season < season);
+  const isRated = APTITUDES.some((aptitude) => ratings[aptitude] !== null);
+
+  function copyRatings({ season: _season, ...previousRatings }: SeasonRatingsView): void {
+    changeRatings({ season, ratings: previousRatings });
+  }
 
   async function clearSeason(): Promise<void> {
     const isConfirmed = await confirm({
@@ -78,7 +89,7 @@ function SeasonRatings({
           label={t('dogs.ratings.season')}
           options={seasons.map((value) => ({ value, label: formatSeason(value) }))}
           value={season}
-          onChange={setSeason}
+          onChange={(value) => router.setParams({ season: String(value) })}
         />
       )}
       <Card>
@@ -113,7 +124,17 @@ function SeasonRatings({
           );
         })}
       </RowGroup>
-      {dog.isOwn && ratedSeasons.includes(season) && (
+      {/* Below the steppers, which would otherwise move under the finger when it goes. */}
+      {dog.isOwn && previous && !isRated && (
+        <Button
+          variant="tonal"
+          icon={mdiHistory}
+          label={t('dogs.ratings.copy', { season: formatSeason(previous.season) })}
+          onPress={() => copyRatings(previous)}
+        />
+      )}
+      <NextDogButton dogId={dog.id} />
+      {dog.isOwn && isRated && (
         <Button variant="text" label={t('dogs.ratings.clear')} onPress={clearSeason} />
       )}
     </ScrollBody>

@@ -1,12 +1,12 @@
 import { formatChip } from '@kennel/domain/dogs/chip';
 import type { DogView, OwnDogView } from '@kennel/domain/dogs/views';
-import { mdiBugle, mdiHomeHeart, mdiHomeExportOutline, mdiPaw, mdiSleep } from '@mdi/js';
+import { mdiBugle, mdiCandle, mdiHomeExportOutline, mdiHomeHeart, mdiPaw, mdiSleep } from '@mdi/js';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { UploadList } from '@/features/media/upload-list.tsx';
 import { DogSharing } from '@/features/teams/dog-sharing.tsx';
 import { useFormat } from '@/i18n/use-format.ts';
-import { Button } from '@/ui/button.tsx';
+import { useToday } from '@/lib/use-today.ts';
 import { DetailRow } from '@/ui/detail-row.tsx';
 import { IconDisc } from '@/ui/icon-disc.tsx';
 import { ListRow } from '@/ui/list-row.tsx';
@@ -15,6 +15,7 @@ import { RowGroup } from '@/ui/row-group.tsx';
 import { ScrollBody } from '@/ui/scroll-body.tsx';
 import { SectionTitle } from '@/ui/section-title.tsx';
 import { useStatusLabel } from './dog-labels.ts';
+import { isPuppy } from './pack-filters.ts';
 import { useDogGroupsQuery } from './queries.ts';
 import { StatusSheet } from './status-sheet.tsx';
 
@@ -23,7 +24,7 @@ const STATUS_ICONS = {
   resting: mdiSleep,
   retired: mdiHomeHeart,
   rehomed: mdiHomeExportOutline,
-  dead: mdiPaw,
+  dead: mdiCandle,
 };
 
 export function DetailsTab({ dog }: { dog: DogView }): ReactNode {
@@ -71,23 +72,19 @@ export function DetailsTab({ dog }: { dog: DogView }): ReactNode {
 function StatusRow({ dog, label }: { dog: OwnDogView; label: string }): ReactNode {
   const { t } = useTranslation();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const isTooYoung = isPuppy(dog, useToday()) && dog.isAvailable;
   return (
     <>
       <ListRow
         leading={
           <IconDisc
-            icon={STATUS_ICONS[dog.status]}
+            icon={isTooYoung ? mdiPaw : STATUS_ICONS[dog.status]}
             tone={dog.isAvailable ? 'primary' : 'neutral'}
           />
         }
-        title={label}
-        action={
-          <Button
-            label={t('dogs.profile.change')}
-            aria-label={t('dogs.profile.changeStatus')}
-            onPress={() => setIsSheetOpen(true)}
-          />
-        }
+        title={isTooYoung ? t('dogs.puppy') : label}
+        subtitle={t('dogs.profile.changeStatus')}
+        onPress={() => setIsSheetOpen(true)}
       />
       {isSheetOpen && <StatusSheet dog={dog} onClose={() => setIsSheetOpen(false)} />}
     </>

@@ -15,6 +15,7 @@ import { useConfirm } from '@/ui/use-confirm.tsx';
 import { useGoBack } from '@/ui/use-go-back.ts';
 import { DogAvatar } from './dog-avatar.tsx';
 import { SEX_SYMBOLS } from './dog-labels.ts';
+import { hasAge } from './pack-filters.ts';
 import { PROFILE_TABS } from './profile-tabs.ts';
 import { useDeleteDogMutation, useDogQuery } from './queries.ts';
 
@@ -38,7 +39,7 @@ function DogProfile({ dog, tabName }: { dog: DogView; tabName?: string }): React
   const [isPrintSheetOpen, setIsPrintSheetOpen] = useState(false);
   const tabs = PROFILE_TABS.filter(({ isShown }) => isShown?.(dog) ?? true);
   const tab = tabs.find(({ name }) => name === tabName) ?? PROFILE_TABS[0];
-  const age = dog.birthDate && formatAge(dog.birthDate, today);
+  const age = hasAge(dog) && formatAge(dog.birthDate, today);
 
   async function deleteDog(): Promise<void> {
     const isConfirmed = await confirm({

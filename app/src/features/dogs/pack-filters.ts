@@ -13,6 +13,11 @@ export function isGone(dog: DogView): boolean {
   return dog.isOwn && GONE_STATUSES.includes(dog.status);
 }
 
+/** No date of death is kept, so a dead dog's age is unknown. */
+export function hasAge(dog: DogView): dog is DogView & { birthDate: Day } {
+  return dog.birthDate !== null && !(dog.isOwn && dog.status === 'dead');
+}
+
 /** A puppy has the status `hunting` by default, but is too young to go out with the pack. */
 export function isPuppy({ birthDate }: DogView, day: Day): boolean {
   return birthDate !== null && addMonths(birthDate, PUPPY_AGE_MONTHS) > day;

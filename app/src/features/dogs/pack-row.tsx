@@ -8,6 +8,7 @@ import { useFormat } from '@/i18n/use-format.ts';
 import { ListRow } from '@/ui/list-row.tsx';
 import { DogAvatar } from './dog-avatar.tsx';
 import { SEX_SYMBOLS } from './dog-labels.ts';
+import { hasAge } from './pack-filters.ts';
 import { StatusBadge } from './status-badge.tsx';
 
 interface Props {
@@ -19,7 +20,7 @@ interface Props {
 
 export const PackRow = memo(function PackRow({ dog, today, figures }: Props): ReactNode {
   const { formatAge } = useFormat();
-  const age = dog.birthDate && formatAge(dog.birthDate, today);
+  const age = hasAge(dog) && formatAge(dog.birthDate, today);
   return (
     <ListRow
       leading={<DogAvatar dog={dog} />}

@@ -12,18 +12,24 @@ export const DOGS_KEY = ['dogs'];
 export const PACK_KEY = [...DOGS_KEY, 'pack'];
 const GROUPS_KEY = [...DOGS_KEY, 'groups'];
 
-/** Replaces an item of a cached list, or removes it, so that the change shows with no refetch. */
-function setCachedItem<Item extends { id: string; name: string }>(
+/** Replaces the items of `ids` in a cached list, so that the change shows before the refetch. */
+function replaceCachedItems<Item extends { id: string; name: string }>(
   queryClient: QueryClient,
   queryKey: string[],
-  id: string,
-  item: Item | null,
+  ids: string[],
+  newItems: Item[],
 ): void {
-  queryClient.setQueryData<Item[]>(queryKey, (items) => {
-    const otherItems = items?.filter((other) => other.id !== id);
-    return otherItems && item ? sortByName([...otherItems, item]) : otherItems;
-  });
+  queryClient.setQueryData<Item[]>(
+    queryKey,
+    (items) => items && sortByName([...items.filter(({ id }) => !ids.includes(id)), ...newItems]),
+  );
   void queryClient.invalidateQueries({ queryKey });
+}
+
+function cacheDogs(queryClient: QueryClient, dogs: DogView[]): void {
+  const ids = dogs.map(({ id }) => id);
+  for (const dog of dogs) queryClient.setQueryData([...DOGS_KEY, dog.id], dog);
+  replaceCachedItems(queryClient, PACK_KEY, ids, dogs);
 }
 
 /** The whole pack by name: the user's dogs, gone ones included, and those that teammates share. */
@@ -68,10 +74,26 @@ export function useSaveDogMutation(id: string): UseMutationResult<DogView, Error
   return useMutation({
     meta: { showsOwnError: true },
     mutationFn: (json) => readJson(api.dogs[':id'].$put({ param: { id }, json })),
-    onSuccess: (dog) => {
-      queryClient.setQueryData([...DOGS_KEY, id], dog);
-      setCachedItem(queryClient, PACK_KEY, id, dog);
-    },
+    onSuccess: (dog) => cacheDogs(queryClient, [dog]),
+  });
+}
+
+interface StatusChange extends Pick<DogInput, 'status' | 'restingUntil'> {
+  dogs: DogView[];
+}
+
+export function useChangeStatusMutation(): UseMutationResult<DogView[], Error, StatusChange> {
+  const route = useApi().dogs[':id'];
+  const queryClient = useQueryClient();
+  return useMutation({
+    meta: { showsOwnError: true },
+    mutationFn: ({ dogs, status, restingUntil }) =>
+      Promise.all(
+        dogs.map(({ id, name, sex }) =>
+          readJson(route.$put({ param: { id }, json: { name, sex, status, restingUntil } })),
+        ),
+      ),
+    onSuccess: (dogs) => cacheDogs(queryClient, dogs),
   });
 }
 
@@ -81,7 +103,7 @@ export function useDeleteDogMutation(id: string): UseMutationResult<unknown, Err
   return useMutation({
     mutationFn: () => ignoreNotFound(api.dogs[':id'].$delete({ param: { id } })),
     onSuccess: () => {
-      setCachedItem(queryClient, PACK_KEY, id, null);
+      replaceCachedItems(queryClient, PACK_KEY, [id], []);
       void queryClient.invalidateQueries({ queryKey: GROUPS_KEY });
     },
   });
@@ -103,7 +125,7 @@ export function useSaveDogGroupMutation(
   return useMutation({
     meta: { showsOwnError: true },
     mutationFn: (json) => readJson(api['dog-groups'][':id'].$put({ param: { id }, json })),
-    onSuccess: (group) => setCachedItem(queryClient, GROUPS_KEY, id, group),
+    onSuccess: (group) => replaceCachedItems(queryClient, GROUPS_KEY, [id], [group]),
   });
 }
 
@@ -113,6 +135,6 @@ export function useDeleteDogGroupMutation(id: string): UseMutationResult<unknown
   return useMutation({
     meta: { showsOwnError: true },
     mutationFn: () => ignoreNotFound(api['dog-groups'][':id'].$delete({ param: { id } })),
-    onSuccess: () => setCachedItem(queryClient, GROUPS_KEY, id, null),
+    onSuccess: () => replaceCachedItems(queryClient, GROUPS_KEY, [id], []),
   });
 }

@@ -9,6 +9,7 @@ export const dogs = {
   identification: 'Identification',
   available: 'Available',
   unavailable: 'Unavailable',
+  puppy: 'Too young to hunt',
   restingUntil: 'Resting until {{day}}',
   pack: {
     readyCount_one: '{{count, number}} ready to hunt',
@@ -62,8 +63,11 @@ export const dogs = {
     ],
   },
   profile: {
-    change: 'Change',
     changeStatus: 'Change the status',
+    applyToOthers: 'Apply to other dogs',
+    sameStatusFor: 'Same status for',
+    saveStatus_one: 'Save',
+    saveStatus_other: 'Save for {{count, number}} dogs',
     privateNote: 'Only you can see the chip and the tattoo.',
     delete: 'Delete this dog',
     deleteTitle: 'Delete {{name}}?',
@@ -73,11 +77,14 @@ export const dogs = {
   ratings: {
     season: 'Season',
     unrated: 'not rated',
+    copy: 'Start from {{season}}',
+    nextDog: 'Next: {{name}}',
     clear: 'Clear this season’s ratings',
     clearTitle: 'Clear the ratings of {{season}}?',
   },
   picker: {
     all: 'All {{count, number}} dogs',
+    puppies: 'Puppies',
     choose: 'Choose dogs',
     selectedCount_one: '{{count, number}} dog ticked',
     selectedCount_other: '{{count, number}} dogs ticked',

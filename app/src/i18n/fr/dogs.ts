@@ -10,14 +10,15 @@ export const dogs: typeof english = {
   identification: 'Identification',
   available: 'Disponible',
   unavailable: 'Indisponible',
-  restingUntil: 'Au repos jusqu’au {{day}}',
+  puppy: 'Trop jeune pour chasser',
+  restingUntil: 'Repos jusqu’au {{day}}',
   pack: {
     readyCount_one: '{{count, number}} disponible',
     readyCount_other: '{{count, number}} disponibles',
     retiredCount_one: '{{count, number}} retraité',
     retiredCount_other: '{{count, number}} retraités',
     filterLabel: 'Chiens affichés',
-    filters: { mine: 'Les miens', team: 'Équipe', resting: 'Au repos', retired: 'Anciens' },
+    filters: { mine: 'À moi', team: 'Équipe', resting: 'Au repos', retired: 'Anciens' },
   },
   empty: {
     first: {
@@ -73,8 +74,11 @@ export const dogs: typeof english = {
     ],
   },
   profile: {
-    change: 'Changer',
     changeStatus: 'Changer le statut',
+    applyToOthers: 'Appliquer à d’autres chiens',
+    sameStatusFor: 'Même statut pour',
+    saveStatus_one: 'Enregistrer',
+    saveStatus_other: 'Enregistrer pour {{count, number}} chiens',
     privateNote: 'Personne d’autre ne voit la puce ni le tatouage.',
     delete: 'Supprimer ce chien',
     deleteTitle: 'Supprimer {{name}} ?',
@@ -84,11 +88,14 @@ export const dogs: typeof english = {
   ratings: {
     season: 'Saison',
     unrated: 'sans note',
+    copy: 'Reprendre les notes de {{season}}',
+    nextDog: 'Suivant : {{name}}',
     clear: 'Effacer les notes de cette saison',
     clearTitle: 'Effacer les notes de {{season}} ?',
   },
   picker: {
     all: 'Les {{count, number}} chiens',
+    puppies: 'Les chiots',
     choose: 'Choisir les chiens',
     selectedCount_one: '{{count, number}} chien coché',
     selectedCount_other: '{{count, number}} chiens cochés',
