@@ -11,6 +11,7 @@ import {
 } from '@/features/care/editor-screens.tsx';
 import { lightTheme } from '@/ui/theme.ts';
 import { fillField, pressButton, pressByRole } from '../support/actions.ts';
+import { createDogView } from '../support/dog-views.ts';
 import { renderScreen } from '../support/render-screen.tsx';
 import { createPage } from '../support/stub-api.ts';
 import { createPushService } from '../support/test-push.ts';
@@ -19,7 +20,7 @@ const SAVE_ROUTE = 'PUT /care/:id';
 const SONATE_ID = '00000000-0000-4000-8000-000000000001';
 const ULYSSE_ID = '00000000-0000-4000-8000-000000000002';
 
-const sonate = { id: SONATE_ID, name: 'Sonate', isOwn: true, status: 'hunting' } as OwnDogView;
+const sonate = createDogView({ id: SONATE_ID, name: 'Sonate' }) as OwnDogView;
 const ulysse = { ...sonate, id: ULYSSE_ID, name: 'Ulysse' };
 
 const dewormer: CareReminderView = {
@@ -105,6 +106,30 @@ test('"Done" on a profile applies to that dog alone', async () => {
   await pressButton(/^Done/);
 
   expect(getPath()).toBe(`/care/${dewormer.id}/repeat?dogId=${SONATE_ID}`);
+});
+
+test('dismissing on a profile says that the reminder covers other dogs', async () => {
+  await renderWithCare(<DogCareTab dog={sonate} />);
+
+  await pressButton(/3 days late/);
+  await pressButton('Dismiss the reminder');
+
+  expect(await screen.findByText('Dismiss this reminder for all 2 dogs?')).toBeOnTheScreen();
+});
+
+test('the sheet of a reminder for many dogs names them', async () => {
+  const dogs = ['Obélix', 'Océane', 'Odéon', 'Olifant'].map((name) => createDogView({ name }));
+  const reminder = { ...dewormer.reminder, dogIds: dogs.map(({ id }) => id) };
+  await renderScreen(<CareScreen />, {
+    api: {
+      'GET /dogs': createPage(...dogs),
+      'GET /care-reminders': createPage({ ...dewormer, reminder }),
+    },
+  });
+
+  await pressButton(/All 4 dogs/);
+
+  expect(await screen.findByText('Obélix, Océane, Odéon, Olifant')).toBeOnTheScreen();
 });
 
 describe('the care form', () => {

@@ -16,9 +16,9 @@ import { useEntryNavigation } from './use-entry-navigation.ts';
 const EntryRow = memo(function EntryRow({ entry }: { entry: CareEntryView }): ReactNode {
   const { t } = useTranslation();
   const { formatDay, formatMoney } = useFormat();
-  const { getTitle } = useCareText();
+  const { getShortTitle } = useCareText();
   const { editEntry } = useEntryNavigation(entry);
-  const { batch, cost, restingUntil, notes } = entry;
+  const { product, batch, cost, restingUntil, notes } = entry;
   const dogCount = entry.dogIds?.length ?? 0;
   const details = [
     formatDay(entry.doneOn),
@@ -30,10 +30,11 @@ const EntryRow = memo(function EntryRow({ entry }: { entry: CareEntryView }): Re
   return (
     <ListRow
       leading={<IconDisc icon={CARE_ICONS[entry.type]} tone="neutral" />}
-      title={getTitle(entry)}
-      subtitle={details.filter(Boolean).join('\u00a0· ')}
+      title={getShortTitle(entry)}
+      subtitle={product}
       onPress={editEntry}
     >
+      <Text variant="caption">{details.filter(Boolean).join('\u00a0· ')}</Text>
       {notes ? (
         <Text variant="caption" color="onSurface" numberOfLines={3}>
           {notes}

@@ -4,6 +4,7 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '@/i18n/use-format.ts';
 import { DecimalField } from '@/ui/form/decimal-field.tsx';
+import { FieldRow } from '@/ui/form/field-row.tsx';
 import { SuggestionField } from '@/ui/form/suggestion-field.tsx';
 import { TextField } from '@/ui/form/text-field.tsx';
 import type { CareForm } from './care-form.ts';
@@ -61,14 +62,16 @@ export function DetailFields({ form }: { form: CareForm }): ReactNode {
         hint={isVaccine ? t('care.editor.vaccineHint') : undefined}
         suggestions={[...usedProducts, ...commonProducts]}
       />
-      <TextField
-        control={control}
-        name="batch"
-        label={t('care.fields.batch')}
-        autoCapitalize="characters"
-        autoCorrect={false}
-      />
-      <DecimalField control={control} name="cost" label={t('care.fields.cost')} />
+      <FieldRow>
+        <TextField
+          control={control}
+          name="batch"
+          label={t('care.fields.batch')}
+          autoCapitalize="characters"
+          autoCorrect={false}
+        />
+        <DecimalField control={control} name="cost" label={t('care.fields.cost')} />
+      </FieldRow>
       <TextField multiline control={control} name="notes" label={t('care.fields.notes')} />
     </>
   );

@@ -40,13 +40,16 @@ export function EditCareScreen(): ReactNode {
 /** Opened by "Done" on a reminder. */
 export function RepeatCareScreen(): ReactNode {
   const { t } = useTranslation();
-  const { getTitle } = useCareText();
+  const { getShortTitle } = useCareText();
   const { id, dogId } = useLocalSearchParams<{ id: string; dogId?: string }>();
   const today = useToday();
   return (
     <QueryView query={useCareEntryQuery(id)} screenTitle={t('care.logCare')}>
       {(entry) => (
-        <CareEditor title={getTitle(entry)} initialValues={getRepeatValues(entry, today, dogId)} />
+        <CareEditor
+          title={getShortTitle(entry)}
+          initialValues={getRepeatValues(entry, today, dogId)}
+        />
       )}
     </QueryView>
   );

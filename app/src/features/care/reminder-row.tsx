@@ -25,12 +25,12 @@ interface Props {
 
 export const ReminderRow = memo(function ReminderRow({ entry, dogId, onPress }: Props): ReactNode {
   const { t } = useTranslation();
-  const { getTitle, describeTargets } = useCareText();
+  const { getShortTitle, getTitle, describeTargets } = useCareText();
   const { repeatEntry } = useEntryNavigation(entry);
   const { dueOn, dogIds } = entry.reminder;
   const isOverdue = dueOn < useToday();
   const hasIcon = useWindowDimensions().fontScale <= MAX_FONT_SCALE_WITH_ICON;
-  const title = getTitle(entry);
+  const details = [entry.product, !dogId && describeTargets(dogIds)];
   return (
     <ListRow
       leading={
@@ -38,14 +38,14 @@ export const ReminderRow = memo(function ReminderRow({ entry, dogId, onPress }: 
           <IconDisc icon={CARE_ICONS[entry.type]} tone={isOverdue ? 'danger' : 'primary'} />
         )
       }
-      title={title}
-      subtitle={dogId ? null : describeTargets(dogIds)}
+      title={getShortTitle(entry)}
+      subtitle={details.filter(Boolean).join('\n')}
       onPress={() => onPress(entry)}
       action={
         <Button
           icon={mdiCheck}
           label={t('care.reminder.done')}
-          aria-label={t('care.reminder.doneLabel', { title })}
+          aria-label={t('care.reminder.doneLabel', { title: getTitle(entry) })}
           onPress={() => repeatEntry(dogId)}
           style={styles.done}
         />

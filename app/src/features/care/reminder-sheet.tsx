@@ -34,13 +34,15 @@ interface Props {
 export function ReminderSheet({ entry, onClose }: Props): ReactNode {
   const { t } = useTranslation();
   const { formatDay } = useFormat();
-  const { getTitle, describeTargets, describeInterval } = useCareText();
+  const { getTitle, listDogNames, describeTargets, describeInterval } = useCareText();
   const { editEntry } = useEntryNavigation(entry);
   const { showToast } = useDevice();
   const confirm = useConfirm();
   const today = useToday();
   const moveMutation = useMoveReminderMutation(entry.id);
   const { dueOn, dogIds } = entry.reminder;
+  const targets = describeTargets(dogIds);
+  const names = listDogNames(dogIds).join(', ');
   const startDay = dueOn > today ? dueOn : today;
 
   function moveReminder(day: Day | null, confirmation: string): void {
@@ -54,7 +56,7 @@ export function ReminderSheet({ entry, onClose }: Props): ReactNode {
 
   async function dismissReminder(): Promise<void> {
     const isConfirmed = await confirm({
-      title: t('care.reminder.dismissTitle'),
+      title: t('care.reminder.dismissTitle', { count: dogIds?.length ?? 1 }),
       message: t('care.reminder.dismissMessage'),
       confirmLabel: t('care.reminder.dismissConfirm'),
       destructive: true,
@@ -65,7 +67,7 @@ export function ReminderSheet({ entry, onClose }: Props): ReactNode {
   return (
     <BottomSheet visible title={getTitle(entry)} onClose={onClose}>
       <Column>
-        <Text variant="strong">{describeTargets(dogIds)}</Text>
+        <Text variant="strong">{targets}</Text>
         <DueDay dueOn={dueOn} />
       </Column>
       {entry.notes ? <Text>{entry.notes}</Text> : null}
@@ -100,6 +102,11 @@ export function ReminderSheet({ entry, onClose }: Props): ReactNode {
           onPress={dismissReminder}
         />
       </RowGroup>
+      {dogIds && names !== targets && (
+        <Field label={t('care.reminder.dogs')}>
+          <Text variant="caption">{names}</Text>
+        </Field>
+      )}
     </BottomSheet>
   );
 }

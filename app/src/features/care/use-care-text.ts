@@ -12,8 +12,11 @@ import { useToday } from '@/lib/use-today.ts';
 const MAX_NAMED_DOGS = 3;
 
 interface CareText {
-  /** "Vaccine · CHPPiL", "Food · 120 kg" */
+  /** "Vaccine", "Food · 120 kg" */
+  getShortTitle: (entry: CareEntryView) => string;
+  /** "Vaccine · CHPPiL" */
   getTitle: (entry: CareEntryView) => string;
+  listDogNames: (dogIds: string[] | null) => string[];
   /** "Kennel", "Sonate, Vénus", "All 12 dogs" */
   describeTargets: (dogIds: string[] | null) => string;
   /** "3 days late", "Today", "Saturday 9 January" */
@@ -28,16 +31,25 @@ export function useCareText(): CareText {
   const today = useToday();
   const pack = usePackQuery().data ?? [];
 
-  function getTitle({ type, product, quantityKg }: CareEntryView): string {
+  function getShortTitle({ type, quantityKg }: CareEntryView): string {
     const quantity = quantityKg === null ? null : `${formatNumber(quantityKg)}\u00a0kg`;
-    return [t(`care.types.${type}`), product, quantity].filter(Boolean).join('\u00a0· ');
+    return [t(`care.types.${type}`), quantity].filter(Boolean).join('\u00a0· ');
+  }
+
+  function getTitle(entry: CareEntryView): string {
+    return [getShortTitle(entry), entry.product].filter(Boolean).join('\u00a0· ');
+  }
+
+  function listDogNames(dogIds: string[] | null): string[] {
+    const targetIds = new Set(dogIds);
+    return pack.filter(({ id }) => targetIds.has(id)).map(({ name }) => name);
   }
 
   function describeTargets(dogIds: string[] | null): string {
     if (!dogIds) return t('care.kennel');
     const count = dogIds.length;
     const targetIds = new Set(dogIds);
-    const names = pack.filter(({ id }) => targetIds.has(id)).map(({ name }) => name);
+    const names = listDogNames(dogIds);
     if (names.length < count) return t('dogs.dogCount', { count });
     if (count <= MAX_NAMED_DOGS) return names.join(', ');
     const isWholePack = pack.every((dog) => targetIds.has(dog.id) || !dog.isOwn || isGone(dog));
@@ -54,7 +66,9 @@ export function useCareText(): CareText {
   }
 
   return {
+    getShortTitle,
     getTitle,
+    listDogNames,
     describeTargets,
     describeDueDay,
     describeInterval: ({ count, unit }) => `+${t(`common.units.${unit}`, { count })}`,
