@@ -1,9 +1,10 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { DogScreen } from '@/features/dogs/dog-screen.tsx';
 import { EditResultScreen, NewResultScreen } from '@/features/results/editor-screens.tsx';
-import { FEMALE, FEMALE_RESPONSES } from '../pedigree/fixtures.ts';
-import { pressButton, pressDialogButton } from '../support/actions.ts';
+import { FEMALE, FEMALE_RESPONSES, STUD } from '../pedigree/fixtures.ts';
+import { fillField, pressButton, pressDialogButton } from '../support/actions.ts';
 import { renderScreen } from '../support/render-screen.tsx';
 import { createPage, type StubResponses } from '../support/stub-api.ts';
 
@@ -42,6 +43,20 @@ test('a result needs the name of its event', async () => {
   await pressButton('Save');
 
   expect(await screen.findByText('This is required.')).toBeOnTheScreen();
+});
+
+test('the event saved for one dog is offered for the next', async () => {
+  const route = 'PUT /dogs/:id/results/:resultId';
+  const { getPath } = await renderForFemale(<NewResultScreen />, {}, { [route]: RESULT });
+  await fillField('Event name', RESULT.event);
+  await pressButton('Save');
+  await waitFor(() => expect(getPath()).toBe('/'));
+
+  await act(async () => router.navigate(`/screen?id=${STUD.id}`));
+  await pressButton(/Same event as last time/);
+
+  expect(screen.getByLabelText('Event name')).toHaveDisplayValue(RESULT.event);
+  expect(screen.getByRole('button', { name: 'Date: 14 March 2026' })).toBeOnTheScreen();
 });
 
 test('a result is deleted after confirmation', async () => {

@@ -7,6 +7,8 @@ import { readJson } from '@/lib/api.ts';
 import { type PagedQuery, usePagedQuery } from '@/lib/paging.ts';
 import { useApi } from '@/lib/session-context.ts';
 
+const LAST_SAVED_KEY = ['last-saved-result'];
+
 /** `id` is the dog's. */
 export type ResultParams = Record<'id' | 'resultId', string>;
 
@@ -26,6 +28,10 @@ export function useResultQuery(param: ResultParams): UseQueryResult<ResultView> 
   });
 }
 
+export function useLastSavedResult(): (ResultView & { dogId: string }) | undefined {
+  return useQueryClient().getQueryData(LAST_SAVED_KEY);
+}
+
 export function useSaveResultMutation(
   param: ResultParams,
 ): UseMutationResult<ResultView, Error, ResultInput> {
@@ -36,6 +42,7 @@ export function useSaveResultMutation(
     mutationFn: (json) => readJson(results[':resultId'].$put({ param, json })),
     onSuccess: (result) => {
       queryClient.setQueryData(['result', param.resultId], result);
+      queryClient.setQueryData(LAST_SAVED_KEY, { ...result, dogId: param.id });
       return queryClient.invalidateQueries({ queryKey: ['results', param.id] });
     },
   });

@@ -2,19 +2,19 @@ import { RESULT_KINDS, resultInputSchema } from '@kennel/domain/results/schemas'
 import type { ResultView } from '@kennel/domain/results/views';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { useDogQuery } from '@/features/dogs/queries.ts';
 import { useToday } from '@/lib/use-today.ts';
 import { ChoiceField } from '@/ui/form/choice-field.tsx';
 import { DateField } from '@/ui/form/date-field.tsx';
 import { DecimalField } from '@/ui/form/decimal-field.tsx';
+import { FieldRow } from '@/ui/form/field-row.tsx';
 import { FormScreen } from '@/ui/form/form-screen.tsx';
 import { SuggestionField } from '@/ui/form/suggestion-field.tsx';
 import { TextField } from '@/ui/form/text-field.tsx';
 import { useSchemaForm } from '@/ui/form/use-schema-form.ts';
-import { Column, Row } from '@/ui/layout.tsx';
 import { PrivateNote } from '@/ui/private-note.tsx';
 import { type ResultParams, useDeleteResultMutation, useSaveResultMutation } from './queries.ts';
+import { SameEventRow } from './same-event-row.tsx';
 
 // Judges award these in French, whatever the language of the app.
 const GRADES = ['Excellent', 'Très bon', 'Bon'];
@@ -39,6 +39,12 @@ export function ResultEditor({ params, result }: Props): ReactNode {
   );
   const { control } = form;
 
+  function copyEvent(source: ResultView): void {
+    for (const name of ['kind', 'date', 'event'] as const) {
+      form.setValue(name, source[name], { shouldValidate: true });
+    }
+  }
+
   return (
     <FormScreen
       title={t(result ? 'results.editTitle' : 'results.newTitle')}
@@ -47,6 +53,7 @@ export function ResultEditor({ params, result }: Props): ReactNode {
       onSubmit={saveMutation.mutateAsync}
       deletion={result && { title: t('results.deleteTitle'), onDelete: deleteMutation.mutateAsync }}
     >
+      {!result && <SameEventRow dogId={params.id} onPress={copyEvent} />}
       <ChoiceField
         control={control}
         name="kind"
@@ -55,18 +62,17 @@ export function ResultEditor({ params, result }: Props): ReactNode {
       />
       <DateField control={control} name="date" label={t('results.fields.date')} maxDay={today} />
       <TextField control={control} name="event" label={t('results.fields.event')} />
-      <Row gap="md" style={styles.numbers}>
+      <FieldRow>
         {(['points', 'placing'] as const).map((name) => (
-          <Column key={name} fill>
-            <DecimalField
-              control={control}
-              name={name}
-              label={t(`results.fields.${name}`)}
-              inputMode="numeric"
-            />
-          </Column>
+          <DecimalField
+            key={name}
+            control={control}
+            name={name}
+            label={t(`results.fields.${name}`)}
+            inputMode="numeric"
+          />
         ))}
-      </Row>
+      </FieldRow>
       <SuggestionField
         control={control}
         name="grade"
@@ -83,5 +89,3 @@ export function ResultEditor({ params, result }: Props): ReactNode {
     </FormScreen>
   );
 }
-
-const styles = StyleSheet.create({ numbers: { alignItems: 'flex-start' } });

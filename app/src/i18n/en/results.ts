@@ -6,6 +6,7 @@ export const results = {
   newTitle: 'New result',
   editTitle: 'Edit the result',
   deleteTitle: 'Delete this result?',
+  sameEvent: 'Same event as last time',
   privateNote: 'Results are always private: only you see them.',
   emptyTitle: 'No result yet',
   emptyMessage: 'Keep the points, placings and judges’ notes of each trial and competition.',

@@ -7,6 +7,7 @@ export const results: typeof english = {
   newTitle: 'Nouveau résultat',
   editTitle: 'Modifier le résultat',
   deleteTitle: 'Supprimer ce résultat ?',
+  sameEvent: 'Reprendre la dernière épreuve',
   privateNote: 'Les résultats restent privés : personne d’autre ne les voit.',
   emptyTitle: 'Pas encore de résultat',
   emptyMessage: 'Gardez les points, le classement et l’avis du juge de chaque épreuve.',
