@@ -45,7 +45,8 @@ function renderBreedingTab(breeding: object, responses: StubResponses = {}) {
 test.each([
   ['heat', '2027-01-02', 'Favourable period in 4 days'],
   ['heat', '2026-12-27', 'Favourable until 10 January'],
-  ['heat', '2026-11-01', 'Next heat in about 112 days'],
+  ['heat', '2026-11-01', 'Next heat about 30 April'],
+  ['heat', '2026-08-01', 'Next heat in about 20 days'],
   ['heat', '2026-07-10', 'Heat expected since 6 January'],
   ['mating', '2026-11-30', 'Whelping in 19 to 29 days'],
   ['mating', '2026-11-05', 'Whelping any day now'],
@@ -60,6 +61,17 @@ test('a pregnancy shows its day, the sire and the inbreeding', async () => {
   await renderBreedingTab(createBreeding(['mating', '2026-11-30', sire]));
 
   expect(await screen.findByText('Day 39 · by Néron · inbreeding 12.5%')).toBeOnTheScreen();
+});
+
+test('a second mating takes the sire of the first', async () => {
+  const route = 'PUT /dogs/:id/breeding/:eventId';
+  const breeding = createBreeding(['mating', '2027-01-06', { sireId: STUD.id }]);
+  const responses = { 'GET /dogs/:id/breeding': breeding, [route]: breeding };
+  const { api } = await renderForFemale(<NewEventScreen />, { kind: 'mating' }, responses);
+
+  await pressButton('Save');
+
+  expect((await api.waitForRequest(route)).body).toMatchObject({ sireId: STUD.id });
 });
 
 test('a missed heat is offered in the middle of the long interval', async () => {

@@ -5,11 +5,11 @@ import { mdiCalendarHeart } from '@mdi/js';
 import { router } from 'expo-router';
 import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { isGone } from '@/features/dogs/pack-filters.ts';
 import { useFormat } from '@/i18n/use-format.ts';
 import { useToday } from '@/lib/use-today.ts';
 import { Banner } from '@/ui/banner.tsx';
-import { Card } from '@/ui/card.tsx';
 import { EmptyState } from '@/ui/empty-state.tsx';
 import { FloatingAction } from '@/ui/floating-action.tsx';
 import { Column } from '@/ui/layout.tsx';
@@ -17,6 +17,7 @@ import { List } from '@/ui/list.tsx';
 import { QueryView } from '@/ui/query-view.tsx';
 import { SectionTitle } from '@/ui/section-title.tsx';
 import { Text } from '@/ui/text.tsx';
+import { spacing } from '@/ui/theme.ts';
 import { BreedingOptions } from './breeding-options.tsx';
 import { CycleRows } from './cycle-rows.tsx';
 import { CycleTimeline } from './cycle-timeline.tsx';
@@ -70,15 +71,14 @@ function CycleList({ dog, breeding, onRefresh }: Props): ReactNode {
 
   function renderPastCycle(cycle: Cycle<BreedingEventView>): ReactElement {
     return (
-      <Column gap="xs">
-        <Card>
+      <CycleRows dogId={dog.id} cycle={cycle} isMuted={isMuted}>
+        <Column gap="sm" style={styles.pastTimeline}>
           <Text variant="strong" role="heading" aria-level={3}>
             {t('breeding.cycleOf', { day: formatDay(cycle.start, 'full') })}
           </Text>
           <CycleTimeline cycle={cycle} />
-        </Card>
-        <CycleRows dogId={dog.id} cycle={cycle} isMuted={isMuted} />
-      </Column>
+        </Column>
+      </CycleRows>
     );
   }
 
@@ -104,3 +104,7 @@ function CycleList({ dog, breeding, onRefresh }: Props): ReactNode {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  pastTimeline: { padding: spacing.lg, paddingBottom: spacing.md },
+});

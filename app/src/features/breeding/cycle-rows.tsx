@@ -21,10 +21,12 @@ interface Props {
   dogId: string;
   cycle: Cycle<BreedingEventView>;
   isMuted: boolean;
+  /** The first row of the card. */
+  children?: ReactNode;
 }
 
 /** The recorded events and the computed periods of a cycle, in date order. */
-export function CycleRows({ dogId, cycle, isMuted }: Props): ReactNode {
+export function CycleRows({ dogId, cycle, isMuted, children }: Props): ReactNode {
   const eventRows = cycle.events.map((event) => ({
     date: event.date,
     element: <EventRow key={event.id} dogId={dogId} event={event} />,
@@ -39,7 +41,12 @@ export function CycleRows({ dogId, cycle, isMuted }: Props): ReactNode {
   const rows = [...periodRows, ...eventRows].sort((first, second) =>
     first.date.localeCompare(second.date),
   );
-  return <RowGroup>{rows.map(({ element }) => element)}</RowGroup>;
+  return (
+    <RowGroup>
+      {children}
+      {rows.map(({ element }) => element)}
+    </RowGroup>
+  );
 }
 
 function EventRow({ dogId, event }: { dogId: string; event: BreedingEventView }): ReactNode {

@@ -42,9 +42,8 @@ export function EventEditor({ params, initialValues, events, storedEvent }: Prop
     control,
     name: 'sireId',
   }).field;
-  // The server applies the same default when no sire was chosen.
-  const defaultSireId = kind === 'whelping' ? findLitterSireId(events, date) : null;
-  const sireId = selectedSireId === undefined ? defaultSireId : selectedSireId;
+  // A second mating and a whelping default to the sire of the cycle's earlier matings.
+  const sireId = selectedSireId === undefined ? findLitterSireId(events, date) : selectedSireId;
   const litter = usePlannedMatingQuery(params.id, sireId).data;
   const deletion = storedEvent && {
     title: t(`breeding.form.deleteTitles.${kind}`),
@@ -53,7 +52,7 @@ export function EventEditor({ params, initialValues, events, storedEvent }: Prop
   };
 
   async function saveEvent(input: BreedingEventInput): Promise<void> {
-    const { alerts, isMuted } = await saveMutation.mutateAsync(input);
+    const { alerts, isMuted } = await saveMutation.mutateAsync({ ...input, sireId });
     if (alerts.length > 0 && !isMuted) void requestPermission();
   }
 

@@ -16,6 +16,9 @@ import { Text } from '@/ui/text.tsx';
 import { CycleTimeline } from './cycle-timeline.tsx';
 import { usePlannedMatingQuery } from './queries.ts';
 
+/** A more distant heat is given as a date, which is easier to picture than a count of days. */
+const MAX_COUNTDOWN_DAYS = 30;
+
 interface Props {
   dogId: string;
   cycle: Cycle<BreedingEventView>;
@@ -38,6 +41,7 @@ function useHeadline(period: Period | undefined): string {
     return t('breeding.headline.favourableIn', { count });
   }
   if (count <= 0) return t('breeding.headline.heatDue', { day });
+  if (count > MAX_COUNTDOWN_DAYS) return t('breeding.headline.heatAround', { day });
   return t('breeding.headline.heatIn', { count });
 }
 

@@ -27,7 +27,11 @@ export function MissedHeatCard({ dogId, interval: { from, to } }: Props): ReactN
         {t('breeding.missedHeat.title')}
       </Text>
       <Text>
-        {t('breeding.missedHeat.message', { dayCount, from: formatDay(from), to: formatDay(to) })}
+        {t('breeding.missedHeat.message', {
+          dayCount,
+          from: formatDay(from, 'full'),
+          to: formatDay(to, 'full'),
+        })}
       </Text>
       <Row wrap>
         <Button

@@ -27,7 +27,7 @@ export const breeding = {
     next_heat: 'Next heat',
   },
   lastEvent: {
-    heat: 'Heat on {{day}}',
+    heat: 'Last heat on {{day}}',
     mating: 'Mated on {{day}}, no whelping recorded',
     whelping: 'Whelping on {{day}}',
   },
@@ -40,6 +40,7 @@ export const breeding = {
     favourableUntil: 'Favourable until {{day}}',
     heatIn_one: 'Next heat any day now',
     heatIn_other: 'Next heat in about {{count}} days',
+    heatAround: 'Next heat about {{day}}',
     heatDue: 'Heat expected since {{day}}',
   },
   missedHeat: {

@@ -29,7 +29,7 @@ export const breeding: typeof english = {
     next_heat: 'Prochaines chaleurs',
   },
   lastEvent: {
-    heat: 'Chaleurs le {{day}}',
+    heat: 'Dernières chaleurs le {{day}}',
     mating: 'Saillie le {{day}}, aucune mise bas notée',
     whelping: 'Mise bas le {{day}}',
   },
@@ -42,6 +42,7 @@ export const breeding: typeof english = {
     favourableUntil: 'Favorable jusqu’au {{day}}',
     heatIn_one: 'Chaleurs imminentes',
     heatIn_other: 'Chaleurs dans environ {{count}} jours',
+    heatAround: 'Chaleurs vers le {{day}}',
     heatDue: 'Chaleurs attendues depuis le {{day}}',
   },
   missedHeat: {
