@@ -26,13 +26,15 @@ export function countHours({ minuteCount }: PeriodTotals): number {
   return Math.round(minuteCount / 60);
 }
 
+/** Leaves out a metric that is 0 in both seasons, since many hunters never record it. */
 export function compareSeasons({ current, previous }: SeasonReview): MetricComparison[] {
-  return [
+  const comparisons: MetricComparison[] = [
     { metric: 'outings', value: current.outingCount, previousValue: previous.outingCount },
     { metric: 'hours', value: countHours(current), previousValue: countHours(previous) },
     { metric: 'started', value: current.startedCount, previousValue: previous.startedCount },
     { metric: 'bag', value: countAnimals(current.bag), previousValue: countAnimals(previous.bag) },
   ];
+  return comparisons.filter(({ value, previousValue }) => value > 0 || previousValue > 0);
 }
 
 /** Leaves out the summer and spring months at either end in which neither season has an outing. */

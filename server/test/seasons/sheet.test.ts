@@ -4,7 +4,7 @@ import { createCareEntry } from '../support/care.ts';
 import { createDog } from '../support/dogs.ts';
 import { createPhoto } from '../support/media-files.ts';
 import { uploadMedia } from '../support/media.ts';
-import { countPdfImages, readPdfText } from '../support/pdf.ts';
+import { countPdfImages, readPdfText, readPdfTextItems } from '../support/pdf.ts';
 import { createAncestor, fillSlot } from '../support/pedigree.ts';
 import { createTeamWithDog } from '../support/team-fixtures.ts';
 import { setUpTestApi, type TestUser } from '../support/test-api.ts';
@@ -52,6 +52,18 @@ test.each([
   ['fr', /N° LOF.*Néron.*Consanguinité : 12,5 %.*14 févr\. 2026.*Brevet de chasse.*Vaccin CHPPiL/],
 ])('the sheet in "%s" holds the pedigree, results and care', async (language, expected) => {
   expect(await readSheet(`?language=${language}`)).toMatch(expected);
+});
+
+test('the sheet names the ancestors that are on both sides', async () => {
+  expect(await readSheet()).toContain('On both sides: Néron');
+});
+
+test('a pedigree of parents alone leaves room for 15 care entries on the first page', async () => {
+  const { id } = await createDog(owner);
+  await fillSlot(owner, id, 1, { name: 'Jupiter' });
+  await Promise.all(Array.from({ length: 15 }, () => createCareEntry(owner, { dogIds: [id] })));
+
+  expect(await readPdfTextItems(await owner.ok.get(`/dogs/${id}/sheet`))).toHaveLength(1);
 });
 
 test("the sheet holds the dog's photo", async () => {

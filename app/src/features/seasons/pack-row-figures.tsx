@@ -8,13 +8,18 @@ import { Badge } from '@/ui/badge.tsx';
 import { Column } from '@/ui/layout.tsx';
 import { Text } from '@/ui/text.tsx';
 
+/** A larger count would take its width from the dog's name. */
+const MAX_COUNT_FONT_SCALE = 1.15;
+
 export function PackRowFigures({ figures }: { figures: DogFigures }): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   return (
     <Column style={styles.figures}>
       <Text variant="heading">{formatMeanScore(format, figures.meanScore)}</Text>
-      <Text variant="caption">{t('seasons.outingCount', { count: figures.outingCount })}</Text>
+      <Text variant="caption" maxFontSizeMultiplier={MAX_COUNT_FONT_SCALE}>
+        {t('seasons.outingCount', { count: figures.outingCount })}
+      </Text>
     </Column>
   );
 }

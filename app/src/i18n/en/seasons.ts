@@ -68,7 +68,7 @@ export const seasons = {
       sheet: 'Identity, pedigree, aptitudes, results and care, for the vet or a buyer.',
     },
     placeWarning: 'The book shows all that you see, including the places and bags that you hide.',
-    privateFields: 'Left out unless ticked',
+    privateFields: 'Private details to include',
     notesHints: { book: 'Those of your outings', sheet: 'Judges’ notes and notes on care' },
     language: 'Language of the PDF',
     create: 'Create the PDF',

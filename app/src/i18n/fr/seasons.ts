@@ -71,7 +71,7 @@ export const seasons: typeof english = {
     },
     placeWarning:
       'Le carnet montre tout ce que vous voyez, y compris les lieux et tableaux que vous masquez.',
-    privateFields: 'À cocher pour les inclure',
+    privateFields: 'Données privées à inclure',
     notesHints: {
       book: 'Celles de vos sorties',
       sheet: 'Appréciations des juges et remarques sur les soins',

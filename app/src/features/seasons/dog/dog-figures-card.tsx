@@ -17,7 +17,10 @@ export function DogFiguresCard({ figures }: { figures: DogSeasonFigures }): Reac
       <Row style={styles.figures}>
         <Figure value={format.formatNumber(outingCount)} label={t('seasons.columns.outings')} />
         <Figure value={formatMeanScore(format, meanScore)} label={t('seasons.columns.mean')} />
-        <Figure value={`×\u00a0${bestDogCount}`} label={t('seasons.columns.bestDog')} />
+        <Figure
+          value={bestDogCount > 0 ? `×\u00a0${bestDogCount}` : '–'}
+          label={t('seasons.columns.bestDog')}
+        />
       </Row>
     </ChartCard>
   );

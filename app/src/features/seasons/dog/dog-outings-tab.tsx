@@ -4,6 +4,7 @@ import { mdiBugle } from '@mdi/js';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '@/ui/empty-state.tsx';
+import { Column } from '@/ui/layout.tsx';
 import { List } from '@/ui/list.tsx';
 import { QueryFallback } from '@/ui/query-view.tsx';
 import { ScrollBody } from '@/ui/scroll-body.tsx';
@@ -51,7 +52,7 @@ function DogSeason({
           <DogFiguresCard figures={figures} />
           <ScoreChart dogOutings={dogOutings} />
           <GameMeansCard dogOutings={dogOutings} />
-          {allSeasons.length > 1 && <SeasonMeansCard seasons={allSeasons} />}
+          <SeasonMeansCard seasons={allSeasons} />
           <SectionTitle title={t('seasons.metrics.outings')} />
         </>
       }
@@ -69,11 +70,13 @@ export function DogOutingsTab({ dog }: { dog: DogView }): ReactNode {
   if (!figures) {
     return (
       <ScrollBody onRefresh={query.refetch}>
-        <EmptyState
-          icon={mdiBugle}
-          title={t('seasons.dog.emptyTitle')}
-          message={t('seasons.dog.emptyMessage', { name: dog.name })}
-        />
+        <Column>
+          <EmptyState
+            icon={mdiBugle}
+            title={t('seasons.dog.emptyTitle')}
+            message={t('seasons.dog.emptyMessage', { name: dog.name })}
+          />
+        </Column>
       </ScrollBody>
     );
   }

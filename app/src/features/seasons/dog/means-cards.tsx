@@ -17,7 +17,8 @@ interface Props {
 function MeansCard({ title, means }: Props): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
-  if (means.length === 0) return null;
+  // A single mean would only repeat the season's.
+  if (means.length < 2) return null;
   const bars = means.map(({ label, outingCount, meanScore }) => ({
     label,
     detail: t('seasons.outingCount', { count: outingCount }),

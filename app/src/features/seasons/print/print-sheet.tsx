@@ -3,6 +3,7 @@ import type { PrintQuery } from '@kennel/domain/seasons/schemas';
 import { mdiFilePdfBox } from '@mdi/js';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { usePackQuery } from '@/features/dogs/queries.ts';
 import { getErrorMessage } from '@/i18n/error-message.ts';
 import { useLanguage } from '@/i18n/use-language.ts';
 import { useSaveFileMutation } from '@/lib/use-save-file-mutation.ts';
@@ -31,6 +32,7 @@ export function PrintSheet({ kind, title, fileName, getUrl, onClose }: Props): R
   const controllerRef = useRef<AbortController>(null);
   useEffect(() => () => controllerRef.current?.abort(), []);
   const [query, setQuery] = useState<PrintQuery>({ language: useLanguage() });
+  const pack = usePackQuery().data ?? [];
   const privateFields = [
     { name: 'chip', label: t('dogs.fields.chip'), hint: null },
     { name: 'tattoo', label: t('dogs.fields.tattoo'), hint: null },
@@ -40,6 +42,9 @@ export function PrintSheet({ kind, title, fileName, getUrl, onClose }: Props): R
       hint: t(`seasons.print.notesHints.${kind}`),
     },
   ] as const;
+  const offeredFields = privateFields.filter(
+    ({ name }) => name === 'privateNotes' || pack.some((dog) => dog.isOwn && dog[name]),
+  );
 
   function savePdf(): void {
     const file = { url: getUrl(query), fileName: `${fileName}.pdf`, mimeType: 'application/pdf' };
@@ -77,7 +82,7 @@ export function PrintSheet({ kind, title, fileName, getUrl, onClose }: Props): R
       />
       <Text variant="label">{t('seasons.print.privateFields')}</Text>
       <RowGroup>
-        {privateFields.map(({ name, label, hint }) => (
+        {offeredFields.map(({ name, label, hint }) => (
           <CheckRow
             key={name}
             title={label}

@@ -6,7 +6,8 @@ const en = {
   in: 'in',
   printedOn: 'printed on',
   generationsKnown: 'Generations known',
-  nothingRecorded: 'Nothing recorded.',
+  commonAncestors: 'On both sides',
+  nothingRecorded: 'nothing recorded.',
   photoUnavailable: 'Photo unavailable',
 };
 
@@ -18,7 +19,8 @@ const fr: typeof en = {
   in: 'en',
   printedOn: 'édition du',
   generationsKnown: 'Générations connues',
-  nothingRecorded: 'Rien d’enregistré.',
+  commonAncestors: 'Des deux côtés',
+  nothingRecorded: 'rien d’enregistré.',
   photoUnavailable: 'Photo indisponible',
 };
 

@@ -2,9 +2,12 @@ import type { PdfWriter } from '../pdf/pdf-writer.ts';
 import { PRINT_PHRASES } from '../pdf/phrases.ts';
 import { COLORS, TEXT_STYLES } from '../pdf/theme.ts';
 
-/** Tells a vet or a buyer that the section is empty, not left out. */
+const GAP = 12;
+const STYLE = { ...TEXT_STYLES.body, color: COLORS.mutedInk };
+
+/** One line that tells a vet or a buyer that the section is empty, not left out. */
 export function writeEmptySection(pdf: PdfWriter, heading: string): void {
-  const style = { ...TEXT_STYLES.body, color: COLORS.mutedInk };
-  pdf.writeHeading(heading, style.lineHeight);
-  pdf.writeParagraph(PRINT_PHRASES[pdf.language].nothingRecorded, style);
+  const { colon, nothingRecorded } = PRINT_PHRASES[pdf.language];
+  pdf.y += GAP;
+  pdf.writeParagraph(`${heading}${colon}${nothingRecorded}`, STYLE);
 }

@@ -12,7 +12,9 @@ import { BODY, COLORS, TEXT_STYLES } from '../pdf/theme.ts';
 import { writeEmptySection } from './empty-section.ts';
 
 const BOX_HEIGHT = 34;
-const TREE_HEIGHT = 8 * (BOX_HEIGHT + 2);
+const ROW_HEIGHT = BOX_HEIGHT + 2;
+/** Two parents alone still need room for the label above each. */
+const MIN_ROW_COUNT = 3;
 const COLUMN_GAP = 16;
 const BOX_WIDTH = (BODY.width - 2 * COLUMN_GAP) / 3;
 const BOX_PADDING = 8;
@@ -20,13 +22,18 @@ const MAX_NAME_LINE_COUNT = 2;
 const NAME_STYLE = { ...TEXT_STYLES.strong, size: 10, lineHeight: 10.5 };
 const NUMBER_STYLE = { ...TEXT_STYLES.caption, size: 8, lineHeight: 10.5 };
 
-function getSlotBox(slot: number, treeTop: number): Rectangle {
-  const generation = Math.floor(Math.log2(slot + 1));
+/** 1 for a parent, 3 for a great-grandparent. */
+function getGeneration(slot: number): number {
+  return Math.floor(Math.log2(slot + 1));
+}
+
+function getSlotBox(slot: number, treeTop: number, treeHeight: number): Rectangle {
+  const generation = getGeneration(slot);
   const slotCount = 2 ** generation;
   const rowIndex = slot + 1 - slotCount;
   return {
     x: BODY.left + (generation - 1) * (BOX_WIDTH + COLUMN_GAP),
-    y: treeTop + (TREE_HEIGHT * (rowIndex + 0.5)) / slotCount - BOX_HEIGHT / 2,
+    y: treeTop + (treeHeight * (rowIndex + 0.5)) / slotCount - BOX_HEIGHT / 2,
     width: BOX_WIDTH,
     height: BOX_HEIGHT,
   };
@@ -60,38 +67,47 @@ function drawAncestor({ document }: PdfWriter, ancestor: OwnSlotView, box: Recta
   drawText(document, studbookNo, NUMBER_STYLE, { ...column, y: y + nameHeight, maxLineCount: 1 });
 }
 
-function drawSlot(pdf: PdfWriter, slot: Slot, ancestor: OwnSlotView | undefined): void {
+function drawSlot(
+  pdf: PdfWriter,
+  slot: Slot,
+  ancestor: OwnSlotView | undefined,
+  treeHeight: number,
+): void {
   const { document, language } = pdf;
-  const box = getSlotBox(slot, pdf.y);
+  const box = getSlotBox(slot, pdf.y, treeHeight);
   const childSlot = getChildSlot(slot);
   if (childSlot === ROOT_SLOT) {
     const label = PEDIGREE_LABELS[language].slots[`slot${slot}`];
     drawText(document, label, TEXT_STYLES.label, { ...box, y: box.y - 14 });
   } else {
-    drawConnector(pdf, getSlotBox(childSlot, pdf.y), box);
+    drawConnector(pdf, getSlotBox(childSlot, pdf.y, treeHeight), box);
   }
   if (ancestor) drawAncestor(pdf, ancestor, box);
   document.roundedRect(box.x, box.y, box.width, box.height, 5).stroke(COLORS.rule);
 }
 
+/** Stops at the last generation that has a known ancestor. */
 export function writePedigree(pdf: PdfWriter, pedigree: OwnPedigreeView): void {
   const { language } = pdf;
   const heading = DOG_LABELS[language].tabs.pedigree;
   if (pedigree.slots.length === 0) return writeEmptySection(pdf, heading);
 
-  pdf.writeHeading(heading, TREE_HEIGHT);
+  const lastGeneration = Math.max(...pedigree.slots.map(({ slot }) => getGeneration(slot)));
+  const treeHeight = ROW_HEIGHT * Math.max(MIN_ROW_COUNT, 2 ** lastGeneration);
+  pdf.writeHeading(heading, treeHeight);
   pdf.document.lineWidth(0.6);
-  for (const slot of SLOTS) {
+  for (const slot of SLOTS.filter((slot) => getGeneration(slot) <= lastGeneration)) {
     const ancestor = pedigree.slots.find((filledSlot) => filledSlot.slot === slot);
-    drawSlot(pdf, slot, ancestor);
+    drawSlot(pdf, slot, ancestor, treeHeight);
   }
-  pdf.y += TREE_HEIGHT + 4;
+  pdf.y += treeHeight + 4;
   const summary = joinLabelledValues(language, [
     [
       PEDIGREE_LABELS[language].inbreeding,
       NUMBER_FORMATS[language].formatPercent(pedigree.inbreeding),
     ],
     [PRINT_PHRASES[language].generationsKnown, pedigree.generationCount],
+    [PRINT_PHRASES[language].commonAncestors, pedigree.commonAncestorNames.join(', ')],
   ]);
   pdf.writeParagraph(summary, TEXT_STYLES.body);
 }
