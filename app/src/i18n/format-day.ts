@@ -6,7 +6,9 @@ function isInAnotherYear(day: Day): boolean {
 }
 
 export function formatDay(locale: string, day: Day, style: DayStyle = 'long'): string {
-  return formatDayInStyle(locale, day, style, isInAnotherYear(day));
+  const text = formatDayInStyle(locale, day, style, isInAnotherYear(day));
+  // A line must not break between the day and its month.
+  return text.replace(/(\d|1er) /, '$1\u00a0');
 }
 
 /** Hermes has no `formatRange`. */

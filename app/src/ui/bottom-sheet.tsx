@@ -78,7 +78,7 @@ const styles = StyleSheet.create({
   sheet: { ...readableColumn, borderTopLeftRadius: radius.xl, borderTopRightRadius: radius.xl },
   fill: { flex: 1 },
   header: { padding: spacing.sm, paddingLeft: spacing.lg },
-  title: { flex: 1, paddingVertical: spacing.sm },
+  title: { flex: 1, marginVertical: spacing.sm },
   controls: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingBottom: spacing.xs },
   content: { gap: spacing.md, padding: spacing.lg, paddingTop: spacing.xs },
   footer: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },

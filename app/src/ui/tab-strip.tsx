@@ -27,6 +27,8 @@ export function TabStrip<Value extends string>({ tabs, value, onChange }: Props<
   const [contentWidth, setContentWidth] = useState(0);
   const [scrollOffset, setScrollOffset] = useState(0);
   const hasHiddenTabs = contentWidth - viewportWidth - scrollOffset > spacing.lg;
+  // The button would cover the last tab, which has no room to scroll clear of it.
+  const isLastTabSelected = value === tabs.at(-1)?.value;
   const selectedOffset = offsets[value] ?? 0;
 
   useEffect(() => {
@@ -72,7 +74,7 @@ export function TabStrip<Value extends string>({ tabs, value, onChange }: Props<
           })}
         </View>
       </ScrollView>
-      {hasHiddenTabs && (
+      {hasHiddenTabs && !isLastTabSelected && (
         <View
           style={[
             styles.moreButton,

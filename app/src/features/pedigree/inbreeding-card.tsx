@@ -2,6 +2,7 @@ import type { InbreedingView } from '@kennel/domain/pedigree/views';
 import { mdiRepeat } from '@mdi/js';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useFormat } from '@/i18n/use-format.ts';
 import { Badge } from '@/ui/badge.tsx';
 import { Card } from '@/ui/card.tsx';
@@ -23,15 +24,15 @@ export function InbreedingCard({ title, summary }: Props): ReactNode {
   ];
   return (
     <Card aria-label={title}>
-      <Row>
-        <Column fill>
+      <Column>
+        <Row wrap style={styles.headline}>
           <Text variant="heading" role="heading" aria-level={2}>
             {title}
           </Text>
-          <Text variant="caption">{generations.join(', ')}</Text>
-        </Column>
-        <Text variant="title">{formatPercent(inbreeding)}</Text>
-      </Row>
+          <Text variant="title">{formatPercent(inbreeding)}</Text>
+        </Row>
+        <Text variant="caption">{generations.join(', ')}</Text>
+      </Column>
       {commonAncestorNames.length > 0 && (
         <Row wrap gap="xs">
           <Text variant="caption">{t('pedigree.commonAncestors')}</Text>
@@ -43,3 +44,5 @@ export function InbreedingCard({ title, summary }: Props): ReactNode {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ headline: { justifyContent: 'space-between', rowGap: 0 } });

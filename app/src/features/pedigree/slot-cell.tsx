@@ -11,6 +11,8 @@ import { radius, spacing, TOUCH_TARGET, useAppTheme } from '@/ui/theme.ts';
 import { Touchable } from '@/ui/touchable.tsx';
 
 const ICON_SIZE = 16;
+/** In a half-width cell, a larger name would break inside a word. */
+const MAX_NARROW_FONT_SCALE = 1.25;
 
 const SEX_ICONS = {
   m: { path: mdiGenderMale, color: 'onInfoContainer' },
@@ -62,7 +64,14 @@ export function SlotCell({ slot, occupant, isSaving, onPress }: Props): ReactNod
         {(isParent || !occupant) && (
           <Text variant={isParent ? 'caption' : 'small'}>{relation}</Text>
         )}
-        {occupant && <Text variant={isParent ? 'heading' : 'label'}>{occupant.name}</Text>}
+        {occupant && (
+          <Text
+            variant={isParent ? 'heading' : 'label'}
+            maxFontSizeMultiplier={isParent ? undefined : MAX_NARROW_FONT_SCALE}
+          >
+            {occupant.name}
+          </Text>
+        )}
         {occupant?.studbookNo ? <Text variant="small">{occupant.studbookNo}</Text> : null}
       </Column>
     </>

@@ -35,7 +35,7 @@ export const pedigree = {
     emptyMessage: 'Add the name below. It will then be offered in every pedigree.',
   },
   others: {
-    title_one: 'Change {{count}} other pedigree too?',
+    title_one: 'Change another pedigree too?',
     title_other: 'Change {{count, number}} other pedigrees too?',
     message: 'These ancestors are shared, so the change also applies to: {{names}}.',
     confirm: 'Change all',

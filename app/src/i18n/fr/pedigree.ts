@@ -36,7 +36,7 @@ export const pedigree: typeof english = {
     emptyMessage: 'Ajoutez son nom ci-dessous. Il sera ensuite proposé dans tous les pedigrees.',
   },
   others: {
-    title_one: 'Modifier aussi {{count}} autre pedigree ?',
+    title_one: 'Modifier aussi un autre pedigree ?',
     title_other: 'Modifier aussi {{count, number}} autres pedigrees ?',
     message: 'Ces origines sont communes, la modification vaut donc aussi pour : {{names}}.',
     confirm: 'Tout modifier',
