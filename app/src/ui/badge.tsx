@@ -1,5 +1,6 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { getColorStyle } from './color-style.ts';
 import { Icon } from './icon.tsx';
 import { Row } from './layout.tsx';
 import { Text } from './text.tsx';
@@ -13,11 +14,16 @@ interface Props {
   singleLine?: boolean;
 }
 
-export function Badge({ label, tone = 'neutral', icon, singleLine }: Props): ReactNode {
+export const Badge = memo(function Badge({
+  label,
+  tone = 'neutral',
+  icon,
+  singleLine,
+}: Props): ReactNode {
   const { colors } = useAppTheme();
   const { background, foreground } = tones[tone];
   return (
-    <Row gap="xs" style={[styles.badge, { backgroundColor: colors[background] }]}>
+    <Row gap="xs" style={[styles.badge, getColorStyle('backgroundColor', colors[background])]}>
       {icon !== undefined && <Icon path={icon} size={14} color={foreground} />}
       <Text
         variant="label"
@@ -29,7 +35,7 @@ export function Badge({ label, tone = 'neutral', icon, singleLine }: Props): Rea
       </Text>
     </Row>
   );
-}
+});
 
 const styles = StyleSheet.create({
   badge: {

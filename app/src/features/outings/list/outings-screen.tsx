@@ -3,9 +3,9 @@ import { mdiBugle, mdiFilterOffOutline } from '@mdi/js';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useStore } from 'zustand';
 import { ReviewLink } from '@/features/seasons/review-link.tsx';
 import { useTeamsQuery } from '@/features/teams/queries.ts';
+import { useDeferredStore } from '@/lib/use-deferred-store.ts';
 import { useRefetchOnFocus } from '@/lib/use-refetch-on-focus.ts';
 import { useToday } from '@/lib/use-today.ts';
 import { EmptyState } from '@/ui/empty-state.tsx';
@@ -27,7 +27,7 @@ export function OutingsScreen(): ReactNode {
   const query = useOutingsQuery(filters);
   const options = useFilterOptionsQuery().data;
   const hasSeveralTeams = (useTeamsQuery().data ?? []).length > 1;
-  const hasDrafts = useStore(useOutbox().drafts.state, (drafts) => drafts.length > 0);
+  const hasDrafts = useDeferredStore(useOutbox().drafts.state, (drafts) => drafts.length > 0);
   useRefetchOnFocus(OUTINGS_KEY);
 
   const hasOutings = options !== undefined && options.seasons.length > 0;
