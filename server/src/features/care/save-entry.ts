@@ -1,14 +1,17 @@
 import { getSeriesKey } from '@kennel/domain/care/replacement';
 import type { CareInput } from '@kennel/domain/care/schemas';
 import type { CareEntryView } from '@kennel/domain/care/views';
+import type { Selectable } from 'kysely';
 import { upsertOwnRow } from '../../access/own-rows.ts';
 import { runWithAccountLock } from '../../db/locks.ts';
+import type { CareEntries } from '../../db/schema.ts';
 import { createValidationError } from '../../http/api-error.ts';
 import type { Caller } from '../../services.ts';
 import { scheduleCareReminder } from '../notifications/schedule.ts';
 import { findEntry, getEntry } from './read-entries.ts';
+import { refreshReplacements } from './replacements.ts';
 import { updateRest } from './rest.ts';
-import { refreshReplacements, setTargets } from './targets.ts';
+import { setTargets } from './targets.ts';
 import { CENTS_PER_EURO } from './views.ts';
 
 function requireValidDates({ today }: Caller, { doneOn, nextOn }: CareInput): void {
@@ -28,13 +31,12 @@ function clearFieldsOfOtherTypes(entry: CareInput): CareInput {
   };
 }
 
-async function upsertEntry(
-  caller: Caller,
+function upsertEntry(
+  { db, viewerId }: Caller,
   entryId: string,
   entry: CareInput,
   previous: CareEntryView | undefined,
-): Promise<void> {
-  const { db, viewerId } = caller;
+): Promise<Selectable<CareEntries>> {
   const values = {
     type: entry.type,
     seriesKey: getSeriesKey(entry),
@@ -50,9 +52,7 @@ async function upsertEntry(
     notes: entry.notes,
     repeatedEntryId: previous ? undefined : entry.repeatedEntryId,
   };
-  const key = { id: entryId, ownerId: viewerId };
-  const { dueOn } = await upsertOwnRow(db, 'careEntries', key, values);
-  await scheduleCareReminder(caller, entryId, dueOn);
+  return upsertOwnRow(db, 'careEntries', { id: entryId, ownerId: viewerId }, values);
 }
 
 /** `repeatedEntryId` is read only when the entry is created. */
@@ -67,9 +67,11 @@ export function saveEntry(
     const entry = clearFieldsOfOtherTypes({ ...previous, ...input });
     requireValidDates(transaction, entry);
 
-    await upsertEntry(transaction, entryId, entry, previous);
-    await setTargets(transaction, entryId, entry.dogIds ?? null);
-    await refreshReplacements(transaction, previous ? [previous.type, entry.type] : [entry.type]);
+    const { dueOn, repeatedEntryId } = await upsertEntry(transaction, entryId, entry, previous);
+    await scheduleCareReminder(transaction, entryId, dueOn);
+    await setTargets(transaction, entryId, entry);
+    const versions = previous ? [previous, entry] : [entry];
+    await refreshReplacements(transaction, { entryId, repeatedEntryId, versions });
     await updateRest(transaction, previous ?? {}, entry);
     return getEntry(transaction, entryId);
   });
@@ -78,8 +80,12 @@ export function saveEntry(
 export function deleteEntry(caller: Caller, entryId: string): Promise<void> {
   return runWithAccountLock(caller, async (transaction) => {
     const entry = await getEntry(transaction, entryId);
-    await transaction.db.deleteFrom('careEntries').where('id', '=', entryId).execute();
-    await refreshReplacements(transaction, [entry.type]);
+    const { repeatedEntryId } = await transaction.db
+      .deleteFrom('careEntries')
+      .where('id', '=', entryId)
+      .returning('repeatedEntryId')
+      .executeTakeFirstOrThrow();
+    await refreshReplacements(transaction, { entryId, repeatedEntryId, versions: [entry] });
     await updateRest(transaction, entry, {});
   });
 }
