@@ -1,8 +1,8 @@
-import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
+import { CamelCasePlugin, type Dialect, Kysely, type KyselyPlugin, PostgresDialect } from 'kysely';
 import pg from 'pg';
 import type { Logger } from 'pino';
 import { isDeadlock } from './errors.ts';
-import { addStatementNames } from './naming-pool.ts';
+import { toKyselyPool } from './kysely-pool.ts';
 import type { DB } from './schema.ts';
 
 /** The pool or a transaction. */
@@ -33,6 +33,18 @@ export const PLANNER_OPTIONS = [
 
 // By default pg turns a date into an instant in the server's time zone.
 pg.types.setTypeParser(pg.types.builtins.DATE, (text) => text);
+// V8 reads PostgreSQL's format, several times faster than pg's own parser.
+pg.types.setTypeParser(pg.types.builtins.TIMESTAMPTZ, (text) => new Date(text));
+
+/** The pool of `dialect` must come from `toKyselyPool`, which converts the keys of the rows. */
+export function createDatabase(dialect: Dialect): Database {
+  const camelCasePlugin = new CamelCasePlugin();
+  const snakeCaseQueries: KyselyPlugin = {
+    transformQuery: (query) => camelCasePlugin.transformQuery(query),
+    transformResult: async ({ result }) => result,
+  };
+  return new Kysely<DB>({ dialect, plugins: [snakeCaseQueries] });
+}
 
 export function connectDatabase(
   databaseUrl: string,
@@ -59,12 +71,7 @@ export function connectDatabase(
   pool.on('error', logConnectionError);
   pool.on('connect', (client) => client.on('error', logConnectionError));
 
-  const db = new Kysely<DB>({
-    dialect: new PostgresDialect({ pool: addStatementNames(pool) }),
-    // Queries name the keys of their JSON values themselves.
-    plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
-  });
-  return { db, pool };
+  return { db: createDatabase(new PostgresDialect({ pool: toKyselyPool(pool) })), pool };
 }
 
 /**

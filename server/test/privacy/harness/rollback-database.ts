@@ -1,13 +1,7 @@
-import {
-  CamelCasePlugin,
-  CompiledQuery,
-  type DatabaseConnection,
-  Kysely,
-  PostgresDialect,
-  PostgresDriver,
-} from 'kysely';
+import { CompiledQuery, type DatabaseConnection, PostgresDialect, PostgresDriver } from 'kysely';
 import pg from 'pg';
-import type { DB } from '../../../src/db/schema.ts';
+import { createDatabase, PLANNER_OPTIONS } from '../../../src/db/database.ts';
+import { toKyselyPool } from '../../../src/db/kysely-pool.ts';
 
 export interface RowChange {
   /** An update is one deletion and one insertion. */
@@ -56,10 +50,11 @@ export async function openRollbackDatabase(databaseUrl: string) {
     connectionString: databaseUrl,
     max: 1,
     idleTimeoutMillis: 0,
-    options: '-c jit=off',
+    options: PLANNER_OPTIONS,
   });
-  const dialect = new PostgresDialect({ pool });
-  dialect.createDriver = () => new SavepointDriver({ pool });
+  const dialectConfig = { pool: toKyselyPool(pool) };
+  const dialect = new PostgresDialect(dialectConfig);
+  dialect.createDriver = () => new SavepointDriver(dialectConfig);
   await createChangeView(pool);
 
   /** Compares every table with its initial rows. */
@@ -71,7 +66,7 @@ export async function openRollbackDatabase(databaseUrl: string) {
   }
 
   return {
-    db: new Kysely<DB>({ dialect, plugins: [new CamelCasePlugin()] }),
+    db: createDatabase(dialect),
     close: () => pool.end(),
     listChanges,
 
