@@ -6,10 +6,10 @@ import type { Database } from '../../db/database.ts';
 import type { DB, Outings, Users } from '../../db/schema.ts';
 import { type OutingMediaRow, selectDogMediaId, selectOutingMedia } from '../media/views.ts';
 
-export interface OutingDogRow {
-  display: OutingDogView['display'];
+export type DogNameRow = Pick<OutingDogView, 'display' | 'name'>;
+
+export interface OutingDogRow extends DogNameRow {
   dogId: string;
-  name: string | null;
   breed: string | null;
   photoId: string | null;
   score: number | null;
@@ -60,29 +60,43 @@ export interface OverviewRow extends Columns<typeof OVERVIEW_COLUMNS> {
 
 export type OutingRow = OverviewRow & Columns<typeof SUMMARY_COLUMNS>;
 
-export interface FeedCardRow extends OverviewRow {
+interface CardRow extends OverviewRow {
   storyExcerpt: string | null;
   dogCount: number;
-  bestDog: OutingDogRow | null;
 }
 
-export type OutingCardRow = FeedCardRow & OutingRow;
+export type FeedCardRow = CardRow & { bestDog: DogNameRow | null };
+export type OutingCardRow = CardRow & OutingRow & { bestDog: OutingDogRow | null };
 
 export interface OutingDetailRow extends OutingRow, Columns<typeof DETAIL_COLUMNS> {
   dogs: OutingDogRow[];
 }
 
-type OutingQuery<Row> = SelectQueryBuilder<DB, 'outings', Row>;
+export type OutingQuery<Row> = SelectQueryBuilder<DB, 'outings', Row>;
 
 const FROM_OUTING_DOGS = sql`
   from outing_dogs left join dogs on dogs.id = outing_dogs.dog_id
   where outing_dogs.outing_id = outings.id`;
+
+export function buildDogNameJson(viewerId: string): RawBuilder<DogNameRow> {
+  return sql`json_build_object('display', ${getOutingDogDisplay(viewerId)}, 'name', dogs.name)`;
+}
 
 function buildDogJson(viewerId: string): RawBuilder<OutingDogRow> {
   return sql`json_build_object(
     'display', ${getOutingDogDisplay(viewerId)}, 'dogId', outing_dogs.dog_id,
     'name', dogs.name, 'breed', dogs.breed, 'photoId', ${selectDogMediaId('photo')},
     'score', outing_dogs.score)`;
+}
+
+/** A column for a query on `outings`: its dogs, in selection order. */
+export function selectOutingDogs<Dog>(dogJson: RawBuilder<Dog>): RawBuilder<Dog[]> {
+  return sql`to_json(array(
+    select ${dogJson} ${FROM_OUTING_DOGS} order by outing_dogs.selection_index))`;
+}
+
+function selectBestDog<Dog>(dogJson: RawBuilder<Dog>): RawBuilder<Dog | null> {
+  return sql`(select ${dogJson} ${FROM_OUTING_DOGS} and outing_dogs.dog_id = outings.best_dog_id)`;
 }
 
 function selectVisibleOutings(db: Database, viewerId: string): OutingQuery<OverviewRow> {
@@ -102,23 +116,26 @@ function selectVisibleOutings(db: Database, viewerId: string): OutingQuery<Overv
     .where(canSeeOuting(viewerId));
 }
 
-/** Selects the outings that `viewerId` may see, for `toFeedCard`. Add a filter and an order. */
-export function selectFeedCards(db: Database, viewerId: string): OutingQuery<FeedCardRow> {
+function selectCards(db: Database, viewerId: string): OutingQuery<CardRow> {
   return selectVisibleOutings(db, viewerId).select([
     sql<string | null>`case when length(story) > ${EXCERPT_LENGTH}
       then left(story, ${EXCERPT_LENGTH}) || '…' else story end`.as('storyExcerpt'),
     sql<number>`(select count(*)::int from outing_dogs where outing_id = outings.id)`.as(
       'dogCount',
     ),
-    sql<OutingDogRow | null>`(
-      select ${buildDogJson(viewerId)} ${FROM_OUTING_DOGS}
-      and outing_dogs.dog_id = outings.best_dog_id)`.as('bestDog'),
   ]);
+}
+
+/** Selects the outings that `viewerId` may see, for `toFeedCard`. Add a filter and an order. */
+export function selectFeedCards(db: Database, viewerId: string): OutingQuery<FeedCardRow> {
+  return selectCards(db, viewerId).select(selectBestDog(buildDogNameJson(viewerId)).as('bestDog'));
 }
 
 /** The same, for `toOutingCard`. */
 export function selectOutingCards(db: Database, viewerId: string): OutingQuery<OutingCardRow> {
-  return selectFeedCards(db, viewerId).select(SUMMARY_COLUMNS);
+  return selectCards(db, viewerId)
+    .select(selectBestDog(buildDogJson(viewerId)).as('bestDog'))
+    .select(SUMMARY_COLUMNS);
 }
 
 /** Selects the outings that `viewerId` may see, with their dogs as displayed to `audienceId`. */
@@ -129,9 +146,5 @@ export function selectOutingDetails(
 ): OutingQuery<OutingDetailRow> {
   return selectVisibleOutings(db, viewerId)
     .select([...SUMMARY_COLUMNS, ...DETAIL_COLUMNS])
-    .select(
-      sql<OutingDogRow[]>`to_json(array(
-      select ${buildDogJson(audienceId)} ${FROM_OUTING_DOGS}
-      order by outing_dogs.selection_index))`.as('dogs'),
-    );
+    .select(selectOutingDogs(buildDogJson(audienceId)).as('dogs'));
 }

@@ -13,6 +13,7 @@ import type { Caller } from '../../services.ts';
 import { toUserSummary } from '../accounts/views.ts';
 import { toMediaUrl, toMediaViews } from '../media/views.ts';
 import type {
+  DogNameRow,
   FeedCardRow,
   OutingCardRow,
   OutingDetailRow,
@@ -31,7 +32,7 @@ function toWhereaboutsView(outing: OutingRow): WhereaboutsView {
   return { placeName, commune, department, lat, lon, weather, timeZone };
 }
 
-function toDogName({ display, name }: OutingDogRow): Pick<OutingDogView, 'display' | 'name'> {
+function toDogName({ display, name }: DogNameRow): Pick<OutingDogView, 'display' | 'name'> {
   return { display, name: display === 'named' ? name : null };
 }
 
