@@ -47,6 +47,20 @@ describe('Team tab', () => {
 });
 
 describe('team screen', () => {
+  test('a member can block a teammate without opening a profile', async () => {
+    const { api } = await renderInTeam(
+      <TeamScreen />,
+      { 'GET /teams/:id': { ...TEAM, adminId: TEAMMATE.id }, 'PUT /hunters/:id/block': null },
+      { id: TEAM.id },
+    );
+
+    await pressButton('Actions for Chassezac');
+    await pressButton('Block');
+    await pressButton('Block');
+
+    expect((await api.waitForRequest('PUT /hunters/:id/block')).params.id).toBe(TEAMMATE.id);
+  });
+
   const INVITATION_ROUTE = 'POST /teams/:id/invitations';
   const invitee = { id: 'invitee', handle: 'chastanier07', displayName: 'Chastanier' };
 

@@ -2,7 +2,7 @@ import { type Expression, type RawBuilder, type Selectable, sql } from 'kysely';
 import type { Database } from '../db/database.ts';
 import type { Teams } from '../db/schema.ts';
 import { createNotFoundError } from '../http/api-error.ts';
-import { isBlocked, type ViewerId } from './users.ts';
+import { canSeeHunter, isBlocked, type ViewerId } from './users.ts';
 
 /** True when `viewerId` has accepted the invitation to the team in `teamIdColumn`. */
 export function isActiveMember(viewerId: ViewerId, teamIdColumn: string): RawBuilder<boolean> {
@@ -40,6 +40,25 @@ export function requireTeam(
     .selectAll()
     .where('id', '=', teamId)
     .where(TEAM_ROLES[role](viewerId))
+    .executeTakeFirstOrThrow(createNotFoundError);
+}
+
+/** Throws a 404 unless the viewer may report or block the hunter. Teammates may despite a block. */
+export function requireReportableHunter(
+  db: Database,
+  viewerId: string,
+  hunterId: string,
+): Promise<{ displayName: string | null }> {
+  return db
+    .selectFrom('users')
+    .select('displayName')
+    .where('id', '=', hunterId)
+    .where(
+      sql<boolean>`(${canSeeHunter(viewerId, 'users.id')} or exists (
+        select from team_members teammate
+        where teammate.user_id = users.id and teammate.status = 'active'
+          and ${isActiveMember(viewerId, 'teammate.teamId')}))`,
+    )
     .executeTakeFirstOrThrow(createNotFoundError);
 }
 

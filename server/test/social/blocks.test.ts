@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { beforeEach, expect, test } from 'vitest';
+import { beforeEach, describe, expect, test } from 'vitest';
 import { createOuting } from '../support/outings.ts';
 import { addComment, addFollower, blockHunter, listIds } from '../support/social.ts';
 import { addMember, createTeam, inviteMember } from '../support/teams.ts';
@@ -122,4 +122,24 @@ test('inside a shared team, a block stops only likes and comments', async () => 
   expect((await blocked.ok.get(`${path}/reactions`)).canReact).toBe(false);
   expect((await blocked.put(`${path}/like`)).status).toBe(404);
   expect((await blocked.put(`${path}/comments/${randomUUID()}`, { text: 'Hi' })).status).toBe(404);
+});
+
+describe.each([
+  { relation: 'teammate', join: addMember, status: 204 },
+  { relation: 'user who is only invited', join: inviteMember, status: 404 },
+])('a blocked $relation', ({ join, status }) => {
+  beforeEach(async () => {
+    await join(blocker, (await createTeam(blocker)).id, blocked);
+    await blockHunter(blocker, blocked);
+  });
+
+  test(`gets ${status} for blocking the blocker`, async () => {
+    expect((await blocked.put(`/hunters/${blocker.id}/block`)).status).toBe(status);
+  });
+
+  test(`gets ${status} for reporting the blocker`, async () => {
+    const report = { subject: 'hunter', subjectId: blocker.id, reason: 'spam' };
+
+    expect((await blocked.post('/reports', report)).status).toBe(status);
+  });
 });

@@ -1,3 +1,4 @@
+import type { UserSummary } from '@kennel/domain/accounts/views';
 import type { HunterView } from '@kennel/domain/social/views';
 import { useTranslation } from 'react-i18next';
 import { useMe } from '@/lib/use-me.ts';
@@ -10,7 +11,7 @@ interface HunterActions {
   isPending: boolean;
 }
 
-export function useHunterActions(hunter: HunterView): HunterActions {
+export function useHunterActions(hunter: UserSummary & Partial<HunterView>): HunterActions {
   const { t } = useTranslation();
   const { acceptsAllFollowers } = useMe();
   const confirm = useConfirm();

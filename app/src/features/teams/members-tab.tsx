@@ -10,8 +10,8 @@ import { Badge } from '@/ui/badge.tsx';
 import { FloatingAction } from '@/ui/floating-action.tsx';
 import { ListRow } from '@/ui/list-row.tsx';
 import { List } from '@/ui/list.tsx';
-import { OverflowMenu } from '@/ui/overflow-menu.tsx';
 import { InviteSheet } from './invite-sheet.tsx';
+import { MemberMenu } from './member-menu.tsx';
 import { getTeamDogs } from './team-summary.ts';
 import { useMemberActions } from './use-member-actions.ts';
 
@@ -31,7 +31,6 @@ export function MembersTab({ team, onRefresh }: Props): ReactNode {
     const { id, displayName: name, handle } = member;
     const dogCount = teamDogs.filter((dog) => dog.ownerId === id).length;
     const details = [`@${handle}`, dogCount > 0 && t('dogs.dogCount', { count: dogCount })];
-    const actions = getActions(member);
     return (
       <ListRow
         leading={<Avatar name={name} />}
@@ -39,15 +38,7 @@ export function MembersTab({ team, onRefresh }: Props): ReactNode {
         titleSuffix={id === me.id ? t('teams.you') : undefined}
         subtitle={details.filter(Boolean).join(' · ')}
         onPress={() => router.navigate(`/hunters/${id}`)}
-        action={
-          actions.length > 0 && (
-            <OverflowMenu
-              title={name}
-              label={t('teams.memberActions', { name })}
-              actions={actions}
-            />
-          )
-        }
+        action={id !== me.id && <MemberMenu member={member} adminActions={getActions(member)} />}
       >
         {id === team.adminId && <Badge tone="primary" label={t('teams.admin')} />}
         {member.status === 'invited' && <Badge tone="gold" label={t('teams.invited')} />}

@@ -1,4 +1,5 @@
-import { lockUserPair, requireHunter } from '../../access/users.ts';
+import { requireReportableHunter } from '../../access/teams.ts';
+import { lockUserPair } from '../../access/users.ts';
 import { type Database, runInTransaction } from '../../db/database.ts';
 import type { Caller } from '../../services.ts';
 import { requireOtherUser } from './follows.ts';
@@ -25,7 +26,7 @@ export async function blockHunter(caller: Caller, hunterId: string): Promise<voi
   await runInTransaction(caller, async ({ db, clock, viewerId }) => {
     await lockUserPair(db, viewerId, hunterId);
     const block = { blockerId: viewerId, blockedId: hunterId };
-    // Checked first so that a retry succeeds: the block hides the hunter from `requireHunter`.
+    // Checked first so that a retry succeeds: the block hides the hunter from the next check.
     const existingBlock = await db
       .selectFrom('blocks')
       .select('blockedId')
@@ -33,7 +34,7 @@ export async function blockHunter(caller: Caller, hunterId: string): Promise<voi
       .executeTakeFirst();
     if (existingBlock) return;
 
-    await requireHunter(db, viewerId, hunterId);
+    await requireReportableHunter(db, viewerId, hunterId);
     await db
       .insertInto('blocks')
       .values({ ...block, createdAt: clock.now() })

@@ -2,7 +2,7 @@ import type { ReportInput } from '@kennel/domain/social/schemas';
 import { compact } from 'es-toolkit';
 import { canSeeOuting, requireOuting } from '../../access/outings.ts';
 import { canSeeComment } from '../../access/reactions.ts';
-import { requireHunter } from '../../access/users.ts';
+import { requireReportableHunter } from '../../access/teams.ts';
 import { runInTransaction } from '../../db/database.ts';
 import { createNotFoundError } from '../../http/api-error.ts';
 import type { RateLimit } from '../../http/rate-limiter.ts';
@@ -43,7 +43,7 @@ const CONTENT_LOADERS: Record<ReportInput['subject'], ContentLoader> = {
   },
 
   async hunter({ db, viewerId }, hunterId) {
-    const { displayName } = await requireHunter(db, viewerId, hunterId);
+    const { displayName } = await requireReportableHunter(db, viewerId, hunterId);
     return { reportedUserId: hunterId, content: displayName };
   },
 };
