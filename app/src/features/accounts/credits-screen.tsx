@@ -19,6 +19,16 @@ const CREDITS = [
   },
   { use: 'coordinates', source: 'GeoNames', url: 'https://www.geonames.org/' },
   { use: 'font', source: 'Bitter', url: 'https://fonts.google.com/specimen/Bitter' },
+  {
+    use: 'pdfFont',
+    source: 'Source Sans 3',
+    url: 'https://fonts.google.com/specimen/Source+Sans+3',
+  },
+  {
+    use: 'pdfEmoji',
+    source: 'Noto Emoji',
+    url: 'https://fonts.google.com/noto/specimen/Noto+Emoji',
+  },
   { use: 'icons', source: 'Material Design Icons', url: 'https://pictogrammers.com/' },
 ] as const;
 

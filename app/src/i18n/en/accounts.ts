@@ -108,6 +108,8 @@ export const accounts = {
     communes: 'Communes and départements, Licence Ouverte',
     coordinates: 'Positions of the communes, CC BY 4.0',
     font: 'Title typeface, SIL Open Font License 1.1',
+    pdfFont: 'Text typeface of the PDFs, SIL Open Font License 1.1',
+    pdfEmoji: 'Emoji of the PDFs, SIL Open Font License 1.1',
     icons: 'Icons by Pictogrammers, Apache License 2.0',
   },
   otherTab: {

@@ -115,6 +115,8 @@ export const accounts: typeof english = {
     communes: 'Communes et départements, Licence Ouverte',
     coordinates: 'Position des communes, CC BY 4.0',
     font: 'Police des titres, SIL Open Font License 1.1',
+    pdfFont: 'Police du texte des PDF, SIL Open Font License 1.1',
+    pdfEmoji: 'Émojis des PDF, SIL Open Font License 1.1',
     icons: 'Icônes de Pictogrammers, licence Apache 2.0',
   },
   otherTab: {
