@@ -19,4 +19,6 @@ export interface Weather {
   windKph: number;
   /** `climate` is labelled as a seasonal average; `open-meteo` must be shown with its credit. */
   source: 'climate' | 'open-meteo' | 'manual';
+  /** Set when it was fetched for a position that is only an estimate of the commune's. */
+  approximate?: true;
 }

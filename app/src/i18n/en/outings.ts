@@ -105,6 +105,7 @@ export const outings = {
     title: 'Weather',
     pending: 'The weather will be added automatically.',
     none: 'No weather recorded',
+    approximate: 'For the area: the commune’s position is estimated',
     add: 'Add the weather',
     correct: 'Correct the weather',
     condition: 'Sky',

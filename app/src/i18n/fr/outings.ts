@@ -114,6 +114,7 @@ export const outings: typeof english = {
     title: 'Météo',
     pending: 'La météo sera ajoutée automatiquement.',
     none: 'Pas de météo enregistrée',
+    approximate: 'Météo des environs : la position de la commune est estimée',
     add: 'Ajouter la météo',
     correct: 'Corriger la météo',
     condition: 'Ciel',

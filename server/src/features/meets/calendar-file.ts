@@ -2,6 +2,7 @@ import { addDays, type Day, toLocalDate } from '@kennel/domain/calendar';
 import { toCalendarEvent } from '@kennel/domain/meets/calendar-event';
 import { createEvent, type DateArray } from 'ics';
 import type { Caller } from '../../services.ts';
+import { hasEstimatedPosition } from '../places/estimated-position.ts';
 import { getMeetRow } from './select.ts';
 import { toMeetDetails } from './views.ts';
 
@@ -16,13 +17,13 @@ function removeControlCharacters(text: string): string {
 }
 
 /** Returns the meet as an iCalendar (RFC 5545) document. */
-export async function createCalendarFile(
-  { db, viewerId }: Caller,
-  meetId: string,
-): Promise<string> {
-  const row = await getMeetRow(db, viewerId, meetId);
+export async function createCalendarFile(caller: Caller, meetId: string): Promise<string> {
+  const row = await getMeetRow(caller.db, caller.viewerId, meetId);
   const meet = toMeetDetails(row);
   const { title, location, notes, day, interval } = toCalendarEvent(meet);
+  const { lat, lon } = meet;
+  // A calendar gives directions to `geo`, and an estimate can be kilometres from the commune.
+  const isEstimated = await hasEstimatedPosition(caller, meet);
 
   const { error, value } = createEvent({
     productId: '-//Hunting Dog Kennel Log//Meets//EN',
@@ -35,7 +36,7 @@ export async function createCalendarFile(
     title: removeControlCharacters(title),
     location: removeControlCharacters(location),
     description: removeControlCharacters(notes),
-    geo: meet.lat === null || meet.lon === null ? undefined : { lat: meet.lat, lon: meet.lon },
+    geo: lat === null || lon === null || isEstimated ? undefined : { lat, lon },
   });
   if (value === null) throw new Error(`ics rejected meet ${meetId}.`, { cause: error });
   return value;

@@ -6,6 +6,7 @@ import type { Selectable } from 'kysely';
 import type { Outings } from '../../db/schema.ts';
 import type { Job } from '../../jobs/job.ts';
 import type { Services } from '../../services.ts';
+import { hasEstimatedPosition } from '../places/estimated-position.ts';
 
 async function fetchWeather(
   { weatherSource, clock }: Services,
@@ -37,7 +38,10 @@ export const fetchWeatherJob: Job<{ outingId: string }> = {
       .executeTakeFirst();
     if (!outing) return;
 
-    const weather = await fetchWeather(services, outing);
+    let weather = await fetchWeather(services, outing);
+    if (weather?.source === 'open-meteo' && (await hasEstimatedPosition(services, outing))) {
+      weather = { ...weather, approximate: true };
+    }
     // Matches no row if the outing was edited, or its weather corrected, during the fetch.
     await db
       .updateTable('outings')

@@ -34,6 +34,7 @@ function Conditions({ weather }: { weather: Weather }): ReactNode {
         {weather.source !== 'open-meteo' && (
           <Text variant="small">{t(`outings.weather.sources.${weather.source}`)}</Text>
         )}
+        {weather.approximate && <Text variant="small">{t('outings.weather.approximate')}</Text>}
       </Column>
     </Row>
   );
