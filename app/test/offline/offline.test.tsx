@@ -2,7 +2,9 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { CareScreen } from '@/features/care/care-screen.tsx';
+import { CareLog } from '@/features/care/care-log.tsx';
 import { DogScreen } from '@/features/dogs/dog-screen.tsx';
+import { OutingDetailScreen } from '@/features/outings/detail/outing-detail-screen.tsx';
 import { OutingsScreen } from '@/features/outings/list/outings-screen.tsx';
 import { NewOutingScreen } from '@/features/outings/editor/new-outing-screen.tsx';
 import { PlacePicker } from '@/features/places/place-picker.tsx';
@@ -87,6 +89,74 @@ test("offline, a profile shows the pack's copy of the dog when that one is newer
   await restartOffline(laterView, <DogScreen />, { params });
 
   expect(await screen.findByText('Tonnerre')).toBeOnTheScreen();
+});
+
+describe('a latest outing that was never opened', () => {
+  const outing = createOutingView({ privateNotes: 'Cold scent' });
+  const params = { id: outing.id };
+  const api = { 'GET /latest-outings': createPage(outing) };
+
+  test('opens in full offline', async () => {
+    const view = await renderScreen(<OfflineDataLoader />, { api });
+
+    await restartOffline(view, <OutingDetailScreen />, { params });
+
+    expect(await screen.findByText('Cold scent')).toBeOnTheScreen();
+  });
+
+  test('is not shown once the server has withdrawn it', async () => {
+    const view = await renderScreen(<OfflineDataLoader />, { api });
+    await advanceTime(1000);
+    view.unmount();
+
+    const { openDatabase } = view.device;
+    await renderScreen(<OutingDetailScreen />, { params, device: { openDatabase } });
+    await advanceTime(1000);
+
+    expect(screen.getByText('Not available')).toBeOnTheScreen();
+  });
+});
+
+describe('the care log of a dog that was never opened', () => {
+  const PARTIAL_LOG_NOTICE = /only the last entry of each treatment/;
+  const vaccine = {
+    id: 'rabies',
+    type: 'vaccine',
+    product: 'Rabisin',
+    doneOn: '2025-03-01',
+    dogIds: ['tambour'],
+    cost: null,
+    quantityKg: null,
+  };
+  const otherVaccine = { ...vaccine, id: 'other', product: 'CHPPiL', dogIds: ['sonate'] };
+
+  async function openLogOffline() {
+    const view = await renderScreen(<OfflineDataLoader />, {
+      api: { 'GET /latest-care': createPage(vaccine, otherVaccine) },
+    });
+    const fetch = jest.fn().mockRejectedValue(new TypeError('Network request failed'));
+    return restartOffline(view, <CareLog dogId="tambour" />, { device: { fetch } });
+  }
+
+  test("shows that dog's latest treatments offline", async () => {
+    await openLogOffline();
+
+    await screen.findByText(PARTIAL_LOG_NOTICE);
+    expect(screen.getByText(/Rabisin/)).toBeOnTheScreen();
+    expect(screen.queryByText(/CHPPiL/)).toBeNull();
+  });
+
+  test('is completed when the signal returns', async () => {
+    const { api, device } = await openLogOffline();
+    await screen.findByText(PARTIAL_LOG_NOTICE);
+    api.responses['GET /dogs/:id/care'] = createPage(vaccine, { ...vaccine, id: 'earlier' });
+    jest.mocked(device.fetch).mockImplementation(api.fetch);
+
+    await advanceTime(60_000);
+
+    expect(screen.getAllByText(/Rabisin/)).toHaveLength(2);
+    expect(screen.queryByText(PARTIAL_LOG_NOTICE)).toBeNull();
+  });
 });
 
 describe('with a network that hangs', () => {

@@ -123,3 +123,15 @@ describe('suggestions', () => {
     expect(places).toMatchObject([{ name: 'Les Vans', lat: LES_VANS.lat }]);
   });
 });
+
+test('the latest outings are the first five of the list, in full', async () => {
+  const { admin, member, teamId } = await createTeamWithMember(api);
+  for (const author of [admin, admin, admin, admin, admin, member]) {
+    await createOuting(author, { teamId, privateNotes: 'Cold scent' });
+  }
+
+  const { items } = await admin.ok.get('/latest-outings');
+
+  const ids = (await listIds(admin, '/outings')).slice(0, 5);
+  expect(items).toEqual(await Promise.all(ids.map((id) => admin.ok.get(`/outings/${id}`))));
+});

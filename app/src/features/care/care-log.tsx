@@ -1,11 +1,14 @@
 import type { CareEntryView } from '@kennel/domain/care/views';
-import { mdiHomeOutline, mdiMedicalBag } from '@mdi/js';
+import { mdiCloudOffOutline, mdiHomeOutline, mdiMedicalBag } from '@mdi/js';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '@/i18n/use-format.ts';
+import { SEED_UPDATED_AT } from '@/lib/seed-query.ts';
+import { Banner } from '@/ui/banner.tsx';
 import { EmptyState } from '@/ui/empty-state.tsx';
 import { IconDisc } from '@/ui/icon-disc.tsx';
 import { ListRow } from '@/ui/list-row.tsx';
+import { LoadingState } from '@/ui/loading-state.tsx';
 import { PagedList } from '@/ui/paged-list.tsx';
 import { Text } from '@/ui/text.tsx';
 import { CARE_ICONS } from './care-icons.ts';
@@ -47,13 +50,25 @@ const EntryRow = memo(function EntryRow({ entry }: { entry: CareEntryView }): Re
 /** The log of a dog, or of the kennel without `dogId`. */
 export function CareLog({ dogId, header }: { dogId?: string; header?: ReactNode }): ReactNode {
   const { t } = useTranslation();
+  const query = useCareLogQuery(dogId);
+  const isPartial = query.data !== undefined && query.dataUpdatedAt === SEED_UPDATED_AT;
+  const partialStatus = query.isFetching ? (
+    <LoadingState />
+  ) : (
+    <Banner
+      icon={mdiCloudOffOutline}
+      message={t('care.log.latestOnly')}
+      action={{ label: t('common.retry'), onPress: query.refetch }}
+    />
+  );
   const logKind = dogId ? 'dog' : 'kennel';
   return (
     <PagedList
-      query={useCareLogQuery(dogId)}
+      query={query}
       getKey={({ id }) => id}
       renderItem={(entry) => <EntryRow entry={entry} />}
       header={header}
+      footer={isPartial && partialStatus}
       empty={
         <EmptyState
           icon={dogId ? mdiMedicalBag : mdiHomeOutline}

@@ -12,9 +12,11 @@ import { NOTIFICATIONS_KEY } from '@/features/notifications/queries.ts';
 import { ignoreNotFound } from '@/lib/api-error.ts';
 import { readJson } from '@/lib/api.ts';
 import { fetchAllPages, usePagedQuery, type PagedQuery } from '@/lib/paging.ts';
+import { getSeedOptions } from '@/lib/seed-query.ts';
 import { useApi } from '@/lib/session-context.ts';
 
 export const CARE_KEY = ['care'];
+const LATEST_CARE_KEY = [...CARE_KEY, 'latest'];
 
 // A write can also rest a dog and clear a reminder from the inbox.
 const AFFECTED_KEYS = [CARE_KEY, DOGS_KEY, NOTIFICATIONS_KEY];
@@ -41,11 +43,25 @@ export function useRemindersQuery(): UseQueryResult<CareReminderView[]> {
   });
 }
 
+/** Seeds each dog's log with what a vet asks for: the last time of each treatment. */
+export function useLatestCareQuery(): UseQueryResult<CareEntryView[]> {
+  const api = useApi();
+  return useQuery({
+    queryKey: LATEST_CARE_KEY,
+    queryFn: async () => (await readJson(api['latest-care'].$get())).items,
+  });
+}
+
 /** The log of a dog, or of the kennel when `dogId` is undefined. */
 export function useCareLogQuery(dogId?: string): PagedQuery<CareEntryView> {
   const api = useApi();
-  return usePagedQuery({
-    queryKey: [...CARE_KEY, 'log', dogId ?? 'kennel'],
+  const queryClient = useQueryClient();
+  return usePagedQuery<CareEntryView>({
+    ...getSeedOptions(queryClient, [...CARE_KEY, 'log', dogId ?? 'kennel'], () => {
+      const latestEntries = queryClient.getQueryData<CareEntryView[]>(LATEST_CARE_KEY) ?? [];
+      const items = latestEntries.filter(({ dogIds }) => dogId && dogIds?.includes(dogId));
+      return items.length > 0 ? { pages: [{ items, next: null }], pageParams: [null] } : undefined;
+    }),
     fetchPage: (cursor) =>
       dogId
         ? readJson(api.dogs[':id'].care.$get({ param: { id: dogId }, query: { cursor } }))

@@ -10,11 +10,13 @@ import type { UseMutationResult, UseQueryResult } from '@tanstack/react-query';
 import { ignoreNotFound } from '@/lib/api-error.ts';
 import { readJson } from '@/lib/api.ts';
 import { usePagedQuery, type PagedQuery } from '@/lib/paging.ts';
+import { getSeedOptions } from '@/lib/seed-query.ts';
 import { useApi } from '@/lib/session-context.ts';
 import {
   cacheDeletion,
   getOutingKey,
   getOutingListKey,
+  LATEST_OUTINGS_KEY,
   OUTINGS_KEY,
   SUGGESTIONS_KEY,
   type OutingFilters,
@@ -30,14 +32,28 @@ export function useOutingsQuery(filters: OutingFilters): PagedQuery<OutingCardVi
   });
 }
 
+/** Seeds `useOutingQuery`. */
+export function useLatestOutingsQuery(): UseQueryResult<OutingView[]> {
+  const api = useApi();
+  return useQuery({
+    queryKey: LATEST_OUTINGS_KEY,
+    queryFn: async () => (await readJson(api['latest-outings'].$get())).items,
+  });
+}
+
 export function useOutingQuery(
   id: string,
   { enabled = true, pollsWeather = false } = {},
 ): UseQueryResult<OutingView> {
   const api = useApi();
+  const queryClient = useQueryClient();
   return useQuery<OutingView>({
+    ...getSeedOptions(queryClient, getOutingKey(id), () =>
+      queryClient
+        .getQueryData<OutingView[]>(LATEST_OUTINGS_KEY)
+        ?.find((outing) => outing.id === id),
+    ),
     enabled,
-    queryKey: getOutingKey(id),
     queryFn: () => readJson(api.outings[':id'].$get({ param: { id } })),
     refetchInterval: ({ state }) =>
       pollsWeather && state.data?.status === 'weatherPending' && WEATHER_POLL_INTERVAL_MS,

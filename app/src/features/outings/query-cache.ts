@@ -10,6 +10,7 @@ export interface OutingFilters {
 
 export const OUTINGS_KEY = ['outings'];
 export const SUGGESTIONS_KEY = [...OUTINGS_KEY, 'suggestions'];
+export const LATEST_OUTINGS_KEY = [...OUTINGS_KEY, 'latest'];
 
 export function getOutingListKey(filters: OutingFilters): QueryKey {
   return [...OUTINGS_KEY, 'list', filters];
@@ -61,6 +62,9 @@ export function cacheOuting(queryClient: QueryClient, outing: OutingView): void 
 
 export function cacheDeletion(queryClient: QueryClient, outingId: string): void {
   replaceCard(queryClient, outingId, null);
+  queryClient.setQueryData<OutingView[]>(LATEST_OUTINGS_KEY, (outings) =>
+    outings?.filter(({ id }) => id !== outingId),
+  );
   queryClient.removeQueries({ queryKey: getOutingKey(outingId) });
   void queryClient.invalidateQueries();
 }

@@ -1,7 +1,11 @@
 import type { ReactNode } from 'react';
-import { useCareLogQuery, useRemindersQuery } from '@/features/care/queries.ts';
+import { useCareLogQuery, useLatestCareQuery, useRemindersQuery } from '@/features/care/queries.ts';
 import { useDogGroupsQuery, usePackQuery } from '@/features/dogs/queries.ts';
-import { useOutingsQuery, useSuggestionsQuery } from '@/features/outings/queries.ts';
+import {
+  useLatestOutingsQuery,
+  useOutingsQuery,
+  useSuggestionsQuery,
+} from '@/features/outings/queries.ts';
 import { useSavedPlacesQuery } from '@/features/places/queries.ts';
 import { useTeamsQuery } from '@/features/teams/queries.ts';
 import { AfterPaint } from '@/ui/after-paint.tsx';
@@ -13,8 +17,10 @@ function OfflineQueries(): null {
   useSuggestionsQuery();
   useSavedPlacesQuery();
   useOutingsQuery({});
+  useLatestOutingsQuery();
   useRemindersQuery();
   useCareLogQuery();
+  useLatestCareQuery();
   return null;
 }
 

@@ -13,7 +13,12 @@ export const care = {
   views: { upcoming: 'Upcoming', byDog: 'By dog', kennel: 'Kennel' },
   sections: { overdue: 'Overdue', thisWeek: 'This week', later: 'Later' },
   summary: { overdue: '{{count}} overdue', thisWeek: '{{count}} this week' },
-  log: { title: 'History', batch: 'batch\u00a0{{batch}}', rest: 'rest until {{day}}' },
+  log: {
+    latestOnly: 'Without a signal, only the last entry of each treatment is shown.',
+    title: 'History',
+    batch: 'batch\u00a0{{batch}}',
+    rest: 'rest until {{day}}',
+  },
   reminder: {
     done: 'Done',
     doneLabel: 'Done: {{title}}',

@@ -14,7 +14,12 @@ export const care: typeof english = {
   views: { upcoming: 'À venir', byDog: 'Par chien', kennel: 'Chenil' },
   sections: { overdue: 'En retard', thisWeek: 'Cette semaine', later: 'Plus tard' },
   summary: { overdue: '{{count}} en retard', thisWeek: '{{count}} cette semaine' },
-  log: { title: 'Historique', batch: 'lot\u00a0{{batch}}', rest: 'repos jusqu’au {{day}}' },
+  log: {
+    latestOnly: 'Sans réseau, seule la dernière date de chaque traitement est affichée.',
+    title: 'Historique',
+    batch: 'lot\u00a0{{batch}}',
+    rest: 'repos jusqu’au {{day}}',
+  },
   reminder: {
     done: 'Fait',
     doneLabel: 'Fait : {{title}}',

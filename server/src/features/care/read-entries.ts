@@ -1,3 +1,4 @@
+import { addMonths } from '@kennel/domain/calendar';
 import {
   type CareEntryView,
   type CareReminderView,
@@ -16,10 +17,15 @@ import {
   cursorInstantSchema,
   loadPage,
   type SortOrder,
+  toOrderBy,
 } from '../../http/paging.ts';
 import type { Caller } from '../../services.ts';
 import { FROM_OPEN_TARGETS } from '../notifications/open-targets.ts';
 import { type CareEntryRow, type TargetIds, toCareEntryView } from './views.ts';
+
+// Longer than the three years that a rabies vaccine lasts.
+const LATEST_CARE_MONTHS = 48;
+const MAX_LATEST_ENTRIES = 300;
 
 const NEWEST_FIRST: SortOrder<CareEntryRow> = {
   columns: [sql`done_on`, sql`created_at`, sql`id`],
@@ -80,6 +86,26 @@ export async function listEntries(
     .where('dogId', dogId ? '=' : 'is', dogId);
   const query = selectEntries(caller).where('id', 'in', entryIds);
   return loadPage(query, NEWEST_FIRST, cursor, toCareEntryView);
+}
+
+/** One page, newest first: each dog's latest entry of each type and product. */
+export async function listLatestEntries(caller: Caller): Promise<Page<CareEntryView>> {
+  const entryIds = caller.db
+    .selectFrom('careTargets')
+    .innerJoin('careEntries', 'careEntries.id', 'entryId')
+    .distinctOn(['dogId', 'type', 'product'])
+    .select('entryId')
+    .where('careTargets.ownerId', '=', caller.viewerId)
+    .where('careEntries.ownerId', '=', caller.viewerId)
+    .where('dogId', 'is not', null)
+    .where('doneOn', '>=', addMonths(caller.today, -LATEST_CARE_MONTHS))
+    .orderBy(sql`dog_id, type, product, done_on desc, created_at desc`);
+  const rows = await selectEntries(caller)
+    .where('id', 'in', entryIds)
+    .orderBy(toOrderBy(NEWEST_FIRST))
+    .limit(MAX_LATEST_ENTRIES)
+    .execute();
+  return createSinglePage(rows.map(toCareEntryView));
 }
 
 export async function listReminders(

@@ -4,7 +4,13 @@ import { Hono } from 'hono';
 import type { ApiEnv } from '../../http/api-env.ts';
 import { documentRoute, validateId, validateRequest } from '../../http/validate.ts';
 import { moveReminder } from './move-reminder.ts';
-import { getEntry, listEntries, listReminders, listSuggestions } from './read-entries.ts';
+import {
+  getEntry,
+  listEntries,
+  listLatestEntries,
+  listReminders,
+  listSuggestions,
+} from './read-entries.ts';
 import { deleteEntry, saveEntry } from './save-entry.ts';
 
 export const careRoutes = new Hono<ApiEnv>()
@@ -45,6 +51,11 @@ export const careRoutes = new Hono<ApiEnv>()
   )
   .get('/care-suggestions', documentRoute('List the products and intervals used last'), async (c) =>
     c.json(await listSuggestions(c.var.caller)),
+  )
+  .get(
+    '/latest-care',
+    documentRoute("List each dog's latest entry of each type and product"),
+    async (c) => c.json(await listLatestEntries(c.var.caller)),
   )
   .get(
     '/kennel/care',

@@ -1,7 +1,7 @@
 import { groupBy } from '@kennel/domain/collections';
 import { daySchema, uuidSchema } from '@kennel/domain/fields';
 import type { OutingListQuery } from '@kennel/domain/outings/schemas';
-import type { OutingCardView, OutingFilterOptions } from '@kennel/domain/outings/views';
+import type { OutingCardView, OutingFilterOptions, OutingView } from '@kennel/domain/outings/views';
 import type { Page } from '@kennel/domain/paging';
 import { getSeason, getSeasonRange } from '@kennel/domain/season';
 import { getSpeciesKey } from '@kennel/domain/seasons/totals';
@@ -11,6 +11,7 @@ import { type RawBuilder, sql } from 'kysely';
 import { canSeeOuting, getOutingDogDisplay } from '../../access/outings.ts';
 import {
   createPage,
+  createSinglePage,
   cursorInstantSchema,
   isAfterCursor,
   PAGE_QUERY_LIMIT,
@@ -18,8 +19,10 @@ import {
   toOrderBy,
 } from '../../http/paging.ts';
 import type { Caller } from '../../services.ts';
-import { type OutingRow, selectOutingCards } from './select.ts';
-import { toOutingCard } from './views.ts';
+import { type OutingRow, selectOutingCards, selectOutingDetails } from './select.ts';
+import { toOutingCard, toOutingView } from './views.ts';
+
+const LATEST_OUTING_COUNT = 5;
 
 const NEWEST_FIRST: SortOrder<OutingRow> = {
   columns: [sql`date`, sql`created_at`, sql`id`],
@@ -50,6 +53,10 @@ function selectLogbook(
     order by ${toOrderBy(NEWEST_FIRST)} limit ${limit}`;
 }
 
+function isAmong(page: RawBuilder<unknown>): RawBuilder<boolean> {
+  return sql`outings.id = any(array(select id from (${page}) page))`;
+}
+
 function buildConditions(viewerId: string, query: OutingListQuery): RawBuilder<unknown>[] {
   const conditions: RawBuilder<unknown>[] = [isAfterCursor(NEWEST_FIRST, query.cursor)];
   if (query.game) conditions.push(sql`lower(game) = lower(${query.game})`);
@@ -74,10 +81,20 @@ export async function listOutings(
   const { db, viewerId } = caller;
   const page = selectLogbook(viewerId, buildConditions(viewerId, query), PAGE_QUERY_LIMIT);
   const rows = await selectOutingCards(db, viewerId)
-    .where(sql<boolean>`outings.id = any(array(select id from (${page}) page))`)
+    .where(isAmong(page))
     .orderBy(toOrderBy(NEWEST_FIRST))
     .execute();
   return createPage(rows, NEWEST_FIRST, (row) => toOutingCard(caller, row));
+}
+
+/** The first outings of `listOutings`, in full. */
+export async function listLatestOutings(caller: Caller): Promise<Page<OutingView>> {
+  const { db, viewerId } = caller;
+  const rows = await selectOutingDetails(db, viewerId)
+    .where(isAmong(selectLogbook(viewerId, [], LATEST_OUTING_COUNT)))
+    .orderBy(toOrderBy(NEWEST_FIRST))
+    .execute();
+  return createSinglePage(rows.map((row) => toOutingView(caller, row)));
 }
 
 export async function getFilterOptions({ db, viewerId }: Caller): Promise<OutingFilterOptions> {

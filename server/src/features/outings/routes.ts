@@ -7,7 +7,7 @@ import { Hono } from 'hono';
 import type { ApiEnv } from '../../http/api-env.ts';
 import { documentRoute, validateId, validateRequest } from '../../http/validate.ts';
 import { deleteOuting } from './delete.ts';
-import { getFilterOptions, listOutings } from './list.ts';
+import { getFilterOptions, listLatestOutings, listOutings } from './list.ts';
 import { getOuting, previewOuting } from './read.ts';
 import { saveOuting } from './save.ts';
 import { getSuggestions } from './suggestions.ts';
@@ -19,6 +19,9 @@ export const outingRoutes = new Hono<ApiEnv>()
     documentRoute('List the outings of the user and of their teams, newest first'),
     validateRequest('query', outingListQuerySchema),
     async (c) => c.json(await listOutings(c.var.caller, c.req.valid('query'))),
+  )
+  .get('/latest-outings', documentRoute('Get the newest of those outings in full'), async (c) =>
+    c.json(await listLatestOutings(c.var.caller)),
   )
   .get('/outing-filters', documentRoute('List the seasons and game of those outings'), async (c) =>
     c.json(await getFilterOptions(c.var.caller)),

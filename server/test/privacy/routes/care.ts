@@ -12,6 +12,7 @@ export const careCases: RouteCases = {
   'DELETE /care/:id/reminder': {},
   'GET /care-reminders': {},
   'GET /care-suggestions': {},
+  'GET /latest-care': {},
   'GET /kennel/care': {},
   'GET /dogs/:id/care': {},
 };

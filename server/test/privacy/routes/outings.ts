@@ -6,6 +6,7 @@ const date = TEST_DAY;
 
 export const outingCases: RouteCases = {
   'GET /outings': [{}, { query: { dogId: eachOf('dogs') } }],
+  'GET /latest-outings': {},
   'GET /outing-filters': {},
   'GET /outing-suggestions': {},
   'GET /outings/:id': {},
