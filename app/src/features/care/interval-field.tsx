@@ -25,14 +25,15 @@ export function IntervalField({
 }: Props): ReactNode {
   const { t } = useTranslation();
   const { field, fieldState } = useController({ control, name });
+  const { ref, value, onChange } = field;
   const doneOn = useWatch({ control, name: 'doneOn' });
   const label = t(`care.fields.${name}`);
   return (
-    <Field ref={field.ref} label={label} hint={hint} error={fieldState.error?.message}>
+    <Field ref={ref} label={label} hint={hint} error={fieldState.error?.message}>
       <DateChips
         label={label}
-        value={field.value}
-        onChange={field.onChange}
+        value={value}
+        onChange={onChange}
         minDay={doneOn}
         shortcuts={intervals.map((interval) => ({
           value: addInterval(doneOn, interval),
@@ -42,8 +43,8 @@ export function IntervalField({
         <Chip
           role="radio"
           label={t('care.editor.none')}
-          selected={!field.value}
-          onPress={() => field.onChange(null)}
+          selected={!value}
+          onPress={() => onChange(null)}
         />
       </DateChips>
     </Field>

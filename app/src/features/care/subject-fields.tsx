@@ -60,13 +60,14 @@ export function TypeFields({ form }: { form: CareForm }): ReactNode {
 export function DogsField({ form: { control } }: { form: CareForm }): ReactNode {
   const { t } = useTranslation();
   const { field, fieldState } = useController({ control, name: 'dogIds' });
-  if (!field.value) return null;
+  const { ref, value, onChange } = field;
+  if (!value) return null;
   return (
     <DogPicker
-      ref={field.ref}
+      ref={ref}
       label={t('care.fields.dogIds')}
-      value={field.value}
-      onChange={field.onChange}
+      value={value}
+      onChange={onChange}
       error={fieldState.error && t('care.editor.dogRequired')}
     />
   );

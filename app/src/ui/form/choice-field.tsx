@@ -8,9 +8,10 @@ export function ChoiceField<Input extends FieldValues, Output>(
 ): ReactNode {
   const { control, name, label, hint, options } = props;
   const { field, fieldState } = useController({ control, name });
+  const { ref, value, onChange } = field;
   return (
-    <Field ref={field.ref} label={label} hint={hint} error={fieldState.error?.message}>
-      <ChipGroup label={label} options={options} value={field.value} onChange={field.onChange} />
+    <Field ref={ref} label={label} hint={hint} error={fieldState.error?.message}>
+      <ChipGroup label={label} options={options} value={value} onChange={onChange} />
     </Field>
   );
 }

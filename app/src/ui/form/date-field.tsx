@@ -9,14 +9,15 @@ export function DateField<Input extends FieldValues, Output>(
 ): ReactNode {
   const { control, name, label, hint, clearable, ...choices } = props;
   const { field, fieldState } = useController({ control, name });
+  const { ref, value, onChange } = field;
   return (
-    <Field ref={field.ref} label={label} hint={hint} error={fieldState.error?.message}>
+    <Field ref={ref} label={label} hint={hint} error={fieldState.error?.message}>
       <DateChips
         {...choices}
         label={label}
-        value={field.value}
-        onChange={field.onChange}
-        onClear={clearable ? () => field.onChange(null) : undefined}
+        value={value}
+        onChange={onChange}
+        onClear={clearable ? () => onChange(null) : undefined}
       />
     </Field>
   );
