@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { getErrorMessage } from '@/i18n/error-message.ts';
 import { Banner } from '@/ui/banner.tsx';
 import { Button } from '@/ui/button.tsx';
+import { Column } from '@/ui/layout.tsx';
 import { QueryView } from '@/ui/query-view.tsx';
 import { RowGroup } from '@/ui/row-group.tsx';
 import { SectionTitle } from '@/ui/section-title.tsx';
@@ -13,7 +14,7 @@ import { useCommentsQuery, useReactionsQuery } from './reaction-queries.ts';
 
 interface Props {
   outingId: string;
-  /** Rendered after the comments, once they have loaded. */
+  /** Mounted after the comments once they have loaded, and again when the latest one changes. */
   children: ReactNode;
 }
 
@@ -56,7 +57,8 @@ export function CommentSection({ outingId, children }: Props): ReactNode {
           </RowGroup>
         )}
       </QueryView>
-      {query.data && children}
+      {/* In its own view, so that its `onLayout` does not fire when content above it changes height. */}
+      {query.data && <Column key={query.data[0]?.id}>{children}</Column>}
     </>
   );
 }
