@@ -6,7 +6,7 @@ import { Text } from './text.tsx';
 /** A number above its label. Several in a `Row` share its width. */
 export function Figure({ value, label }: { value: string; label: string }): ReactNode {
   return (
-    <Column fill accessible>
+    <Column fill accessible style={styles.figure}>
       <Text variant="title" style={styles.centered}>
         {value}
       </Text>
@@ -17,4 +17,7 @@ export function Figure({ value, label }: { value: string; label: string }): Reac
   );
 }
 
-const styles = StyleSheet.create({ centered: { textAlign: 'center' } });
+const styles = StyleSheet.create({
+  figure: { alignSelf: 'flex-start' },
+  centered: { textAlign: 'center' },
+});

@@ -32,7 +32,9 @@ export function ReactionBar({ outingId, onCommentAdded }: Props): ReactNode {
         onPress={() => void requireRules().then(setIsCommenting)}
         style={[styles.commentButton, { backgroundColor: colors.surfaceVariant }]}
       >
-        <Text color="onSurfaceVariant">{t('social.comments.add')}</Text>
+        <Text color="onSurfaceVariant" numberOfLines={1}>
+          {t('social.comments.add')}
+        </Text>
       </Touchable>
       {isCommenting && (
         <CommentSheet

@@ -3,14 +3,11 @@ import type { HunterView } from '@kennel/domain/social/views';
 import { Redirect, router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { useMe } from '@/lib/use-me.ts';
 import { EmptyState } from '@/ui/empty-state.tsx';
 import { Header } from '@/ui/header.tsx';
-import { Column } from '@/ui/layout.tsx';
 import { PagedList } from '@/ui/paged-list.tsx';
 import { Screen } from '@/ui/screen.tsx';
-import { spacing } from '@/ui/theme.ts';
 import { FollowButton } from './follow-button.tsx';
 import { useRelationsQuery } from './hunter-queries.ts';
 import { HunterRow } from './hunter-row.tsx';
@@ -56,14 +53,7 @@ function RelationRow({ kind, hunter }: { kind: RelationKind; hunter: HunterView 
   const { t } = useTranslation();
   switch (kind) {
     case 'requests':
-      return (
-        <Column key={hunter.id}>
-          <HunterRow hunter={hunter} />
-          <Column style={styles.answers}>
-            <RequestButtons hunter={hunter} />
-          </Column>
-        </Column>
-      );
+      return <HunterRow isActionWide hunter={hunter} action={<RequestButtons hunter={hunter} />} />;
     case 'followers':
       return (
         <HunterRow
@@ -87,7 +77,3 @@ function RelationRow({ kind, hunter }: { kind: RelationKind; hunter: HunterView 
       );
   }
 }
-
-const styles = StyleSheet.create({
-  answers: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
-});
