@@ -2,8 +2,8 @@ import { DOG_LABELS } from '@kennel/domain/dogs/labels';
 
 export const dogs = {
   ...DOG_LABELS.en,
-  dogCount_one: '{{count, number}} dog',
-  dogCount_other: '{{count, number}} dogs',
+  dogCount_one: '{{count, number}}\u00a0dog',
+  dogCount_other: '{{count, number}}\u00a0dogs',
   addDog: 'Add a dog',
   searchByName: 'Search by name',
   identification: 'Identification',

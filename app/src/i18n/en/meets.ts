@@ -10,7 +10,7 @@ export const meets = {
   periods: { upcoming: 'Upcoming', past: 'Past' },
   empty: {
     upcoming: {
-      title: 'No meet planned',
+      title: 'No meets planned',
       message: 'Set a day and a place. Each member answers and announces their dogs.',
     },
     past: {

@@ -9,11 +9,11 @@ export const social = {
       },
       following: {
         title: 'Follow other hunters',
-        message: 'The outings that they publish will appear here.',
+        message: 'The outings they publish will appear here.',
       },
     },
-    requests_one: '{{count}} hunter asks to follow you',
-    requests_other: '{{count}} hunters ask to follow you',
+    requests_one: '{{count}} hunter wants to follow you',
+    requests_other: '{{count}} hunters want to follow you',
     answerRequests: 'Answer',
   },
   search: {
@@ -21,17 +21,17 @@ export const social = {
     label: 'Name or handle',
     promptTitle: 'Who are you looking for?',
     promptMessage: 'Type the start of a first name, a surname or a handle.',
-    emptyTitle: 'No hunter found',
+    emptyTitle: 'No hunters found',
     emptyMessage: 'Check the spelling, or ask them for their handle.',
   },
   hunter: {
     title: 'Hunter',
     you: 'You',
     followsYou: 'Follows you',
-    asksToFollow: '{{name}} asks to follow you.',
-    emptyTitle: 'No outing to show',
+    asksToFollow: '{{name}} wants to follow you.',
+    emptyTitle: 'No outings to show',
     emptyMessages: {
-      own: 'The outings that you publish will appear here.',
+      own: 'The outings you publish will appear here.',
       none: 'Follow {{name}} to see the outings kept for followers.',
       pending: 'You will see the outings kept for followers once {{name}} accepts.',
       approved: '{{name}} has not published anything yet.',
@@ -78,7 +78,7 @@ export const social = {
     },
     following: {
       title: 'Following',
-      emptyTitle: 'You follow nobody yet',
+      emptyTitle: 'You are not following anyone yet',
       emptyMessage: 'Follow hunters to see their outings in your feed.',
     },
     blocked: {

@@ -59,7 +59,7 @@ export const teams = {
   },
   withdraw: {
     action: 'Withdraw the invitation',
-    title: 'Withdraw the invitation of {{name}}?',
+    title: 'Withdraw the invitation sent to {{name}}?',
     message: 'You can send another one later.',
     confirm: 'Withdraw',
   },

@@ -3,8 +3,8 @@ import type { dogs as english } from '../en/dogs.ts';
 
 export const dogs: typeof english = {
   ...DOG_LABELS.fr,
-  dogCount_one: '{{count, number}} chien',
-  dogCount_other: '{{count, number}} chiens',
+  dogCount_one: '{{count, number}}\u00a0chien',
+  dogCount_other: '{{count, number}}\u00a0chiens',
   addDog: 'Ajouter un chien',
   searchByName: 'Chercher un nom',
   identification: 'Identification',

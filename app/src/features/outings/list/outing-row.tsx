@@ -24,7 +24,7 @@ export const OutingRow = memo(function OutingRow({ outing, showsTeam }: Props): 
   const isMeetReport = outing.status === 'draft';
   const details = [
     !outing.isAuthor && t('outings.list.byAuthor', { name: outing.author.displayName }),
-    formatKind(outing),
+    outing.huntName ?? formatKind(outing),
     outing.dogCount > 0 && t('dogs.dogCount', { count: outing.dogCount }),
     formatBag(outing.bag ?? []),
   ];
