@@ -2,7 +2,7 @@ import { RELATION_KINDS } from '@kennel/domain/social/schemas';
 import { uniq } from 'es-toolkit';
 import type { Role } from '../scenario/roles.ts';
 import type { Scenario } from '../scenario/scenario.ts';
-import { eachOf, type RouteCase, UNUSED_ID } from './route-case.ts';
+import { expandCollection, type RouteCase, UNUSED_ID } from './route-case.ts';
 
 export interface ApiRequest {
   method: string;
@@ -57,14 +57,14 @@ export function expandRequests(
     const collection = /<([\w-]+)>/.exec(template)?.[1];
     if (!collection) return [JSON.parse(template)];
     return listValues(scenario, role, collection).flatMap((value) =>
-      expandTemplate(template.replace(eachOf(collection), value)),
+      expandTemplate(template.replace(expandCollection(collection), value)),
     );
   }
 
   const [method, pattern = ''] = route.split(' ');
   const path = pattern.replace(
     /([\w-]+)\/:(\w+)/g,
-    (_match, collection, name) => `${collection}/${params?.[name] ?? eachOf(collection)}`,
+    (_match, collection, name) => `${collection}/${params?.[name] ?? expandCollection(collection)}`,
   );
   return expandTemplate(JSON.stringify({ method, path, query, body }));
 }

@@ -33,6 +33,6 @@ export type RouteCases = Record<string, RouteCase | RouteCase[]>;
 export const UNUSED_ID = '00000000-0000-4000-8000-000000000000';
 
 /** A placeholder in a body or query: the request is sent with each value of `collection`. */
-export function eachOf(collection: string) {
+export function expandCollection(collection: string) {
   return `<${collection}>`;
 }

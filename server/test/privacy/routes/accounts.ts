@@ -1,8 +1,8 @@
-import { eachOf, type RouteCases } from '../harness/route-case.ts';
+import { expandCollection, type RouteCases } from '../harness/route-case.ts';
 
-const email = eachOf('own-email');
-const password = eachOf('own-password');
-const refreshToken = eachOf('own-refresh-token');
+const email = expandCollection('own-email');
+const password = expandCollection('own-password');
+const refreshToken = expandCollection('own-refresh-token');
 const newEmail = 'new@example.org';
 
 export const accountCases: RouteCases = {
@@ -17,7 +17,7 @@ export const accountCases: RouteCases = {
   },
   'GET /operator': {},
   'GET /me': {},
-  'PATCH /me': { body: { id: eachOf('hunters'), displayName: 'Changed' } },
+  'PATCH /me': { body: { id: expandCollection('hunters'), displayName: 'Changed' } },
   'POST /me/password': { body: { password, newPassword: password } },
   'POST /me/email': { body: { email: newEmail, password } },
   'POST /me/email/code': {},

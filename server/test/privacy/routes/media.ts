@@ -1,14 +1,14 @@
 import { getMediaId } from '@kennel/domain/media/urls';
 import { createSignedUrl } from '../../../src/features/media/signed-urls.ts';
 import { PDF } from '../../support/media-files.ts';
-import { eachOf, type RouteCases, UNUSED_ID } from '../harness/route-case.ts';
+import { expandCollection, type RouteCases, UNUSED_ID } from '../harness/route-case.ts';
 
 const photo = { kind: 'photo', bytes: 100 };
 
 export const mediaCases: RouteCases = {
   'PUT /media/:id': [
-    { body: { ...photo, dogId: eachOf('dogs') } },
-    { body: { ...photo, outingId: eachOf('outings') }, params: { id: UNUSED_ID } },
+    { body: { ...photo, dogId: expandCollection('dogs') } },
+    { body: { ...photo, outingId: expandCollection('outings') }, params: { id: UNUSED_ID } },
   ],
   'GET /media/:id': {},
   'DELETE /media/:id': {},

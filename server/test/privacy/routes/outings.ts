@@ -1,11 +1,11 @@
 import { TEST_DAY } from '../../support/outings.ts';
-import { eachOf, type RouteCases, UNUSED_ID } from '../harness/route-case.ts';
+import { expandCollection, type RouteCases, UNUSED_ID } from '../harness/route-case.ts';
 import { MEMBERS } from '../scenario/roles.ts';
 
 const date = TEST_DAY;
 
 export const outingCases: RouteCases = {
-  'GET /outings': [{}, { query: { dogId: eachOf('dogs') } }],
+  'GET /outings': [{}, { query: { dogId: expandCollection('dogs') } }],
   'GET /latest-outings': {},
   'GET /outing-filters': {},
   'GET /outing-suggestions': {},
@@ -13,9 +13,13 @@ export const outingCases: RouteCases = {
   'PUT /outings/:id': [
     // An outdated revision gets the server's copy, and the current one writes.
     ...[1, 2, 3].map((revision) => ({ body: { date, revision, story: 'Changed' } })),
-    { body: { date, dogs: [{ dogId: eachOf('dogs') }] }, params: { id: UNUSED_ID } },
+    { body: { date, dogs: [{ dogId: expandCollection('dogs') }] }, params: { id: UNUSED_ID } },
     {
-      body: { date, dogs: [{ dogId: eachOf('dogs') }], teamId: eachOf('teams') },
+      body: {
+        date,
+        dogs: [{ dogId: expandCollection('dogs') }],
+        teamId: expandCollection('teams'),
+      },
       params: { id: UNUSED_ID },
       links: { outings: MEMBERS, outing_dogs: ['teammate'] },
     },

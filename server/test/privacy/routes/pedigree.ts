@@ -1,9 +1,9 @@
-import { eachOf, type RouteCases } from '../harness/route-case.ts';
+import { expandCollection, type RouteCases } from '../harness/route-case.ts';
 
 const slotCases = [
   { body: { name: 'Changed' } },
-  { body: { ancestorId: eachOf('ancestors') } },
-  { body: { dogId: eachOf('dogs') } },
+  { body: { ancestorId: expandCollection('ancestors') } },
+  { body: { dogId: expandCollection('dogs') } },
 ];
 
 export const pedigreeCases: RouteCases = {
@@ -13,7 +13,7 @@ export const pedigreeCases: RouteCases = {
   'GET /ancestors': {},
   'GET /ancestors/:id': {},
   'PUT /ancestors/:id': { body: { name: 'Changed', sex: 'm' } },
-  'DELETE /ancestors/:id': [{}, { query: { onlyFor: eachOf('dogs') } }],
+  'DELETE /ancestors/:id': [{}, { query: { onlyFor: expandCollection('dogs') } }],
   'GET /ancestors/:id/pedigree': {},
   'PUT /ancestors/:id/pedigree/:slot': slotCases,
   'DELETE /ancestors/:id/pedigree/:slot': {},

@@ -1,10 +1,10 @@
-import { eachOf, type RouteCases } from '../harness/route-case.ts';
+import { expandCollection, type RouteCases } from '../harness/route-case.ts';
 import { USER_ROLES } from '../scenario/roles.ts';
 
 export const removalCases: RouteCases = {
   'DELETE /dogs/:id': {},
   'POST /me/deletion': {
-    body: { password: eachOf('own-password') },
+    body: { password: expandCollection('own-password') },
     links: {
       blocks: USER_ROLES,
       follows: USER_ROLES,

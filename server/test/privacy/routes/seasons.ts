@@ -1,8 +1,8 @@
 import { readSearchablePdfText } from '../../support/pdf.ts';
-import { eachOf, type RouteCases } from '../harness/route-case.ts';
+import { expandCollection, type RouteCases } from '../harness/route-case.ts';
 
 const params = { season: '2026' };
-const teamQuery = { teamId: eachOf('teams') };
+const teamQuery = { teamId: expandCollection('teams') };
 const everyPrivateField = { chip: 'true', tattoo: 'true', privateNotes: 'true' };
 const decode = readSearchablePdfText;
 

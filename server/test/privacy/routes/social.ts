@@ -1,9 +1,9 @@
-import { eachOf, type RouteCases } from '../harness/route-case.ts';
+import { expandCollection, type RouteCases } from '../harness/route-case.ts';
 import { PUBLIC, USER_ROLES } from '../scenario/roles.ts';
 
 export const socialCases: RouteCases = {
   'GET /feed': [{}, { query: { scope: 'following' } }],
-  'GET /hunters': [{ query: { q: 'marker' } }, { query: { q: eachOf('handles') } }],
+  'GET /hunters': [{ query: { q: 'marker' } }, { query: { q: expandCollection('handles') } }],
   'GET /hunters/:id': {},
   'GET /hunters/:id/outings': {},
   'PUT /hunters/:id/follow': { links: { follows: USER_ROLES, notifications: USER_ROLES } },
@@ -29,7 +29,7 @@ export const socialCases: RouteCases = {
   },
   'DELETE /outings/:id/comments/:commentId': {},
   'POST /reports': ['outing', 'comment', 'hunter'].map((subject) => ({
-    body: { subject, subjectId: eachOf(`${subject}s`), reason: 'spam' },
+    body: { subject, subjectId: expandCollection(`${subject}s`), reason: 'spam' },
     links: { reports: USER_ROLES },
     isRefusedToOwner: subject !== 'hunter',
   })),
