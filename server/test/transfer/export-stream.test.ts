@@ -3,13 +3,14 @@ import { PassThrough, Readable } from 'node:stream';
 import { buffer } from 'node:stream/consumers';
 import { afterEach, beforeAll, expect, test, vi } from 'vitest';
 import { createZipStream } from '../../src/features/transfer/export/zip-stream.ts';
+import { createLogger } from '../../src/logger.ts';
 import { createDog } from '../support/dogs.ts';
 import { PDF } from '../support/media-files.ts';
 import { uploadMedia } from '../support/media.ts';
 import { setUpTestApi, type TestUser } from '../support/test-api.ts';
 import { unzipArchive } from '../support/transfer.ts';
 
-const api = setUpTestApi();
+const api = setUpTestApi({ logger: createLogger('silent') });
 let user: TestUser;
 
 beforeAll(async () => {

@@ -53,7 +53,7 @@ function selectLogbook(
     order by ${toOrderBy(NEWEST_FIRST)} limit ${limit}`;
 }
 
-function isAmong(page: RawBuilder<unknown>): RawBuilder<boolean> {
+function isInPage(page: RawBuilder<unknown>): RawBuilder<boolean> {
   return sql`outings.id = any(array(select id from (${page}) page))`;
 }
 
@@ -81,7 +81,7 @@ export async function listOutings(
   const { db, viewerId } = caller;
   const page = selectLogbook(viewerId, buildConditions(viewerId, query), PAGE_QUERY_LIMIT);
   const rows = await selectOutingCards(db, viewerId)
-    .where(isAmong(page))
+    .where(isInPage(page))
     .orderBy(toOrderBy(NEWEST_FIRST))
     .execute();
   return createPage(rows, NEWEST_FIRST, (row) => toOutingCard(caller, row));
@@ -91,7 +91,7 @@ export async function listOutings(
 export async function listLatestOutings(caller: Caller): Promise<Page<OutingView>> {
   const { db, viewerId } = caller;
   const rows = await selectOutingDetails(db, viewerId)
-    .where(isAmong(selectLogbook(viewerId, [], LATEST_OUTING_COUNT)))
+    .where(isInPage(selectLogbook(viewerId, [], LATEST_OUTING_COUNT)))
     .orderBy(toOrderBy(NEWEST_FIRST))
     .execute();
   return createSinglePage(rows.map((row) => toOutingView(caller, row)));

@@ -17,9 +17,7 @@ export function formatCircumstances(language: Language, outing: OutingView): str
     capitalizeFirstLetter(formatDay(language, outing.date, 'weekday')),
     OUTING_TEXTS[language].formatTimes(outing),
     outing.commune !== outing.placeName && outing.commune,
-    // With no game, the kind is already the title.
-    outing.kind !== 'hunt' && outing.game && OUTING_LABELS[language].kinds[outing.kind],
-    outing.huntName,
+    OUTING_TEXTS[language].formatKind(outing),
     outing.teamName,
     !outing.isAuthor && `${PRINT_PHRASES[language].by} ${outing.author.displayName}`,
   ]);
