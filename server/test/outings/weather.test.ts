@@ -5,6 +5,7 @@ import { setUpTestApi } from '../support/test-api.ts';
 
 const RAIN = { tempC: 4, condition: 'rain', windKph: 12, source: 'open-meteo' };
 const CORRECTION = { tempC: -2.5, condition: 'snow', windKph: 30 };
+const NO_COORDINATES = { lat: null, lon: null };
 
 const getWeather = vi.fn();
 const api = setUpTestApi({
@@ -99,7 +100,7 @@ test('sunrise and sunset are given past the 5-day limit', async () => {
 });
 
 test('a place without coordinates has neither weather nor sun times', async () => {
-  const { outing } = await createLocatedOuting({ lat: null, lon: null });
+  const { outing } = await createLocatedOuting(NO_COORDINATES);
 
   expect(outing).toMatchObject({ status: 'saved', weather: null, daylight: null });
 });
@@ -151,4 +152,27 @@ test('a correction made during the fetch is kept', async () => {
   await api.runJobs();
 
   expect((await getOuting()).weather).toMatchObject(CORRECTION);
+});
+
+test('adding the coordinates of a typed place asks for the weather', async () => {
+  const { editOuting } = await createLocatedOuting(NO_COORDINATES);
+
+  expect((await editOuting(LES_VANS)).status).toBe('weatherPending');
+});
+
+test.each(['les vans', null])(
+  'adding coordinates to the place %j keeps the weather entered by hand',
+  async (placeName) => {
+    const outing = await createLocatedOuting({ ...NO_COORDINATES, placeName, date: '2026-12-01' });
+    await outing.correctWeather();
+
+    expect((await outing.editOuting(LES_VANS)).weather).toMatchObject(CORRECTION);
+  },
+);
+
+test('another typed place drops the weather', async () => {
+  const { editOuting, correctWeather } = await createLocatedOuting(NO_COORDINATES);
+  await correctWeather();
+
+  expect((await editOuting({ placeName: 'Saint-Hubert' })).weather).toBeNull();
 });

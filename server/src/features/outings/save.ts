@@ -75,7 +75,7 @@ async function deriveWeatherColumns(
   content: OutingContent,
   stored: OutingDetailRow | undefined,
 ): Promise<Pick<DerivedColumns, 'status' | 'weather'>> {
-  if (stored && stored.status !== 'draft' && !invalidatesWeather(toContent(stored), content)) {
+  if (stored?.weather && !invalidatesWeather(toContent(stored), content)) {
     return { status: stored.status };
   }
   const isRequested = await requestWeather(caller, outingId, content);
