@@ -84,6 +84,37 @@ describe('signing in', () => {
     ]);
   });
 
+  test('a sign-up whose response was lost signs in when it is retried', async () => {
+    const tokens = createTokens();
+    const signUp = jest
+      .fn(() => createFieldErrorResponse(409, 'email', 'email_taken'))
+      .mockRejectedValueOnce(new Error('Response lost'));
+    const { database, device } = await renderScreen(<SignUpScreen />, {
+      me: null,
+      api: { 'POST /auth/sign-up': signUp, 'POST /auth/sign-in': tokens },
+    });
+
+    await submitCredentials('Sign up');
+
+    await waitFor(async () =>
+      expect(await createTokenStore(database, device).read()).toEqual(tokens),
+    );
+  });
+
+  test("another account's address is reported by its field", async () => {
+    await renderScreen(<SignUpScreen />, {
+      me: null,
+      api: {
+        'POST /auth/sign-up': () => createFieldErrorResponse(409, 'email', 'email_taken'),
+        'POST /auth/sign-in': () => createErrorResponse(401, 'invalid_credentials'),
+      },
+    });
+
+    await submitCredentials('Sign up');
+
+    expect(await screen.findByText('This address already has an account.')).toBeOnTheScreen();
+  });
+
   test('a wrong reset code is reported by its field', async () => {
     await renderScreen(<PasswordResetScreen />, {
       me: null,

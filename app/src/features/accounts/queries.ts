@@ -2,13 +2,15 @@ import type {
   Credentials,
   PasswordChangeInput,
   PasswordResetInput,
+  SignUpInput,
 } from '@kennel/domain/accounts/schemas';
-import type { AccountView, OperatorView } from '@kennel/domain/accounts/views';
+import type { AccountView, OperatorView, TokenPair } from '@kennel/domain/accounts/views';
 import { isTimeZone } from '@kennel/domain/calendar';
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import type { UseMutationResult, UseQueryResult } from '@tanstack/react-query';
 import { useDevice } from '@/device/device-context.ts';
-import { readJson } from '@/lib/api.ts';
+import { ApiError, isRetryableError } from '@/lib/api-error.ts';
+import { type ApiClient, readJson } from '@/lib/api.ts';
 import { useAppServices } from '@/lib/app-services.ts';
 import { useApi, useSession } from '@/lib/session-context.ts';
 import { ME_QUERY_KEY } from '@/lib/use-me.ts';
@@ -30,6 +32,18 @@ export function useSignInMutation(): Mutation<Credentials> {
   });
 }
 
+/** The address may be taken by an earlier attempt whose response was lost. Signing in then works. */
+async function signUpOrSignIn({ auth }: ApiClient, json: SignUpInput): Promise<TokenPair> {
+  try {
+    return await readJson(auth['sign-up'].$post({ json }));
+  } catch (error) {
+    if (!(error instanceof ApiError && error.code === 'email_taken')) throw error;
+    return readJson(auth['sign-in'].$post({ json })).catch((signInError: unknown) => {
+      throw isRetryableError(signInError) ? signInError : error;
+    });
+  }
+}
+
 export function useSignUpMutation(): Mutation<Credentials> {
   const { sessionManager, languageStore } = useAppServices();
   const { publicApi, startSession } = sessionManager;
@@ -41,8 +55,7 @@ export function useSignUpMutation(): Mutation<Credentials> {
       // Android can report an offset such as `GMT+01:00`, which must not block the sign-up.
       const deviceTimeZone = getTimeZone();
       const timeZone = deviceTimeZone && isTimeZone(deviceTimeZone) ? deviceTimeZone : undefined;
-      const json = { ...credentials, language, timeZone };
-      return readJson(publicApi.auth['sign-up'].$post({ json })).then(startSession);
+      return signUpOrSignIn(publicApi, { ...credentials, language, timeZone }).then(startSession);
     },
   });
 }
