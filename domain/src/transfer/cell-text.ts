@@ -7,7 +7,13 @@ const MAX_TEXT_FORMULA_LENGTH = 255;
 
 const UNKNOWN_SYMBOLS = /^[-–—_?./" ]*$/;
 const UNKNOWN_WORDS =
-  /^(n a|n c|nc|inconnue?|non renseignee?|aucune?|neant|sans|unknown|none|null)$/;
+  /^(n a|n c|nc|(inconnu|non connu|non renseigne|aucun)( ?e)?|neant|sans|unknown|none|null)$/;
+const DITTO_MARK = /^(["”»〃]|''|idem\.?|id\.|ditto)$/i;
+
+/** True for a cell that means "the same as above". */
+export function isDittoMark(cell: string): boolean {
+  return DITTO_MARK.test(cell);
+}
 
 /** Returns the text that a cell stands for, or null when it is blank or marks an unknown value. */
 export function readCellText(cell: string): string | null {
@@ -28,7 +34,8 @@ export function readCellText(cell: string): string | null {
 /** Returns a CSV cell that a spreadsheet neither runs nor converts. `readCellText` reverses it. */
 export function escapeCellText(text: string): string {
   if (FORMULA_START.test(text)) return `'${text}`;
-  const needsQuoting = /^[\d#]/.test(text) || (text !== '' && readCellText(text) !== text);
+  const isMisread = isDittoMark(text) || (text !== '' && readCellText(text) !== text);
+  const needsQuoting = /^[\d#]/.test(text) || isMisread;
   const fitsFormula = text.length <= MAX_TEXT_FORMULA_LENGTH && !/[\r\n]/.test(text);
   return needsQuoting && fitsFormula ? `="${text.replaceAll('"', '""')}"` : text;
 }

@@ -1,5 +1,5 @@
 import { normalizeSearchText } from '../text.ts';
-import { readCellText } from './cell-text.ts';
+import { isDittoMark, readCellText } from './cell-text.ts';
 import { type ColumnFields, IMPORT_FIELDS, type ImportField } from './fields.ts';
 import { isFilled, type SheetRow } from './sheet.ts';
 import { parseSex } from './values.ts';
@@ -33,4 +33,16 @@ export function isDogRow(row: SheetRow, { header, columns }: Layout): boolean {
   const [firstCell = '', ...otherCells] = row.cells.filter(isFilled);
   const isNote = otherCells.length === 0 && NOTE_PATTERN.test(firstCell.trim());
   return !isNote && !SUMMARY_START.test(normalizeSearchText(firstCell));
+}
+
+/** Replaces each ditto mark by the value of the dog above. "Idem" can be a dog's own name. */
+export function resolveDittoMarks(dogRows: SheetRow[], { columns }: Layout): SheetRow[] {
+  let cellsAbove: string[] = [];
+  return dogRows.map((row) => {
+    const cells = row.cells.map((cell, index) =>
+      isDittoMark(cell) && columns[index] !== 'name' ? (cellsAbove[index] ?? '') : cell,
+    );
+    cellsAbove = cells;
+    return { ...row, cells };
+  });
 }

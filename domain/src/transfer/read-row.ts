@@ -6,7 +6,7 @@ import { getCell, type Layout } from './dog-rows.ts';
 import { IMPORT_FIELDS, type ImportField } from './fields.ts';
 import type { RowError, RowErrorCode } from './row-errors.ts';
 import type { SheetRow } from './sheet.ts';
-import { parseSex, parseStatus, removeChipFormatting } from './values.ts';
+import { parseParent, parseSex, parseStatus, removeChipFormatting } from './values.ts';
 import type { DogRow, ImportedDog } from './views.ts';
 
 interface ReadContext extends Layout {
@@ -35,8 +35,8 @@ function readDog(row: SheetRow, { columns, dateOrder, today }: ReadContext): Imp
     studbookNo: readText('studbookNo'),
     chip: removeChipFormatting(readText('chip') ?? '') || null,
     tattoo: readText('tattoo'),
-    sire: readText('sire'),
-    dam: readText('dam'),
+    sire: parseParent(readText('sire')),
+    dam: parseParent(readText('dam')),
     reference: readText('reference'),
     ...getCurrentStatus({ status, restingUntil }, today),
   };

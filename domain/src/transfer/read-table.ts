@@ -1,7 +1,7 @@
 import type { Day } from '../calendar.ts';
 import { readCellText } from './cell-text.ts';
 import { detectDateOrder } from './dates.ts';
-import { getCell, isDogRow, type Layout } from './dog-rows.ts';
+import { getCell, isDogRow, type Layout, resolveDittoMarks } from './dog-rows.ts';
 import { REQUIRED_FIELDS } from './fields.ts';
 import { assignColumns, findHeader, findSheetIndex, inferColumns } from './header.ts';
 import { readRow } from './read-row.ts';
@@ -50,7 +50,7 @@ export function readDogTable(allSheets: Sheet[], options: ImportOptions, today: 
   const layout = { header, columns };
 
   const otherRows = sheet.rows.filter((row) => row !== header);
-  const dogRows = selectDogRows(otherRows, layout);
+  const dogRows = resolveDittoMarks(selectDogRows(otherRows, layout), layout);
   // Excluded rows count too: leaving one out must not change how the other dates are read.
   const dateTexts = dogRows.flatMap((row) =>
     DATE_FIELDS.flatMap((field) => readCellText(getCell(row, layout.columns, field)) ?? []),
@@ -58,13 +58,14 @@ export function readDogTable(allSheets: Sheet[], options: ImportOptions, today: 
   const dateOrder = detectDateOrder(dateTexts, today);
 
   const excludedLines = new Set(options.excludedLines);
-  const includedRows = new Set(dogRows.filter(({ line }) => !excludedLines.has(line)));
+  const includedRows = dogRows.filter(({ line }) => !excludedLines.has(line));
+  const includedLines = new Set(includedRows.map(({ line }) => line));
   return {
-    rows: [...includedRows].map((row) => readRow(row, { ...layout, dateOrder, today })),
+    rows: includedRows.map((row) => readRow(row, { ...layout, dateOrder, today })),
     sheetNames: sheets.map(({ name }) => name),
     sheetIndex,
     columns: describeColumns(dogRows, layout),
-    ignoredRows: otherRows.filter((row) => !includedRows.has(row)).map(describeIgnoredRow),
+    ignoredRows: otherRows.filter(({ line }) => !includedLines.has(line)).map(describeIgnoredRow),
     dateOrder,
   };
 }

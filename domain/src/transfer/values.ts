@@ -17,6 +17,8 @@ const STATUS_SYNONYMS: Record<DogStatus, RegExp> = {
   dead: /^(decedee?|dcd|deceased|died)$/,
 };
 
+const UNKNOWN_PARENT = /^(x+|[pm]ere inconnue?|unknown (sire|dam))$/;
+
 const statusesByLabel = new Map(
   Object.values(DOG_LABELS)
     .flatMap(({ statuses }) => [statuses.m, statuses.f])
@@ -37,6 +39,11 @@ export function parseStatus(text: string): DogStatus | null {
   const key = normalizeSearchText(text);
   const isSynonym = (status: DogStatus): boolean => STATUS_SYNONYMS[status].test(key);
   return statusesByLabel.get(key) ?? DOG_STATUSES.find(isSynonym) ?? null;
+}
+
+/** As an ancestor, `X` would make siblings of all the dogs of unknown parentage. */
+export function parseParent(text: string | null): string | null {
+  return text === null || UNKNOWN_PARENT.test(normalizeSearchText(text)) ? null : text;
 }
 
 /** Removes digit grouping, zero decimals, and an exponent that has kept all 15 digits. */

@@ -28,6 +28,10 @@ test('an escaped cell is never a formula other than one quoted string', () => {
   );
 });
 
+test('an escaped name is not a ditto mark', () => {
+  expect(escapeCellText('Idem')).toBe('="Idem"');
+});
+
 test.each(['', '-', '—', '?', 'N/A', 'n.c.', 'Inconnue'])('%j is an unknown value', (cell) => {
   expect(readCellText(cell)).toBeNull();
 });

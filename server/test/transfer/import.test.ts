@@ -139,6 +139,30 @@ test('an unknown sire becomes one plain ancestor for all his puppies', async () 
   expect((await getAncestor('Ursule')).sireId).toBe(sire.id);
 });
 
+test.each(['X', 'Père inconnu', 'inconnu(e)'])('the sire %j is no ancestor', async (mark) => {
+  await importFile(user, createFile(`Ulysse;M;;${mark}`));
+
+  expect((await getAncestor('Ulysse')).sireId).toBeNull();
+});
+
+test.each(['idem', 'Id.', '""""'])('the ditto mark %s repeats the cell above', async (mark) => {
+  const file = createFile(
+    'Ulysse;M;03/04/2023;Néron',
+    `Ursule;F;${mark};${mark}`,
+    `Uranie;${mark};${mark};${mark}`,
+  );
+
+  const { rows } = await previewFile(user, file);
+
+  expect(rows[2]?.dog).toMatchObject({ sex: 'f', birthDate: '2023-04-03', sire: 'Néron' });
+});
+
+test('a dog named Idem keeps its name', async () => {
+  const { rows } = await previewFile(user, createFile('Igor;M', 'Idem;M'));
+
+  expect(rows[1]?.dog.name).toBe('Idem');
+});
+
 test('a skipped row stands for the stored dog as a parent', async () => {
   const sire = await createDog(user, { name: 'Néron du Val', chip: CHIP });
   await importFile(user, createFile(`Néron;M;;;;${CHIP}`, 'Ulysse;M;;Néron'));
