@@ -1,19 +1,51 @@
-import { readdirSync } from 'node:fs';
+import { fileURLToPath } from 'node:url';
 import { AxeBuilder } from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
 import { createUser } from '../server/test/support/test-user.ts';
 import { signIn } from './support/actions.ts';
+import { pressButton } from './support/controls.ts';
+import { pickFiles } from './support/files.ts';
 import { expect, test } from './support/fixtures.ts';
-import { addSampleData, findSampleIds, type SampleIds } from './support/sample.ts';
-import { type ScreenVisits, SIGNED_IN_VISITS, SIGNED_OUT_VISITS } from './support/screen-visits.ts';
+import { addSampleData, findSampleIds } from './support/sample.ts';
+import {
+  listUnvisitedScreens,
+  listVisits,
+  SIGNED_IN_VISITS,
+  SIGNED_OUT_VISITS,
+} from './support/screen-visits.ts';
 
-const ROUTES_DIRECTORY = new URL('../app/src/app', import.meta.url);
+const SOURCE_DIRECTORY = fileURLToPath(new URL('../app/src', import.meta.url));
 
-/** `(signed-in)/dogs/new.tsx` is listed as `dogs/new`. */
-function listRouteNames() {
-  return readdirSync(ROUTES_DIRECTORY, { recursive: true, encoding: 'utf8' })
-    .filter((file) => file.endsWith('.tsx') && !file.endsWith('_layout.tsx'))
-    .map((file) => file.replace(/\(.+?\)\/|\.tsx$/g, ''));
+/** Each starts from a signed-in page, and resolves once its screen is shown there. */
+const UNROUTED_SCREEN_OPENERS: Record<string, (page: Page) => Promise<void>> = {
+  'crash-screen': async (page) => {
+    await page.route('**/care-reminders*', (route) => route.fulfill({ json: { items: [null] } }));
+    await page.goto('/care');
+    await waitForText(page, 'Restart the app');
+  },
+  'onboarding-screen': async (page) => {
+    await page.route('**/api/v1/me', async (route) => {
+      const account = await (await route.fetch()).json();
+      await route.fulfill({ json: { ...account, handle: null } });
+    });
+    await page.reload();
+    await waitForText(page, 'What should other hunters call you?');
+  },
+  'other-tab-screen': async (page) => {
+    const secondPage = await page.context().newPage();
+    await secondPage.goto('/pack');
+    await pressButton(secondPage, 'Use here');
+    await waitForText(page, 'Open in another tab');
+  },
+  'preview-screen': async (page) => {
+    await openPath(page, '/dogs/import');
+    await pickFiles(page, 'Choose a file', 'csv', [Buffer.from('Name;Sex\nTambour;M\nSonate;?')]);
+    await waitForText(page, 'Sex is missing');
+  },
+};
+
+function waitForText(page: Page, text: string) {
+  return expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
 }
 
 /** Navigates as the browser's history does, which is quicker than loading the app again. */
@@ -34,30 +66,28 @@ async function findSeriousViolations(page: Page) {
     .flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));
 }
 
-async function checkScreens(page: Page, visits: ScreenVisits, ids?: SampleIds) {
-  for (const [template, expectedText] of Object.values(visits).flatMap(Object.entries)) {
+async function checkScreens(page: Page, visits: ReturnType<typeof listVisits>) {
+  for (const { template, path, expectedText } of visits) {
     await test.step(template, async () => {
-      const path = template.replace(/:(\w+)/g, (_match, name: keyof SampleIds) =>
-        String(ids?.[name]),
-      );
+      // The previous screen may show `expectedText` too, so it is closed first.
+      await openPath(page, '/no-such-page');
+      await waitForText(page, 'Go to the pack');
       await openPath(page, path);
-      await expect(page.getByText(expectedText).filter({ visible: true }).first()).toBeVisible();
+      await waitForText(page, expectedText);
       expect.soft(await findSeriousViolations(page)).toEqual([]);
     });
   }
 }
 
-test('every route file has a visit', () => {
-  const visitedNames = Object.keys({ ...SIGNED_OUT_VISITS, ...SIGNED_IN_VISITS });
-
-  expect(visitedNames.sort()).toEqual(listRouteNames().sort());
+test('every screen is checked', () => {
+  expect(Object.keys(UNROUTED_SCREEN_OPENERS)).toEqual(listUnvisitedScreens(SOURCE_DIRECTORY));
 });
 
 test('no signed-out screen has a serious or critical axe violation', async ({ page }) => {
   await page.goto('/sign-in');
   await page.getByRole('button', { name: 'Sign in' }).waitFor();
 
-  await checkScreens(page, SIGNED_OUT_VISITS);
+  await checkScreens(page, listVisits(SIGNED_OUT_VISITS));
 });
 
 test('no filled screen has a serious or critical axe violation', async ({ page, server }) => {
@@ -67,5 +97,15 @@ test('no filled screen has a serious or critical axe violation', async ({ page, 
   await addSampleData(server, user.id);
   await signIn(page, user);
 
-  await checkScreens(page, SIGNED_IN_VISITS, await findSampleIds(server, user));
+  await checkScreens(page, listVisits(SIGNED_IN_VISITS, await findSampleIds(server, user)));
 });
+
+for (const [name, openScreen] of Object.entries(UNROUTED_SCREEN_OPENERS)) {
+  test(`${name} has no serious or critical axe violation`, async ({ page, user }) => {
+    await signIn(page, user);
+
+    await openScreen(page);
+
+    expect(await findSeriousViolations(page)).toEqual([]);
+  });
+}

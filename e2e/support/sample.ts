@@ -44,9 +44,11 @@ export async function findSampleIds({ db }: TestServer, user: TestUser) {
     male,
     female,
     team,
-    lastSeason: getSeason(toDay(new Date())) - 1,
+    // The previous one, which has outings on whatever day the test runs.
+    season: getSeason(toDay(new Date())) - 1,
     ancestor: (await user.ok.get('/ancestors')).items[0].id,
     outing: comment.outingId,
+    likedOuting: comment.outingId,
     hunter: comment.userId,
     meet: await selectId(
       db.selectFrom('meets').select('id').where('teamId', '=', team).orderBy('date'),

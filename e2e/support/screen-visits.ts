@@ -1,6 +1,9 @@
+import { readdirSync, readFileSync } from 'node:fs';
+import { basename, join } from 'node:path';
+
 /**
  * For each route file of `app/src/app`: the paths that open it, each with a text that shows once it
- * is filled. `:name` stands for a value of `findSampleIds`.
+ * is filled with the sample data. `:name` stands for an id. The axe test and Jest both visit them.
  */
 export type ScreenVisits = Record<string, Record<string, string>>;
 
@@ -52,19 +55,20 @@ export const SIGNED_IN_VISITS: ScreenVisits = {
   'meets/new': { '/meets/new?teamId=:team': 'Banne' },
   outings: { '/outings': 'Wild boar at' },
   'outings/[id]/edit': { '/outings/:outing/edit': 'Sign as team' },
-  'outings/[id]/index': { '/outings/:outing': 'Rallye du Tanargue' },
-  'outings/[id]/likes': { '/outings/:outing/likes': '@tanargue' },
+  'outings/[id]/index': { '/outings/:likedOuting': 'Rallye du Tanargue' },
+  'outings/[id]/likes': { '/outings/:likedOuting/likes': '@' },
   'outings/new': { '/outings/new': 'Same as last time' },
   pack: { '/pack': 'Porcelaine' },
   'relations/[kind]': {
     '/relations/requests': '@mercoire',
     '/relations/followers': '@tanargue',
     '/relations/following': '@chassezac',
+    '/relations/blocked': 'Nobody is blocked',
   },
   rules: { '/rules': 'contact@example.org' },
   'seasons/index': {
-    '/seasons?season=:lastSeason': 'Month by month',
-    '/seasons?season=:lastSeason&tab=pack': 'Tambour',
+    '/seasons?season=:season': 'Month by month',
+    '/seasons?season=:season&tab=pack': 'Tambour',
   },
   'settings/confirm-email': { '/settings/confirm-email': 'Send a new code' },
   'settings/delete-account': { '/settings/delete-account': 'Delete my account' },
@@ -78,3 +82,39 @@ export const SIGNED_IN_VISITS: ScreenVisits = {
   team: { '/team': 'Banne' },
   'teams/[id]': { '/teams/:team': '@tanargue', '/teams/:team?tab=dogs': 'Ravageot' },
 };
+
+/** The screens of routes render these, so the visits above open them too. */
+const NESTED_SCREENS = ['credentials-screen', 'outing-detail-screen'];
+
+export function listVisits(visits: ScreenVisits, ids: Record<string, string | number> = {}) {
+  return Object.entries(visits).flatMap(([routeName, textsByTemplate]) =>
+    Object.entries(textsByTemplate).map(([template, expectedText]) => {
+      const path = template.replace(/:(\w+)/g, (_match, name: string) => String(ids[name]));
+      return { routeName, template, path, expectedText };
+    }),
+  );
+}
+
+function listFiles(directory: string, namePattern: RegExp) {
+  return readdirSync(directory, { recursive: true, encoding: 'utf8' }).filter((file) =>
+    namePattern.test(file),
+  );
+}
+
+/**
+ * Lists what the visits above do not open: routes, such as `dogs/new`, and the screen files that no
+ * route exports, such as `crash-screen`.
+ */
+export function listUnvisitedScreens(sourceDirectory: string) {
+  const routesDirectory = join(sourceDirectory, 'app');
+  const routeFiles = listFiles(routesDirectory, /(?<!_layout)\.tsx$/);
+  const routeSources = routeFiles.map((file) => readFileSync(join(routesDirectory, file), 'utf8'));
+  const routeNames = routeFiles.map((file) => file.replace(/\(.+?\)\/|\.tsx$/g, ''));
+  const unroutedNames = listFiles(join(sourceDirectory, 'features'), /-screens?\.tsx$/)
+    .filter((file) => !routeSources.some((source) => source.includes(file)))
+    .map((file) => basename(file, '.tsx'));
+  const visitedNames = Object.keys({ ...SIGNED_OUT_VISITS, ...SIGNED_IN_VISITS });
+  return [...routeNames, ...unroutedNames]
+    .filter((name) => !visitedNames.includes(name) && !NESTED_SCREENS.includes(name))
+    .sort();
+}

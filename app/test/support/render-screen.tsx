@@ -1,3 +1,4 @@
+import { join } from 'node:path';
 import type { AccountView } from '@kennel/domain/accounts/views';
 import { act, waitFor } from '@testing-library/react-native';
 import { router, Stack } from 'expo-router';
@@ -16,6 +17,10 @@ import { createTestDevice } from './test-device.ts';
 
 /** 13:00 in Paris, in season 2026. */
 const DEFAULT_TIME = '2027-01-08T12:00:00Z';
+
+export const SOURCE_DIRECTORY = join(__dirname, '../../src');
+
+const stack = <Stack screenOptions={{ headerShown: false }} />;
 
 interface RenderOptions {
   api?: StubResponses;
@@ -38,21 +43,33 @@ function SignedIn({ children }: { children: ReactNode }) {
   );
 }
 
-/** Opens `element` at `/screen`, above `/`, in the real router and providers. Timers are fake. */
-export async function renderScreen(element: ReactElement, options: RenderOptions = {}) {
-  const { me, params, now = DEFAULT_TIME } = options;
-  const isSignedIn = me !== null;
+async function prepareDevice(options: RenderOptions) {
+  const { me, now = DEFAULT_TIME } = options;
   const { api, device, setOnline } = await createTestDevice(
     { 'GET /me': { ...TEST_ACCOUNT, ...me }, ...options.api },
     { getLanguageCodes: () => [me?.language ?? 'en'], ...options.device },
   );
   const database = await device.openDatabase(jest.fn());
   await migrateLocalDatabase(database);
-  if (isSignedIn) await createTokenStore(database, device).write(createTokens(me?.id));
-
-  const stack = <Stack screenOptions={{ headerShown: false }} />;
-  const renderIndex = jest.fn(() => null);
+  if (me !== null) await createTokenStore(database, device).write(createTokens(me?.id));
   jest.useFakeTimers({ now: new Date(now) });
+  return { api, database, device, setOnline };
+}
+
+/** Starts the app's own routes at `path`. Only the root layout is replaced, to hand in the device. */
+export async function renderApp(path: string, options: RenderOptions) {
+  const { device } = await prepareDevice(options);
+  const overrides = { _layout: () => <AppProviders device={device}>{stack}</AppProviders> };
+  renderRouter({ appDir: join(SOURCE_DIRECTORY, 'app'), overrides }, { initialUrl: path });
+}
+
+/** Opens `element` at `/screen`, above `/`, in the real router and providers. Timers are fake. */
+export async function renderScreen(element: ReactElement, options: RenderOptions = {}) {
+  const { me, params } = options;
+  const isSignedIn = me !== null;
+  const { api, database, device, setOnline } = await prepareDevice(options);
+
+  const renderIndex = jest.fn(() => null);
   const view = renderRouter({
     _layout: () => (
       <AppProviders device={device}>
