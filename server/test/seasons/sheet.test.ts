@@ -58,6 +58,15 @@ test('the sheet names the ancestors that are on both sides', async () => {
   expect(await readSheet()).toContain('On both sides: Néron');
 });
 
+test('the sheet says which sections are empty', async () => {
+  const { id } = await createDog(owner);
+  await createCareEntry(owner, { dogIds: [id] });
+
+  expect(await readPdfText(await owner.ok.get(`/dogs/${id}/sheet`))).toContain(
+    'Nothing recorded under: Pedigree, Results Care',
+  );
+});
+
 test('a pedigree of parents alone leaves room for 15 care entries on the first page', async () => {
   const { id } = await createDog(owner);
   await fillSlot(owner, id, 1, { name: 'Jupiter' });

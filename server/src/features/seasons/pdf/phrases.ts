@@ -7,7 +7,7 @@ const en = {
   printedOn: 'printed on',
   generationsKnown: 'Generations known',
   commonAncestors: 'On both sides',
-  nothingRecorded: 'nothing recorded.',
+  nothingRecorded: 'Nothing recorded under',
   photoUnavailable: 'Photo unavailable',
 };
 
@@ -20,7 +20,7 @@ const fr: typeof en = {
   printedOn: 'édition du',
   generationsKnown: 'Générations connues',
   commonAncestors: 'Des deux côtés',
-  nothingRecorded: 'rien d’enregistré.',
+  nothingRecorded: 'Rubriques non renseignées',
   photoUnavailable: 'Photo indisponible',
 };
 

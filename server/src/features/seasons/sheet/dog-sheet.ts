@@ -5,6 +5,7 @@ import { joinDetails } from '../pdf/format.ts';
 import { loadPhoto } from '../pdf/photos.ts';
 import { PRINT_PHRASES } from '../pdf/phrases.ts';
 import { streamPdf } from '../pdf/stream-pdf.ts';
+import { writeEmptySections } from './empty-sections.ts';
 import { writeIdentity } from './identity.ts';
 import { loadDogSheet } from './load-sheet.ts';
 import { writePedigree } from './pedigree-tree.ts';
@@ -23,10 +24,11 @@ export async function streamDogSheet(
   return streamPdf(caller, { title, language }, async (pdf) => {
     const photo = sheet.photoKey ? await loadPhoto(caller, sheet.photoKey, 'large') : null;
     writeIdentity(pdf, sheet, photo, options);
-    writePedigree(pdf, sheet.pedigree);
+    writeEmptySections(pdf, sheet);
+    if (sheet.pedigree.slots.length > 0) writePedigree(pdf, sheet.pedigree);
     if (sheet.latestRatings) writeRatings(pdf, sheet.latestRatings);
     if (sheet.seasons.length > 0) await writeSeasons(pdf, sheet.seasons);
-    await writeResults(pdf, sheet.results, options);
-    await writeCare(pdf, sheet.careEntries, options);
+    if (sheet.results.length > 0) await writeResults(pdf, sheet.results, options);
+    if (sheet.careEntries.length > 0) await writeCare(pdf, sheet.careEntries, options);
   });
 }

@@ -9,7 +9,6 @@ import type { Rectangle } from '../pdf/photos.ts';
 import { PRINT_PHRASES } from '../pdf/phrases.ts';
 import { drawText, measureHeight } from '../pdf/text.ts';
 import { BODY, COLORS, TEXT_STYLES } from '../pdf/theme.ts';
-import { writeEmptySection } from './empty-section.ts';
 
 const BOX_HEIGHT = 34;
 const ROW_HEIGHT = BOX_HEIGHT + 2;
@@ -90,8 +89,6 @@ function drawSlot(
 export function writePedigree(pdf: PdfWriter, pedigree: OwnPedigreeView): void {
   const { language } = pdf;
   const heading = DOG_LABELS[language].tabs.pedigree;
-  if (pedigree.slots.length === 0) return writeEmptySection(pdf, heading);
-
   const lastGeneration = Math.max(...pedigree.slots.map(({ slot }) => getGeneration(slot)));
   const treeHeight = ROW_HEIGHT * Math.max(MIN_ROW_COUNT, 2 ** lastGeneration);
   pdf.writeHeading(heading, treeHeight);

@@ -5,7 +5,6 @@ import type { PrintOptions } from '@kennel/domain/seasons/schemas';
 import { formatTableDay } from '../pdf/format.ts';
 import type { PdfWriter } from '../pdf/pdf-writer.ts';
 import { type TableColumn, writeTable } from '../pdf/table.ts';
-import { writeEmptySection } from './empty-section.ts';
 import type { DogSheet } from './load-sheet.ts';
 
 export async function writeResults(
@@ -15,8 +14,6 @@ export async function writeResults(
 ): Promise<void> {
   const { language } = pdf;
   const heading = DOG_LABELS[language].tabs.results;
-  if (results.length === 0) return writeEmptySection(pdf, heading);
-
   const { fields, kinds } = RESULT_LABELS[language];
   const columns: TableColumn[] = [
     { heading: fields.date, weight: 7 },
@@ -49,8 +46,6 @@ export async function writeCare(
 ): Promise<void> {
   const { language } = pdf;
   const heading = DOG_LABELS[language].tabs.care;
-  if (entries.length === 0) return writeEmptySection(pdf, heading);
-
   const { fields } = CARE_LABELS[language];
   const columns: TableColumn[] = [
     { heading: fields.doneOn, weight: 7 },
