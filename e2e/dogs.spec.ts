@@ -31,6 +31,17 @@ test('acceptance 1: a new dog appears in Pack, and its chip on its profile', asy
   await expect(page.getByRole('button', { name: /Tambour/ })).toBeVisible();
 });
 
+test('a refused form scrolls to its first error', async ({ page, user }) => {
+  await signIn(page, user, '/dogs/new');
+  await page.getByRole('textbox', { name: 'Name' }).fill('Tambour');
+  await page.getByRole('textbox', { name: 'Tattoo' }).click();
+  await expect(page.getByRole('radiogroup', { name: 'Sex' })).not.toBeInViewport();
+
+  await pressButton(page, 'Save');
+
+  await expect(page.getByRole('radiogroup', { name: 'Sex' })).toBeInViewport();
+});
+
 test('a birth date typed in Martinique is saved and shown as that day', async ({
   createUser,
   openPageAs,

@@ -45,7 +45,7 @@ function renderBreedingTab(breeding: object, responses: StubResponses = {}) {
 test.each([
   ['heat', '2027-01-02', 'Favourable period in 4 days'],
   ['heat', '2026-12-27', 'Favourable until 10 January'],
-  ['heat', '2026-11-01', 'Next heat about 30 April'],
+  ['heat', '2026-11-01', 'Next heat around 30 April'],
   ['heat', '2026-08-01', 'Next heat in about 20 days'],
   ['heat', '2026-07-10', 'Heat expected since 6 January'],
   ['mating', '2026-11-30', 'Whelping in 19 to 29 days'],

@@ -99,6 +99,18 @@ describe('season review', () => {
     expect(screen.getByLabelText(/^Fox, 2026–27: Sept? 0, Oct 0, Nov 2,/)).toBeOnTheScreen();
   });
 
+  test('a total that was never recorded is left out', async () => {
+    const followedHunts = outings.map((outing) => ({ ...outing, bag: [], animalsStarted: null }));
+    const review = {
+      current: computeSeasonTotals(2026, followedHunts),
+      previous: computeSeasonTotals(2025, followedHunts),
+    };
+    await renderScreen(<SeasonScreen />, { api: { ...api, 'GET /seasons/:season': review } });
+
+    expect(await screen.findByText('hours')).toBeOnTheScreen();
+    expect(screen.queryByText(/^(started|in the bag)$/)).toBeNull();
+  });
+
   test('a season with no outing says so', async () => {
     await renderScreen(<SeasonScreen />, { api });
 

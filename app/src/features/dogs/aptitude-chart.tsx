@@ -83,7 +83,7 @@ export function AptitudeChart({
                 key={rating}
                 points={getOutline(APTITUDES.map(() => rating))}
                 fill="none"
-                stroke={colors.outlineVariant}
+                stroke={rating === MAX_RATING ? colors.outlineSoft : colors.outlineVariant}
               />
             ))}
             {APTITUDES.map((aptitude, index) => {

@@ -1,4 +1,5 @@
 import { getBirthInitial } from '@kennel/domain/dogs/birth-initial';
+import { formatChip } from '@kennel/domain/dogs/chip';
 import { dogInputSchema, type DogInput } from '@kennel/domain/dogs/schemas';
 import type { OwnDogView } from '@kennel/domain/dogs/views';
 import { mdiGenderFemale, mdiGenderMale } from '@mdi/js';
@@ -40,7 +41,7 @@ export function DogEditor({ dog }: { dog?: OwnDogView }): ReactNode {
     birthDate: dog?.birthDate ?? null,
     specialty: dog?.specialty ?? '',
     studbookNo: dog?.studbookNo ?? '',
-    chip: dog?.chip ?? '',
+    chip: dog?.chip ? formatChip(dog.chip) : '',
     tattoo: dog?.tattoo ?? '',
     status: dog?.status ?? 'hunting',
     restingUntil: dog?.restingUntil ?? null,

@@ -12,7 +12,7 @@ import { Touchable } from '@/ui/touchable.tsx';
 
 const ICON_SIZE = 16;
 /** In a half-width cell, a larger name would break inside a word. */
-const MAX_NARROW_FONT_SCALE = 1.25;
+const MAX_NARROW_FONT_SCALE = 1.15;
 
 const SEX_ICONS = {
   m: { path: mdiGenderMale, color: 'onInfoContainer' },

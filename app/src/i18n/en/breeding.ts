@@ -40,7 +40,7 @@ export const breeding = {
     favourableUntil: 'Favourable until {{day}}',
     heatIn_one: 'Next heat any day now',
     heatIn_other: 'Next heat in about {{count}} days',
-    heatAround: 'Next heat about {{day}}',
+    heatAround: 'Next heat around {{day}}',
     heatDue: 'Heat expected since {{day}}',
   },
   missedHeat: {

@@ -42,7 +42,7 @@ export const transfer: typeof english = {
       invalid: 'À corriger ({{count, number}})',
       new: 'Nouveaux ({{count, number}})',
       skipped: 'Déjà présents ({{count, number}})',
-      ignored: 'Ignorées ({{count, number}})',
+      ignored: 'Lignes ignorées ({{count, number}})',
     },
     inPack: 'Non importé : {{name}} est déjà dans votre meute',
     inFile: 'Non importé : identique à la ligne {{line}}',
