@@ -12,7 +12,7 @@ export const outings = {
   },
   list: {
     add: 'Log an outing',
-    seasonCount_zero: 'No outing yet this season',
+    seasonCount_zero: 'No outings yet this season',
     seasonCount_one: '{{count, number}} outing this season',
     seasonCount_other: '{{count, number}} outings this season',
     season: 'Season',
@@ -22,7 +22,7 @@ export const outings = {
     byAuthor: 'By {{name}}',
     emptyTitle: 'Log your first outing',
     emptyMessage: 'The place, the dogs and the bag, in a few taps. It works without a signal too.',
-    noMatch: 'No outing matches',
+    noMatch: 'No outings match',
     clearFilters: 'Clear the filters',
   },
   editor: {
@@ -74,7 +74,7 @@ export const outings = {
       off: 'Whoever sees the outing sees the bag and the animals started.',
     },
     reminder:
-      'A story or a photo can name the place: both are shown as they are. Your private notes never are.',
+      'A story or a photo can give the place away: both are shown as they are. Your private notes never are.',
     preview: 'What others see',
     teammateDogs: 'Outside the team, another owner’s dog is named only if its owner allows it.',
   },
