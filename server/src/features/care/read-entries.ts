@@ -95,13 +95,13 @@ export async function listLatestEntries(caller: Caller): Promise<Page<CareEntryV
     .innerJoin('careEntries', 'careEntries.id', 'entryId')
     .distinctOn(['dogId', 'type', 'product'])
     .select('entryId')
-    .where('careTargets.ownerId', '=', caller.viewerId)
     .where('careEntries.ownerId', '=', caller.viewerId)
     .where('dogId', 'is not', null)
     .where('doneOn', '>=', addMonths(caller.today, -LATEST_CARE_MONTHS))
     .orderBy(sql`dog_id, type, product, done_on desc, created_at desc`);
+  // As an array, the subquery runs once, whatever the planner expects of the owner's entries.
   const rows = await selectEntries(caller)
-    .where('id', 'in', entryIds)
+    .where(sql<boolean>`id = any(array${entryIds})`)
     .orderBy(toOrderBy(NEWEST_FIRST))
     .limit(MAX_LATEST_ENTRIES)
     .execute();
