@@ -22,6 +22,8 @@ module.exports = {
       '<rootDir>/test/support/hermes-gaps.ts',
       '<rootDir>/test/support/setup.ts',
     ],
+    // Jest adds the platform's suffixes. The preset lists them too, which triples every lookup.
+    moduleFileExtensions: ['ts', 'tsx', 'js', 'jsx', 'json'],
     moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
     transformIgnorePatterns: [
       `/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`,
