@@ -36,8 +36,11 @@ function hasJsonBody(c: Context): boolean {
 }
 
 /** `bodyLimit` buffers chunked bodies, so file uploads count their own bytes instead. */
-export const limitJsonBody: MiddlewareHandler = (c, next) =>
-  hasJsonBody(c) ? limitBodySize(c, next) : next();
+export const limitJsonBody: MiddlewareHandler = (c, next) => {
+  // Node enforces Content-Length, and `bodyLimit` would wrap even a small body in a web stream.
+  const isWithinLimit = Number(c.req.header('Content-Length')) <= LIMITS.jsonBodyBytes;
+  return hasJsonBody(c) && !isWithinLimit ? limitBodySize(c, next) : next();
+};
 
 /** Validates a part of the request and adds its schema to the OpenAPI document. */
 export function validateRequest<Key extends Target, Schema extends Type>(

@@ -5,11 +5,12 @@ import { setUpTestApi } from '../support/test-api.ts';
 describe('request handling', () => {
   const api = setUpTestApi();
 
-  async function postSignIn(body: string, contentType = 'application/json') {
+  async function postSignIn(body: string | ReadableStream, contentType = 'application/json') {
     const response = await fetch(`${api.origin}/api/v1/auth/sign-in`, {
       method: 'POST',
       headers: { 'Content-Type': contentType },
       body,
+      duplex: 'half',
     });
     return { status: response.status, ...(await response.json()) };
   }
@@ -30,6 +31,12 @@ describe('request handling', () => {
       code: 'body_too_large',
       limit: 1_048_576,
     });
+  });
+
+  test('a JSON body over 1 MB gets 413 without Content-Length too', async () => {
+    const body = new Blob([JSON.stringify({ email: 'a'.repeat(1024 * 1024) })]).stream();
+
+    expect(await postSignIn(body)).toMatchObject({ status: 413, code: 'body_too_large' });
   });
 
   test('a URL over 16 KB gets 431 with a code', async () => {
