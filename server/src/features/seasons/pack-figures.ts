@@ -12,15 +12,15 @@ import type { Caller } from '../../services.ts';
 import { FROM_DOG_OUTINGS, isInRange, selectCountedOutings } from './counted-outings.ts';
 import { selectRowById } from './row-lookup.ts';
 
-/** The latest scores of a row of `dogs`, oldest first, among the rows that meet `isCounted`. */
-function selectRecentScores(range: DayRange, isCounted = sql`true`): RawBuilder<number[]> {
+/** The latest scores of a row of `dogs`, oldest first. */
+function selectRecentScores(range: DayRange): RawBuilder<number[]> {
   // The index orders by day. Only the rows that it keeps are joined, to order one day's outings.
   return sql`array(
     select score from (
       select score, outing_date, (select created_at from outings where id = outing_id) as created_at
       from (
         select outing_id, outing_date, score ${FROM_DOG_OUTINGS}
-          and ${isInRange('outingDate', range)} and score is not null and ${isCounted}
+          and ${isInRange('outingDate', range)} and score is not null
         order by outing_date desc fetch first ${sql.lit(FORM_SCORE_COUNT)} rows with ties) latest_days
       order by outing_date desc, created_at desc limit ${FORM_SCORE_COUNT}) latest
     order by outing_date, created_at)`;
@@ -53,29 +53,29 @@ function selectTeamPack(
     'id',
     'authorId',
     'bestDogId',
+    'createdAt',
   ]);
-  const isCounted = sql`(
-    select outings.team_id = ${teamId} and ${canSeeDogInOuting(viewerId)}
-    from outings where outings.id = outing_dogs.outing_id)`;
 
   // Whether a dog is named depends on the outing's author and team alone, so it is decided once
-  // per author rather than once per outing.
+  // per author rather than once per outing. `is true` keeps that test a hash lookup.
   return sql`
-    with author_totals as materialized (
-      select dog_id, author_id, ${teamId}::uuid as team_id, count(*) as outing_count,
-        sum(score) as score_sum, count(score) as score_count,
-        count(*) filter (where dog_id = best_dog_id) as best_dog_count,
-        max(outing_date) as last_out_on
+    with scores as (
+      select dog_id, score, outing_date, author_id, best_dog_id, created_at
       from ${teamOutings} outings join outing_dogs on outing_dogs.outing_id = outings.id
-      group by dog_id, author_id
-    ), totals as (
-      select dogs.id as dog_id, dogs.name, sum(outing_count)::int as outing_count,
-        sum(score_sum)::float8 / sum(score_count) as mean_score,
-        sum(best_dog_count)::int as best_dog_count,
-        ${selectRecentScores(range, isCounted)} as recent_scores, max(last_out_on) as last_out_on
-      from author_totals outings, lateral ${selectRowById('dogs', 'outings.dogId')}
+    ), named as (
+      select dog_id, author_id
+      from (select distinct dog_id, author_id, ${teamId}::uuid as team_id from scores) outings,
+        lateral ${selectRowById('dogs', 'outings.dogId')}
       where ${getOutingDogDisplay(viewerId)} = 'named'
-      group by dogs.id, dogs.name, dogs.owner_id
+    ), totals as (
+      select dog_id, (select name from dogs where id = dog_id), count(*)::int as outing_count,
+        sum(score)::float8 / count(score) as mean_score,
+        count(*) filter (where dog_id = best_dog_id)::int as best_dog_count,
+        (array_remove(array_agg(score order by outing_date, created_at), null))
+          [count(score) - ${FORM_SCORE_COUNT} + 1:] as recent_scores,
+        max(outing_date) as last_out_on
+      from scores where ((dog_id, author_id) in (select * from named)) is true
+      group by dog_id
     )
     select * from totals
     union all
