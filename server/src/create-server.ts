@@ -7,6 +7,7 @@ import { api } from './api.ts';
 import type { DatabaseConnection } from './db/database.ts';
 import type { PublicEnv } from './http/api-env.ts';
 import { createNotFoundError } from './http/api-error.ts';
+import { compressJson } from './http/compression.ts';
 import { allowAnyOrigin } from './http/cross-origin.ts';
 import { handleError } from './http/handle-error.ts';
 import { logRequest } from './http/log-request.ts';
@@ -60,7 +61,7 @@ export function createServer({
   app.onError(handleError);
   app.notFound((c) => handleError(createNotFoundError(), c));
 
-  app.use('/api/*', allowAnyOrigin, limitJsonBody);
+  app.use('/api/*', allowAnyOrigin, compressJson, limitJsonBody);
   app.get('/api/health', async (c) => {
     await sql`select`.execute(db);
     return c.json({ status: 'ok' });

@@ -5,7 +5,6 @@ import { getRequestListener } from '@hono/node-server';
 import type { Hono } from 'hono';
 import type { PublicEnv } from './api-env.ts';
 import { handleClientError } from './handle-client-error.ts';
-import { addCompression } from './compression.ts';
 
 // Node's default of five minutes would cut off a video upload on a weak signal.
 const REQUEST_TIMEOUT_MS = 60 * 60_000;
@@ -19,7 +18,7 @@ export async function startHttpServer(
 ): Promise<{ httpServer: Server; port: number }> {
   const httpServer = createServer(
     { requestTimeout: REQUEST_TIMEOUT_MS },
-    addCompression(getRequestListener(app.fetch)),
+    getRequestListener(app.fetch),
   );
   httpServer.setTimeout(IDLE_SOCKET_TIMEOUT_MS);
   httpServer.on('clientError', handleClientError);

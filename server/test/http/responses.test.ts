@@ -45,6 +45,17 @@ test('a large JSON response is compressed', async () => {
   expect((await fetchPath('/api/openapi.json')).headers.get('Content-Encoding')).toBe('gzip');
 });
 
+test.each(['identity', 'br, gzip;q=0'])(
+  'a client that accepts "%s" gets no gzip',
+  async (value) => {
+    const response = await fetch(`${api.origin}/api/openapi.json`, {
+      headers: { 'Accept-Encoding': value },
+    });
+
+    expect(response.headers.get('Content-Encoding')).toBeNull();
+  },
+);
+
 test('a small JSON response is not compressed', async () => {
   expect((await fetchPath('/api/health')).headers.get('Content-Encoding')).toBeNull();
 });
