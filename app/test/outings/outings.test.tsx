@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { Keyboard } from 'react-native';
 import { OutingDetailScreen } from '@/features/outings/detail/outing-detail-screen.tsx';
 import { createEditDraft } from '@/features/outings/drafts/draft.ts';
 import { EditOutingScreen } from '@/features/outings/editor/edit-outing-screen.tsx';
@@ -11,7 +12,7 @@ import { createDogView } from '../support/dog-views.ts';
 import { renderScreen } from '../support/render-screen.tsx';
 import { createErrorResponse, createFieldErrorResponse, createPage } from '../support/stub-api.ts';
 import { TEST_ACCOUNT } from '../support/test-account.ts';
-import { openMigratedDatabase } from '../support/test-database.ts';
+import { openMigratedDatabase, simulateSlowDisk } from '../support/test-database.ts';
 import {
   acceptSave,
   createOutingDog,
@@ -150,6 +151,22 @@ describe('editor', () => {
     unmount();
     await renderScreen(<NewOutingScreen />, { device: { openDatabase: async () => database } });
     expect(await screen.findByDisplayValue('Voie froide')).toBeOnTheScreen();
+  });
+
+  test('an autocorrection that iOS applies as the keyboard closes leaves no draft', async () => {
+    const { database } = await renderScreen(<NewOutingScreen />, { api: responses });
+    await fillField('Story', 'Voie froid');
+    await screen.findByText('Draft kept');
+    const storyField = screen.getByLabelText('Story');
+    jest.spyOn(Keyboard, 'dismiss').mockImplementationOnce(() => {
+      setTimeout(() => fireEvent.changeText(storyField, 'Voie froide'), 10);
+    });
+    simulateSlowDisk(database, 20);
+
+    await pressButton('Save');
+
+    const drafts = createLocalCollection(database, TEST_ACCOUNT.id, 'outing-drafts');
+    await waitFor(async () => expect(await drafts.getAll()).toEqual([]), { interval: 5 });
   });
 
   test('the preview omits a hidden place', async () => {

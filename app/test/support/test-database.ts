@@ -29,3 +29,12 @@ export function simulateFullDisk(database: LocalDatabase) {
     .mockRejectedValue(new Error('database or disk is full'));
   return () => spy.mockRestore();
 }
+
+/** Delays every write by `delayMs`. */
+export function simulateSlowDisk(database: LocalDatabase, delayMs: number) {
+  const { runAsync } = database;
+  jest.spyOn(database, 'runAsync').mockImplementation(async (sql, parameters) => {
+    await new Promise((resolve) => setTimeout(resolve, delayMs));
+    return runAsync(sql, parameters);
+  });
+}

@@ -26,10 +26,11 @@ export function EditorFooter({ editor }: EditorProps): ReactNode {
   async function saveOuting(): Promise<void> {
     const result = validateDraft(editor.getState());
     if ('error' in result) return setError(result.error);
-    Keyboard.dismiss();
     setIsSaving(true);
     await uploadQueue.submitUploads(result.draft.outingId);
     await outbox.submitDraft(result.draft);
+    // Last, since iOS then applies a pending autocorrection, which would be an unsaved change.
+    Keyboard.dismiss();
     // Returns to the outing if the editor was opened from it, and otherwise replaces the editor.
     router.dismissTo(`/outings/${result.draft.outingId}`);
   }
