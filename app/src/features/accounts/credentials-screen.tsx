@@ -60,7 +60,7 @@ export function CredentialsScreen({ mode, form, onSubmit, children }: Props): Re
       header={<View style={{ height: insets.top, backgroundColor: colors.hero }} />}
       footer={footer}
     >
-      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={readableColumn}>
+      <ScrollView keyboardShouldPersistTaps="handled">
         <WelcomeHeader />
         <Column gap="md" style={styles.form}>
           <SectionTitle title={t(`accounts.${mode}.title`)} />
@@ -89,4 +89,6 @@ export function CredentialsScreen({ mode, form, onSubmit, children }: Props): Re
   );
 }
 
-const styles = StyleSheet.create({ form: { padding: spacing.lg, paddingTop: spacing.sm } });
+const styles = StyleSheet.create({
+  form: { ...readableColumn, padding: spacing.lg, paddingTop: spacing.sm },
+});

@@ -1,7 +1,11 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { Circle, G, Path } from 'react-native-svg';
 import { lightTheme, useAppTheme } from '@/ui/theme.ts';
+
+const MAX_SCENE_WIDTH = 600;
+// One unit less than the scene's width, so that no seam shows between its copies.
+const SCENE_STEP = 389;
 
 const FAR_RIDGE = 'M0 60Q50 26 110 42T220 46T310 42T390 28V130H0Z';
 const NEAR_RIDGE = 'M0 124Q100 110 200 116T390 112V131H0Z';
@@ -23,17 +27,33 @@ const HOUND_TRANSFORMS = [
   'translate(228 67) scale(0.85)',
 ];
 
+/** The scene in the middle, and mirrored copies of it that fill a window wider than it. */
+function listSceneTransforms(windowWidth: number): string[] {
+  const sideCount = Math.ceil((windowWidth / MAX_SCENE_WIDTH - 1) / 2);
+  return Array.from({ length: 2 * sideCount + 1 }, (_item, index) => {
+    const offset = index - sideCount;
+    const mirror = offset % 2 === 0 ? '' : ' translate(390 0) scale(-1 1)';
+    return `translate(${offset * SCENE_STEP} 0)${mirror}`;
+  });
+}
+
 /** Three hounds on a scent, on a ridge at sunrise. */
 export function PackDrawing(): ReactNode {
   const { colors } = useAppTheme();
   const coatColors = lightTheme.colors;
+  const { width } = useWindowDimensions();
+  const sceneTransforms = listSceneTransforms(width);
   return (
-    <View aria-hidden style={styles.drawing}>
-      <Svg width="100%" height="100%" viewBox="0 0 390 130" preserveAspectRatio="xMidYMax slice">
+    <View aria-hidden style={[styles.drawing, { height: Math.min(width, MAX_SCENE_WIDTH) / 3 }]}>
+      <Svg width="100%" height="100%" viewBox="0 0 390 130" preserveAspectRatio="xMidYMax meet">
         <Circle cx={300} cy={40} r={32} fill={colors.heroIndicator} />
-        <Path d={FAR_RIDGE} fill={colors.heroContainer} />
-        {FIR_TRANSFORMS.map((transform) => (
-          <Path key={transform} d={FIR_TREE} transform={transform} fill={colors.hero} />
+        {sceneTransforms.map((sceneTransform) => (
+          <G key={sceneTransform} transform={sceneTransform}>
+            <Path d={FAR_RIDGE} fill={colors.heroContainer} />
+            {FIR_TRANSFORMS.map((transform) => (
+              <Path key={transform} d={FIR_TREE} transform={transform} fill={colors.hero} />
+            ))}
+          </G>
         ))}
         {HOUND_TRANSFORMS.map((transform) => (
           <G key={transform} transform={transform}>
@@ -42,7 +62,9 @@ export function PackDrawing(): ReactNode {
             <Path d={HOUND_EAR} fill={coatColors.gold} />
           </G>
         ))}
-        <Path d={NEAR_RIDGE} fill={colors.background} />
+        {sceneTransforms.map((transform) => (
+          <Path key={transform} d={NEAR_RIDGE} transform={transform} fill={colors.background} />
+        ))}
       </Svg>
     </View>
   );
@@ -50,5 +72,5 @@ export function PackDrawing(): ReactNode {
 
 const styles = StyleSheet.create({
   // The overlap hides the hairline that rounding leaves between the ridge and the page.
-  drawing: { width: '100%', aspectRatio: 3, marginBottom: -1 },
+  drawing: { marginBottom: -1 },
 });

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { Column } from '@/ui/layout.tsx';
 import { Text } from '@/ui/text.tsx';
-import { spacing, useAppTheme } from '@/ui/theme.ts';
+import { readableColumn, spacing, useAppTheme } from '@/ui/theme.ts';
 import { PackDrawing } from './pack-drawing.tsx';
 
 function subscribeToKeyboard(listener: () => void): () => void {
@@ -41,6 +41,6 @@ export function WelcomeHeader(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  titles: { paddingHorizontal: spacing.lg, paddingTop: spacing.xl },
+  titles: { ...readableColumn, paddingHorizontal: spacing.lg, paddingTop: spacing.xl },
   appName: { fontSize: 34, lineHeight: 42 },
 });

@@ -13,6 +13,7 @@ import { ChipGroup } from '@/ui/chip-group.tsx';
 import { EmptyState } from '@/ui/empty-state.tsx';
 import { FloatingAction } from '@/ui/floating-action.tsx';
 import { IconButton } from '@/ui/icon-button.tsx';
+import { Column } from '@/ui/layout.tsx';
 import { QueryView } from '@/ui/query-view.tsx';
 import { Screen } from '@/ui/screen.tsx';
 import { ScrollBody } from '@/ui/scroll-body.tsx';
@@ -106,11 +107,13 @@ export function TeamTabScreen(): ReactNode {
             <>
               <ScrollBody onRefresh={refetchTab}>
                 {invitationCards}
-                <EmptyState
-                  icon={mdiAccountGroup}
-                  title={t('teams.empty.title')}
-                  message={t('teams.empty.message', { handle: me.handle })}
-                />
+                <Column>
+                  <EmptyState
+                    icon={mdiAccountGroup}
+                    title={t('teams.empty.title')}
+                    message={t('teams.empty.message', { handle: me.handle })}
+                  />
+                </Column>
               </ScrollBody>
               <FloatingAction label={t('teams.create')} onPress={() => setIsCreating(true)} />
             </>
