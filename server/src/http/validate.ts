@@ -5,7 +5,7 @@ import type { ArkError, Type } from 'arktype';
 import type { Context, Env, MiddlewareHandler } from 'hono';
 import { describeRoute, validator } from 'hono-openapi';
 import { bodyLimit } from 'hono/body-limit';
-import { ApiError, createValidationError } from './api-error.ts';
+import { ApiError, createNotFoundError, createValidationError } from './api-error.ts';
 
 type Target = 'json' | 'query' | 'param';
 
@@ -54,8 +54,11 @@ export function validateRequest<Key extends Target, Schema extends Type>(
     // To arktype, an array is an object that lacks every optional field.
     if (Array.isArray(result.data)) throw createValidationError({ '': { code: 'invalid' } });
     if (result.success) return;
+    const fields = toFieldErrors(result.error as ArkError[]);
+    // A truncated link names no record, so it gets the response of a missing one.
+    if (c.req.method === 'GET' && fields.id) throw createNotFoundError();
     // The validator's default response would echo the body, password included.
-    throw createValidationError(toFieldErrors(result.error as ArkError[]));
+    throw createValidationError(fields);
   }) as MiddlewareHandler;
 }
 

@@ -39,6 +39,12 @@ describe('request handling', () => {
     expect(await postSignIn(body)).toMatchObject({ status: 413, code: 'body_too_large' });
   });
 
+  test('reading a truncated id gets 404', async () => {
+    const user = await api.createUser();
+
+    expect((await user.get('/outings/4dd3f14d-b0ce')).body.code).toBe('not_found');
+  });
+
   test('a URL over 16 KB gets 431 with a code', async () => {
     expect(await api.anonymous.get(`/places?q=${'a'.repeat(20_000)}`)).toMatchObject({
       status: 431,
