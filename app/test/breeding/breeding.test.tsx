@@ -1,9 +1,8 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import type { ReactElement } from 'react';
 import { EditEventScreen, NewEventScreen } from '@/features/breeding/editor-screens.tsx';
 import { PlannedMatingScreen } from '@/features/breeding/planned-mating-screen.tsx';
 import { DogScreen } from '@/features/dogs/dog-screen.tsx';
-import { FEMALE, FEMALE_RESPONSES, INBREEDING, STUD } from '../pedigree/fixtures.ts';
+import { createFemaleRenderer, FEMALE, INBREEDING, STUD } from '../pedigree/fixtures.ts';
 import { pressButton, pressDialogButton, setSwitch } from '../support/actions.ts';
 import { renderScreen } from '../support/render-screen.tsx';
 import { createErrorResponse, type StubResponses } from '../support/stub-api.ts';
@@ -21,21 +20,10 @@ function createBreeding(...entries: [kind: string, date: string, details?: objec
   return { events, alerts: [], missedHeat: null, isMuted: false };
 }
 
-function renderForFemale(
-  element: ReactElement,
-  params: object = {},
-  responses: StubResponses = {},
-) {
-  return renderScreen(element, {
-    params: { id: FEMALE.id, ...params },
-    api: {
-      ...FEMALE_RESPONSES,
-      'GET /dogs/:id/breeding': createBreeding(),
-      'GET /dogs/:id/planned-matings/:sireId': INBREEDING,
-      ...responses,
-    },
-  });
-}
+const renderForFemale = createFemaleRenderer({
+  'GET /dogs/:id/breeding': createBreeding(),
+  'GET /dogs/:id/planned-matings/:sireId': INBREEDING,
+});
 
 function renderBreedingTab(breeding: object, responses: StubResponses = {}) {
   const allResponses = { 'GET /dogs/:id/breeding': breeding, ...responses };

@@ -1,11 +1,9 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import type { ReactElement } from 'react';
 import { DogScreen } from '@/features/dogs/dog-screen.tsx';
 import { AncestorScreen } from '@/features/pedigree/ancestor-screen.tsx';
 import { pressButton, pressDialogButton } from '../support/actions.ts';
-import { renderScreen } from '../support/render-screen.tsx';
-import { createErrorResponse, type StubResponses } from '../support/stub-api.ts';
-import { FEMALE, FEMALE_RESPONSES, INBREEDING, STUD } from './fixtures.ts';
+import { createErrorResponse } from '../support/stub-api.ts';
+import { createFemaleRenderer, FEMALE, INBREEDING, STUD } from './fixtures.ts';
 
 const PEDIGREE = {
   ...INBREEDING,
@@ -13,20 +11,9 @@ const PEDIGREE = {
   slots: [3, 5].map((slot) => ({ slot, name: 'Néron', ancestorId: STUD.id, isRepeated: true })),
 };
 
-function renderForFemale(
-  element: ReactElement,
-  params: object = {},
-  responses: StubResponses = {},
-) {
-  return renderScreen(element, {
-    params: { id: FEMALE.id, ...params },
-    api: {
-      ...FEMALE_RESPONSES,
-      'GET /dogs/:id/pedigree': PEDIGREE,
-      ...responses,
-    },
-  });
-}
+const renderForFemale = createFemaleRenderer({
+  'GET /dogs/:id/pedigree': PEDIGREE,
+});
 
 describe('pedigree', () => {
   test('a repeated ancestor is marked in each of its slots', async () => {

@@ -1,12 +1,10 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
 import { DogScreen } from '@/features/dogs/dog-screen.tsx';
 import { EditResultScreen, NewResultScreen } from '@/features/results/editor-screens.tsx';
-import { FEMALE, FEMALE_RESPONSES, STUD } from '../pedigree/fixtures.ts';
+import { createFemaleRenderer, STUD } from '../pedigree/fixtures.ts';
 import { fillField, pressButton, pressDialogButton } from '../support/actions.ts';
-import { renderScreen } from '../support/render-screen.tsx';
-import { createPage, type StubResponses } from '../support/stub-api.ts';
+import { createPage } from '../support/stub-api.ts';
 
 const RESULT = {
   id: 'result',
@@ -19,16 +17,7 @@ const RESULT = {
   judgeNotes: null,
 };
 
-function renderForFemale(
-  element: ReactElement,
-  params: object = {},
-  responses: StubResponses = {},
-) {
-  return renderScreen(element, {
-    params: { id: FEMALE.id, ...params },
-    api: { ...FEMALE_RESPONSES, ...responses },
-  });
-}
+const renderForFemale = createFemaleRenderer();
 
 test('a placing is listed as an ordinal', async () => {
   const responses = { 'GET /dogs/:id/results': createPage(RESULT) };
