@@ -60,6 +60,7 @@ async function createEdgeCasePack(user: TestUser) {
   await fillSlot(user, puppy.id, 1, { dogId: elder.id });
   await fillSlot(user, puppy.id, 2, { dogId: formula.id });
   await fillSlot(user, twin.id, 1, { dogId: otherTwin.id });
+  await fillSlot(user, twin.id, 2, { name: 'X' });
   await fillSlot(user, elder.id, 1, { name: 'Tambour' });
   await fillSlot(user, elder.id, 2, { name: 'Sonate #2' });
 }
