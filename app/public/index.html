@@ -26,6 +26,13 @@
       #root {
         display: flex;
       }
+      [data-pressable]:not([aria-disabled]) {
+        cursor: pointer;
+        touch-action: manipulation;
+      }
+      [data-pressable]:not([aria-disabled]):active {
+        opacity: 0.6;
+      }
       @media (prefers-color-scheme: dark) {
         body {
           background: #121611;

@@ -1,24 +1,12 @@
 import type { ReactNode } from 'react';
-import { Pressable, StyleSheet } from 'react-native';
-import type { PressableProps, StyleProp, ViewStyle } from 'react-native';
-
-interface Props extends Omit<PressableProps, 'style'> {
-  style?: StyleProp<ViewStyle>;
-}
+import { StyleSheet } from 'react-native';
+import { PressableView, type PressableViewProps } from '@/device/pressable-view';
 
 /** The base of everything tappable: a button by default, dimmed while pressed or disabled. */
-export function Touchable({ style, disabled, ...props }: Props): ReactNode {
+export function Touchable({ style, ...props }: PressableViewProps): ReactNode {
   return (
-    <Pressable
-      role="button"
-      disabled={disabled}
-      {...props}
-      style={({ pressed }) => [style, pressed && styles.pressed, disabled && styles.disabled]}
-    />
+    <PressableView role="button" {...props} style={[style, props.disabled && styles.disabled]} />
   );
 }
 
-const styles = StyleSheet.create({
-  pressed: { opacity: 0.6 },
-  disabled: { opacity: 0.4 },
-});
+const styles = StyleSheet.create({ disabled: { opacity: 0.4 } });
