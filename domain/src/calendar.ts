@@ -42,6 +42,13 @@ export function countDaysBetween(from: Day, to: Day): number {
   return differenceInCalendarDays(toLocalDate(to), toLocalDate(from));
 }
 
+/** Counts whole months. It parses no date, since lists call it for every dog of a pack. */
+export function countMonthsBetween(from: Day, to: Day): number {
+  const toMonthIndex = (day: Day): number => Number(day.slice(0, 4)) * 12 + Number(day.slice(5, 7));
+  const isLastMonthPartial = to.slice(8) < from.slice(8);
+  return toMonthIndex(to) - toMonthIndex(from) - (isLastMonthPartial ? 1 : 0);
+}
+
 // Constructing an Intl formatter costs far more than using one.
 const dayFormatters = new Map<string, Intl.DateTimeFormat>();
 

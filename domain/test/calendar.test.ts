@@ -4,6 +4,7 @@ import {
   addDays,
   addMonths,
   countDaysBetween,
+  countMonthsBetween,
   getToday,
   isDay,
   isTimeZone,
@@ -32,6 +33,14 @@ test.each(['2027', '2027-1-8', '2027-02-29', '2027-13-01', '0001-01-01', '2027-0
 
 test('29 February is a day in a leap year', () => {
   expect(isDay('2028-02-29')).toBe(true);
+});
+
+test.each([
+  ['2026-07-09', '2027-01-08', 5],
+  ['2026-07-08', '2027-01-08', 6],
+  ['2026-08-31', '2027-03-01', 6],
+])('from %s to %s there are %i whole months', (from, to, monthCount) => {
+  expect(countMonthsBetween(from, to)).toBe(monthCount);
 });
 
 test('adding days agrees with UTC arithmetic across clock changes', () => {

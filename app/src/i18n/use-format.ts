@@ -1,6 +1,5 @@
-import { countDaysBetween, toDay, toLocalDate, type Day } from '@kennel/domain/calendar';
+import { countDaysBetween, countMonthsBetween, toDay, type Day } from '@kennel/domain/calendar';
 import { NUMBER_FORMATS, type NumberFormat } from '@kennel/domain/number-format';
-import { differenceInMonths } from 'date-fns/differenceInMonths';
 import { lightFormat } from 'date-fns/lightFormat';
 import type { DayStyle } from '@kennel/domain/day-styles';
 import { formatDay, formatDayRange } from './format-day.ts';
@@ -23,7 +22,7 @@ function formatTime(instant: string): string {
 }
 
 function formatAge(birthDate: Day, today: Day): string {
-  const monthCount = differenceInMonths(toLocalDate(today), toLocalDate(birthDate));
+  const monthCount = countMonthsBetween(birthDate, today);
   if (monthCount >= 24) return i18n.t('common.units.years', { count: Math.floor(monthCount / 12) });
   if (monthCount >= 2) return i18n.t('common.units.months', { count: monthCount });
   return i18n.t('common.units.days', { count: Math.max(0, countDaysBetween(birthDate, today)) });

@@ -1,4 +1,4 @@
-import { addMonths, type Day } from '@kennel/domain/calendar';
+import { countMonthsBetween, type Day } from '@kennel/domain/calendar';
 import { GONE_STATUSES } from '@kennel/domain/dogs/status';
 import type { DogView } from '@kennel/domain/dogs/views';
 
@@ -20,7 +20,7 @@ export function hasAge(dog: DogView): dog is DogView & { birthDate: Day } {
 
 /** A puppy has the status `hunting` by default, but is too young to go out with the pack. */
 export function isPuppy({ birthDate }: DogView, day: Day): boolean {
-  return birthDate !== null && addMonths(birthDate, PUPPY_AGE_MONTHS) > day;
+  return birthDate !== null && countMonthsBetween(birthDate, day) < PUPPY_AGE_MONTHS;
 }
 
 export function isReadyToHunt(dog: DogView, today: Day): boolean {
