@@ -68,5 +68,5 @@ const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -CELL_PADDING },
   // The gap between keys is padding, so that it counts towards the touch target.
   cell: { flexBasis: '16%', flexGrow: 1, padding: CELL_PADDING },
-  key: { paddingVertical: 12, textAlign: 'center', borderRadius: radius.md, overflow: 'hidden' },
+  key: { paddingVertical: 12, textAlign: 'center', borderRadius: radius.md },
 });

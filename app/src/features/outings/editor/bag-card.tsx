@@ -4,6 +4,7 @@ import { mdiPaw, mdiPlus } from '@mdi/js';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useDeferredStore } from '@/lib/use-deferred-store.ts';
 import type { Action } from '@/ui/action-sheet.tsx';
 import { Button } from '@/ui/button.tsx';
 import { Card } from '@/ui/card.tsx';
@@ -13,7 +14,12 @@ import { Stepper } from '@/ui/stepper.tsx';
 import { Text } from '@/ui/text.tsx';
 import { spacing } from '@/ui/theme.ts';
 import { useOutingText } from '../use-outing-text.ts';
-import { updateContent, useContentField, type EditorProps } from './editor-store.ts';
+import {
+  updateContent,
+  useContentField,
+  useEditorState,
+  type EditorProps,
+} from './editor-store.ts';
 import { SpeciesSheet } from './species-sheet.tsx';
 
 interface CountRowProps {
@@ -42,8 +48,8 @@ function hasSpecies(bag: BagItem[], species: string): boolean {
 export function BagCard({ editor }: EditorProps): ReactNode {
   const { t } = useTranslation();
   const { getSpeciesLabel } = useOutingText();
-  const game = useContentField(editor, 'game');
-  const bag = useContentField(editor, 'bag');
+  const game = useDeferredStore(editor, ({ draft }) => draft.content.game);
+  const bag = useEditorState(editor, ({ draft }) => draft.content.bag);
   const animalsStarted = useContentField(editor, 'animalsStarted');
   const [isAddingSpecies, setIsAddingSpecies] = useState(false);
   // The day's game always has a row, so that one animal is one tap.

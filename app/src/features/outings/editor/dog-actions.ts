@@ -16,7 +16,12 @@ function omitDogs(texts: Record<string, string>, dogIds: string[]): Record<strin
   return Object.fromEntries(Object.entries(texts).filter(([dogId]) => !dogIds.includes(dogId)));
 }
 
-function setSelectedDogs(editor: Editor, dogIds: string[], dogsById: DogsById): void {
+function setSelectedDogs(
+  editor: Editor,
+  dogIds: string[],
+  dogsById: DogsById,
+  activeDogId: string | null = null,
+): void {
   const { draft, deselectedDogs, invalidScoreTexts } = editor.getState();
   const knownDogs = [...draft.content.dogs, ...deselectedDogs];
   const scores = new Map(knownDogs.map(({ dogId, score }) => [dogId, score]));
@@ -30,15 +35,15 @@ function setSelectedDogs(editor: Editor, dogIds: string[], dogsById: DogsById): 
   }
   editor.setState({
     draft: { ...withContent(draft, { dogs }), dogIdentities },
+    activeDogId,
     deselectedDogs: knownDogs.filter((dog) => deselectedIds.includes(dog.dogId)),
     invalidScoreTexts: omitDogs(invalidScoreTexts, deselectedIds),
   });
 }
 
 export function toggleDog(editor: Editor, dogId: string, dogsById: DogsById): void {
-  editor.setState({ activeDogId: dogId });
   const selectedIds = getSelectedDogIds(editor.getState().draft.content);
-  setSelectedDogs(editor, toggleDogs(selectedIds, [dogId]), dogsById);
+  setSelectedDogs(editor, toggleDogs(selectedIds, [dogId]), dogsById, dogId);
 }
 
 /** Selects exactly `dogIds`, in that order, and moves them to the top of the list. */
@@ -67,20 +72,25 @@ export function signAsTeam(editor: Editor, teamId: string | null, dogsById: Dogs
   updateContent(editor, { teamId });
 }
 
-function setScores(editor: Editor, dogIds: string[], score: number | null): void {
+function setScores(
+  editor: Editor,
+  dogIds: string[],
+  score: number | null,
+  activeDogId: string | null = null,
+): void {
   const { draft, invalidScoreTexts } = editor.getState();
   const dogs = draft.content.dogs.map((dog) =>
     dogIds.includes(dog.dogId) ? { ...dog, score } : dog,
   );
   editor.setState({
     draft: withContent(draft, { dogs }),
+    activeDogId,
     invalidScoreTexts: omitDogs(invalidScoreTexts, dogIds),
   });
 }
 
 export function scoreDog(editor: Editor, dogId: string, score: number | null): void {
-  editor.setState({ activeDogId: dogId });
-  setScores(editor, [dogId], score);
+  setScores(editor, [dogId], score, dogId);
   const otherIds = editor.getState().individuallyScoredIds.filter((id) => id !== dogId);
   editor.setState({ individuallyScoredIds: score === null ? otherIds : [...otherIds, dogId] });
 }

@@ -1,7 +1,8 @@
 import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useDeferredStore } from '@/lib/use-deferred-store.ts';
+import { CardRow } from '@/ui/card-row.tsx';
 import { List } from '@/ui/list.tsx';
 import { Text } from '@/ui/text.tsx';
 import { spacing } from '@/ui/theme.ts';
@@ -12,6 +13,8 @@ import { isSelectable } from './dog-actions.ts';
 import { DogRow } from './dog-row.tsx';
 import { getSelectedDogIds, type EditorProps } from './editor-store.ts';
 
+// An item, because FlashList mounts a whole screen of rows below a list header of any height.
+const FIELDS_ITEM = { type: 'fields', key: 'fields' } as const;
 const HEADER_ITEM = { type: 'header', key: 'header' } as const;
 // Selecting a group renders every mounted row again, so few are kept mounted off screen.
 const DRAW_DISTANCE = 150;
@@ -39,11 +42,11 @@ export function DogChecklist({ editor, fieldsAbove, fieldsBelow }: Props): React
     [dogsById, teamId],
   );
   const items = useMemo(
-    () => [HEADER_ITEM, ...buildChecklistItems(dogs, leadingDogIds, unlistedDogIds)],
+    () => [FIELDS_ITEM, HEADER_ITEM, ...buildChecklistItems(dogs, leadingDogIds, unlistedDogIds)],
     [dogs, leadingDogIds, unlistedDogIds],
   );
 
-  function renderItem(item: ChecklistItem | typeof HEADER_ITEM): ReactElement {
+  function renderRow(item: ChecklistItem | typeof HEADER_ITEM): ReactElement {
     if (item.type === 'header') return <ChecklistHeader editor={editor} dogs={dogs} />;
     if (item.type === 'dog')
       return <DogRow editor={editor} dogId={item.dogId} dogsById={dogsById} />;
@@ -54,19 +57,29 @@ export function DogChecklist({ editor, fieldsAbove, fieldsBelow }: Props): React
     );
   }
 
+  function renderItem(item: (typeof items)[number]): ReactElement {
+    if (item.type === 'fields') return <View style={styles.fields}>{fieldsAbove}</View>;
+    return (
+      <CardRow isFirst={item === HEADER_ITEM} isLast={item === items.at(-1)}>
+        {renderRow(item)}
+      </CardRow>
+    );
+  }
+
   return (
     <List
+      variant="plain"
       items={items}
       getKey={(item) => item.key}
       getItemType={(item) => item.type}
       renderItem={renderItem}
       drawDistance={DRAW_DISTANCE}
-      header={fieldsAbove}
       footer={fieldsBelow}
     />
   );
 }
 
 const styles = StyleSheet.create({
+  fields: { paddingBottom: spacing.md },
   owner: { paddingHorizontal: spacing.md, paddingTop: spacing.lg, paddingBottom: spacing.sm },
 });

@@ -1,7 +1,6 @@
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
-import { AfterPaint } from '@/ui/after-paint.tsx';
 import { ErrorText } from '@/ui/error-text.tsx';
 import { spacing, TITLE_FONT, TOUCH_TARGET, useAppTheme } from '@/ui/theme.ts';
 import { scoreDog, typeScore } from './dog-actions.ts';
@@ -14,15 +13,7 @@ interface Props extends EditorProps {
 }
 
 /** For a wrapping row: the input ends the dog's line, and the keys take the next one. */
-export const DogScore = memo(function DogScore(props: Props): ReactNode {
-  return (
-    <AfterPaint fallback={<View style={styles.keys} />}>
-      <ScoreControls {...props} />
-    </AfterPaint>
-  );
-});
-
-function ScoreControls({ editor, dogId, name }: Props): ReactNode {
+export const DogScore = memo(function DogScore({ editor, dogId, name }: Props): ReactNode {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
   const { score, invalidText } = useDogRowState(editor, dogId, ({ draft, invalidScoreTexts }) => ({
@@ -61,7 +52,7 @@ function ScoreControls({ editor, dogId, name }: Props): ReactNode {
       </View>
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   input: {
@@ -75,7 +66,6 @@ const styles = StyleSheet.create({
   underline: { position: 'absolute', left: 6, right: 6, bottom: 9, borderBottomWidth: 1 },
   keys: {
     width: '100%',
-    minHeight: 54,
     gap: spacing.sm,
     paddingBottom: spacing.sm,
   },

@@ -12,7 +12,7 @@ export interface EditorState {
   leadingDogIds: readonly string[];
   /** Hides the team switch and the group chips, once "Same as last time" has set both. */
   isSelectionCollapsed: boolean;
-  /** The dog whose row was last tapped or typed in. */
+  /** The dog whose own row made the last change to the dogs. */
   activeDogId: string | null;
   /** "Score them all" leaves these dogs alone. */
   individuallyScoredIds: readonly string[];

@@ -1,8 +1,9 @@
 import { LIMITS } from '@kennel/domain/limits';
 import { OUTING_KINDS, type OutingKind } from '@kennel/domain/outings/schemas';
 import { mdiBugle } from '@mdi/js';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useDeferredStore } from '@/lib/use-deferred-store.ts';
 import { ChipGroup } from '@/ui/chip-group.tsx';
 import { TextBox } from '@/ui/form/text-box.tsx';
 import { SheetChip } from '@/ui/sheet-chip.tsx';
@@ -47,10 +48,10 @@ function KindPanel({ editor, huntNames }: EditorProps & { huntNames: string[] })
   );
 }
 
-export function KindChip({ editor }: EditorProps): ReactNode {
+export const KindChip = memo(function KindChip({ editor }: EditorProps): ReactNode {
   const { t } = useTranslation();
   const { huntNames } = useSuggestions();
-  const kind = useContentField(editor, 'kind');
+  const kind = useDeferredStore(editor, ({ draft }) => draft.content.kind);
   return (
     <SheetChip
       title={t('outings.fields.kind')}
@@ -61,4 +62,4 @@ export function KindChip({ editor }: EditorProps): ReactNode {
       <KindPanel editor={editor} huntNames={huntNames} />
     </SheetChip>
   );
-}
+});

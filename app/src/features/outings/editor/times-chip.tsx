@@ -2,6 +2,7 @@ import { findContentErrors } from '@kennel/domain/outings/content';
 import { mdiClockOutline, mdiBackspaceOutline } from '@mdi/js';
 import { memo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useDeferredStore } from '@/lib/use-deferred-store.ts';
 import { ChipGroup } from '@/ui/chip-group.tsx';
 import { ErrorText } from '@/ui/error-text.tsx';
 import { TimeGrid } from '@/ui/form/time-grid.tsx';
@@ -21,7 +22,7 @@ export function TimesError({ editor }: EditorProps): ReactNode {
   return <ErrorText message={t(`errors.${code}`)} />;
 }
 
-const TimesPanel = memo(function TimesPanel({ editor }: EditorProps): ReactNode {
+function TimesPanel({ editor }: EditorProps): ReactNode {
   const { t } = useTranslation();
   const times = { start: useContentField(editor, 'start'), end: useContentField(editor, 'end') };
   const [bound, setBound] = useState<(typeof BOUNDS)[number]>('start');
@@ -53,12 +54,12 @@ const TimesPanel = memo(function TimesPanel({ editor }: EditorProps): ReactNode 
       <TimeGrid time={times[bound]} onChange={setTime} onComplete={() => setBound('end')} />
     </>
   );
-});
+}
 
-export function TimesChip({ editor }: EditorProps): ReactNode {
+export const TimesChip = memo(function TimesChip({ editor }: EditorProps): ReactNode {
   const { t } = useTranslation();
   const { formatTimes } = useOutingText();
-  const times = useEditorState(editor, ({ draft }) => formatTimes(draft.content));
+  const times = useDeferredStore(editor, ({ draft }) => formatTimes(draft.content));
   return (
     <SheetChip
       title={t('outings.times.title')}
@@ -69,4 +70,4 @@ export function TimesChip({ editor }: EditorProps): ReactNode {
       <TimesPanel editor={editor} />
     </SheetChip>
   );
-}
+});
