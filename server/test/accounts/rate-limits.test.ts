@@ -30,6 +30,19 @@ test('ten wrong passwords block sign-in from that IP address only', async () => 
   expect(await postFrom('192.0.2.2', 'sign-in', { email, password })).toBe(200);
 });
 
+test.each([
+  ['the addresses of one IPv6 /64 share', (index) => `2001:db8::${index}`, 429],
+  ['IPv6 /64 networks do not share', (index) => `2001:db8:1:${index}::1`, 200],
+  ['IPv4-mapped addresses do not share', (index) => `::ffff:192.0.2.${100 + index}`, 200],
+])('%s a sign-in limit', async (_name, getAddress, expectedStatus) => {
+  const { email, password } = await api.createUser();
+  await repeatRequest(10, (index) =>
+    postFrom(getAddress(index), 'sign-in', { email, password: 'wrong' }),
+  );
+
+  expect(await postFrom(getAddress(10), 'sign-in', { email, password })).toBe(expectedStatus);
+});
+
 test('sign-ups are limited per IP address, whatever the client prepends to X-Forwarded-For', async () => {
   const statuses = await repeatRequest(AUTH_REQUESTS_PER_HOUR + 1, (index) =>
     postFrom(`198.51.100.${index}, 192.0.2.3`, 'sign-up', createCredentials()),
