@@ -16,8 +16,8 @@ import type { ByteRange, MediaStore } from '../src/ports.ts';
 
 const CHUNK_BYTES = 64 * 1024;
 
-// A call to a hanging volume blocks one of Node's four pool threads, which password hashing,
-// compression and name resolution also need. These limits leave one thread free.
+// A call to a hanging volume blocks one of Node's four pool threads, which password hashing
+// and name resolution also need. These limits leave one thread free.
 const limitReads = pLimit(2);
 const limitWrites = pLimit(1);
 
@@ -71,6 +71,16 @@ export function createDiskMediaStore(rootDirectory: string): MediaStore {
     }
   }
 
+  // Without this, a power cut can undo the rename or the creation of a directory.
+  async function syncParents(key: string): Promise<void> {
+    // Windows cannot sync a directory.
+    if (process.platform === 'win32') return;
+    for (let child = key; child !== '.'; child = dirname(child)) {
+      const directory = await open(join(rootDirectory, dirname(child)));
+      await directory.sync().finally(() => directory.close());
+    }
+  }
+
   async function saveFile(key: string, content: Readable): Promise<void> {
     const path = join(rootDirectory, key);
     const partialPath = `${path}.${randomUUID()}.partial`;
@@ -78,6 +88,7 @@ export function createDiskMediaStore(rootDirectory: string): MediaStore {
     try {
       await writeFile(partialPath, content, { flush: true });
       await rename(partialPath, path);
+      await syncParents(key);
     } finally {
       await rm(partialPath, { force: true });
     }
