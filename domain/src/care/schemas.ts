@@ -26,4 +26,9 @@ export const careInputSchema = type({
 });
 export type CareInput = typeof careInputSchema.infer;
 
+/** `dogId` is a shorthand for `dogIds` with one dog. */
+export const careRequestSchema = careInputSchema
+  .merge({ 'dogId?': uuidSchema.or('null') })
+  .onUndeclaredKey('delete');
+
 export const reminderInputSchema = type({ '+': 'delete', dueOn: daySchema });

@@ -16,6 +16,12 @@ beforeEach(async () => {
 
 const getIds = (items: { id: string }[]) => items.map(({ id }) => id);
 
+test('dogId logs care for that one dog', async () => {
+  const body = { type: 'vet', doneOn: '2027-01-08', dogId };
+
+  expect(await owner.ok.put(`/care/${randomUUID()}`, body)).toMatchObject({ dogIds: [dogId] });
+});
+
 test('an entry keeps what was entered', async () => {
   const fields = {
     type: 'vaccine',
