@@ -5,11 +5,15 @@ import { useFormat, type Format } from '@/i18n/use-format.ts';
 import { ApiError } from '@/lib/api-error.ts';
 
 test.each<[string, string, (format: Format) => string]>([
-  ['en', '3 April 2021', (format) => format.formatDay('2021-04-03')],
-  ['fr', '1er mars', (format) => format.formatDay('2027-03-01')],
-  ['fr', '21 mars', (format) => format.formatDay('2027-03-21')],
-  ['en', '11 – 15 March', (format) => format.formatDayRange('2027-03-11', '2027-03-15')],
-  ['en', '29 May – 8 June', (format) => format.formatDayRange('2027-05-29', '2027-06-08')],
+  ['en', '3\u00a0April 2021', (format) => format.formatDay('2021-04-03')],
+  ['fr', '1er\u00a0mars', (format) => format.formatDay('2027-03-01')],
+  ['fr', '21\u00a0mars', (format) => format.formatDay('2027-03-21')],
+  ['en', '11 – 15\u00a0March', (format) => format.formatDayRange('2027-03-11', '2027-03-15')],
+  [
+    'en',
+    '29\u00a0May – 8\u00a0June',
+    (format) => format.formatDayRange('2027-05-29', '2027-06-08'),
+  ],
   ['en', '4 h 05', (format) => format.formatDuration(245)],
   ['en', '23 months', (format) => format.formatAge('2025-01-09', '2027-01-08')],
   ['fr', '2 ans', (format) => format.formatAge('2025-01-08', '2027-01-08')],
