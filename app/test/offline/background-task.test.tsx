@@ -3,6 +3,7 @@ import { act, render, screen } from '@testing-library/react-native';
 import { AppState, Text } from 'react-native';
 import { NewOutingScreen } from '@/features/outings/editor/new-outing-screen.tsx';
 import { OutingsScreen } from '@/features/outings/list/outings-screen.tsx';
+import { loadSignedInServices } from '@/features/startup/account-services.ts';
 import { AppProviders } from '@/features/startup/app-providers.tsx';
 import { sendInBackground } from '@/features/startup/send-in-background.ts';
 import { loadAppServices } from '@/lib/app-services.ts';
@@ -90,6 +91,17 @@ describe('the task is', () => {
     await sendInBackground(device);
 
     expect(device.sendUploadFile).toHaveBeenCalled();
+    expect(device.setBackgroundTaskEnabled).toHaveBeenLastCalledWith(true);
+  });
+
+  test('still enabled while a discarded outing is to be deleted from the server', async () => {
+    const { device } = await saveOutingOffline();
+    const { outbox } = await loadSignedInServices(device);
+    const [{ outingId }] = outbox.drafts.state.getState();
+
+    await act(() => outbox.discardDraft(outingId));
+    await advanceTime(0);
+
     expect(device.setBackgroundTaskEnabled).toHaveBeenLastCalledWith(true);
   });
 

@@ -56,7 +56,7 @@ async function createAccountServices(
   const outbox = startOutbox(context, drafts, uploadQueue);
   const senders = [outbox.sender, uploadSender];
   const cacheWriter = persistQueries(queryClient, database, accountId);
-  const cancelBackgroundTask = scheduleBackgroundTask(drafts, uploadQueue, device);
+  const cancelBackgroundTask = scheduleBackgroundTask(outbox, uploadQueue, device);
 
   // The next change is the end of this session. Writing stops before sign-out clears the cache.
   const unsubscribe = sessionManager.store.subscribe(() => {

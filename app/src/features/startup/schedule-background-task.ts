@@ -1,12 +1,12 @@
 import type { Device } from '@/device/device.ts';
 import { isUploadDue } from '@/features/media/uploads/pending-upload.ts';
 import type { UploadQueue } from '@/features/media/uploads/upload-queue.ts';
-import type { DraftStore } from '@/features/outings/drafts/draft-store.ts';
+import type { Outbox } from '@/features/outings/drafts/outbox.ts';
 import { createRetryLoop } from '@/lib/retry-loop.ts';
 
 /** Enables the task only while something is queued, to spare the battery. Returns its canceller. */
 export function scheduleBackgroundTask(
-  drafts: DraftStore,
+  { drafts, sender }: Outbox,
   uploadQueue: UploadQueue,
   device: Device,
 ): () => void {
@@ -22,13 +22,15 @@ export function scheduleBackgroundTask(
 
   function handleQueueChange(): void {
     setEnabled(
-      drafts.state.getState().some(({ submission, refusal }) => submission && !refusal) ||
+      // A deletion that could not be sent leaves no draft, only this error.
+      sender.state.getState().error !== null ||
+        drafts.state.getState().some(({ submission, refusal }) => submission && !refusal) ||
         uploadQueue.state.getState().uploads.some(isUploadDue),
     );
   }
 
   handleQueueChange();
-  const unsubscribers = [drafts, uploadQueue].map(({ state }) =>
+  const unsubscribers = [drafts, sender, uploadQueue].map(({ state }) =>
     state.subscribe(handleQueueChange),
   );
   return () => {
