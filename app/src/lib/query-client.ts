@@ -57,8 +57,9 @@ export function createQueryClient(showError: (error: Error) => void): QueryClien
       },
     }),
     mutationCache: new MutationCache({
-      // Any write can change any list or total, so `RefetchOnNavigation` fetches them again.
-      onSuccess: () => void queryClient.invalidateQueries({ refetchType: 'none' }),
+      // Any write can change any list or total, so `RefetchOnNavigation` fetches them again. That
+      // includes a failed one, since only its response may have been lost.
+      onSettled: () => void queryClient.invalidateQueries({ refetchType: 'none' }),
       onError: (error, _variables, _result, mutation) => {
         if (!mutation.meta?.showsOwnError) showError(error);
       },

@@ -126,6 +126,19 @@ describe('dog profile', () => {
     expect(await screen.findByText('Resting until 22 Jan')).toBeOnTheScreen();
   });
 
+  test('loads the pack again after a status change has failed', async () => {
+    const { api } = await renderProfile(tambour, 'details', {
+      'PUT /dogs/:id': () => createErrorResponse(503, 'service_unavailable'),
+    });
+    await pressButton(/Change the status/);
+    await pressByRole('radio', 'Retired');
+    const requestCount = api.getRequests('GET /dogs').length;
+
+    await pressButton('Save');
+
+    await waitFor(() => expect(api.getRequests('GET /dogs')).toHaveLength(requestCount + 1));
+  });
+
   test('gives one status to several dogs', async () => {
     const { api } = await renderProfile(tambour, 'details', { 'PUT /dogs/:id': tambour });
     await pressButton(/Change the status/);

@@ -94,6 +94,8 @@ export function useChangeStatusMutation(): UseMutationResult<DogView[], Error, S
         ),
       ),
     onSuccess: (dogs) => cacheDogs(queryClient, dogs),
+    // Some of the requests may have succeeded.
+    onError: () => void queryClient.invalidateQueries({ queryKey: DOGS_KEY }),
   });
 }
 
