@@ -62,6 +62,18 @@ test('acceptance 12: typing 6 as a score is rejected', async ({ page, user }) =>
   await expect(page).toHaveURL('/outings/new');
 });
 
+test('the space bar ticks a dog, and the return key unticks it', async ({ page, user }) => {
+  await createDogs(user, ['Tambour']);
+  await signIn(page, user, '/outings/new');
+  const checkbox = page.getByRole('checkbox', { name: 'Tambour' });
+
+  await checkbox.press('Space');
+  await expect(checkbox).toBeChecked();
+
+  await checkbox.press('Enter');
+  await expect(checkbox).not.toBeChecked();
+});
+
 test('a usual outing takes at most 8 taps and no keyboard', async ({ page, user }) => {
   const names = [
     'Ravageot',

@@ -16,8 +16,9 @@ export function PressableView({ onPress, disabled, ...props }: PressableViewProp
   }
 
   function handleKeyDown(event: KeyboardEvent): void {
-    if (event.target !== event.currentTarget || !['Enter', ' '].includes(event.key)) return;
-    // Otherwise a `button` element would also fire a click, and the space bar would scroll.
+    // A `button` element turns these keys into a click by itself.
+    if (event.target !== event.currentTarget || event.target instanceof HTMLButtonElement) return;
+    if (event.key !== 'Enter' && event.key !== ' ') return;
     event.preventDefault();
     if (!event.repeat) handlePress(event);
   }
