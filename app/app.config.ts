@@ -30,7 +30,7 @@ const UNUSED_ANDROID_PERMISSIONS = [
 const config: ExpoConfig = {
   name: 'Kennel Log',
   slug: 'hunting-dog-kennel-log',
-  version: '1.0.0',
+  version: '1.1.0',
   scheme: 'kennellog',
   icon: './assets/icon.png',
   userInterfaceStyle: 'automatic',
