@@ -41,10 +41,12 @@ export function DogChecklist({ editor, fieldsAbove, fieldsBelow }: Props): React
     () => [...dogsById.values()].filter((dog) => isSelectable(dog, teamId)),
     [dogsById, teamId],
   );
-  const items = useMemo(
-    () => [FIELDS_ITEM, HEADER_ITEM, ...buildChecklistItems(dogs, leadingDogIds, unlistedDogIds)],
+  const checklistItems = useMemo(
+    () => buildChecklistItems(dogs, leadingDogIds, unlistedDogIds),
     [dogs, leadingDogIds, unlistedDogIds],
   );
+  // Not memoized: given the same array, FlashList keeps the indices of an abandoned render.
+  const items = [FIELDS_ITEM, HEADER_ITEM, ...checklistItems];
 
   function renderRow(item: ChecklistItem | typeof HEADER_ITEM): ReactElement {
     if (item.type === 'header') return <ChecklistHeader editor={editor} dogs={dogs} />;
