@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { Keyboard } from 'react-native';
 import { OutingDetailScreen } from '@/features/outings/detail/outing-detail-screen.tsx';
 import { createEditDraft } from '@/features/outings/drafts/draft.ts';
@@ -116,6 +116,20 @@ describe('editor', () => {
     expect(screen.queryByDisplayValue('4')).toBeNull();
     await pressByRole('checkbox', /Sonate/);
     expect(screen.getByDisplayValue('4')).toBeOnTheScreen();
+  });
+
+  test('a tap on a row that does not yet show its selection keeps the dog selected', async () => {
+    await renderScreen(<NewOutingScreen />, { api: responses });
+    const repeatButton = await screen.findByRole('button', { name: /Same as last time/ });
+    const checkbox = await screen.findByRole('checkbox', { name: /Sonate/ });
+
+    // One `act`, so that nothing renders between the two taps.
+    await act(async () => {
+      fireEvent.press(repeatButton);
+      fireEvent.press(checkbox);
+    });
+
+    expect(screen.getByRole('checkbox', { name: /Sonate/ })).toBeChecked();
   });
 
   test('at 22:30 UTC on 30 June, a new outing in Paris is dated 1 July', async () => {

@@ -1,7 +1,6 @@
 import type { DogView } from '@kennel/domain/dogs/views';
 import type { ScoredDog } from '@kennel/domain/outings/schemas';
 import { isScore } from '@kennel/domain/outings/score';
-import { toggleDogs } from '@/features/dogs/dog-selection.ts';
 import { isGone } from '@/features/dogs/pack-filters.ts';
 import type { DogsById } from '../dogs-by-id.ts';
 import { getSelectedDogIds, updateContent, withContent } from './editor-store.ts';
@@ -41,9 +40,17 @@ function setSelectedDogs(
   });
 }
 
-export function toggleDog(editor: Editor, dogId: string, dogsById: DogsById): void {
-  const selectedIds = getSelectedDogIds(editor.getState().draft.content);
-  setSelectedDogs(editor, toggleDogs(selectedIds, [dogId]), dogsById, dogId);
+/** Not a toggle: a row can still show the selection that preceded a tap on a group. */
+export function setDogSelected(
+  editor: Editor,
+  dogId: string,
+  isSelected: boolean,
+  dogsById: DogsById,
+): void {
+  const selectedIds = new Set(getSelectedDogIds(editor.getState().draft.content));
+  if (isSelected) selectedIds.add(dogId);
+  else selectedIds.delete(dogId);
+  setSelectedDogs(editor, [...selectedIds], dogsById, dogId);
 }
 
 /** Selects exactly `dogIds`, in that order, and moves them to the top of the list. */

@@ -12,7 +12,7 @@ import type { DogsById } from '../dogs-by-id.ts';
 import { predictBestDogId } from '../drafts/draft-best-dog.ts';
 import { getDogIdentity } from '../drafts/draft.ts';
 import { useOutingText } from '../use-outing-text.ts';
-import { toggleDog } from './dog-actions.ts';
+import { setDogSelected } from './dog-actions.ts';
 import { DogScore } from './dog-score.tsx';
 import { useDogRowState, type EditorProps } from './editor-store.ts';
 
@@ -36,7 +36,7 @@ export const DogRow = memo(function DogRow({ editor, dogId, dogsById }: Props): 
       <Touchable
         role="checkbox"
         aria-checked={isSelected}
-        onPress={() => toggleDog(editor, dogId, dogsById)}
+        onPress={() => setDogSelected(editor, dogId, !isSelected, dogsById)}
         style={styles.checkbox}
       >
         <Icon
