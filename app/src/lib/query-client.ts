@@ -33,6 +33,11 @@ export function connectQueryManagers(device: Device): void {
 }
 
 export function createQueryClient(showError: (error: Error) => void): QueryClient {
+  /** Any write can change any list or total, so `RefetchOnNavigation` fetches them again. */
+  function invalidateAllQueries(): void {
+    void queryClient.invalidateQueries({ refetchType: 'none' });
+  }
+
   const queryClient: QueryClient = new QueryClient({
     defaultOptions: {
       // With `always`, no network and a poor signal take one path: the `offline` error.
@@ -57,10 +62,11 @@ export function createQueryClient(showError: (error: Error) => void): QueryClien
       },
     }),
     mutationCache: new MutationCache({
-      // Any write can change any list or total, so `RefetchOnNavigation` fetches them again. That
-      // includes a failed one, since only its response may have been lost.
-      onSettled: () => void queryClient.invalidateQueries({ refetchType: 'none' }),
+      // Not `onSettled`, which would also invalidate what the mutation's `onSuccess` has stored.
+      onSuccess: invalidateAllQueries,
       onError: (error, _variables, _result, mutation) => {
+        // Only the response may have been lost.
+        invalidateAllQueries();
         if (!mutation.meta?.showsOwnError) showError(error);
       },
     }),
