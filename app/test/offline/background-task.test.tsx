@@ -105,6 +105,17 @@ describe('the task is', () => {
     expect(device.setBackgroundTaskEnabled).toHaveBeenLastCalledWith(true);
   });
 
+  test('not disabled at start-up before the outbox has looked for pending deletions', async () => {
+    const { device: previousDevice, unmount } = await renderScreen(<Text />);
+    unmount();
+    const { device } = await createTestDevice({}, { openDatabase: previousDevice.openDatabase });
+
+    expect(await loadSignedInServices(device)).not.toBeNull();
+    await advanceTime(0);
+
+    expect(device.setBackgroundTaskEnabled).not.toHaveBeenCalled();
+  });
+
   test('disabled by sign-out', async () => {
     const { device } = await saveOutingOffline();
     const { sessionManager } = await loadAppServices(device);

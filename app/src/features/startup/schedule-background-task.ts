@@ -21,12 +21,14 @@ export function scheduleBackgroundTask(
   }
 
   function handleQueueChange(): void {
-    setEnabled(
-      // A deletion that could not be sent leaves no draft, only this error.
-      sender.state.getState().error !== null ||
-        drafts.state.getState().some(({ submission, refusal }) => submission && !refusal) ||
-        uploadQueue.state.getState().uploads.some(isUploadDue),
-    );
+    // A pending deletion leaves no draft: only a run of the sender finds it, and then sets `error`.
+    const senderState = sender.state.getState();
+    const hasSenderRun = senderState !== sender.state.getInitialState();
+    const hasQueuedRecords =
+      senderState.error !== null ||
+      drafts.state.getState().some(({ submission, refusal }) => submission && !refusal) ||
+      uploadQueue.state.getState().uploads.some(isUploadDue);
+    if (hasQueuedRecords || hasSenderRun) setEnabled(hasQueuedRecords);
   }
 
   handleQueueChange();
