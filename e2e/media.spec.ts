@@ -142,7 +142,9 @@ test('the viewer shows photos, plays videos, and explains one that it cannot pla
   const viewer = page.getByRole('dialog');
 
   await pressButton(page, 'Photo 3 of 3');
-  await expect(viewer.getByRole('img', { name: 'Photo 3 of 3' })).toBeInViewport({ ratio: 0.9 });
+  // expo-image keeps the thumbnail's element until the full photo has loaded after it.
+  const photo = viewer.getByRole('img', { name: 'Photo 3 of 3' }).last();
+  await expect(photo).toBeInViewport({ ratio: 0.9 });
   await pressButton(page, 'Previous');
   await expect(viewer.getByText('This video cannot be played on this device')).toBeInViewport();
   await pressButton(page, 'Previous');
