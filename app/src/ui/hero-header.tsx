@@ -103,7 +103,7 @@ export function HeroIdentity({ title, subtitle, avatar, badges, tabs }: Identity
   );
 }
 
-/** The green header of a record's own screen: a dog, a hunter, a meet. */
+/** The green header of a record's own screen: a dog, a hunter, a team. */
 export function HeroHeader(props: HeroHeaderProps): ReactNode {
   return (
     <>

@@ -4,9 +4,8 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Badge } from '@/ui/badge.tsx';
-import { HeroHeader } from '@/ui/hero-header.tsx';
+import { HeroScreen } from '@/ui/hero-screen.tsx';
 import { QueryView } from '@/ui/query-view.tsx';
-import { Screen } from '@/ui/screen.tsx';
 import { AnswerBar } from './answer-bar.tsx';
 import { MeetOverview } from './meet-overview.tsx';
 import { useMeetQuery } from './queries.ts';
@@ -52,11 +51,13 @@ function MeetDetail({ meet, onRefresh }: Props): ReactNode {
   );
 
   return (
-    <Screen
-      header={<HeroHeader title={title} subtitle={schedule} badges={badges} {...actions} />}
+    <HeroScreen
+      header={{ title, subtitle: schedule, badges, ...actions }}
       footer={footer}
+      onRefresh={onRefresh}
     >
-      <RollList roll={meet.roll} header={<MeetOverview meet={meet} />} onRefresh={onRefresh} />
-    </Screen>
+      <MeetOverview meet={meet} />
+      <RollList roll={meet.roll} />
+    </HeroScreen>
   );
 }
