@@ -1,11 +1,9 @@
 import { KNOWN_SPECIES } from '@kennel/domain/outings/game';
+import { mdiMagnify } from '@mdi/js';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { ChipRow } from '@/ui/chip-row.tsx';
 import { Chip } from '@/ui/chip.tsx';
-import { Column, Row } from '@/ui/layout.tsx';
-import { spacing } from '@/ui/theme.ts';
 import { useOutingText } from '../use-outing-text.ts';
 import { updateContent, useContentField, type EditorProps } from './editor-store.ts';
 import { KindChip } from './kind-chip.tsx';
@@ -32,27 +30,24 @@ export function GameChips({ editor }: EditorProps): ReactNode {
 
   return (
     <>
-      <Row role="group" aria-label={t('outings.fields.game')}>
-        <Column fill style={styles.scrollArea}>
-          <ChipRow scroll>
-            <KindChip editor={editor} />
-            {shownGames.map((species) => (
-              <Chip
-                key={species}
-                role="radio"
-                label={getSpeciesLabel(species)}
-                selected={species === game}
-                onPress={() => selectGame(species === game ? null : species)}
-              />
-            ))}
-          </ChipRow>
-        </Column>
+      <ChipRow scroll role="group" aria-label={t('outings.fields.game')}>
+        <KindChip editor={editor} />
+        {/* Before the suggestions, so that it stays in view on a narrow screen. */}
         <Chip
-          label="…"
+          icon={mdiMagnify}
           aria-label={t('outings.editor.otherGame')}
           onPress={() => setIsSheetOpen(true)}
         />
-      </Row>
+        {shownGames.map((species) => (
+          <Chip
+            key={species}
+            role="radio"
+            label={getSpeciesLabel(species)}
+            selected={species === game}
+            onPress={() => selectGame(species === game ? null : species)}
+          />
+        ))}
+      </ChipRow>
       {isSheetOpen && (
         <SpeciesSheet
           title={t('outings.fields.game')}
@@ -63,6 +58,3 @@ export function GameChips({ editor }: EditorProps): ReactNode {
     </>
   );
 }
-
-// Ends the scrolling chips before the last one, which must stay in view on a narrow screen.
-const styles = StyleSheet.create({ scrollArea: { marginRight: spacing.lg } });
