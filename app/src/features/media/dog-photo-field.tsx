@@ -26,7 +26,12 @@ export function DogPhotoField({ edit }: { edit: DogPhotoEdit }): ReactNode {
     <Row gap="md">
       {hasPhoto && <Avatar name="" size={72} image={previewUri ? { uri: previewUri } : null} />}
       <Column fill>
-        <Button variant="tonal" icon={mdiCameraOutline} label={label} onPress={openSheet} />
+        <Button
+          variant="tonal"
+          icon={hasPhoto ? undefined : mdiCameraOutline}
+          label={label}
+          onPress={openSheet}
+        />
       </Column>
       {hasPhoto && (
         <IconButton
