@@ -1,5 +1,6 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
+import { InboxBell } from '@/features/notifications/inbox-bell.tsx';
 import { TeamScreen } from '@/features/teams/team-screen.tsx';
 import { TeamTabScreen } from '@/features/teams/team-tab-screen.tsx';
 import { advanceTime, fillField, pressButton, pressByRole, setSwitch } from '../support/actions.ts';
@@ -31,6 +32,30 @@ describe('Team tab', () => {
     await pressButton('Join');
 
     expect(await screen.findByText('Awaiting your answer')).toBeOnTheScreen();
+  });
+
+  test('declining an invitation removes it from the unread count', async () => {
+    const tabWithBell = (
+      <>
+        <InboxBell />
+        <TeamTabScreen />
+      </>
+    );
+    const { api } = await renderInTeam(tabWithBell, {
+      'GET /teams': createPage(),
+      'GET /team-invitations': createPage({ teamId: TEAM.id, teamName: TEAM.name }),
+      'GET /notifications/unread': { count: 1 },
+      'DELETE /teams/:id/members/:userId': () => {
+        api.responses['GET /notifications/unread'] = { count: 0 };
+      },
+    });
+    await screen.findByLabelText('Notifications, 1 unread');
+
+    await pressButton('Decline');
+    await screen.findByText('Decline this invitation?');
+    await pressButton('Decline');
+
+    expect(await screen.findByLabelText('Notifications')).toBeOnTheScreen();
   });
 
   test('with several teams, a meet is planned for the chosen one', async () => {

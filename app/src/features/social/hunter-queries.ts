@@ -2,6 +2,7 @@ import type { RelationKind } from '@kennel/domain/social/schemas';
 import type { HunterView, RelationCounts } from '@kennel/domain/social/views';
 import { keepPreviousData, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import type { UseMutationResult, UseQueryResult } from '@tanstack/react-query';
+import { NOTIFICATIONS_KEY } from '@/features/notifications/queries.ts';
 import { readJson, type ApiClient } from '@/lib/api.ts';
 import { usePagedQuery, type PagedQuery } from '@/lib/paging.ts';
 import { useApi } from '@/lib/session-context.ts';
@@ -76,6 +77,8 @@ export function useRelationMutation(
   return useMutation<unknown, Error, RelationChange>({
     mutationFn: (change) => RELATION_REQUESTS[change](api, hunterId),
     onSuccess: async (_response, change) => {
+      // The inbox omits an answered request and a blocked hunter.
+      void queryClient.invalidateQueries({ queryKey: NOTIFICATIONS_KEY });
       // A block closes the profile, which a refetch would first turn into "Not available".
       if (change === 'block') return;
       void queryClient.invalidateQueries({ queryKey: FEED_KEY });

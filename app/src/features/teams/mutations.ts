@@ -2,6 +2,7 @@ import type { InvitationInput, TeamInput } from '@kennel/domain/teams/schemas';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import type { UseMutationOptions, UseMutationResult } from '@tanstack/react-query';
 import { DOGS_KEY } from '@/features/dogs/queries.ts';
+import { NOTIFICATIONS_KEY } from '@/features/notifications/queries.ts';
 import { ignoreNotFound } from '@/lib/api-error.ts';
 import { useApi } from '@/lib/session-context.ts';
 import { useMe } from '@/lib/use-me.ts';
@@ -16,11 +17,14 @@ function useTeamMutation<Input = void>(
   const queryClient = useQueryClient();
   return useMutation({
     ...options,
-    onSettled: () =>
-      Promise.all([
+    onSettled: () => {
+      // The inbox omits an answered invitation and the meets of a former team.
+      void queryClient.invalidateQueries({ queryKey: NOTIFICATIONS_KEY });
+      return Promise.all([
         queryClient.invalidateQueries({ queryKey: TEAMS_KEY }),
         queryClient.invalidateQueries({ queryKey: DOGS_KEY }),
-      ]),
+      ]);
+    },
   });
 }
 
