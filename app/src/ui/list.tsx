@@ -43,7 +43,9 @@ export function List<Item>(props: ListProps<Item>): ReactNode {
   const listRef = useRef<FlashListRef<Item>>(null);
   useScrollToFocusedInput(() => listRef.current?.getNativeScrollRef());
 
-  function renderCell({ item, index }: ListRenderItemInfo<Item>): ReactElement {
+  function renderCell({ item, index }: ListRenderItemInfo<Item>): ReactElement | null {
+    // During a background render of longer `items`, FlashList already uses their indices.
+    if (index >= items.length) return null;
     const content = renderItem(item, index);
     if (variant === 'plain') return content;
     if (variant === 'cards') return <View style={styles.card}>{content}</View>;
